@@ -1,0 +1,104 @@
+import expo from 'eslint-config-expo/flat.js';
+import globals from 'globals';
+
+const SERVER_MODULES = [
+  'accounts',
+  'chat',
+  'demo',
+  'drivers',
+  'favourites',
+  'payments',
+  'reviews',
+  'trips',
+];
+const inServer = (names) => names.map((name) => `./server/src/${name}`);
+const inApp = (...names) => names.map((name) => `./app/src/${name}`);
+
+const layers = [
+  { target: './core/src', from: ['./app', './server'], message: 'core imports neither side.' },
+  { target: './server/src', from: './app', message: 'The server imports core, not the app.' },
+  { target: './app/src', from: './server', message: 'The app imports core, not the server.' },
+  {
+    target: './server/src/platform',
+    from: inServer(SERVER_MODULES),
+    message: 'platform/ imports no module.',
+  },
+  ...SERVER_MODULES.map((name) => ({
+    target: inServer(SERVER_MODULES.filter((other) => other !== name)),
+    from: `./server/src/${name}`,
+    except: ['./index.js'],
+    message: 'Modules meet through their index.js.',
+  })),
+  ...[
+    [inApp('services'), inApp('store', 'hooks', 'components', 'screens', 'navigation')],
+    [inApp('store'), inApp('hooks', 'components', 'screens', 'navigation')],
+    [inApp('hooks'), inApp('components', 'screens', 'navigation')],
+    [inApp('components'), inApp('store', 'screens', 'navigation')],
+    [inApp('screens'), inApp('services')],
+  ].map(([target, from]) => ({
+    target,
+    from,
+    message: 'Imports run screens → hooks → store → services, and components take props.',
+  })),
+];
+
+const wholeCore = {
+  name: '@private-driver/core',
+  message: 'Import a part, such as @private-driver/core/money: the index loads the directory.',
+};
+const deviceApis = {
+  regex:
+    '^(axios|socket\\.io-client|@react-native-async-storage/.*|@react-native-community/netinfo|' +
+    'expo-(crypto|document-picker|file-system|haptics|image-.*|location|notifications|sharing))$',
+  message: 'Only services/ touches the network, storage and device APIs.',
+};
+
+export default [
+  { ignores: ['app/dist*/', 'app/.expo/', 'core/src/places/data/', 'data/', 'demo-data/'] },
+  ...expo,
+  {
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    languageOptions: { ecmaVersion: 'latest' },
+    rules: {
+      'import/named': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: layers }],
+      'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+    },
+  },
+  {
+    ignores: ['app/src/**', 'core/src/**'],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    ignores: ['app/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off' },
+  },
+  {
+    // These install their own packages, which a lint run does not need.
+    files: ['bench/**', 'tools/**'],
+    rules: { 'import/no-unresolved': ['error', { ignore: ['^[^.]'] }] },
+  },
+  {
+    files: ['core/src/**'],
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['node:*'] }],
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'In core the time is an argument.' },
+      ],
+    },
+  },
+  {
+    files: ['app/src/**'],
+    rules: { 'no-restricted-imports': ['error', { paths: [wholeCore], patterns: [deviceApis] }] },
+  },
+  {
+    files: ['app/src/services/**'],
+    rules: { 'no-restricted-imports': ['error', { paths: [wholeCore] }] },
+  },
+  { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
+];
