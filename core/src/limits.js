@@ -1,0 +1,22 @@
+/** Past these the server refuses at once. Text limits are in characters. */
+export const LIMITS = {
+  passengers: 50,
+  luggage: 50,
+  childSeats: 10,
+  note: 500,
+  streetLine: 200,
+  name: 100,
+  quoteMessage: 500,
+  chatMessage: 1000,
+  review: 1000,
+  reason: 500,
+  driverNotes: 2000,
+  vehicles: 100,
+  vehiclePhotos: 20,
+  serviceAreas: 500,
+  favourites: 500,
+  requestsPerDay: 200,
+  jsonBytes: 100 * 1024,
+  fileBytes: 10 * 1024 * 1024,
+  imagePixels: 50_000_000,
+};
