@@ -1,0 +1,2 @@
+export * from './quotes.js';
+export * from './requests.js';
