@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { id } from './fields.js';
+
+const paymentStatus = z.enum(['pending', 'paid', 'failed', 'refunded']);
+
+export const orderBody = z.object({ quoteId: id });
+
+/**
+ * `problem` says why it failed; `payee` is for the driver to mend. `processing` means that PayPal
+ * holds a capture that has not settled, so no new try is possible.
+ */
+export const paymentReply = z.object({
+  id,
+  quoteId: id,
+  amountCents: z.int(),
+  status: paymentStatus,
+  providerRef: z.string().nullable(),
+  problem: z.enum(['cancelled', 'declined', 'payee']).nullable(),
+  processing: z.boolean(),
+});
+export const orderReply = z.object({ id, approvalUrl: z.string() });
+export const orderOutcomeReply = z.object({ id, status: paymentStatus });
+
+/** The pages, under the server's public address, to which PayPal sends the payer back. */
+export const PAYPAL_RETURN_PATH = '/payments/paypal/return';
+export const PAYPAL_CANCEL_PATH = '/payments/paypal/cancel';

@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { QUOTE_STATUSES } from '../lifecycle/index.js';
+import { LIMITS } from '../limits.js';
+import { formatPrice, MAX_PRICE_CENTS, MIN_PRICE_CENTS } from '../money.js';
+import { PAPER_STATES, PUBLIC_DOCUMENTS } from '../papers.js';
+import { driverCardReply } from './drivers.js';
+import { id, instant, orElse, text, wholeNumber } from './fields.js';
+
+const paymentMode = z.enum(['pay_now', 'pay_later'], 'Choose Pay Now or Pay Later');
+
+/** The price is the total for the trip, VAT included. The last four fields are its inclusions. */
+export const quoteBody = z.object({
+  priceCents: wholeNumber(
+    MIN_PRICE_CENTS,
+    MAX_PRICE_CENTS,
+    `Enter a price from ${formatPrice(MIN_PRICE_CENTS)} to ${formatPrice(MAX_PRICE_CENTS)}`,
+  ),
+  vehicleId: id,
+  message: orElse(text(LIMITS.quoteMessage), ''),
+  tollsIncluded: orElse(z.boolean('Say whether tolls are included'), false),
+  waitingMinutes: orElse(wholeNumber(0, 240), 0),
+  childSeats: orElse(wholeNumber(0, LIMITS.childSeats), 0),
+  kmIncluded: orElse(wholeNumber(1, 5000), null),
+});
+export const acceptBody = z.object({
+  version: wholeNumber(0, 2 ** 31 - 1, 'Name the version of the quote that you saw'),
+});
+export const confirmBody = z.object({ paymentMode });
+export const reviewBody = z.object({
+  stars: wholeNumber(1, 5, 'Choose 1 to 5 stars'),
+  text: orElse(text(LIMITS.review), ''),
+});
+
+/** `vehicle` is the copy made when the quote was sent; its photo is the current one. */
+export const quoteReply = z.object({
+  id,
+  requestId: id,
+  driverId: id,
+  vehicleId: id,
+  vehicle: z.object({
+    id,
+    make: z.string(),
+    model: z.string(),
+    seats: z.int(),
+    luggage: z.int(),
+    photoUrl: z.string().nullable().optional(),
+  }),
+  priceCents: z.int(),
+  previousPriceCents: z.int().nullable(),
+  currency: z.literal('EUR'),
+  message: z.string(),
+  tollsIncluded: z.boolean(),
+  waitingMinutes: z.int(),
+  childSeats: z.int(),
+  kmIncluded: z.int().nullable(),
+  status: z.enum(QUOTE_STATUSES),
+  version: z.int(),
+  paymentMode: paymentMode.nullable(),
+  sentAt: instant,
+  acceptedAt: instant.nullable(),
+  confirmedAt: instant.nullable(),
+});
+
+/** A quote as its passenger sees it. `papers` holds for the day of travel. */
+export const comparedQuoteReply = quoteReply.extend({
+  driver: driverCardReply.extend({
+    favourite: z.boolean(),
+    phone: z.string().nullable().optional(),
+    email: z.string().nullable().optional(),
+  }),
+  papers: z.record(z.enum(PUBLIC_DOCUMENTS), z.enum(PAPER_STATES)),
+  unreadMessages: z.int(),
+});
