@@ -1,0 +1,34 @@
+import { findPlace, placeCount, recordAt } from './directory.js';
+import { distanceKm } from './distance.js';
+import { isTerminal } from './labels.js';
+
+const MAX_KM = 30;
+const MAX_DEGREES_OF_LATITUDE = MAX_KM / 111;
+const AIRPORT_RADIUS_KM = 1.2;
+const RADIUS_KM_PER_ROOT_INHABITANT = 0.0045;
+
+// A town reaches further the more people it has: without this head start, the outskirts of a city
+// would go to the small municipalities around it.
+const radiusKm = (size) => RADIUS_KM_PER_ROOT_INHABITANT * 10 ** (size / 20);
+
+/** The airport or town that a position is most likely in, or null when none is within 30 km. */
+export function nearestPlace(lat, lng) {
+  if (!Number.isFinite(lat) || !Number.isFinite(lng)) return null;
+  const position = { lat, lng };
+  let nearest = null;
+  let shortest = Infinity;
+  for (let row = 0, count = placeCount(); row < count; row += 1) {
+    const { place, size } = recordAt(row);
+    if (Math.abs(place.lat - lat) > MAX_DEGREES_OF_LATITUDE) continue;
+    const km = distanceKm(position, place);
+    if (place.kind === 'airport' && km <= AIRPORT_RADIUS_KM) return { ...place };
+    if (km <= MAX_KM && km - radiusKm(size) < shortest) {
+      nearest = place;
+      shortest = km - radiusKm(size);
+    }
+  }
+  if (!nearest) return null;
+  // Stations, ports and sights show which municipality this is, but the person need not be at them.
+  const isLandmark = isTerminal(nearest) || nearest.kind === 'locality';
+  return isLandmark && nearest.municipality ? findPlace(nearest.municipality) : { ...nearest };
+}

@@ -1,0 +1,42 @@
+// How names and typed text become comparable. The directory's builder uses the same functions.
+
+const wordSet = (words) => new Set(words.split(' '));
+
+const CONNECTIVES = wordSet(
+  'a ad agli ai al all alla alle allo am an at con d da dal de degli dei del dell della delle ' +
+    'dello der des di du e ed en i il im in l la le les li lo near nel nell nella nelle of on ' +
+    'presso su sugli sui sul sull sulla sulle sullo sur the to',
+);
+const SAINTS = wordSet('s saint sainte san sankt sant santa santi santo ss st sta ste');
+
+// Latin letters, their combining accents and digits. A house number keeps its "/A".
+const WORD = /\d+\/[a-z\d]{1,2}\b|[a-z\d\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u024f\u0300-\u036f]+/gi;
+const NOT_ASCII = /[^ -~]/;
+
+/** Lower case with no accents. */
+export function fold(text) {
+  const lower = text.toLowerCase();
+  if (!NOT_ASCII.test(lower)) return lower;
+  return lower
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/ß/g, 'ss');
+}
+
+/** The words of a text, folded, each with its `start` and `end` in the text. */
+export function splitWords(text) {
+  const words = [];
+  for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
+    const folded = fold(match[0]);
+    if (folded) words.push({ text: folded, start: match.index, end: WORD.lastIndex });
+  }
+  return words;
+}
+
+export const isSaint = (word) => SAINTS.has(word);
+
+/** A word as it stands in a key: nothing for a connective, and "san" for every form of saint. */
+export function keyWord(word) {
+  if (CONNECTIVES.has(word)) return '';
+  return isSaint(word) ? 'san' : word;
+}

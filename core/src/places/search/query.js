@@ -1,0 +1,94 @@
+import { isSaint, keyWord, splitWords } from './normalise.js';
+import { FILLER_WORDS, STREET_WORDS, VENUE_WORDS, kindBegunBy, kindNamedBy } from './vocabulary.js';
+
+const MAX_LENGTH = 300;
+const MAX_WORDS = 30;
+const SEPARATOR = /[,;()[\]\n|·]/;
+const POSTCODE = /^\d{5}$/;
+const NUMBER = /^(\d|t\d$|snc$)/;
+
+/** The part that a word seems to play, judged before any place is looked up. */
+export const PART = {
+  plain: 'plain',
+  connective: 'connective',
+  filler: 'filler',
+  postcode: 'postcode',
+  number: 'number',
+  /** "Via", "Hotel": opens a street line, unless it opens a name such as Piazza Armerina. */
+  opener: 'opener',
+  /** Surely part of a street's name, though it may also be a town's. */
+  street: 'street',
+  /** Probably part of the name of a street or a hotel. */
+  label: 'label',
+};
+
+function partOf(word) {
+  if (POSTCODE.test(word)) return PART.postcode;
+  if (NUMBER.test(word)) return PART.number;
+  if (!keyWord(word)) return PART.connective;
+  if (STREET_WORDS.has(word) || VENUE_WORDS.has(word)) return PART.opener;
+  return FILLER_WORDS.has(word) ? PART.filler : PART.plain;
+}
+
+function mark(words, part) {
+  for (const word of words) {
+    word.part = part;
+    word.kind = undefined;
+  }
+}
+
+const isNameWord = ({ part, text }) =>
+  (part === PART.plain || part === PART.filler) && !isSaint(text);
+
+// Marks the street or hotel in one comma-separated clause.
+function markStreetLine(clause, isLast) {
+  const opener = clause.findIndex((word) => word.part === PART.opener);
+  const name = clause.findIndex((word, i) => i > opener && isNameWord(word));
+  if (name === -1) return;
+  const number = clause.findIndex((word, i) => i > name && word.part === PART.number);
+  if (opener === -1) {
+    // "Borgo San Jacopo 14, …" has no telling word, but "Malpensa Terminal 1" is no street.
+    const isAddress = number !== -1 && (!isLast || number < clause.length - 1);
+    if (isAddress && !clause.some((word) => word.kind || word.text === 'terminal')) {
+      mark(clause.slice(0, number), PART.label);
+    }
+  } else if (!clause.slice(opener, name).some((word) => STREET_WORDS.has(word.text))) {
+    mark(clause.slice(opener + 1, name + 1), PART.label);
+    const street = clause.findIndex((word, i) => i > name && STREET_WORDS.has(word.text));
+    if (street !== -1) markStreetLine(clause.slice(street), isLast);
+  } else if (number !== -1) {
+    mark(clause.slice(opener, number), PART.street);
+  } else {
+    mark(clause.slice(opener + 1, name + 1), PART.street);
+    const rest = isLast ? [] : clause.slice(name + 1);
+    mark(rest.filter(isNameWord), PART.label);
+  }
+}
+
+/**
+ * Reads typed text into words. Each has its folded `text`, its `key` form, `start` and `end`, the
+ * number of its `clause`, the `part` that it plays and the `kind` of place that it asks for.
+ */
+export function readQuery(text) {
+  if (typeof text !== 'string' || text.length > MAX_LENGTH) return [];
+  const clauses = [];
+  const found = splitWords(text).slice(-MAX_WORDS);
+  const words = found.map(({ text: word, start, end }, i) => {
+    if (i === 0 || SEPARATOR.test(text.slice(found[i - 1].end, start))) clauses.push([]);
+    const read = {
+      text: word,
+      key: keyWord(word),
+      start,
+      end,
+      clause: clauses.length,
+      part: partOf(word),
+      kind: kindNamedBy(word),
+      begunKind: i === found.length - 1 ? kindBegunBy(word) : undefined,
+      capitals: text.slice(start, end) === word.toUpperCase(),
+    };
+    clauses[clauses.length - 1].push(read);
+    return read;
+  });
+  clauses.forEach((clause, i) => markStreetLine(clause, i === clauses.length - 1));
+  return words;
+}

@@ -1,0 +1,59 @@
+import { findArea, listAreas, municipalityArea } from '../areas.js';
+import { AREAS } from '../data/areas.js';
+import { placeCount, recordAt } from '../directory.js';
+import { once } from '../once.js';
+import { findHits, findMisspeltHits } from './hits.js';
+import { areaIndex } from './indexes.js';
+import { ROLE } from './key-index.js';
+import { readQuery } from './query.js';
+import { matchPoints } from './ranking.js';
+import { readingsOf } from './search-places.js';
+
+const MAX_MUNICIPALITIES = 20;
+const POINTS_FOR_ABBREVIATION = 20;
+
+const largestMunicipalities = once(() =>
+  Array.from({ length: placeCount() }, (_, row) => recordAt(row))
+    .filter(({ place }) => place.kind === 'municipality')
+    .sort((a, b) => b.size - a.size)
+    .slice(0, MAX_MUNICIPALITIES),
+);
+
+// A locality stands for its municipality, so "Mestre" finds Venezia.
+function municipalityCodes(words) {
+  return readingsOf(words)
+    .filter(({ place }) => place.kind === 'municipality' || place.kind === 'locality')
+    .slice(0, MAX_MUNICIPALITIES)
+    .map(({ place }) => place.municipality);
+}
+
+const areaPoints = (hit) =>
+  matchPoints(hit) + (hit.role === ROLE.code ? POINTS_FOR_ABBREVIATION : 0);
+
+function regionOrProvinceCodes(level, words) {
+  const ofLevel = (hits) => hits.filter((hit) => AREAS[hit.row].level === level);
+  let hits = ofLevel(findHits(areaIndex(), words));
+  for (let edits = 1; edits <= 2 && hits.length === 0; edits += 1) {
+    hits = ofLevel(findMisspeltHits(areaIndex(), words, edits, () => true));
+  }
+  const longest = Math.max(...hits.map((hit) => hit.to - hit.from));
+  return hits
+    .filter((hit) => hit.to - hit.from === longest)
+    .sort((a, b) => areaPoints(b) - areaPoints(a) || a.row - b.row)
+    .map((hit) => AREAS[hit.row].code);
+}
+
+/**
+ * The areas of a level for what was typed, best first. With nothing typed: every region, every
+ * province, or the largest municipalities.
+ */
+export function searchAreas(level, text) {
+  const isMunicipality = level === 'municipality';
+  if (typeof text !== 'string' || text.trim() === '') {
+    if (!isMunicipality) return listAreas(level);
+    return largestMunicipalities().map(({ place }) => municipalityArea(place));
+  }
+  const words = readQuery(text);
+  const codes = isMunicipality ? municipalityCodes(words) : regionOrProvinceCodes(level, words);
+  return [...new Set(codes)].map((code) => findArea(level, code));
+}

@@ -1,0 +1,63 @@
+// The words of a query that name no place, in Italian, English, German, French and Spanish.
+
+const list = (words) => words.split(' ');
+
+const KIND_WORDS = {
+  airport: list(
+    'aeroporto aereoporto areoporto aeroporti aeroport aeropuerto aereo airport airports airpot ' +
+      'aiport arport aeroprto aerporto aeropoto apt flughafen international internazionale intl',
+  ),
+  station: list(
+    'stazione stazzione stazone station staion bahnhof hauptbahnhof hbf gare estacion train ' +
+      'treno treni railway rail ferroviaria fs centrale central main',
+  ),
+  port: list(
+    'porto port puerto hafen harbour harbor cruise cruises crociere crociera ferry traghetti ' +
+      'traghetto aliscafi molo pier dock imbarco marittima ship',
+  ),
+};
+
+const kindByWord = new Map();
+const kindByBeginning = new Map();
+for (const [kind, words] of Object.entries(KIND_WORDS)) {
+  for (const word of words) {
+    kindByWord.set(word, kind);
+    for (let length = 2; length < word.length; length += 1) {
+      const beginning = word.slice(0, length);
+      if (!kindByBeginning.has(beginning)) kindByBeginning.set(beginning, kind);
+    }
+  }
+}
+
+/** The kind of place that a word such as "aeroporto" asks for. */
+export const kindNamedBy = (word) => kindByWord.get(word);
+
+/** The kind of place that an unfinished word such as "aerop" may ask for. */
+export const kindBegunBy = (word) => kindByBeginning.get(word);
+
+/** Words that open a street's name. */
+export const STREET_WORDS = new Set(
+  list(
+    'via viale vicolo vico corso cso piazza pza pzza piazzale piazzetta largo strada stradone ' +
+      'salita discesa traversa calle fondamenta lungarno lungotevere circonvallazione ' +
+      'rue avenue boulevard quai',
+  ),
+);
+
+/** Words that open the name of a hotel or the like, which often holds its town's name. */
+export const VENUE_WORDS = new Set(
+  list(
+    'hotel grand albergo resort residence relais agriturismo masseria tenuta locanda pensione ' +
+      'hostel ostello camping villa palazzo ristorante restaurant trattoria osteria ospedale ' +
+      'hospital museo museum teatro lungomare lungolago contrada',
+  ),
+);
+
+/** Words that add nothing to a place's name. */
+export const FILLER_WORDS = new Set(
+  list(
+    'italia italy italien italie it ita provincia province prov regione region comune citta ' +
+      'metropolitana metropolitan city town centro centre center storico downtown zentrum ' +
+      'frazione fraz localita loc isola island terminal arrivi arrivals partenze departures',
+  ),
+);
