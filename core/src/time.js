@@ -1,6 +1,5 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
 import { addHours } from 'date-fns/addHours';
-import { addYears } from 'date-fns/addYears';
 import { format } from 'date-fns/format';
 import { isAfter } from 'date-fns/isAfter';
 import { isBefore } from 'date-fns/isBefore';
@@ -29,14 +28,21 @@ export const italianDay = (instant) => italianClock(instant).day;
  */
 export function italianInstants(day, time) {
   const wall = Date.parse(`${day}T${time}:00Z`);
-  if (Number.isNaN(wall)) return [];
+  // Date.parse would take 30 February for a day in March.
+  if (new Date(wall).toJSON()?.slice(0, 16) !== `${day}T${time}`) return [];
   return [...new Set([offsetAt(wall - DAY), offsetAt(wall + DAY)])]
     .filter((offset) => offsetAt(wall - offset) === offset)
     .map((offset) => new Date(wall - offset).toISOString());
 }
 
 export const earliestDeparture = (now) => addHours(now, 1);
-export const latestDeparture = (now) => addYears(now, 2);
+
+/** Counted in UTC, so that a phone and the server agree whatever their zones. */
+export function latestDeparture(now) {
+  const latest = new Date(now);
+  latest.setUTCFullYear(latest.getUTCFullYear() + 2);
+  return latest;
+}
 
 /** Why a trip cannot leave at this instant, or null when it can. */
 export function departureProblem(departAt, now) {

@@ -32,7 +32,10 @@ export const driverProfileBody = z.object({
 });
 export const areasBody = z.object({
   areas: z
-    .array(z.object({ level: areaLevel, placeCode: id }), 'Choose your service areas')
+    .array(
+      z.object({ level: areaLevel, placeCode: id }, 'Not a service area'),
+      'Choose your service areas',
+    )
     .max(LIMITS.serviceAreas, `Choose at most ${LIMITS.serviceAreas} service areas`),
 });
 export const vehicleBody = z.object({

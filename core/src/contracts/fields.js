@@ -14,16 +14,18 @@ export const text = (max, missing = 'Enter some text') =>
 
 export const requiredText = (max, missing) => text(max, missing).min(1, missing);
 
+const isBlank = (value) => typeof value === 'string' && value.trim() === '';
+
 /** May be left out, null or blank, and then reads as `fallback`. */
 export const orElse = (schema, fallback) =>
   z.preprocess(
-    (value) => (value === null || value?.trim?.() === '' ? undefined : value),
+    (value) => (value === null || isBlank(value) ? undefined : value),
     schema.default(fallback),
   );
 
 /** For an edit: left out changes nothing, null or blank clears the value. */
 export const clearable = (schema) =>
-  z.preprocess((value) => (value?.trim?.() === '' ? null : value), schema.nullable()).optional();
+  z.preprocess((value) => (isBlank(value) ? null : value), schema.nullable()).optional();
 
 export function wholeNumber(min, max, message = `Enter a whole number from ${min} to ${max}`) {
   return z.int(message).min(min, message).max(max, message);

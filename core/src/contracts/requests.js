@@ -27,7 +27,9 @@ const recipients = {
   target,
   targetCode: orElse(id, null),
   driverIds: orElse(
-    z.array(id).max(LIMITS.favourites, `Choose at most ${LIMITS.favourites} drivers`),
+    z
+      .array(id, 'Choose the drivers')
+      .max(LIMITS.favourites, `Choose at most ${LIMITS.favourites} drivers`),
     null,
   ),
 };

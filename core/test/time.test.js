@@ -1,0 +1,2 @@
+process.env.TZ = 'Europe/Rome';
+await import('./timeRules.js');

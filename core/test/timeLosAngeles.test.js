@@ -1,0 +1,2 @@
+process.env.TZ = 'America/Los_Angeles';
+await import('./timeRules.js');
