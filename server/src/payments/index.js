@@ -1,0 +1,1 @@
+export { sendPage } from './page.js';
