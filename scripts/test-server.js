@@ -1,0 +1,30 @@
+// Runs the server's tests, or the files given: on SQLite, or with --postgres on a throw-away server.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { readdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+import { startPostgres } from './postgres.js';
+
+const TESTS = 'server/test';
+
+const { values, positionals } = parseArgs({
+  options: { postgres: { type: 'boolean' } },
+  allowPositionals: true,
+});
+// Given the folder, Node would also run the support files as tests.
+const files = positionals.length
+  ? positionals
+  : (await readdir(TESTS, { recursive: true }))
+      .filter((name) => name.endsWith('.test.js'))
+      .map((name) => join(TESTS, name));
+
+const postgres = values.postgres ? await startPostgres({ durable: false }) : null;
+const tests = spawn(process.execPath, ['--test', '--test-reporter=spec', ...files], {
+  stdio: 'inherit',
+  env: { ...process.env, TEST_POSTGRES_URL: postgres?.url },
+});
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => tests.kill(signal));
+const [status] = await once(tests, 'exit');
+await postgres?.remove();
+process.exitCode = status ?? 1;

@@ -1,0 +1,80 @@
+import { hash, verify } from '@node-rs/argon2';
+import { MINUTE } from '#core';
+import { transact } from '../platform/database/index.js';
+import { ApiError, badField, conflict, notSignedIn } from '../platform/errors.js';
+import { digest, endSessions, startSession } from './sessions.js';
+import { insertUser, lockUser, updateUser, userByEmail, userById } from './users.js';
+
+const WRONG_PASSWORDS = {
+  max: 20,
+  window: 15 * MINUTE,
+  message: 'Too many wrong passwords. Try again in 15 minutes, or sign in with an e-mail code',
+};
+const TAKEN = 'An account with this e-mail address already exists. Sign in instead';
+const wrongLogIn = () => new ApiError(401, 'wrong_password', 'Wrong e-mail address or password');
+
+export const wrongPasswordsKey = (email) => `password:${digest(email)}`;
+
+// The library's default is argon2id. Keyboards encode accents in two ways, hence the normalising.
+const hashPassword = (password) => hash(password.normalize('NFKC'));
+
+/** Each try is counted before it is checked, so that parallel guesses cannot pass the limit. */
+async function passwordMatches({ db, limits }, { email, passwordHash }, password) {
+  await limits.spend(db, wrongPasswordsKey(email), WRONG_PASSWORDS);
+  const matches = passwordHash && (await verify(passwordHash, password.normalize('NFKC')));
+  if (matches) await limits.forget(db, wrongPasswordsKey(email));
+  return matches;
+}
+
+export async function signUp(context, { password, inviteCode, ...fields }) {
+  const passwordHash = await hashPassword(password);
+  return transact(context.db, async (trx) => {
+    const user = await insertUser(context, trx, { ...fields, passwordHash });
+    if (!user) throw conflict('email_taken', TAKEN, { email: TAKEN });
+    for (const hook of user.role ? context.hooks.roleChosen : []) await hook(trx, user, inviteCode);
+    return startSession(context, trx, user);
+  });
+}
+
+export async function logIn(context, { email, password }) {
+  const found = await userByEmail(context.db, email).executeTakeFirst();
+  if (!(await passwordMatches(context, found ?? { email }, password))) throw wrongLogIn();
+  return transact(context.db, async (trx) => {
+    // The password may have been changed or cleared while it was being checked.
+    const user = await lockUser(trx, found.id);
+    if (user.passwordHash !== found.passwordHash) throw wrongLogIn();
+    return startSession(context, trx, user);
+  });
+}
+
+/** Sets a password, ends every token and gives a new one. */
+export async function changePassword(context, caller, { currentPassword, password }) {
+  const found = await userById(context.db, caller.id).executeTakeFirstOrThrow(notSignedIn);
+  if (found.passwordHash) {
+    if (!currentPassword) throw badField('currentPassword', 'Enter your current password');
+    if (!(await passwordMatches(context, found, currentPassword))) {
+      throw badField('currentPassword', 'This is not your current password');
+    }
+  }
+  const passwordHash = await hashPassword(password);
+  return transact(context.db, async (trx) => {
+    if ((await lockUser(trx, caller.id)).passwordHash !== found.passwordHash) throw notSignedIn();
+    await endSessions(context, trx, caller.id);
+    return startSession(context, trx, await updateUser(trx, caller.id, { passwordHash }));
+  });
+}
+
+/** Makes an administrator, or gives one a new password. Null when the address has another role. */
+export async function createAdmin(context, { email, password }) {
+  const passwordHash = await hashPassword(password);
+  return transact(context.db, async (trx) => {
+    const fields = { email, passwordHash, emailProved: 1 };
+    const existing = await userByEmail(trx, email).executeTakeFirst();
+    if (!existing) {
+      return insertUser(context, trx, { ...fields, role: 'admin', displayName: 'Administrator' });
+    }
+    if (existing.role !== 'admin') return null;
+    await trx.deleteFrom('sessions').where('userId', '=', existing.id).execute();
+    return updateUser(trx, existing.id, fields);
+  });
+}

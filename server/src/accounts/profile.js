@@ -1,0 +1,19 @@
+import { transact } from '../platform/database/index.js';
+import { badField, conflict } from '../platform/errors.js';
+import { lockUser, showUser, updateUser } from './users.js';
+
+export const editProfile = ({ db, hooks }, caller, { inviteCode, ...changes }) =>
+  transact(db, async (trx) => {
+    const before = await lockUser(trx, caller.id);
+    const { role, displayName, phone, kind } = { ...before, ...changes };
+    if (before.role && role !== before.role) {
+      throw conflict('role_fixed', 'The role of an account cannot be changed');
+    }
+    if (role && !displayName) throw badField('displayName', 'Enter your name');
+
+    const user = await updateUser(trx, caller.id, { role, displayName, phone, kind });
+    if (role !== before.role)
+      for (const hook of hooks.roleChosen) await hook(trx, user, inviteCode);
+    if (kind !== before.kind) for (const hook of hooks.kindChanged) await hook(trx, user);
+    return showUser(user);
+  });

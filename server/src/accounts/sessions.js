@@ -1,0 +1,54 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { prepared } from '../platform/database/index.js';
+import { ApiError, notSignedIn } from '../platform/errors.js';
+import { showUser } from './users.js';
+
+export const digest = (secret) => createHash('sha256').update(secret).digest('base64url');
+
+const findSession = prepared((db, $) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['id', 'seq', 'role', 'displayName', 'suspensionReason', 'tokenHash'])
+    .where('tokenHash', '=', $('tokenHash')),
+);
+
+export function refuseSuspended({ suspensionReason }) {
+  if (suspensionReason === null) return;
+  throw new ApiError(403, 'suspended', `Your account is suspended: ${suspensionReason}`);
+}
+
+/** The holder of a token, as `{id, seq, role, displayName, tokenHash}`. Throws a 401 or a 403. */
+export async function authenticate(db, token) {
+  if (typeof token !== 'string') throw notSignedIn();
+  const [user] = await findSession(db, { tokenHash: digest(token) });
+  if (!user) throw notSignedIn();
+  refuseSuspended(user);
+  return user;
+}
+
+/** Signs a user in, and gives the `sessionReply`. */
+export async function startSession({ clock }, executor, user) {
+  refuseSuspended(user);
+  const token = randomBytes(32).toString('base64url');
+  await executor
+    .insertInto('sessions')
+    .values({ tokenHash: digest(token), userId: user.id, createdAt: clock.now() })
+    .execute();
+  return { token, user: showUser(user) };
+}
+
+export async function endSession({ db, realtime }, { tokenHash }) {
+  await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+  realtime.disconnect(db, tokenHash);
+}
+
+/** Ends the tokens that a user holds now, and closes their sockets. */
+export async function endSessions({ realtime }, executor, userId) {
+  const ended = await executor
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .returning('tokenHash')
+    .execute();
+  for (const { tokenHash } of ended) realtime.disconnect(executor, tokenHash);
+}

@@ -1,0 +1,59 @@
+import { serverInfoReply } from '#core';
+import { authenticate, registerAccounts } from './accounts/index.js';
+import { systemClock } from './platform/clock.js';
+import { openDatabase } from './platform/database/index.js';
+import { ANYONE, createHttpServer, guardRoutes, route } from './platform/http.js';
+import { createJobs } from './platform/jobs.js';
+import { createLimits } from './platform/limits.js';
+import { createOutbox } from './platform/mail/outbox.js';
+import { createRealtime } from './platform/realtime.js';
+import { serveWebApp } from './platform/webApp.js';
+
+/** Each is `(app, context)`, and adds its routes, socket events, jobs and hooks. */
+const MODULES = [registerAccounts];
+
+/**
+ * Assembles the server, and listens to nothing. The demo and the tests pass the options:
+ * `onCode({email, code})` and `onEvent(name, payload)` watch what goes out, and
+ * `extend(app, context)` adds to the server before the modules do.
+ */
+export async function buildApp(settings, options = {}) {
+  const { clock = systemClock, demo = false, onCode, onEvent, extend } = options;
+  const app = createHttpServer(settings);
+  const { log } = app;
+  const db = await openDatabase(settings, log);
+
+  const context = {
+    settings,
+    clock,
+    log,
+    db,
+    onCode,
+    jobs: createJobs(log),
+    authenticate: (token) => authenticate(db, token),
+    // Run inside the transaction: roleChosen(trx, user, inviteCode) and kindChanged(trx, user).
+    hooks: { roleChosen: [], kindChanged: [] },
+  };
+  context.limits = createLimits(context);
+  context.outbox = createOutbox(context);
+  context.realtime = createRealtime(app, { ...context, onEvent });
+
+  app.addHook('onListen', async () => context.jobs.start());
+  app.addHook('preClose', async () => context.realtime.dropConnections());
+  app.addHook('onClose', async () => {
+    await context.jobs.stop();
+    await context.realtime.close();
+    await db.destroy();
+  });
+
+  await guardRoutes(app, context);
+  await extend?.(app, context);
+  app.get('/health', route({ roles: ANYONE }), () => {});
+  app.get('/info', route({ roles: ANYONE, reply: serverInfoReply }), async () => ({
+    payNow: Boolean(settings.paypal),
+    demo,
+  }));
+  for (const register of MODULES) await register(app, context);
+  await serveWebApp(app);
+  return { app, context };
+}

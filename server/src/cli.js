@@ -1,0 +1,36 @@
+#!/usr/bin/env node
+import { SetupError } from './platform/settings.js';
+
+const COMMANDS = {
+  serve: {
+    about: 'Serve the API and the web app',
+    load: () => import('./commands/serve.js'),
+  },
+  'create-admin': {
+    operands: ['EMAIL'],
+    about: 'Make an administrator, with the password in ADMIN_PASSWORD or typed in',
+    load: () => import('./commands/createAdmin.js'),
+  },
+};
+
+const USAGE = [
+  'Usage: private-driver COMMAND\n',
+  ...Object.entries(COMMANDS).map(
+    ([name, { operands = [], about }]) => `  ${[name, ...operands].join(' ').padEnd(20)}${about}`,
+  ),
+].join('\n');
+
+async function main([name, ...given]) {
+  if (['help', '--help', '-h'].includes(name)) return console.log(USAGE);
+  const { operands = [], load } = COMMANDS[name] ?? {};
+  if (!load || given.length !== operands.length) throw new SetupError(USAGE);
+  const { run } = await load();
+  return run(...given);
+}
+
+try {
+  await main(process.argv.slice(2));
+} catch (error) {
+  console.error(error instanceof SetupError ? error.message : error);
+  process.exit(1);
+}

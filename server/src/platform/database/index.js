@@ -1,0 +1,81 @@
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { Kysely, Migrator } from 'kysely';
+import * as initial from '../../../migrations/001-initial.js';
+import { SetupError } from '../settings.js';
+import { ConnectionError, openPool, postgresDialect } from './postgres.js';
+import { isPostgres } from './prepared.js';
+import { sqliteDialect } from './sqlite.js';
+
+export { isPostgres, prepared } from './prepared.js';
+
+const MIGRATIONS = { '001-initial': initial };
+const POOL_SIZE = 16;
+const DEADLOCK = '40P01';
+
+export const sqlitePath = (settings) => join(settings.dataDir, 'private-driver.sqlite');
+
+/** Opens the database that the settings name and brings its tables up to date. */
+export async function openDatabase(settings, log) {
+  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 }).catch((error) => {
+    throw new SetupError(`Cannot use DATA_DIR: ${error.message}`);
+  });
+  const dialect = settings.databaseUrl
+    ? postgresDialect(openPool(settings.databaseUrl, { max: POOL_SIZE, log }))
+    : sqliteDialect(sqlitePath(settings));
+  const db = new Kysely({ dialect });
+
+  const migrations = Object.entries(MIGRATIONS).map(([name, { up }]) => [
+    name,
+    { up: (trx) => up(trx, { postgres: isPostgres(db) }) },
+  ]);
+  const provider = { getMigrations: async () => Object.fromEntries(migrations) };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) {
+    await db.destroy();
+    const setting = settings.databaseUrl ? 'at DATABASE_URL' : 'in DATA_DIR';
+    throw new SetupError(`Cannot open the database ${setting}: ${error.message}`);
+  }
+  return db;
+}
+
+const followUps = new WeakMap();
+
+/**
+ * Runs `work(trx)` in one transaction, then whatever it passed to `afterCommit`. It should wait
+ * for nothing but the database, and it runs again if PostgreSQL ends it to break a deadlock.
+ */
+export async function transact(db, work, triesLeft = 3) {
+  const actions = [];
+  let result;
+  try {
+    result = await db.transaction().execute((trx) => {
+      followUps.set(trx, actions);
+      return work(trx);
+    });
+  } catch (error) {
+    if (error.code === DEADLOCK && triesLeft > 1) return transact(db, work, triesLeft - 1);
+    throw error;
+  }
+  for (const action of actions) action();
+  return result;
+}
+
+/** Holds `action` back until the transaction commits. Outside a transaction it runs at once. */
+export function afterCommit(executor, action) {
+  if (executor.isTransaction) followUps.get(executor).push(action);
+  else action();
+}
+
+/** For `.$call(lockRows(trx))`: FOR UPDATE on PostgreSQL. SQLite's writers already take turns. */
+export const lockRows = (trx) => (query) => (isPostgres(trx) ? query.forNoKeyUpdate() : query);
+
+const SQLITE_TROUBLE = /^SQLITE_(BUSY|FULL|IOERR|CANTOPEN|READONLY|NOMEM)/;
+// PostgreSQL's classes for lost connections, rollbacks, exhausted resources, shutdown and I/O.
+const POSTGRES_TROUBLE = /^(08|40|53|57|58)\w{3}$/;
+const DISK_TROUBLE = /^(ENOSPC|EDQUOT|EIO|EROFS)$/;
+
+/** Whether an error comes from the database or disk being unavailable, rather than from a bug. */
+export const isStorageTrouble = (error) =>
+  error instanceof ConnectionError ||
+  [SQLITE_TROUBLE, POSTGRES_TROUBLE, DISK_TROUBLE].some((codes) => codes.test(error.code));

@@ -1,0 +1,37 @@
+import { PostgresDialect } from 'kysely';
+import pg from 'pg';
+import { statementNames } from './prepared.js';
+
+const types = new pg.TypeOverrides();
+// Instants, counts and sums all fit a JavaScript number.
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+/** Marks a failure to reach PostgreSQL, which its driver reports in many untyped ways. */
+export class ConnectionError extends Error {}
+
+function rethrow(error) {
+  if (error instanceof pg.DatabaseError) throw error;
+  throw new ConnectionError(`PostgreSQL is not reachable: ${error.message || error.code}`);
+}
+
+export function openPool(connectionString, { max, log }) {
+  const pool = new pg.Pool({ connectionString, max, types, connectionTimeoutMillis: 10_000 });
+  // Without both listeners a dropped connection ends the process.
+  pool.on('error', (err) => log.warn({ err }, 'Lost a connection to PostgreSQL'));
+  pool.on('connect', (client) => client.on('error', () => {}));
+  return pool;
+}
+
+/** Kysely's PostgreSQL dialect, with queries made by `prepared` run as named statements. */
+export function postgresDialect(pool) {
+  const connect = async () => {
+    const client = await pool.connect().catch(rethrow);
+    return {
+      query: (text, values) =>
+        client.query({ name: statementNames.get(text), text, values }).catch(rethrow),
+      release: (discard) => client.release(discard),
+    };
+  };
+  return new PostgresDialect({ pool: { connect, end: () => pool.end() } });
+}

@@ -1,0 +1,124 @@
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { LogController } from 'fastify';
+import { id, LIMITS } from '#core';
+import { describeError, forbidden, notFound, parseInput, tooMany } from './errors.js';
+import { scaled } from './limits.js';
+
+/** Values for a route's `roles`, besides a list of roles. SIGNED_IN admits a user with no role. */
+export const ANYONE = 'anyone';
+export const SIGNED_IN = 'signed-in';
+const EVERY_ROLE = ['passenger', 'driver', 'admin'];
+
+/**
+ * A route's options. `body` and `query` are parsed by their contracts. `reply` is the contract of
+ * its JSON reply; with none, a handler that returns nothing answers 204. `limit` is
+ * `{max, window}` for each user, or for each address on an open route.
+ */
+export function route({ roles, body, query, reply, limit }) {
+  return {
+    schema: {
+      ...(body && { body }),
+      ...(query && { querystring: query }),
+      ...(reply && { response: { 200: reply } }),
+    },
+    config: { roles, limit },
+  };
+}
+
+/** The Fastify instance. Its log has no request lines, and of an error only what names it. */
+export function createHttpServer(settings) {
+  const err = ({ name, code, message, stack }) => ({ type: name, code, message, stack });
+  const app = Fastify({
+    logger: { level: settings.logLevel, serializers: { err } },
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: settings.trustProxy,
+    bodyLimit: LIMITS.jsonBytes,
+    requestTimeout: 300_000,
+    // Calls that arrive on open connections while the server drains are still answered.
+    return503OnClosing: false,
+    frameworkErrors: sendError,
+  });
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
+  app.setValidatorCompiler(({ schema }) => (input) => ({ value: parseInput(schema, input) }));
+  app.setSerializerCompiler(() => JSON.stringify);
+  app.removeContentTypeParser('text/plain');
+  return app;
+}
+
+function sendError(error, request, reply) {
+  const { status, body } = describeError(error, request.log);
+  return reply.code(status).send(body);
+}
+
+function securityHeaders(settings) {
+  const secure = settings.publicUrl?.startsWith('https:') ?? false;
+  return {
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        frameSrc: ["'self'", 'blob:'],
+        objectSrc: ['blob:'],
+        fontSrc: ["'self'", 'data:'],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        // Some browsers do not count a page's own WebSocket as 'self'.
+        connectSrc: ["'self'", 'blob:', 'data:', ownSocket(secure)],
+        upgradeInsecureRequests: secure ? [] : null,
+      },
+    },
+    // Browsers ignore or complain about these over plain http, as on a LAN.
+    strictTransportSecurity: secure,
+    crossOriginOpenerPolicy: secure && { policy: 'same-origin-allow-popups' },
+    originAgentCluster: secure,
+  };
+}
+
+const ownSocket =
+  (secure) =>
+  ({ headers: { host = '' } }) =>
+    /^[\w.-]+(:\d+)?$/.test(host) ? `${secure ? 'wss' : 'ws'}://${host}` : '';
+
+/** Puts every route added afterwards behind sign-in, its roles and its rate limit. */
+export async function guardRoutes(app, { settings, authenticate }) {
+  app.decorateRequest('user', null);
+  await app.register(helmet, securityHeaders(settings));
+
+  app.addHook('onRoute', (options) => {
+    const { limit } = options.config ?? {};
+    if (limit) {
+      options.config.rateLimit = { max: scaled(settings, limit.max), timeWindow: limit.window };
+    }
+    const { handler } = options;
+    if (options.schema && !options.schema.response) {
+      options.handler = async (request, reply) =>
+        (await handler(request, reply)) ?? reply.code(204).send();
+    }
+  });
+  await app.register(rateLimit, {
+    global: false,
+    keyGenerator: (request) => request.user?.id ?? request.ip,
+    errorResponseBuilder: (_request, { after }) => tooMany(`Too many tries. Try again in ${after}`),
+  });
+
+  app.addHook('onRequest', async (request) => {
+    const { headers, params } = request;
+    // Clients often label an empty body, which is then no body of that type.
+    if (!headers['transfer-encoding'] && !Number(headers['content-length'])) {
+      delete headers['content-type'];
+    }
+    if (request.is404) return;
+
+    const { roles = EVERY_ROLE } = request.routeOptions.config;
+    if (roles !== ANYONE) {
+      request.user = await authenticate(/^Bearer +(\S+)$/i.exec(headers.authorization)?.[1]);
+      const { role } = request.user;
+      if (roles !== SIGNED_IN && !roles.includes(role)) {
+        throw forbidden(role ? 'Your account cannot do this' : 'Choose Passenger or Driver first');
+      }
+    }
+    for (const name in params) {
+      if (name !== '*' && !id.safeParse(params[name]).success) throw notFound();
+    }
+  });
+}

@@ -1,0 +1,40 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import fastifyStatic from '@fastify/static';
+import { ANYONE } from './http.js';
+
+const BUILD = fileURLToPath(new URL('../../../app/dist', import.meta.url));
+const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+const FILE_NAME = /\.\w{2,5}$/;
+const open = { config: { roles: ANYONE } };
+
+export const hasWebApp = () => existsSync(join(BUILD, 'index.html'));
+
+/** Serves the web build under /app/. A path that names no file is one of the app's screens. */
+export async function serveWebApp(app) {
+  for (const path of ['/', '/app']) {
+    app.get(path, open, (_request, reply) => reply.redirect('/app/'));
+  }
+  if (!hasWebApp()) {
+    app.get('/app/*', open, (_request, reply) =>
+      reply.code(404).send('The API is running, but the web app has not been built.'),
+    );
+    return;
+  }
+
+  await app.register(fastifyStatic, {
+    root: BUILD,
+    serve: false,
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders: (reply, path) =>
+      reply.header(
+        'cache-control',
+        HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+      ),
+  });
+  app.get('/app/*', open, ({ params }, reply) =>
+    reply.sendFile(FILE_NAME.test(params['*']) ? params['*'] : 'index.html'),
+  );
+}

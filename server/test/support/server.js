@@ -1,0 +1,84 @@
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { simpleParser } from 'mailparser';
+import { createAdmin } from '../../src/accounts/index.js';
+import { mailFolder } from '../../src/platform/mail/transport.js';
+import { readSettings } from '../../src/platform/settings.js';
+import { start } from '../../src/start.js';
+import { contractChecks } from './contracts.js';
+import { freshPostgresDatabase } from './database.js';
+import { logIn, PASSWORD } from './people.js';
+
+/** The mail saved so far, oldest first, as `{to, subject, text, html}`. */
+async function readMails(folder) {
+  const names = await readdir(folder).catch(() => []);
+  const files = names.filter((name) => name.endsWith('.eml')).sort();
+  return Promise.all(
+    files.map(async (name) => {
+      const { to, subject, text, html } = await simpleParser(await readFile(join(folder, name)));
+      return { to: to.text, subject, text, html };
+    }),
+  );
+}
+
+/**
+ * The real server on a free loopback port, with data of its own. `settings` are environment
+ * variables. Every reply and event is checked against its contract.
+ */
+export async function startServer({ settings = {} } = {}) {
+  const dataDir = await mkdtemp(join(tmpdir(), 'private-driver-'));
+  const database = settings.DATABASE_URL ? null : await freshPostgresDatabase();
+  const environment = {
+    PORT: 0,
+    DATA_DIR: dataDir,
+    DATABASE_URL: database?.url,
+    RATE_LIMIT_SCALE: 1000,
+    LOG_LEVEL: 'error',
+    ...settings,
+  };
+
+  let offset = 0;
+  const clock = { now: () => Date.now() + offset, advance: (ms) => void (offset += ms) };
+  const breaches = [];
+  const options = { clock, ...contractChecks((error) => breaches.push(error)) };
+  const cleanUps = [];
+  let running = await start(readSettings(environment), options);
+  environment.PORT = new URL(running.url).port;
+  let admin;
+
+  const server = {
+    url: running.url,
+    environment,
+    clock,
+    get context() {
+      return running.context;
+    },
+    async mails() {
+      await running.context.outbox.sendDue();
+      return readMails(mailFolder(running.context.settings));
+    },
+    runHourlyJob: () => running.context.jobs.runHourly(),
+    /** An administrator, signed in. */
+    admin() {
+      const account = { email: 'admin@example.com', password: PASSWORD };
+      admin ??= createAdmin(running.context, account).then(() => logIn(server, account));
+      return admin;
+    },
+    /** Stops and starts again with the same port and data. `whileDown` runs in the gap. */
+    async restart(whileDown) {
+      await running.stop();
+      await whileDown?.();
+      running = await start(readSettings(environment), options);
+    },
+    onStop: (cleanUp) => cleanUps.push(cleanUp),
+    async stop() {
+      await running.stop();
+      for (const cleanUp of cleanUps) await cleanUp();
+      await database?.drop();
+      await rm(dataDir, { recursive: true, force: true });
+      if (breaches.length) throw breaches[0];
+    },
+  };
+  return server;
+}
