@@ -194,7 +194,7 @@ const TABLES = {
     providerRef: 'text? unique',
     payee: 'text?',
     approvalUrl: 'text?',
-    captureKey: 'text',
+    captureKey: 'text?',
     status: 'text',
     createdAt: 'bigint',
   },
@@ -258,7 +258,7 @@ const INDEXES = [
   ['messages', ['senderId', 'clientKey'], { unique: true }],
   ['messages', ['requestId', 'driverId', 'seq']],
   ['messages', ['recipientId', 'requestId', 'driverId'], { where: '"readAt" is null' }],
-  ['reviews', ['driverId', 'seq']],
+  ['reviews', ['driverId', 'seq', 'stars']],
   ['reviews', ['passengerId']],
 ];
 

@@ -1,5 +1,7 @@
 import { serverInfoReply } from '#core';
 import { authenticate, registerAccounts } from './accounts/index.js';
+import { registerChat } from './chat/index.js';
+import { registerPayments } from './payments/index.js';
 import { systemClock } from './platform/clock.js';
 import { openDatabase } from './platform/database/index.js';
 import { ANYONE, createHttpServer, guardRoutes, route } from './platform/http.js';
@@ -8,9 +10,10 @@ import { createLimits } from './platform/limits.js';
 import { createOutbox } from './platform/mail/outbox.js';
 import { createRealtime } from './platform/realtime.js';
 import { serveWebApp } from './platform/webApp.js';
+import { registerReviews } from './reviews/index.js';
 
 /** Each is `(app, context)`, and adds its routes, socket events, jobs and hooks. */
-const MODULES = [registerAccounts];
+const MODULES = [registerAccounts, registerChat, registerReviews, registerPayments];
 
 /**
  * Assembles the server, and listens to nothing. The demo and the tests pass the options:

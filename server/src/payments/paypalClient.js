@@ -38,6 +38,7 @@ function summarise({ id, status, links = [], purchaseUnits = [] }) {
 /** The Orders v2 calls of Pay Now. Each gives `{id, status, approvalUrl, captures}`. */
 export function createPaypalClient({ clientId, clientSecret, baseUrl, timeoutMs }) {
   let connection;
+  const capturesUnderWay = new Map();
 
   // The SDK takes half a second and 30 MB to load, which a server that takes no payment saves.
   async function connect() {
@@ -103,7 +104,14 @@ export function createPaypalClient({ clientId, clientSecret, baseUrl, timeoutMs 
         throw new PaypalUnavailable(error.message);
       }),
 
-    captureOrder: (id, key) =>
-      call('captureOrder', { id, paypalRequestId: key, prefer: WHOLE_ORDER, body: {} }),
+    /** The app and the return page often ask at the same moment, and then share one call. */
+    captureOrder(id, key) {
+      if (!capturesUnderWay.has(key)) {
+        const options = { id, paypalRequestId: key, prefer: WHOLE_ORDER, body: {} };
+        const capture = call('captureOrder', options).finally(() => capturesUnderWay.delete(key));
+        capturesUnderWay.set(key, capture);
+      }
+      return capturesUnderWay.get(key);
+    },
   };
 }

@@ -15,7 +15,7 @@ export const transportTo = (baseUrl, timeoutMs) =>
     const signal = AbortSignal.timeout(timeoutMs);
 
     async function tryOnce() {
-      const response = await fetch(baseUrl.replace(/\/+$/, '') + pathname + search, {
+      const response = await fetch(baseUrl + pathname + search, {
         method,
         headers: headers.toJSON(),
         body: data,

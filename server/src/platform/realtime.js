@@ -38,7 +38,11 @@ export function createRealtime(app, { settings, log, authenticate, onEvent }) {
   const handlers = new Map();
   io.on('connection', (socket) => {
     socket.join(socket.data.rooms);
-    socket.onAny(async (event, ...values) => {
+    // One socket's events are answered one by one, so that chat lines keep their order.
+    let latest = Promise.resolve();
+    socket.onAny((...event) => (latest = latest.then(() => answer(...event))));
+
+    async function answer(event, ...values) {
       const acknowledge = typeof values.at(-1) === 'function' ? values.pop() : () => {};
       if (!handlers.has(event)) return;
       try {
@@ -48,7 +52,7 @@ export function createRealtime(app, { settings, log, authenticate, onEvent }) {
         const { code, message } = describeError(error, log).body;
         acknowledge({ error: { code, message } });
       }
-    });
+    }
   });
 
   return {

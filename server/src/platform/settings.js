@@ -9,6 +9,7 @@ const webAddress = (example) =>
   address(/^https?$/, example).transform((url) => url.replace(/\/+$/, ''));
 const BAD_PORT = 'must be a whole number from 0 to 65535';
 const BAD_SCALE = 'must be a number above 0';
+const BAD_TIMEOUT = 'must be a whole number of milliseconds, at most 120000';
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info'];
 
 const trustProxy = z.union(
@@ -52,6 +53,12 @@ const environment = z
     PAYPAL_BASE_URL: webAddress('https://api-m.sandbox.paypal.com').default(
       'https://api-m.paypal.com',
     ),
+    PAYPAL_TIMEOUT_MS: z.coerce
+      .number(BAD_TIMEOUT)
+      .int(BAD_TIMEOUT)
+      .min(1, BAD_TIMEOUT)
+      .max(120_000, BAD_TIMEOUT)
+      .default(8000),
     RATE_LIMIT_SCALE: z.coerce.number(BAD_SCALE).positive(BAD_SCALE).default(1),
     LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('warn'),
   })
@@ -85,6 +92,7 @@ export function readSettings(variables) {
           clientId: env.PAYPAL_CLIENT_ID,
           clientSecret: env.PAYPAL_CLIENT_SECRET,
           baseUrl: env.PAYPAL_BASE_URL,
+          timeoutMs: env.PAYPAL_TIMEOUT_MS,
         }
       : null,
     rateLimitScale: env.RATE_LIMIT_SCALE,

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { simpleParser } from 'mailparser';
 import { createAdmin } from '../../src/accounts/index.js';
+import { startPaypalStandIn } from '../../src/demo/paypal/index.js';
 import { mailFolder } from '../../src/platform/mail/transport.js';
 import { readSettings } from '../../src/platform/settings.js';
 import { start } from '../../src/start.js';
@@ -24,17 +25,20 @@ async function readMails(folder) {
 
 /**
  * The real server on a free loopback port, with data of its own. `settings` are environment
- * variables. Every reply and event is checked against its contract.
+ * variables, and `paypal` starts the PayPal stand-in as `server.paypal`. Every reply and event is
+ * checked against its contract.
  */
-export async function startServer({ settings = {} } = {}) {
+export async function startServer({ settings = {}, paypal = false } = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'private-driver-'));
   const database = settings.DATABASE_URL ? null : await freshPostgresDatabase();
+  const standIn = paypal ? await startPaypalStandIn() : null;
   const environment = {
     PORT: 0,
     DATA_DIR: dataDir,
     DATABASE_URL: database?.url,
     RATE_LIMIT_SCALE: 1000,
     LOG_LEVEL: 'error',
+    ...standIn?.settings,
     ...settings,
   };
 
@@ -50,6 +54,7 @@ export async function startServer({ settings = {} } = {}) {
   const server = {
     url: running.url,
     environment,
+    paypal: standIn,
     clock,
     get context() {
       return running.context;
@@ -75,6 +80,7 @@ export async function startServer({ settings = {} } = {}) {
     async stop() {
       await running.stop();
       for (const cleanUp of cleanUps) await cleanUp();
+      await standIn?.stop();
       await database?.drop();
       await rm(dataDir, { recursive: true, force: true });
       if (breaches.length) throw breaches[0];

@@ -1,0 +1,2 @@
+export { eraseMessagesOf } from './messages.js';
+export { registerChat } from './routes.js';

@@ -1,0 +1,43 @@
+import { tripTitle } from '#core';
+import { isActive } from '../accounts/index.js';
+import { prepared } from '../platform/database/index.js';
+import { notFound } from '../platform/errors.js';
+
+// A thread is not stored: it exists between a request's passenger and each driver who has quoted.
+
+const threadWithPeer = prepared((db, $) =>
+  db
+    .selectFrom('quotes')
+    .innerJoin('requests', 'requests.id', 'quotes.requestId')
+    .innerJoin('users as peer', (join) =>
+      join.on('peer.id', '=', (eb) =>
+        eb
+          .case()
+          .when('requests.passengerId', '=', $('userId'))
+          .then(eb.ref('quotes.driverId'))
+          .when('quotes.driverId', '=', $('userId'))
+          .then(eb.ref('requests.passengerId'))
+          .end(),
+      ),
+    )
+    .select(['requests.type', 'requests.fromName', 'requests.toName', 'requests.durationHours'])
+    .select(['peer.id', 'peer.displayName', 'peer.suspendedAt', 'peer.deletedAt'])
+    .where('quotes.requestId', '=', $('requestId'))
+    .where('quotes.driverId', '=', $('driverId')),
+);
+
+/** The `threadReply` and `peerId` of a thread that the user is a party to. */
+export async function openThread(executor, user, { requestId, driverId }) {
+  const [row] = await threadWithPeer(executor, { requestId, driverId, userId: user.id });
+  if (!row) throw notFound('chat');
+  return {
+    peerId: row.id,
+    thread: {
+      requestId,
+      driverId,
+      peerName: row.displayName,
+      peerAvailable: isActive(row),
+      tripTitle: tripTitle(row),
+    },
+  };
+}
