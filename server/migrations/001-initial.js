@@ -18,6 +18,7 @@ const TABLES = {
     deletedAt: 'bigint?',
     createdAt: 'bigint',
   },
+  userWords: { word: 'text in byte order', userSeq: 'bigint' },
   sessions: {
     tokenHash: 'text primary key',
     userId: 'text references users (id)',
@@ -61,6 +62,7 @@ const TABLES = {
     paypalId: 'text?',
     status: "text default 'draft'",
     statusReason: 'text?',
+    statusBeforeSuspension: 'text?',
     waitingSince: 'bigint?',
     ratingSum: 'integer default 0',
     ratingCount: 'integer default 0',
@@ -223,15 +225,17 @@ const TABLES = {
 };
 
 const COMPOUND_KEYS = {
+  userWords: ['word', 'userSeq'],
   fileContents: ['fileId', 'size'],
   favourites: ['passengerId', 'driverId'],
   recipients: ['requestSeq', 'driverSeq'],
 };
 
 /** SQLite keeps these small rows inside their primary key, which saves a lookup. */
-const KEY_ORDERED = ['sessions', 'attempts', 'favourites', 'recipients'];
+const KEY_ORDERED = ['userWords', 'sessions', 'attempts', 'favourites', 'recipients'];
 
 const INDEXES = [
+  ['userWords', ['userSeq']],
   ['sessions', ['userId']],
   ['outbox', ['dueAt']],
   ['files', ['ownerId']],
@@ -295,6 +299,7 @@ export async function up(db, { postgres }) {
 
 function columnType(type, postgres) {
   if (type === 'sequence') return postgres ? 'bigserial primary key' : 'integer primary key';
+  if (type === 'text in byte order') return `text ${postgres ? 'collate "C"' : ''} not null`;
   const declared = type.includes('?') ? type.replace('?', '') : `${type} not null`;
   return postgres ? declared : declared.replace('bytea', 'blob');
 }

@@ -2,6 +2,8 @@ import { serverInfoReply } from '#core';
 import { authenticate, registerAccounts } from './accounts/index.js';
 import { registerChat } from './chat/index.js';
 import { registerPayments } from './payments/index.js';
+import { registerDrivers } from './drivers/index.js';
+import { registerFavourites } from './favourites/index.js';
 import { systemClock } from './platform/clock.js';
 import { openDatabase } from './platform/database/index.js';
 import { ANYONE, createHttpServer, guardRoutes, route } from './platform/http.js';
@@ -13,7 +15,14 @@ import { serveWebApp } from './platform/webApp.js';
 import { registerReviews } from './reviews/index.js';
 
 /** Each is `(app, context)`, and adds its routes, socket events, jobs and hooks. */
-const MODULES = [registerAccounts, registerChat, registerReviews, registerPayments];
+const MODULES = [
+  registerAccounts,
+  registerDrivers,
+  registerFavourites,
+  registerChat,
+  registerReviews,
+  registerPayments,
+];
 
 /**
  * Assembles the server, and listens to nothing. The demo and the tests pass the options:
@@ -34,8 +43,20 @@ export async function buildApp(settings, options = {}) {
     onCode,
     jobs: createJobs(log),
     authenticate: (token) => authenticate(db, token),
-    // Run inside the transaction: roleChosen(trx, user, inviteCode) and kindChanged(trx, user).
-    hooks: { roleChosen: [], kindChanged: [] },
+    // Modules add to these. Each runs inside the transaction of the change that it follows.
+    hooks: {
+      // (trx, user, inviteCode)
+      roleChosen: [],
+      // (trx, user, the user's row before)
+      kindChanged: [],
+      suspended: [],
+      restored: [],
+      deleted: [],
+      // (trx, driverId)
+      driverRejected: [],
+      // (trx, driverId, vehicleId), which throws to keep the vehicle
+      removingVehicle: [],
+    },
   };
   context.limits = createLimits(context);
   context.outbox = createOutbox(context);

@@ -1,5 +1,4 @@
 export { createAdmin } from './passwords.js';
 export { registerAccounts } from './routes.js';
-export { authenticate } from './sessions.js';
-export { markDeleted, markRestored, markSuspended } from './standing.js';
-export { isActive, lockUser, showUser, userById } from './users.js';
+export { authenticate, refuseSuspended } from './sessions.js';
+export { isActive, lockAccount, lockUser, showUser, userById } from './users.js';

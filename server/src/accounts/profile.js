@@ -14,6 +14,6 @@ export const editProfile = ({ db, hooks }, caller, { inviteCode, ...changes }) =
     const user = await updateUser(trx, caller.id, { role, displayName, phone, kind });
     if (role !== before.role)
       for (const hook of hooks.roleChosen) await hook(trx, user, inviteCode);
-    if (kind !== before.kind) for (const hook of hooks.kindChanged) await hook(trx, user);
+    if (kind !== before.kind) for (const hook of hooks.kindChanged) await hook(trx, user, before);
     return showUser(user);
   });

@@ -12,6 +12,7 @@ import {
 import { notSignedIn } from '../platform/errors.js';
 import { ANYONE, route, SIGNED_IN } from '../platform/http.js';
 import { forgetExpiredCodes, requestCode, verifyCode } from './codes.js';
+import { registerManagement } from './management.js';
 import { changePassword, logIn, signUp } from './passwords.js';
 import { editProfile } from './profile.js';
 import { endSession } from './sessions.js';
@@ -45,6 +46,7 @@ export function registerAccounts(app, context) {
     route({ roles, body: passwordBody, reply: sessionReply, limit }),
     ({ user, body }) => changePassword(context, user, body),
   );
+  registerManagement(app, context);
 
   context.jobs.hourly('forget expired codes', () => forgetExpiredCodes(context));
 }

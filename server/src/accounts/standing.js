@@ -17,7 +17,7 @@ export async function markRestored(context, trx, userId) {
 
 /** Leaves a row named "Deleted user" for quotes and bookings to point to. `user` is its row. */
 export async function markDeleted(context, trx, user) {
-  await updateUser(trx, user.id, {
+  const deleted = await updateUser(trx, user.id, {
     email: null,
     passwordHash: null,
     phone: null,
@@ -27,4 +27,5 @@ export async function markDeleted(context, trx, user) {
   await endSessions(context, trx, user.id);
   await trx.deleteFrom('signInCodes').where('email', '=', user.email).execute();
   await context.outbox.discardFor(trx, user);
+  return deleted;
 }

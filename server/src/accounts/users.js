@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isoTime } from '../platform/clock.js';
 import { lockRows } from '../platform/database/index.js';
 import { notSignedIn } from '../platform/errors.js';
+import { indexUser } from './searchWords.js';
 
 export const DELETED_NAME = 'Deleted user';
 
@@ -26,18 +27,35 @@ export const userByEmail = (executor, email) =>
 export const userById = (executor, id) =>
   executor.selectFrom('users').selectAll().where('id', '=', id).where('deletedAt', 'is', null);
 
-/** The caller's row, held against suspension, deletion and other edits until `trx` ends. */
-export const lockUser = (trx, id) =>
-  userById(trx, id).$call(lockRows(trx)).executeTakeFirstOrThrow(notSignedIn);
+/** A user's row, if there is one, held against suspension, deletion and edits until `trx` ends. */
+export const lockAccount = (trx, id) => userById(trx, id).$call(lockRows(trx)).executeTakeFirst();
+
+/** The same for the caller, who may have been deleted since the call began. */
+export async function lockUser(trx, id) {
+  const user = await lockAccount(trx, id);
+  if (!user) throw notSignedIn();
+  return user;
+}
 
 /** The new user's row, or undefined when the address is taken. */
-export const insertUser = ({ clock }, executor, fields) =>
-  executor
+export async function insertUser({ clock }, executor, fields) {
+  const user = await executor
     .insertInto('users')
     .values({ id: randomUUID(), kind: 'private', createdAt: clock.now(), ...fields })
     .onConflict((clash) => clash.column('email').doNothing())
     .returningAll()
     .executeTakeFirst();
+  if (user) await indexUser(executor, user);
+  return user;
+}
 
-export const updateUser = (executor, id, changes) =>
-  executor.updateTable('users').set(changes).where('id', '=', id).returningAll().executeTakeFirst();
+export async function updateUser(executor, id, changes) {
+  const user = await executor
+    .updateTable('users')
+    .set(changes)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await indexUser(executor, user);
+  return user;
+}

@@ -1,2 +1,2 @@
-export { eraseReviewsOf, listReviews, ratingSpreadOf, reviewOf } from './reviews.js';
+export { listReviews, ratingSpreadOf, reviewOf } from './reviews.js';
 export { registerReviews } from './routes.js';

@@ -39,6 +39,10 @@ export async function ratingSpreadOf(executor, driverId) {
   return spread;
 }
 
-/** Erases the words of a passenger who is being deleted. Their stars stay in the average. */
-export const eraseReviewsOf = (trx, userId) =>
-  trx.updateTable('reviews').set({ text: '' }).where('passengerId', '=', userId).execute();
+/** Erases the words by or about someone who is being deleted. The stars stay in the average. */
+export const eraseReviewsOf = (trx, { id, role }) =>
+  trx
+    .updateTable('reviews')
+    .set({ text: '' })
+    .where(role === 'driver' ? 'driverId' : 'passengerId', '=', id)
+    .execute();

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { DAY } from '#core';
+import { DAY, DRIVER_DOCUMENTS, VEHICLE_DOCUMENTS } from '#core';
 import { createClient } from './client.js';
+import { form, JPEG, uploadDocument } from './uploads.js';
 
 export const PASSWORD = 'a test password';
 
@@ -31,6 +32,50 @@ export const createPassenger = (server, overrides) =>
     phone: '+393331234567',
     ...overrides,
   });
+
+export const SALOON = { make: 'Mercedes-Benz', model: 'E-Class', seats: 4, luggage: 4 };
+
+/**
+ * A driver with a complete profile, taken as far as `status`. `vehicles` are parts of a vehicle's
+ * body, and every document expires on `expiresOn`. Other fields go to sign-up.
+ */
+export async function createDriver(server, options = {}) {
+  const {
+    status = 'approved',
+    areas = [{ level: 'province', placeCode: ROMA_PROVINCE }],
+    vehicles = [SALOON],
+    expiresOn = '2099-12-31',
+    paypalId,
+    ...account
+  } = options;
+  const driver = await signUp(server, {
+    role: 'driver',
+    displayName: 'Test Driver',
+    phone: '+393477654321',
+    ...account,
+  });
+
+  const fleet = [];
+  const papers = DRIVER_DOCUMENTS.map((type) => ({ type }));
+  for (const vehicle of vehicles) {
+    fleet.push(await driver.post('/driver/vehicles', { ...SALOON, ...vehicle }));
+    papers.push(...VEHICLE_DOCUMENTS.map((type) => ({ type, vehicleId: fleet.at(-1).id })));
+  }
+  await Promise.all([
+    driver.patch('/driver', { paypalId }),
+    driver.put('/driver/areas', { areas }),
+    driver.post('/driver/photo', form(JPEG)),
+    ...papers.map((paper) => uploadDocument(driver, { ...paper, expiresOn })),
+  ]);
+
+  if (status !== 'draft') await driver.post('/driver/submit');
+  const decide = async (path, body) => (await server.admin()).post(`/admin/${path}`, body);
+  const reason = 'A test reason';
+  if (status === 'rejected') await decide(`drivers/${driver.id}/reject`, { reason });
+  if (['approved', 'suspended'].includes(status)) await decide(`drivers/${driver.id}/approve`);
+  if (status === 'suspended') await decide(`users/${driver.id}/suspend`, { reason });
+  return { ...driver, vehicles: fleet };
+}
 
 /** The body of a transfer from Roma to Positano in three days, for the province of Roma. */
 export const requestFields = (server, overrides) => ({

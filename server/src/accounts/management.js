@@ -1,0 +1,80 @@
+import { managedUserReply, pageOf, reasonBody, userSearchQuery } from '#core';
+import { isoTime } from '../platform/clock.js';
+import { transact } from '../platform/database/index.js';
+import { conflict, notFound } from '../platform/errors.js';
+import { route, SIGNED_IN } from '../platform/http.js';
+import { readPage } from '../platform/paging.js';
+import { matching } from './searchWords.js';
+import { markDeleted, markRestored, markSuspended } from './standing.js';
+import { isActive, lockAccount, lockUser, showUser } from './users.js';
+
+// Finding, suspending, restoring and deleting accounts. The other modules do their part through
+// hooks, in the same transaction.
+
+const showManaged = (user) => ({
+  ...showUser(user),
+  suspendedAt: isoTime(user.suspendedAt),
+  suspensionReason: user.suspensionReason,
+});
+
+async function findUsers({ db }, { q, cursor }) {
+  const users = db.selectFrom('users').selectAll().where('deletedAt', 'is', null);
+  const { rows, nextCursor } = await readPage(users.$call(matching(q)), {
+    cursor,
+    keys: { seq: 'number' },
+  });
+  return { items: rows.map(showManaged), nextCursor };
+}
+
+const manage = ({ db }, userId, change) =>
+  transact(db, async (trx) => {
+    const before = await lockAccount(trx, userId);
+    if (!before) throw notFound('account');
+    return showManaged(await change(trx, before));
+  });
+
+/** Suspending again only changes the reason. */
+function suspend(context, caller, userId, { reason }) {
+  if (caller.id === userId) throw conflict('own_account', 'You cannot suspend your own account');
+  return manage(context, userId, async (trx, before) => {
+    const user = await markSuspended(context, trx, userId, reason);
+    if (isActive(before)) for (const hook of context.hooks.suspended) await hook(trx, user, before);
+    return user;
+  });
+}
+
+const restore = (context, userId) =>
+  manage(context, userId, async (trx, before) => {
+    if (isActive(before)) return before;
+    const user = await markRestored(context, trx, userId);
+    for (const hook of context.hooks.restored) await hook(trx, user, before);
+    return user;
+  });
+
+const deleteAccount = (context, userId) =>
+  transact(context.db, async (trx) => {
+    const before = await lockUser(trx, userId);
+    const user = await markDeleted(context, trx, before);
+    for (const hook of context.hooks.deleted) await hook(trx, user, before);
+  });
+
+export function registerManagement(app, context) {
+  app.delete('/me', route({ roles: SIGNED_IN }), ({ user }) => deleteAccount(context, user.id));
+
+  const roles = ['admin'];
+  app.get(
+    '/admin/users',
+    route({ roles, query: userSearchQuery, reply: pageOf(managedUserReply) }),
+    ({ query }) => findUsers(context, query),
+  );
+  app.post(
+    '/admin/users/:userId/suspend',
+    route({ roles, body: reasonBody, reply: managedUserReply }),
+    ({ user, params, body }) => suspend(context, user, params.userId, body),
+  );
+  app.post(
+    '/admin/users/:userId/restore',
+    route({ roles, reply: managedUserReply }),
+    ({ params }) => restore(context, params.userId),
+  );
+}
