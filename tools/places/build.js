@@ -1,25 +1,26 @@
 // Writes core/src/places/data. See docs/places.md.
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
+import { ROLE } from '../../core/src/places/search/key-index.js';
 import { countries, provinces, regions, regionsByPostcode } from './areas.js';
 import { places } from './curated-places.js';
 import { buildIndex } from './search-index.js';
 import { lakeShapes, neighbourShapes, provinceShapes } from './shapes.js';
+import { placeTable, stationPositions } from './table.js';
 import { municipalities } from './towns.js';
 
-const KINDS = ['municipality', 'locality', 'airport', 'station', 'port', 'foreign'];
 const MAP_TOWN_COUNT = 150;
 
 const dataFile = (name) => new URL(`../../core/src/places/data/${name}.js`, import.meta.url);
-const thousandths = ({ lat, lng }) => [Math.round(lat * 1000), Math.round(lng * 1000)];
 
 // Requests and drafts store ids, so a rebuild may add ids but must not lose or repeat one.
 async function checkIds() {
   const ids = new Set(places.map(({ id }) => id));
   if (ids.size !== places.length) throw new Error('Two places have the same id');
   if (!existsSync(dataFile('places'))) return;
-  const { PLACES } = await import(dataFile('places'));
-  const lost = PLACES.match(/^[^|]+/gm).filter((id) => !ids.has(id));
+  const { placeCount, recordAt } = await import('../../core/src/places/directory.js');
+  const before = Array.from({ length: placeCount() }, (_, row) => recordAt(row).place.id);
+  const lost = before.filter((id) => !ids.has(id));
   if (lost.length > 0) throw new Error(`These ids would be lost: ${lost.join(', ')}`);
 }
 
@@ -31,7 +32,7 @@ function write(name, credit, values) {
   console.log(`${name}.js: ${(gzipSync(readFileSync(dataFile(name))).length / 1000).toFixed()} KB`);
 }
 
-// Tables keep one row a line, so that a rebuild shows as a readable diff.
+// Like JSON, but with one row a line.
 function literal(value) {
   if (typeof value === 'string') return `\`${value.replace(/[`\\$]/g, '\\$&')}\``;
   if (Array.isArray(value)) return `[\n${value.map((row) => JSON.stringify(row)).join(',\n')}\n]`;
@@ -44,14 +45,11 @@ function literal(value) {
     .join(',\n')}\n}`;
 }
 
-function placeLine(place) {
-  const { id, kind, name, parent, weight, size } = place;
-  const position = kind === 'station' ? ['', ''] : thousandths(place);
-  return [id, KINDS.indexOf(kind), name, parent, ...position, weight, size].join('|');
-}
-
 const searchNames = ({ name, names }, isMinor) =>
-  [name, ...names].map((text) => ({ text, isMinor }));
+  [name, ...names].map((text, i) => ({
+    text,
+    role: isMinor ? ROLE.minorName : i === 0 ? ROLE.name : ROLE.otherName,
+  }));
 
 const placeEntry = (place) => ({
   code: place.code,
@@ -76,14 +74,13 @@ write('areas', 'Data: ISTAT (CC BY 3.0 IT).', {
   AREAS: areas.map((area) => ({ ...area, names: undefined })),
   REGIONS_BY_POSTCODE: regionsByPostcode,
 });
-write('places', 'Data: ISTAT (CC BY 3.0 IT), GeoNames (CC BY 4.0), OurAirports.', {
-  KINDS,
-  PLACES: places.map(placeLine).join('\n'),
-});
+write(
+  'places',
+  'Data: ISTAT (CC BY 3.0 IT), GeoNames (CC BY 4.0), OurAirports.',
+  placeTable(places),
+);
 write('stations', 'Data: Trainline, under the Open Database License 1.0.', {
-  STATION_POSITIONS: Object.fromEntries(
-    places.filter(({ kind }) => kind === 'station').map((row) => [row.id, thousandths(row)]),
-  ),
+  STATION_POSITIONS: stationPositions(places),
 });
 write('search-index', 'Data: ISTAT (CC BY 3.0 IT), GeoNames (CC BY 4.0).', {
   PLACE_INDEX: buildIndex(places.map(placeEntry)),

@@ -1,7 +1,9 @@
 // Adds what no source has: everyday names, resorts, terminals and places abroad.
 import { distanceKm } from '../../core/src/places/distance.js';
+import { ROLE } from '../../core/src/places/search/key-index.js';
+import { slug } from '../../core/src/places/search/normalise.js';
 import { countries } from './areas.js';
-import { plain, sizeOf, slug } from './names.js';
+import { plain, sizeOf, wordsOf } from './names.js';
 import { curatedRows, items, packageJson, position, settlements, trainline } from './sources.js';
 import { localities, municipalities, municipalityNamed } from './towns.js';
 
@@ -28,9 +30,11 @@ for (const [label, weight, names] of curatedRows('municipalities')) {
 for (const [name, label, weight, where, names] of curatedRows('localities')) {
   const town = municipalityNamed(label);
   const known = [name, ...items(names)].map(plain);
-  let place = localities.find((row) => row.parent === town.id && known.includes(plain(row.name)));
+  let place = known
+    .map((text) => localities.find((row) => row.parent === town.id && plain(row.name) === text))
+    .find(Boolean);
   if (!place) {
-    place = { id: `${town.id}-${slug(name)}`, kind: 'locality', parent: town.id, names: [] };
+    place = { kind: 'locality', parent: town.id, names: [] };
     Object.assign(place, near(town, required(position(where), name), name));
     localities.push(place);
   }
@@ -38,6 +42,8 @@ for (const [name, label, weight, where, names] of curatedRows('localities')) {
   Object.assign(place, { name, weight: Number(weight), isKnown: true });
   place.names.push(...items(names));
 }
+
+for (const place of localities) place.id = `${place.parent}-${slug(place.name)}`;
 
 const foreignTowns = curatedRows('abroad').map(([name, country, weight, names, where]) => {
   const known = [name, ...items(names)].map(plain);
@@ -57,7 +63,14 @@ const foreignTowns = curatedRows('abroad').map(([name, country, weight, names, w
 });
 
 const towns = [...municipalities, ...foreignTowns];
-const townNames = new Set(towns.flatMap((town) => [town.name, ...town.names]).map(plain));
+
+// "Monterosso al Mare" gives "monterosso", "monterossoal" and "monterossoalmare".
+const beginningsOf = (name) => wordsOf(name).map((_, i, words) => words.slice(0, i + 1).join(''));
+const townNames = new Set(
+  [...towns, ...localities.filter(({ isKnown }) => isKnown)]
+    .flatMap((town) => [town.name, ...town.names])
+    .flatMap(beginningsOf),
+);
 
 // "Venezia Marco Polo" is also "Venice Marco Polo" and "Venedig Marco Polo".
 function inOtherLanguages(name) {
@@ -70,14 +83,16 @@ function inOtherLanguages(name) {
 // with "!" means the terminal first, as Fiumicino does.
 function terminal(kind, id, name, { parent, point, weight, names }) {
   const given = [name.replace(/ (Airport|Station|Port)$/, ''), ...items(names)];
-  const all = given.flatMap((text) => [text, ...inOtherLanguages(text)]);
+  const roleOf = (text, i) => {
+    if (!text.endsWith('!') && townNames.has(plain(text))) return ROLE.minorName;
+    return i === 0 ? ROLE.name : ROLE.otherName;
+  };
   return {
     ...{ id: `${kind}-${slug(id)}`, kind, name, parent, ...point },
     ...{ weight: Number(weight), size: SIZE_OF_A_LANDMARK },
-    searchNames: all.map((text) => ({
-      text,
-      isMinor: !text.endsWith('!') && townNames.has(plain(text)),
-    })),
+    searchNames: given.flatMap((text, i) =>
+      [text, ...inOtherLanguages(text)].map((each) => ({ text: each, role: roleOf(each, i) })),
+    ),
   };
 }
 

@@ -1,28 +1,28 @@
 // Turns names into the sorted keys that core/src/places/search/key-index.js reads.
 import { ROLE, ROLE_COUNT } from '../../core/src/places/search/key-index.js';
-import { keyWord } from '../../core/src/places/search/normalise.js';
-import { wordsOf } from './names.js';
+
+import { keyOf, plain } from './names.js';
 
 const withoutUmlauts = (name) =>
   name.replaceAll('ä', 'ae').replaceAll('ö', 'oe').replaceAll('ü', 'ue');
 
 // "Santa Maria del Cedro" gives "santamariadelcedro", "san maria cedro", "maria cedro" and "cedro".
+// Minor names go without the first, to keep the index small.
 function keysOf(name, role) {
-  const words = wordsOf(name);
-  const keyWords = words.map(keyWord).filter(Boolean);
-  return [
-    [words.join(''), role],
-    ...keyWords.map((_, i) => [keyWords.slice(i).join(' '), i === 0 ? role : ROLE.laterWords]),
-  ];
+  const key = keyOf(name);
+  const laterKeys = [...key.matchAll(/ /g)].map(({ index }) => [
+    key.slice(index + 1),
+    ROLE.laterWords,
+  ]);
+  const joined = role === ROLE.minorName ? [] : [[plain(name), role]];
+  return [...joined, [key || plain(name), role], ...laterKeys];
 }
 
-/** Indexes rows given as `{names: [{text, isMinor}], code?}`. */
+/** Indexes rows given as `{names: [{ text, role }], code?}`. */
 export function buildIndex(rows) {
   const entries = rows.flatMap(({ names, code }, row) => {
-    const keys = names.flatMap(({ text, isMinor }) =>
-      [text, withoutUmlauts(text)].flatMap((name) =>
-        keysOf(name, isMinor ? ROLE.minorName : ROLE.name),
-      ),
+    const keys = names.flatMap(({ text, role }) =>
+      [text, withoutUmlauts(text)].flatMap((name) => keysOf(name, role)),
     );
     if (code) keys.push([code.toLowerCase(), ROLE.code]);
     // Where a row has one key in two roles, the better role is the last to be set.

@@ -1,40 +1,44 @@
 import { storedArea } from './area-table.js';
-import { KINDS, PLACES } from './data/places.js';
+import { COLUMNS, KINDS, NAMES, OWN_IDS } from './data/places.js';
 import { STATION_POSITIONS } from './data/stations.js';
 import { once } from './once.js';
+import { slug } from './search/normalise.js';
 
 const MAIN_AIRPORT_COUNT = 10;
 
-// One line per place, best known first. A line is parsed when it is first needed.
-const lines = once(() => PLACES.split('\n'));
-const records = once(() => new Array(lines().length));
-const rowsById = once(
-  () => new Map(lines().map((line, row) => [line.slice(0, line.indexOf('|')), row])),
-);
+// One row per place, best known first, stored by column because that compresses best. A row is
+// decoded when it is first needed.
+const names = once(() => NAMES.split('\n'));
+const records = once(() => new Array(placeCount()));
+const rowsById = new Map(Object.entries(OWN_IDS).map(([row, id]) => [id, Number(row)]));
 
-export const placeCount = () => lines().length;
+const cell = ({ width, cells }, row) => cells.slice(row * width, (row + 1) * width);
+const number = (column, row) => parseInt(cell(column, row), 36);
 
-function parseLine(line) {
-  const [id, kindNumber, name, parent, lat, lng, weight, size] = line.split('|');
-  const kind = KINDS[kindNumber];
-  const country = storedArea('country', parent);
-  const municipality = country ? null : parent || id;
-  const province = country ? null : storedArea('province', municipality.slice(0, 3));
-  const position = lat ? [lat, lng] : STATION_POSITIONS[id];
+export const placeCount = () => COLUMNS.kind.cells.length;
+
+function decodeRow(row) {
+  const kind = KINDS[COLUMNS.kind.cells[row]];
+  const name = names()[row];
+  const within = cell(COLUMNS.within, row).trim();
+  const country = within.length === 2 && storedArea('country', within);
+  const province = country ? null : storedArea('province', within.slice(0, 3));
+  const id = kind === 'municipality' ? within : (OWN_IDS[row] ?? `${within}-${slug(name)}`);
+  const station = kind === 'station' && STATION_POSITIONS[id];
   const place = {
     id,
     kind,
     name,
-    municipality,
+    municipality: country ? null : within,
     province: province?.code ?? null,
     provinceAbbr: province?.abbr ?? null,
     region: province?.region ?? null,
-    lat: position[0] / 1000,
-    lng: position[1] / 1000,
+    lat: (station ? station[0] : number(COLUMNS.lat, row) + COLUMNS.lat.origin) / 1000,
+    lng: (station ? station[1] : number(COLUMNS.lng, row)) / 1000,
   };
   if (kind === 'airport') place.iata = id.slice(-3).toUpperCase();
   if (country) place.country = country.name;
-  return { place, weight: Number(weight), size: Number(size) };
+  return { place, weight: number(COLUMNS.weight, row), size: number(COLUMNS.size, row) };
 }
 
 /**
@@ -42,7 +46,7 @@ function parseLine(line) {
  * `weight`, on the same scale, is how likely the place is to be asked for. Records are shared:
  * copy the place before handing it out.
  */
-export const recordAt = (row) => (records()[row] ??= parseLine(lines()[row]));
+export const recordAt = (row) => (records()[row] ??= decodeRow(row));
 
 /** The first `count` rows whose place passes `test`, best known first. */
 export function firstRows(count, test) {
@@ -53,9 +57,20 @@ export function firstRows(count, test) {
   return rows;
 }
 
+// The id of a municipality or a locality begins with the municipality's code.
+function learnIdsWithin(code) {
+  if (!/^\d{6}$/.test(code) || rowsById.has(code)) return;
+  const { cells, width } = COLUMNS.within;
+  for (let at = cells.indexOf(code); at !== -1; at = cells.indexOf(code, at + 1)) {
+    if (at % width === 0) rowsById.set(recordAt(at / width).place.id, at / width);
+  }
+}
+
 /** The place with this id, or null. */
 export function findPlace(id) {
-  const row = rowsById().get(id);
+  if (typeof id !== 'string') return null;
+  learnIdsWithin(id.slice(0, 6));
+  const row = rowsById.get(id);
   return row === undefined ? null : { ...recordAt(row).place };
 }
 

@@ -1,10 +1,11 @@
 import { findPlace, placeCount, recordAt } from './directory.js';
 import { distanceKm } from './distance.js';
-import { isTerminal } from './labels.js';
 
 const MAX_KM = 30;
 const MAX_DEGREES_OF_LATITUDE = MAX_KM / 111;
 const AIRPORT_RADIUS_KM = 1.2;
+const SIZE_OF_A_LANDMARK = 20;
+const KM_APART = 5;
 const RADIUS_KM_PER_ROOT_INHABITANT = 0.0045;
 
 // A town reaches further the more people it has: without this head start, the outskirts of a city
@@ -23,12 +24,15 @@ export function nearestPlace(lat, lng) {
     const km = distanceKm(position, place);
     if (place.kind === 'airport' && km <= AIRPORT_RADIUS_KM) return { ...place };
     if (km <= MAX_KM && km - radiusKm(size) < shortest) {
-      nearest = place;
+      nearest = { place, size };
       shortest = km - radiusKm(size);
     }
   }
   if (!nearest) return null;
-  // Stations, ports and sights show which municipality this is, but the person need not be at them.
-  const isLandmark = isTerminal(nearest) || nearest.kind === 'locality';
-  return isLandmark && nearest.municipality ? findPlace(nearest.municipality) : { ...nearest };
+  const { place, size } = nearest;
+  const town = findPlace(place.municipality);
+  if (!town) return { ...place };
+  // A station, a sight or a central district tells the municipality, but its name would mislead.
+  const isPlaceApart = size > SIZE_OF_A_LANDMARK && distanceKm(place, town) > KM_APART;
+  return isPlaceApart ? { ...place } : town;
 }

@@ -18,8 +18,8 @@ abbadiasansalvatore
 abbasanta
 abbateggio
 abbazia
+abbazia
 abbazia pisani
-abbaziapisani
 abbiategrasso
 abbondio
 abetone
@@ -58,7 +58,6 @@ acibonaccorsi
 acicastello
 acicatena
 acilia castel fusano ostia antica
-aciliacastelfusanoostiaantica
 acireale
 acisantantonio
 acitrezza
@@ -79,7 +78,6 @@ acquappesa
 acquarica
 acquarica
 acquarica capo
-acquaricadelcapo
 acquaro
 acquarola
 acquasanta terme
@@ -152,15 +150,17 @@ adriano
 adriatica
 adriatico
 adro
+aeolian islands
+aeolian islands
+aeolianislands
 affermo
 affi
 affile
 afragola
+afragola
 africo
 africo nuovo
 africo vecchio
-africonuovo
-africovecchio
 agapito
 agata
 agata
@@ -187,7 +187,6 @@ aggius
 agira
 agliana
 agliandroni paternella
-agliandronipaternella
 agliano
 agliano
 agliano terme
@@ -233,9 +232,19 @@ agrateconturbia
 agri
 agri
 agricola
+agrigent
+agrigent centrale
+agrigentcentrale
+agrigente
+agrigente centrale
+agrigentecentrale
 agrigento
+agrigento centrale
+agrigentocentrale
 agro
 agropoli
+agropoli castellabate
+agropolicastellabate
 agugliano
 agugliaro
 agultu
@@ -249,7 +258,6 @@ aidomaggiore
 aidone
 aielli
 aielli stazione
-aiellistazione
 aiello
 aiello calabro
 aiello friuli
@@ -266,6 +274,9 @@ airola
 airole
 airuno
 aisone
+aix provence
+aixenprovence
+ala
 ala
 ala sardi
 ala stura
@@ -277,7 +288,6 @@ alagnavalsesia
 alanno
 alano
 alano piave
-alanodipiave
 alassio
 alatri
 alba
@@ -319,17 +329,15 @@ albanodilucania
 albanolaziale
 albanosantalessandro
 albanovercellese
-albapenia
 albare stazione
 albaredo
 albaredo
 albaredo adige
 albaredo arnaboldi
 albaredo per san marco
-albaredoarnaboldi
 albaredodadige
 albaredopersanmarco
-albarestazione
+albarella
 albareto
 albareto
 albaretto torre
@@ -366,7 +374,6 @@ albiano
 albiano ivrea
 albiano magra
 albianodivrea
-albianomagra
 albiate
 albidona
 albignano
@@ -401,6 +408,7 @@ aldino
 ale
 ales
 alessandria
+alessandria
 alessandria carretto
 alessandria rocca
 alessandriadelcarretto
@@ -412,6 +420,8 @@ alessio aspromonte
 alessio siculo
 alessio vialone
 alesso
+alexandrie
+alexandrie
 alezio
 alfaedo
 alfano
@@ -441,7 +451,6 @@ alice castello
 alice superiore
 alicebelcolle
 alicecastello
-alicesuperiore
 alife
 alife
 aliga
@@ -458,6 +467,7 @@ alliste
 allumiere
 alluvioni piovera
 alluvionipiovera
+alm
 alme
 alme
 almenno san bartolomeo
@@ -472,6 +482,8 @@ alpago
 alpago
 alpago
 alpago
+alpe siusi
+alpedisiusi
 alpette
 alpi
 alpi
@@ -493,8 +505,10 @@ alta
 alta
 alta
 alta
+alta badia
 alta val tidone
 alta valle intelvi
+altabadia
 altamura
 altare
 altavalle
@@ -548,6 +562,14 @@ alzate brianza
 alzatebrianza
 amalfi
 amalfi
+amalfi
+amalfi
+amalfi coast
+amalficoast
+amalfikueste
+amalfikuste
+amalfitaine
+amalfitana
 amandola
 amantea
 amantea
@@ -566,7 +588,6 @@ amblar don
 amblardon
 ambra
 ambria spino
-ambriaspino
 ambrogio
 ambrogio
 ambrogio garigliano
@@ -585,7 +606,6 @@ amerique
 amica
 amiterno
 amodio massariola
-amodiomassariola
 amorosi
 ampaillant
 ampezzo
@@ -604,14 +624,24 @@ ancignano
 ancona
 ancona
 ancona
+ancona
+ancona
 ancona falconara
 ancona marche
 anconafalconara
 anconamarche
+ancone
+ancone
+ancone
+ancone falconara
+ancone marche
+anconefalconara
+anconemarche
 andali
 andalo
 andalo valtellino
 andalovaltellino
+andermatt
 andevenno
 andezeno
 andora
@@ -621,7 +651,6 @@ andornomicca
 andrano
 andrate
 andrate molinetto
-andratemolinetto
 andre
 andrea
 andrea
@@ -658,9 +687,7 @@ angeli
 angeli
 angeli mergo
 angeli stazione
-angelidimergo
 angelin arensod
-angelistazione
 angelo
 angelo
 angelo
@@ -680,6 +707,7 @@ angelo esca
 angelo fasanella
 angelo formis
 angelo fratte
+angelo ischia
 angelo limosano
 angelo lizzola
 angelo lodigiano
@@ -696,6 +724,7 @@ angelo villa giglio
 angera
 anghiari
 angiari
+angioino
 angitola
 angolo terme
 angoloterme
@@ -707,7 +736,6 @@ anguillarasabazia
 anguillaraveneta
 ania
 anitrella chiaiamari
-anitrellachiaiamari
 anna
 anna
 anna
@@ -721,6 +749,7 @@ anna arresi
 anna avagnina
 anna iv
 anna morosina
+annecy
 annicco
 annone
 annone brianza
@@ -732,7 +761,7 @@ annunziata
 annunzio
 anoia
 anoia superiore
-anoiasuperiore
+ansedonia
 anselme
 ansidonia
 ansovino
@@ -743,14 +772,14 @@ antelminelli
 anterivo
 anterselva
 anterselva mezzo
-anterselvadimezzo
 antessano
 antey san andre
 anteysaintandre
 antholz
+antibes
+antica
 antica
 antica colle piscioso
-anticacollepiscioso
 antico
 anticoli corrado
 anticolicorrado
@@ -760,6 +789,7 @@ antillo
 antimo
 antino
 antioco
+anton arlberg
 antonelli
 antonimina
 antonino
@@ -799,6 +829,7 @@ anzi
 anzino
 anzino
 anzio
+anzio
 anzola emilia
 anzola ossola
 anzoladellemilia
@@ -807,6 +838,10 @@ anzu
 aoi
 aosta
 aosta
+aosta
+aoste
+aoste
+aoste
 aot
 apecchio
 apice
@@ -843,30 +878,30 @@ aquara
 aquila
 aquila
 aquila arroscia
-aquila arroscia
 aquiladarroscia
-aquiladiarroscia
+aquilee
 aquileia
 aquileia
 aquilonia
 aquino
 aquino
 ara nova
+arabba
 aradeo
 aragona
 aramengo
 aranci
-aranova
+aranci
 arazzo
 arba
 arbarei
+arbatax
 arbatax
 arbia
 arbia
 arbia
 arbia
 arbizzano san maria
-arbizzanosantamaria
 arborea
 arborea
 arborio
@@ -892,7 +927,6 @@ archi quadroni
 arci empolitana
 arcidano
 arcidosso
-arciempolitana
 arcinazzo romano
 arcinazzoromano
 arcisate
@@ -916,14 +950,10 @@ ardenghi
 ardenno
 ardesio
 ardole san marino
-ardolesanmarino
 ardore
 ardore marina
-ardoremarina
 arduini
 are
-area produttiva
-areaproduttiva
 arena
 arena
 arena bosco caggione
@@ -939,10 +969,12 @@ arenzano
 arese
 arese
 arezzo
+arezzo
 argegno
 argelato
 argenta
 argentano
+argentario
 argentario
 argentera
 argentina
@@ -960,10 +992,8 @@ ariano
 ariano ferrarese
 ariano irpino
 ariano polesine
-arianoferrarese
 arianoirpino
 arianonelpolesine
-ariasana
 ariccia
 arielli
 arienzo
@@ -976,6 +1006,7 @@ arischia
 aritzo
 arizzano
 arlate
+arlberg
 arlena castro
 arlenadicastro
 arlesega
@@ -998,11 +1029,10 @@ arno
 arno
 arno
 arnone
-arnone
 arola
 arola preazzano
-arolapreazzano
 arona
+arosa
 arosio
 arpaia
 arpaise
@@ -1011,7 +1041,6 @@ arpino
 arpino
 arpino
 arpiola pianfurcano
-arpiolapianfurcano
 arpuilles
 arqua petrarca
 arqua polesine
@@ -1025,8 +1054,6 @@ arquato
 arre
 arresi
 arrone
-arroscia
-arroscia
 arroscia
 arroscia
 arroscia
@@ -1046,7 +1073,6 @@ artegna
 arten
 artena
 artico
-artigianale foroni
 artogne
 arvier
 arzachena
@@ -1061,7 +1087,6 @@ arzerello
 arzergrande
 arzignano
 arzona pizzinni
-arzonapizzinni
 ascea
 asciano
 asciano
@@ -1069,6 +1094,7 @@ ascoli piceno
 ascoli satriano
 ascolipiceno
 ascolisatriano
+ascona
 ascrea
 ascula
 asiago
@@ -1077,6 +1103,8 @@ asigliano vercellese
 asiglianoveneto
 asiglianovercellese
 asio
+asis
+asis
 asnago
 aso
 asola
@@ -1092,12 +1120,16 @@ aspromonte
 assago
 assemini
 assi
+assise
+assise
+assisi
 assisi
 assisi
 asso
 asso
 assolo
 assoro
+asti
 asti
 asti
 asti
@@ -1129,7 +1161,6 @@ atessa
 atestino
 atina
 atina inferiore
-atinainferiore
 atrani
 atri
 atripalda
@@ -1145,7 +1176,6 @@ augusta
 auletta
 aulla
 auna sotto
-aunadisotto
 aurano
 aurelia
 auricarro
@@ -1153,7 +1183,6 @@ aurigo
 aurina
 aurisina
 aurisina cave
-aurisinacave
 aurogna
 auronzo cadore
 auronzodicadore
@@ -1161,12 +1190,15 @@ aurunca
 ausonia
 ausonio
 austis
+autodromo monza
+autodromodimonza
+av
+av mediopadana
 avagnina
 avane
 avatanei
 avegno
 avegno chiesa
-avegnochiesa
 avelengo
 avella
 avellana
@@ -1179,15 +1211,15 @@ aveto
 avetrana
 avezzano
 avezzano sorbello
-avezzanosorbello
 aviano
 aviano castello
-avianocastello
 aviatico
 avigliana
 avigliano
 avigliano umbro
 aviglianoumbro
+avignon
+avignone
 avio
 avise
 avola
@@ -1221,12 +1253,13 @@ baccaiano
 baceno
 bacoli
 bacu abis
-bacuabis
+bad ragaz
 badalasco
 badalucco
 badesi
 badesse
 badetto
+badia
 badia
 badia
 badia
@@ -1240,14 +1273,9 @@ badia pino
 badia polesine
 badia prataglia
 badia tedalda
-badiaacerreto
-badiaaelmi
-badiaagnano
-badiaalpino
 badiacalavena
 badiapavese
 badiapolesine
-badiaprataglia
 badiatedalda
 badile
 badioli
@@ -1255,7 +1283,7 @@ badoere
 badoglio
 badolato
 badolato marina
-badolatomarina
+badragaz
 bafia
 bagaladi
 baganza
@@ -1288,13 +1316,13 @@ bagni lucca
 bagni tabiano
 bagni tivoli
 bagnidilucca
-bagniditabiano
-bagniditivoli
+bagno
 bagno
 bagno
 bagno ripoli
 bagno romagna
 bagno roselle
+bagno vignoni
 bagnoaripoli
 bagnodiromagna
 bagnoli
@@ -1325,19 +1353,28 @@ bagnolopiemonte
 bagnolosanvito
 bagnone
 bagnoregio
-bagnoroselle
+bagnoregio
+bagnovignoni
 bagnu
 bagolino
+baia domizia
 baia latina
+baia sardinia
+baiadomizia
 baiaelatina
 baiano
+baiasardinia
+bains
 bainsizza
 baio
 bairo
 baiso
+baja sardinia
 bajardo
+bajasardinia
 balangero
 balatro
+balbianello
 balbiano
 baldassarri
 baldi
@@ -1350,6 +1387,9 @@ baldisserocanavese
 baldisserodalba
 baldisserotorinese
 baldo
+bale
+bale mulhouse
+balemulhouse
 balestrate
 balestrino
 ballabio
@@ -1363,7 +1403,6 @@ balocco
 balsamo
 balsorano
 balsorano nuovo
-balsoranonuovo
 baluffi
 balvano
 balzo
@@ -1406,10 +1445,8 @@ barbarano capo
 barbarano mossano
 barbarano romano
 barbarano vicentino
-barbaranodelcapo
 barbaranomossano
 barbaranoromano
-barbaranovicentino
 barbarasco
 barbaresco
 barbariga
@@ -1423,7 +1460,6 @@ barberino tavarnelle
 barberino val elsa
 barberinodimugello
 barberinotavarnelle
-barberinovaldelsa
 barbian
 barbianello
 barbiano
@@ -1465,12 +1501,15 @@ bari
 bari
 bari
 bari
+bari
+bari centrale
 bari karol wojtyla
 bari palese
 bari sardo
 bariano
 bariano
 baricella
+baricentrale
 baricetta
 barikarolwojtyla
 barile
@@ -1479,6 +1518,7 @@ barisardo
 barisciano
 barizzo
 barlassina
+barletta
 barletta
 barni
 barolo
@@ -1526,6 +1566,7 @@ bascape
 baschi
 basciano
 basciano
+basel
 basel mulhouse
 baselga pine
 baselgadipine
@@ -1538,10 +1579,15 @@ basico
 basiglio
 basile
 basile
+basilea
+basilea mulhouse
+basileamulhouse
 basiliano
 basiliano vissandone
-basilianovissandone
 basilica
+basilica
+basilica san pietro
+basilicadisanpietro
 basilicagoiano
 basilicanova
 basilicata
@@ -1577,7 +1623,6 @@ bastiaumbra
 bastida
 bastida dossi
 bastida pancarana
-bastidadedossi
 bastidapancarana
 bastiglia
 batignano
@@ -1591,11 +1636,9 @@ battaglia
 battaglia terme
 battagliaterme
 battaglione bagnara
-battaglionebagnara
 battendieri
 battiati
 battifolle ruscello poggiola
-battifolleruscellopoggiola
 battifollo
 battipaglia
 battista
@@ -1608,12 +1651,14 @@ bauladu
 baunei
 baura
 baveno
-bazzano
+baviera
+baviera
 bazzano
 bazzano
 bds
+beaulieu mer
+beaulieusurmer
 beccacivetta azzano
-beccacivettaazzano
 beccaria
 bedero
 bedero
@@ -1651,16 +1696,13 @@ belgirate
 belice
 bella
 bella farnia
-bellafarnia
 bellagio
 bellano
 bellante
 bellante stazione
-bellantestazione
 bellaria igea marina
 bellaria pole petriccio
 bellariaigeamarina
-bellariapolepetriccio
 bellavista
 bellavista
 bellavista terrazze
@@ -1673,10 +1715,10 @@ bellinzago lombardo
 bellinzago novarese
 bellinzagolombardo
 bellinzagonovarese
+bellinzona
 bellizzi
 bellizzi
 bellizzi irpino
-bellizziirpino
 bellocchi
 bellolampo
 bellona
@@ -1703,7 +1745,6 @@ belpasso
 belsito
 belsito
 beltiglio san giovanni
-beltigliosangiovanni
 belvedere
 belvedere
 belvedere
@@ -1717,10 +1758,8 @@ belvedere piano tavola
 belvedere spinello
 belvederedispinello
 belvederelanghe
-belvederelidia
 belvederemarittimo
 belvedereostrense
-belvederepianotavola
 belveglio
 belverde
 belvi
@@ -1743,6 +1782,9 @@ benestare
 benetutti
 benevagienna
 benevello
+benevent
+benevent
+benevento
 benevento
 benigno canavese
 benna
@@ -1764,6 +1806,11 @@ bergamasca
 bergamasco
 bergamasco
 bergamasco
+bergame
+bergame
+bergame orio serio
+bergameorioalserio
+bergamo
 bergamo
 bergamo
 bergamo orio serio
@@ -1777,6 +1824,9 @@ berlinghetto
 berlingo
 berlusconi
 bern
+bern
+berna
+berna
 bernalda
 bernardi
 bernardino
@@ -1790,6 +1840,8 @@ bernareggio
 bernate
 bernate ticino
 bernateticino
+berne
+berne
 bernezzo
 berni
 berra
@@ -1829,7 +1881,6 @@ betlemme
 bettola
 bettola
 bettola zeloforomagno
-bettolazeloforomagno
 bettole
 bettole
 bettolino
@@ -1840,6 +1891,7 @@ beuracardezza
 bevadoro
 bevagna
 beverare
+beverello
 beverino
 bevia
 bevilacqua
@@ -1858,6 +1910,7 @@ biagio cima
 biagio platani
 biagio saracinisco
 biagio valle
+bianca
 biancade
 biancavilla
 bianche
@@ -1913,15 +1966,12 @@ birori
 bisaccia
 bisaccia
 bisaccia nuova
-bisaccianuova
 bisacquino
 bisceglie
 biscossi
 bisegna
 bisenti
 bisenzio
-bishopric perugia
-bishopricofperugia
 bisignano
 bisio
 bisleti
@@ -1943,19 +1993,13 @@ bivio mortola
 bivio san cecilia
 bivio san polo
 bivio strada vecchia
-bivioacquavellaponte
-biviocascinare
-biviocavamanara
-biviodicapanelle
-biviomortola
-biviosanpolo
-biviosantacecilia
-biviostradavecchia
 bivona
 bivongi
 bizzarone
 bizzarrino
+blanc
 blandino
+bled
 bleggio superiore
 bleggiosuperiore
 blello
@@ -1976,7 +2020,6 @@ bobbiopellice
 boca
 bocca adda
 bocca callalta
-boccacallalta
 bocchigliero
 boccioleto
 bocco
@@ -1998,42 +2041,62 @@ boiro
 boissano
 bojano
 bojon lova
-bojonlova
 bolano
 bolano
 bolbeno
 boldone
 bolgare
+bolgheri
 bolladello peveranza
-bolladellopeveranza
 bollate
 bollengo
 bologna
 bologna
 bologna borgo panigale
+bologna centrale
 bologna guglielmo marconi
 bologna marconi
 bolognaborgopanigale
+bolognacentrale
 bolognaguglielmomarconi
 bolognamarconi
 bolognano
 bolognano vignole
-bolognanovignole
+bologne
+bologne borgo panigale
+bologne centrale
+bologne guglielmo marconi
+bologne marconi
+bologneborgopanigale
+bolognecentrale
+bologneguglielmomarconi
+bolognemarconi
 bolognese
 bolognese
 bolognese
 bolognetta
 bolognola
+bolonia
+bolonia borgo panigale
+bolonia centrale
+bolonia guglielmo marconi
+bolonia marconi
+boloniaborgopanigale
+boloniacentrale
+boloniaguglielmomarconi
+boloniamarconi
 bolotana
 bolsena
 boltiere
 bolzano
 bolzano
+bolzano
 bolzano bellunese
+bolzano bozen
 bolzano dolomiti
 bolzano novarese
 bolzano vicentino
-bolzanobellunese
+bolzanobozen
 bolzanodolomiti
 bolzanonovarese
 bolzanovicentino
@@ -2076,7 +2139,6 @@ bonomelli
 bonorva
 bonvicino
 bora bassa
-borabassa
 borbera
 borbera
 borbona
@@ -2095,7 +2157,6 @@ borgarello
 borgaro torinese
 borgarotorinese
 borgata marina
-borgatamarina
 borgetto
 borghetto
 borghetto arroscia
@@ -2108,7 +2169,6 @@ borghettodarroscia
 borghettodiborbera
 borghettodivara
 borghettolodigiano
-borghettomelara
 borghettosantospirito
 borghi
 borghi
@@ -2129,6 +2189,7 @@ borgo carillia
 borgo carso
 borgo celano
 borgo chiese
+borgo egnazia
 borgo europa
 borgo faiti
 borgo flora
@@ -2182,40 +2243,24 @@ borgo verde
 borgo virgilio
 borgo vodice
 borgoamozzano
-borgobainsizza
 borgocarbonara
-borgocarillia
-borgocarso
-borgocelano
 borgochiese
 borgodale
 borgodanaunia
-borgodiranzo
 borgoditerzo
-borgoeuropa
-borgofaiti
-borgoflora
-borgofornaripieve
+borgoegnazia
 borgoforte
-borgofradiavolo
 borgofranco ivrea
 borgofranco po
 borgofrancodivrea
-borgofrancosulpo
-borgograppa
-borgohermada
 borgolares
 borgolavezzaro
-borgolotti
 borgomale
 borgomanero
 borgomantovano
 borgomaro
 borgomasino
-borgomassano
-borgomelano
 borgomezzavalle
-borgomontello
 borgonato
 borgone susa
 borgonesusa
@@ -2225,35 +2270,21 @@ borgonovovaltidone
 borgonuovo
 borgonuovo
 borgopace
-borgopiave
-borgopodgora
 borgopriolo
-borgoquinzio
 borgoratto alessandrino
 borgoratto mormorolo
 borgorattoalessandrino
 borgorattomormorolo
-borgorevel
 borgoricco
 borgorose
-borgosabotinofoceverde
 borgosandalmazzo
 borgosangiacomo
 borgosangiovanni
 borgosanlorenzo
 borgosanmartino
-borgosanmartino
-borgosanmichele
-borgosanpietro
 borgosansiro
-borgosantagata
-borgosantamaria
-borgosantamaria
-borgosantamaria
-borgosantamariaimmacolata
 borgosatollo
 borgosesia
-borgostazione
 borgoticino
 borgotossignano
 borgovalbelluna
@@ -2262,9 +2293,7 @@ borgovalsugana
 borgovelino
 borgoveneto
 borgovercelli
-borgoverde
 borgovirgilio
-borgovodice
 bormida
 bormida
 bormida
@@ -2274,7 +2303,6 @@ bormida
 bormida
 bormida
 bormida genepro
-bormidagenepro
 bormio
 bornago
 bornasco
@@ -2286,6 +2314,9 @@ borra
 borrello
 borrello
 borriana
+borromean islands
+borromeanislands
+borromee
 borromeo
 borsellino
 borso grappa
@@ -2314,6 +2345,7 @@ bosco
 bosco
 bosco
 bosco
+bosco
 bosco belloro
 bosco caggione
 bosco chiesanuova
@@ -2323,21 +2355,15 @@ bosco mesola
 bosco perrotta
 bosco san ippolito
 bosco strisce
-boscobelloro
 boscochiaro
 boscochiesanuova
-boscoexparmigiano
 boscomarengo
-boscomesola
 boscone
 boscone
 bosconero
 boscoreale
-boscosantippolito
-boscostrisce
 boscotrecase
 bosentino migazzone
-bosentinomigazzone
 bosia
 bosio
 bosisio parini
@@ -2369,7 +2395,6 @@ bova
 bova marina
 bovalino
 bovalino superiore
-bovalinosuperiore
 bovamarina
 bovegno
 boves
@@ -2386,7 +2411,10 @@ bovolenta
 bovolone
 bozen
 bozen
+bozen
+bozen bozen
 bozen dolomiti
+bozenbozen
 bozendolomiti
 bozet
 bozzente
@@ -2402,12 +2430,12 @@ bracciolini
 bracigliano
 braglia
 braies
+braies
 brallo pregola
 brallodipregola
 branca
 brancaleone
 brancaleone marina
-brancaleonemarina
 brancato
 branco
 brandico
@@ -2423,7 +2451,6 @@ brebbia
 brecciaro
 breda cisoni
 breda piave
-bredacisoni
 bredadipiave
 bregano
 bregano
@@ -2447,7 +2474,6 @@ brenna
 brenner
 brennero
 brenno useria
-brennouseria
 breno
 brenta
 brenta
@@ -2465,6 +2491,7 @@ brenzonesulgarda
 breo
 brescello
 brescia
+brescia
 brescia gabriele annunzio
 brescia montichiari
 bresciagabrieledannunzio
@@ -2478,6 +2505,9 @@ bressa
 bressana bottarone
 bressanabottarone
 bressanone
+bressanone
+bressanone brixen
+bressanonebrixen
 bressanvido
 bresso
 breuil cervinia
@@ -2489,6 +2519,7 @@ brezzodibedero
 bri
 briaglia
 briale
+briancon
 briano
 briantino
 brianza
@@ -2508,10 +2539,11 @@ briatico
 briccio
 bricco
 bricco favole
-briccofavole
 bricherasio
 brienno
 brienza
+brig
+briga
 briga alta
 briga novarese
 brigaalta
@@ -2522,8 +2554,10 @@ brignano frascata
 brignano gera adda
 brignanofrascata
 brignanogeradadda
+brignole
 brigo paluello
-brigopaluello
+brindisi
+brindisi
 brindisi
 brindisi
 brindisi montagna
@@ -2544,13 +2578,15 @@ brissogne
 brittoli
 brivio
 brixen
+brixen
+brixen brixen
+brixenbrixen
 brn
 brnik
 broccostella
 brogliano
 brognaturo
 brognoligo costalunga
-brognoligocostalunga
 brolo
 brolo
 brondello
@@ -2608,7 +2644,6 @@ buccino
 bucine
 bucita
 buddittogliu straulas
-buddittogliustraulas
 budduso
 budoia
 budoni
@@ -2619,7 +2654,6 @@ budrio
 budrione
 bueriis
 buffalora bettole
-buffalorabettole
 buggerru
 buggianese
 buggiano
@@ -2693,7 +2727,7 @@ buttiglieraalta
 buttiglieradasti
 buttrio
 bzo
-c ponticello
+c.da ponticello
 ca acquabuona
 ca andrea
 ca baglioni san dono
@@ -2712,8 +2746,6 @@ ca sabbioni
 ca savio
 ca sola
 ca tiepolo
-caacquabuona
-caballarin
 cabanette
 cabella ligure
 cabellaligure
@@ -2724,19 +2756,12 @@ caccamo
 cacciatori stella
 caccivio
 caccuri
-cacorner
-cadandrea
 cade gaida
-cadecaroli
-cadefabbri
-cadegaida
 cadegliano viconago
 cadeglianoviconago
-cadeglioppi
 cadelbosco sopra
 cadelbosco sotto
 cadelboscodisopra
-cadelboscodisotto
 cadenabbia
 cadeo
 caderzone terme
@@ -2746,11 +2771,9 @@ cadilana
 cadine
 cadipietra
 cadiroggio
-cadisola
 cadoneghe
 cadorago
 cadorago caslino piano
-cadoragocaslinoalpiano
 cadore
 cadore
 cadore
@@ -2771,6 +2794,8 @@ cadore
 cadore
 cadore
 cadore
+cadore cortina
+cadorna
 cadrezzate osmate
 cadrezzateconosmate
 cadriano
@@ -2779,14 +2804,13 @@ caerano san marco
 caeranodisanmarco
 cafasse
 cafasso borgo nuovo
-cafassoborgonuovo
 caffaro
-cafusino
 cag
-cagallo
 caggiano
 caggione
 cagli
+cagliari
+cagliari
 cagliari
 cagliari elmas
 cagliarielmas
@@ -2817,11 +2841,16 @@ cairomontenotte
 caivano
 cajetani
 cala gonone
+cala volpe
 calabra
 calabra
+calabre
+calabre centrale
 calabria
 calabria
 calabria
+calabria
+calabria centrale
 calabria stretto
 calabritto
 calabro
@@ -2833,11 +2862,13 @@ calabro
 calabro
 calabro
 calabro
+caladivolpe
 calagonone
 calalunga pietragrande
-calalungapietragrande
 calalzo cadore
+calalzo pieve cadore cortina
 calalzodicadore
+calalzopievedicadorecortina
 calamandrana
 calamonaci
 calangianus
@@ -2848,6 +2879,7 @@ calascacastiglione
 calascibetta
 calascio
 calasetta
+calata porta massa
 calatabiano
 calatafimi segesta
 calatafimisegesta
@@ -2860,13 +2892,11 @@ calcea
 calceranica lago
 calceranicaallago
 calchera frontale
-calcherafrontale
 calci
 calciano
 calcinaia
 calcinate
 calcinate pesce
-calcinatedelpesce
 calcinato
 calcinelli
 calcio
@@ -2884,13 +2914,11 @@ calderari
 calderino
 caldes
 caldierino rota
-caldierinorota
 caldiero
 caldine
 caldogno
 caldonazzo
 caleipo sossai
-caleiposossai
 calendasco
 calende
 calenzano
@@ -2908,7 +2936,6 @@ california
 calignano
 calimera
 calimera
-calino
 calitri
 calizzano
 callabiana
@@ -2920,7 +2947,6 @@ calliano monferrato
 callianomonferrato
 calmasino
 calnova fiorentina
-calnovafiorentina
 calo
 calogero
 calolziocorte
@@ -2970,6 +2996,7 @@ calzata
 camagna monferrato
 camagnamonferrato
 camaiore
+camaiore
 camairago
 camalo
 camandona
@@ -3007,9 +3034,7 @@ camerota
 camigliano
 camigliano
 camigliatello silano
-camigliatellosilano
 camilleri vallelata
-camillerivallelata
 caminata
 caminetto
 camini
@@ -3022,11 +3047,9 @@ camisanovicentino
 camisasca
 cammarata
 camnago boscone
-camnagoboscone
 camo
 camogli
 camoneone
-camorosini
 campagna
 campagna
 campagna
@@ -3049,7 +3072,6 @@ campalto
 campana
 campanarello
 campanella gianforma
-campanellagianforma
 campania
 campania
 campania
@@ -3068,6 +3090,7 @@ campellosulclitunno
 campertogno
 campese
 campi bisenzio
+campi flegrei
 campi salentina
 campiano
 campibisenzio
@@ -3109,6 +3132,7 @@ campo giove
 campo jemini
 campo ligure
 campo limpido favale
+campo marte
 campo pietra
 campo san martino
 campo tizzoro
@@ -3126,13 +3150,11 @@ campochiaro
 campochiesa
 campocroce
 campodarsego
-campodeifiori
 campodenno
-campodicarne
 campodigiove
+campodimarte
 campodimele
 campodimele
-campodipietra
 campodipietra
 campoditrens
 campodolcino
@@ -3143,12 +3165,10 @@ campofelicedifitalia
 campofelicediroccella
 campofilone
 campofiorenzo california
-campofiorenzocalifornia
 campofiorito
 campoformido
 campofranco
 campogalliano
-campojemini
 campolasta
 campolattaro
 campoleone
@@ -3159,7 +3179,6 @@ campoliappennino
 campolidelmontetaburno
 campolieto
 campoligure
-campolimpidofavale
 campolongo
 campolongo
 campolongo brenta
@@ -3167,13 +3186,9 @@ campolongo maggiore
 campolongo maggiore liettoli
 campolongo tapogliano
 campolongo torre cavenzano
-campolongoaltorrecavenzano
 campolongomaggiore
-campolongomaggioreliettoli
-campolongosulbrenta
 campolongotapogliano
 campolungo villa san antonio
-campolungovillasantantonio
 campomaggiore
 campomaggiore san luca
 campomarino
@@ -3184,13 +3199,11 @@ camponogara
 campopino
 campora
 campora san giovanni
-camporasangiovanni
 camporeale
 camporgiano
 camporinaldo
 camporosso
 camporosso valcanale
-camporossoinvalcanale
 camporotondo etneo
 camporotondo fiastrone
 camporotondodifiastrone
@@ -3203,13 +3216,13 @@ camposano
 camposanto
 campospinoso albaredo
 campospinosoalbaredo
-campotizzoro
 campotosto
 campotures
 campoverde
 campovico
+camucia cortona
 camucia monsigliolo
-camuciamonsigliolo
+camuciacortona
 camugnano
 camuno
 camuno
@@ -3222,8 +3235,6 @@ canale san cristoforo
 canaledagordo
 canalello
 canalemonterano
-canalenuovo
-canalesancristoforo
 canalicchio
 canalsanbovo
 canaro
@@ -3259,12 +3270,9 @@ canazei
 cancellara
 cancelli
 cancelliera massimetta pantanelle
-cancellieramassimettapantanelle
 cancello
 cancello
 cancello arnone
-cancello arnone
-cancelloarnone
 cancelloedarnone
 canda
 candela
@@ -3286,7 +3294,6 @@ canelli
 canepina
 caneva
 caneva tolmezzo
-canevaditolmezzo
 canezza
 canicatti
 canicattini bagni
@@ -3296,14 +3303,15 @@ canino
 canischio
 canistro
 canistro inferiore
-canistroinferiore
 canna
 cannaiola
 cannalonga
 cannara
+canne
 cannelli
 cannero riviera
 canneroriviera
+cannes
 cannes mandelieu
 cannesmandelieu
 canneto
@@ -3317,7 +3325,6 @@ cannetosulloglio
 cannigione
 cannistra
 cannizzaro favara
-cannizzarofavara
 cannobina
 cannobio
 cannole
@@ -3335,14 +3342,11 @@ canosio
 canossa
 canova
 canova san zeno
-canovasanzeno
 canove
 canove roana
-canovediroana
 cansano
 cantagallo
 cantagrillo casalguidi
-cantagrillocasalguidi
 cantalice
 cantalupa
 cantalupo
@@ -3364,48 +3368,44 @@ canton
 canton madonna
 cantone
 cantone
-cantonmadonna
+cantone
 cantu
 cantu asnago
-cantuasnago
 canzano
 canzian isonzo
 canzo
 canzolino
 caomaggiore
-caonorai
 caorle
 caorso
+cap antibes
+cap ferrat
+cap martin
 capaccio paestum
 capaccio scalo
 capacciopaestum
-capaccioscalo
 capaci
 capalbio
 capalbio scalo
-capalbioscalo
 capanelle
 capanne prato cinquale
-capannepratocinquale
 capanni
 capannoli
 capannori
+capdantibes
 capena
 capergnanica
 capestrano
 capezzano cologna
 capezzano inferiore
-capezzanocologna
-capezzanoinferiore
+capferrat
 capiago intimiano
 capiago intimiano olmeda
 capiagointimiano
-capiagointimianoolmeda
 capirro
 capistrano
 capistrello
 capitan loreto
-capitanloreto
 capitano
 capitello
 capitello
@@ -3426,28 +3426,29 @@ capo ponte
 capo rizzuto
 capo rizzuto
 capo spulico
+capo vaticano
 capocolle
 capodarco
 capodichino
 capodimonte
 capodimonte
 capodiponte
+capodistria
 capodorlando
 capodrise
 capofiume
 capolago
 capoliveri
 capolona
-capomazzo
 caponago
 caporciano
 caporiacco
-caporizzuto
 caposele
 capoterra
+capoue
 capovalle
+capovaticano
 capovilla castello
-capovillacastello
 cappadocia
 capparuccia
 cappella
@@ -3459,7 +3460,6 @@ cappella picenardi
 cappellacantone
 cappelladepicenardi
 cappellamaggiore
-cappellamorrone
 cappelle
 cappelle tavo
 cappellesultavo
@@ -3478,7 +3478,6 @@ capranica prenestina
 capranicaprenestina
 caprara
 caprara abruzzo
-capraradabruzzo
 caprarica lecce
 capraricadilecce
 caprarola
@@ -3489,8 +3488,10 @@ capresemichelangelo
 caprezzo
 capri
 capri
+capri
 capri leone
 capri leone
+capri marina grande
 capriana
 capriano
 capriano colle
@@ -3509,6 +3510,7 @@ caprigliairpina
 capriglio
 caprile
 caprileone
+caprimarinagrande
 caprino bergamasco
 caprino veronese
 caprinobergamasco
@@ -3527,7 +3529,6 @@ caraffa catanzaro
 caraffadelbianco
 caraffadicatanzaro
 caraglio
-carainati
 caramagna piemonte
 caramagnapiemonte
 caramanico terme
@@ -3557,7 +3558,6 @@ carbonara scrivia
 carbonara ticino
 carbonaraalticino
 carbonaradinola
-carbonaradipo
 carbonarascrivia
 carbonate
 carbone
@@ -3582,7 +3582,6 @@ cardinale
 cardito
 carducci
 caredia lacco
-caredialacco
 careggine
 carella mariaga
 carema
@@ -3593,7 +3592,6 @@ caresana
 caresanablot
 carezzano
 carezzano maggiore
-carezzanomaggiore
 carfizzi
 cargeghe
 cargnacco
@@ -3604,7 +3602,6 @@ cariati
 carida
 carife
 carifi torello priscoli
-carifitorellopriscoli
 carignano
 carignano
 carillia
@@ -3620,8 +3617,8 @@ carlantino
 carlazzo
 carlentini
 carlentini nord
-carlentininord
 carlino
+carlo
 carlo
 carlo
 carlo
@@ -3630,6 +3627,7 @@ carlo canavese
 carlo condofuri marina
 carloforte
 carlopoli
+carlotta
 carmagnola
 carmiano
 carmignanello
@@ -3702,8 +3700,6 @@ carrara
 carrara
 carrara pontenuovo
 carrara san giorgio
-carrarapontenuovo
-carrarasangiorgio
 carrare
 carre
 carrega ligure
@@ -3716,13 +3712,11 @@ carrozziere
 carru
 carruba
 carrubazza motta
-carrubazzamotta
 carrubbo
 carso
 carsoli
 carteria sesto
 cartiera stazione
-cartierastazione
 cartigliano
 cartignano
 cartoceto
@@ -3734,13 +3728,11 @@ carunchio
 carvacco
 carvico
 carzago riviera
-carzagoriviera
 carzano
 casa diavolo
 casa ponte
 casa rocco amato
 casa san
-casabbioni
 casabianca
 casabona
 casaburi
@@ -3748,7 +3740,6 @@ casacalenda
 casacanditella
 casacastalda
 casacorba
-casadeldiavolo
 casagiove
 casaglia
 casaglia
@@ -3766,7 +3757,6 @@ casalazzara
 casalbagliano
 casalbellotto
 casalbeltrame
-casalbertone
 casalbordino
 casalbore
 casalborgone
@@ -3776,7 +3766,6 @@ casalbuttano uniti
 casalbuttanoeduniti
 casalcermelli
 casalciprano
-casaldepazzi
 casaldiprincipe
 casalduni
 casale
@@ -3800,8 +3789,6 @@ casalecchio reno
 casalecchiodireno
 casalecortecerro
 casalecremascovidolasco
-casaledellamadonna
-casaledimezzani
 casalediscodosia
 casaleggio boiro
 casaleggio novara
@@ -3835,7 +3822,6 @@ casalidelmanco
 casalincontrada
 casalini
 casalino
-casalisanpotito
 casalmaggiore
 casalmaiocco
 casalmorano
@@ -3847,7 +3833,6 @@ casalnuovodinapoli
 casalnuovomonterotaro
 casaloldo
 casalone
-casalpalocco
 casalpusterlengo
 casalromano
 casalserugo
@@ -3869,7 +3854,6 @@ casamorcia
 casan arsie
 casandrino
 casano dogana isola
-casanodoganaisola
 casanova
 casanova
 casanova
@@ -3878,31 +3862,25 @@ casanova lerrone
 casanova lonati
 casanova morbasco
 casanova torre
-casanovadelmorbasco
-casanovaditorre
 casanovaelvo
 casanovalerrone
 casanovalonati
 casape
 casapesenna
 casapinta
-casaponte
 casaprota
 casapulla
 casarano
 casarea
 casargo
 casarile
-casaroccodamato
 casarsa delizia
 casarsadelladelizia
 casarza ligure
 casarzaligure
-casasanta
 casasco
 casasco
 casasco intelvi
-casascointelvi
 casate
 casateia
 casatenovo
@@ -3911,7 +3889,6 @@ casauria
 casauria
 casavatore
 casavecchia
-casavio
 casavitola
 casazza
 cascano
@@ -3928,23 +3905,15 @@ cascina elisa
 cascina nuova
 cascina restelli
 cascina valle stazione carimate
-cascinaelisa
 cascinagrossa
-cascinanuova
 cascinare
 cascinare
-cascinarestelli
-cascinavallestazionedicarimate
 cascinazza
 cascine calderari
 cascine capri
 cascine croce
 cascine maggio
 cascine san pietro
-cascinecalderari
-cascinelacroce
-cascinemaggio
-cascinesanpietro
 cascinette ivrea
 cascinettedivrea
 casco
@@ -3965,13 +3934,6 @@ case nuove
 case nuove
 case nuove russo
 case sassa nsi
-casebadioli
-casebruciate
-casecampolipanetta
-casecibbasciasciacrocifissotondarellavirano
-casecocconi
-casedelmolino
-casedosa
 casei gerola
 caseigerola
 caselette
@@ -3992,24 +3954,20 @@ casellelandi
 casellelurani
 caselletorinese
 casello morti
-casellodeimorti
-casemanzonipascolocoroldo
 casentino
-casenuove
-casenuove
-casenuove
-casenuoverusso
 caseo
 caserana
 caserta
 caserta
+caserta
+caserta
+caserte
+caserte
 casette
 casette
 casette
 casette ete
 casette verdini
-casettedete
-casetteverdini
 casi
 casier
 casies
@@ -4037,7 +3995,6 @@ casolainlunigiana
 casolavalsenio
 casole bruzio
 casole elsa
-casolebruzio
 casoledelsa
 casoli
 casoli
@@ -4080,6 +4037,7 @@ cassanovalcuvia
 cassaro
 cassiano
 cassiano
+cassiano
 cassibile
 cassiglio
 cassina fra martino
@@ -4087,19 +4045,16 @@ cassina pecchi
 cassina rizzardi
 cassina valsassina
 cassinadepecchi
-cassinaframartino
 cassinarizzardi
 cassinasco
 cassinavalsassina
 cassine
 cassinelle
 cassinelle concentrico
-cassinelleconcentrico
 cassinetta lugagnano
 cassinettadilugagnano
 cassino
 cassino alberi
-cassinodalberi
 casso
 cassola
 cassolnovo
@@ -4119,11 +4074,9 @@ castagnoledellelanze
 castagnolemonferrato
 castagnolepiemonte
 castagnolo minore
-castagnolominore
 castalda
 castana
 castanea furie
-castaneadellefurie
 castano primo
 castanoprimo
 casteggio
@@ -4163,6 +4116,7 @@ castel madama
 castel maggiore
 castel mella
 castel monte
+castel monte
 castel morrone
 castel piano
 castel rio
@@ -4200,7 +4154,6 @@ castelbuono
 castelcampagnano
 castelcastagna
 castelceriolo
-castelchiodato
 castelcivita
 castelcondino
 castelcovati
@@ -4210,11 +4163,10 @@ casteldaiano
 casteldario
 casteldarne
 casteldazzano
-casteldelbosco
 casteldelci
 casteldelfino
 casteldelgiudice
-casteldellaquila
+casteldelmonte
 casteldelmonte
 casteldelpiano
 casteldelrio
@@ -4223,12 +4175,11 @@ casteldidone
 casteldiieri
 casteldiiudica
 casteldilama
-casteldileva
 casteldilucio
 casteldisangro
 casteldisasso
 castelditora
-castelditusa
+castelfalfi
 castelferrato
 castelferrato
 castelfidardo
@@ -4243,14 +4194,12 @@ castelfranco piandisco
 castelfranco sopra
 castelfranco sotto
 castelfranco veneto
-castelfrancodisopra
 castelfrancodisotto
 castelfrancoemilia
 castelfrancoinmiscano
 castelfrancopiandisco
 castelfrancoveneto
 castelfrentano
-castelfusano
 castelgabbiano
 castelgandolfo
 castelgerundo
@@ -4269,11 +4218,14 @@ castell umberto
 castella
 castella
 castellabate
+castellabate
+castellabate
 castellace
 castellafiume
 castellalfero
 castellalto
 castellammare golfo
+castellammare stabia
 castellammare stabia
 castellammaredelgolfo
 castellammaredistabia
@@ -4306,7 +4258,6 @@ castellazzo barzi
 castellazzo bormida
 castellazzo novarese
 castellazzobormida
-castellazzodebarzi
 castellazzonovarese
 castelleone
 castelleone suasa
@@ -4332,7 +4283,6 @@ castellettodorba
 castellettomerli
 castellettomolina
 castellettomonferrato
-castellettopo
 castellettosopraticino
 castellettostura
 castellettouzzone
@@ -4347,7 +4297,6 @@ castellinainchianti
 castellinaldo alba
 castellinaldodalba
 castellinamarittima
-castellinascalo
 castellino biferno
 castellino tanaro
 castellinodelbiferno
@@ -4396,10 +4345,7 @@ castellodiannone
 castellodibrianza
 castellodicisterna
 castellodigodego
-castellodipratofontana
-castellolavazzo
 castellomolinadifiemme
-castellomonteleone
 castellotesino
 castellucchio
 castelluccio
@@ -4473,10 +4419,8 @@ castelnuovobormida
 castelnuovobozzente
 castelnuovocalcea
 castelnuovocilento
-castelnuovodeisabbioni
 castelnuovodelgarda
 castelnuovodelladaunia
-castelnuovodelsa
 castelnuovodiceva
 castelnuovodiconza
 castelnuovodifarfa
@@ -4484,14 +4428,11 @@ castelnuovodigarfagnana
 castelnuovodiporto
 castelnuovodivaldicecina
 castelnuovodonbosco
-castelnuovofogliani
 castelnuovomagra
-castelnuovomisericordia
 castelnuovonigra
 castelnuovoparano
 castelnuovorangone
 castelnuovoscrivia
-castelnuovovomano
 castelpagano
 castelpagano
 castelpetroso
@@ -4531,7 +4472,6 @@ castelvecchio rocca barbena
 castelvecchio subequo
 castelvecchiocalvisio
 castelvecchiodiroccabarbena
-castelvecchiopascoli
 castelvecchiosubequo
 castelvenere
 castelverde
@@ -4554,9 +4494,12 @@ castenaso
 castenedolo
 casterno
 castiadas
+castiglion bosco
 castiglion fibocchi
 castiglion fiorentino
 castiglioncello
+castiglioncello
+castigliondelbosco
 castiglione
 castiglione
 castiglione adda
@@ -4589,15 +4532,12 @@ castiglionedeipepoli
 castiglionedelgenovesi
 castiglionedellago
 castiglionedellapescaia
-castiglionedellavalle
 castiglionedellestiviere
 castiglionedigarfagnana
-castiglionedintelvi
 castiglionedisicilia
 castiglionedorcia
 castiglionefalletto
 castiglioneinteverina
-castiglionemantovano
 castiglionemessermarino
 castiglionemesserraimondo
 castiglioneolona
@@ -4618,7 +4558,6 @@ castionetto
 castions
 castions mura
 castions strada
-castionsdellemura
 castionsdistrada
 castiraga vidardo
 castiragavidardo
@@ -4641,7 +4580,6 @@ castro
 castro volsci
 castrocaro terme
 castrocaro terme terra sole
-castrocaroterme
 castrocarotermeeterradelsole
 castrocielo
 castrodeivolsci
@@ -4658,18 +4596,30 @@ castroreale
 castroregio
 castrovillari
 castrozza
+castrozza
 casuzze finaiti n
 cataeggio
 cataldo
 cataldo
 cataldo
 cataldo
+catane
+catane
+catane centrale
+catane fontanarossa
+catane vincenzo bellini
+catanecentrale
+catanefontanarossa
+catanevincenzobellini
 catania
 catania
 catania
 catania
+catania
+catania centrale
 catania fontanarossa
 catania vincenzo bellini
+cataniacentrale
 cataniafontanarossa
 cataniavincenzobellini
 catanzaro
@@ -4684,8 +4634,8 @@ caterina albanese
 caterina este
 caterina ionio
 caterina ionio marina
+caterina valfurva
 caterina villarmosa
-catiepolo
 catignano
 catino
 catola
@@ -4696,12 +4646,10 @@ cattolica eraclea
 cattolicaeraclea
 catullo
 caucana finaiti casuzze finaiti n
-caucanafinaiticasuzzefinaitin
 caudina
 caudio
 caulonia
 caulonia marina
-cauloniamarina
 cautano
 cava
 cava
@@ -4710,16 +4658,13 @@ cava cuculera nobile
 cava manara
 cava manara
 cava tirreni
-cavacuculeranobile
 cavacurta
-cavadaliga
 cavadetirreni
 cavaglia
 cavaglietto
 cavaglio agogna
 cavaglio spoccia
 cavagliodagogna
-cavagliospoccia
 cavagnano
 cavagnolo
 cavaion veronese
@@ -4731,7 +4676,6 @@ cavalese
 cavalieri
 cavallasca
 cavalleri fumeri
-cavallerifumeri
 cavallerleone
 cavallermaggiore
 cavallina
@@ -4771,20 +4715,15 @@ cavenzano
 cavernago
 cavezzo
 cavi casalone
-cavicasalone
 cavin botti
-cavinbotti
 cavino
 caviola
 cavizzana
 cavo
 cavola
 cavolano schiavoi
-cavolanoschiavoi
 cavoni ginestreto
-cavoniginestreto
 cavora lenticchia
-cavoralenticchia
 cavoti
 cavour
 cavour
@@ -4798,13 +4737,11 @@ cazzago brabbia
 cazzago ex polo
 cazzago san martino
 cazzagobrabbia
-cazzagoexpolo
 cazzagosanmartino
 cazzano san andrea
 cazzano tramigna
 cazzanoditramigna
 cazzanosantandrea
-cdaponticello
 ceccano
 cecchina
 cecchini
@@ -4822,6 +4759,7 @@ cedro
 cefala diana
 cefaladiana
 cefalu
+cefalu
 ceggia
 ceglie messapica
 cegliemessapica
@@ -4829,8 +4767,6 @@ celano
 celano
 celat san tomaso agordino
 celatica tolari
-celaticatolari
-celatsantomasoagordino
 celenza trigno
 celenza valfortore
 celenzasultrigno
@@ -4874,8 +4810,6 @@ cenadi
 cenaia
 cenate sopra
 cenate sotto
-cenate sotto
-cenatedisotto
 cenatesopra
 cenatesotto
 cencenighe agordino
@@ -4888,7 +4822,6 @@ cengio
 ceniga
 centa san nicolo
 centallo
-centasannicolo
 centese
 centinale
 centinarola
@@ -4902,19 +4835,34 @@ centrale
 centrale
 centrale
 centrale
+centrale
+centrale
+centrale
+centrale
+centrale
+centrale
+centrale
+centrale
+centrale
+centrale
+centrale
+centrale
+centrale
+centrale
+centrale
+centrale
+centrale
+centrale
 centro
 centro
 centro tre denari
 centro urbano
 centro valle intelvi
-centrotredenari
-centrourbano
 centrovalleintelvi
 centuripe
 ceolini
 cepagatti
 ceparana carpena
-ceparanacarpena
 cepina
 ceppagna
 ceppaloni
@@ -4925,7 +4873,6 @@ ceprano
 ceq
 cerami
 ceramida pellegrina
-ceramidapellegrina
 ceranesi
 cerano
 cerano intelvi
@@ -4949,16 +4896,13 @@ cerda
 cerea
 cereda cozza cornedo
 cereda ramate
-ceredacozzacornedo
 ceredano
 ceredello
 ceregnano
 cerello battuello
-cerellobattuello
 cerenzia
 ceres
 ceresane curanuova
-ceresanecuranuova
 ceresara
 cerese
 cereseto
@@ -4970,7 +4914,6 @@ ceresolereale
 cereta
 cerete
 cerete basso
-ceretebasso
 ceretto lomellina
 cerettolomellina
 cerfignano
@@ -4998,7 +4941,6 @@ cerone
 cerqueto
 cerqueto
 cerquotti madonna piano
-cerquottimadonnadelpiano
 cerratina
 cerrelli
 cerreto
@@ -5013,7 +4955,6 @@ cerreto guidi
 cerreto laziale
 cerreto sannita
 cerreto spoleto
-cerretocastello
 cerretodasti
 cerretodesi
 cerretodispoleto
@@ -5025,7 +4966,6 @@ cerretti
 cerretto langhe
 cerrettolanghe
 cerri aprano
-cerriaprano
 cerrina
 cerrina monferrato
 cerrinamonferrato
@@ -5101,6 +5041,7 @@ cesarolo
 cesate
 cese
 cesena
+cesena
 cesenatico
 cesi
 cesinali
@@ -5120,7 +5061,6 @@ ceto
 cetona
 cetraro
 cetraro marina
-cetraromarina
 ceva
 ceva
 cevo
@@ -5130,17 +5070,22 @@ challandsaintanselme
 challandsaintvictor
 chambave
 chambery
+chambery
 chamois
+chamonix
+chamonix mont blanc
+chamonixmontblanc
 champdepraz
+champoluc
 champorcher
 chantignan
 charvensod
 chatillon
 chef lieu
-cheflieu
 cherasco
 cheremule
 chez roncoz
+chia
 chiaffredo
 chiaia
 chiaiamari
@@ -5155,12 +5100,12 @@ chianavasso
 chianche
 chianchitta pallio
 chianchitta trappitello
-chianchittapallio
-chianchittatrappitello
+chianciano terme
 chianciano terme
 chiancianoterme
 chianni
 chianocco
+chianti
 chianti
 chianti
 chianti
@@ -5180,7 +5125,7 @@ chiari
 chiaromonte
 chiassa
 chiassa tregozzano
-chiassatregozzano
+chiasso
 chiauci
 chiaulis
 chiavarese
@@ -5206,9 +5151,7 @@ chiesa
 chiesa macra
 chiesa nuova
 chiesa valmalenco
-chiesadimacra
 chiesainvalmalenco
-chiesanuova
 chiesanuova
 chiesanuova
 chiesanuova
@@ -5223,7 +5166,6 @@ chiese
 chiesina uzzanese
 chiesinauzzanese
 chiesino collodi
-chiesinocollodi
 chiesuola
 chieti
 chietino
@@ -5248,7 +5190,6 @@ chisone
 chitignano
 chiuduno
 chiugiana commenda
-chiugianalacommenda
 chiuppano
 chiuro
 chiusa
@@ -5268,16 +5209,19 @@ chiusasclafani
 chiusavecchia
 chiusdino
 chiusi
+chiusi
+chiusi chianciano terme
 chiusi scalo
 chiusi verna
+chiusichiancianoterme
 chiusidellaverna
-chiusiscalo
 chivasso
 chizzola
 chorio
 christina groden
 christina groeden
 christophe
+chur
 chy
 cia
 ciaculli
@@ -5288,7 +5232,6 @@ ciamprisco
 cianciana
 ciano
 ciano enza
-cianodenza
 ciardes
 ciardes
 ciavolo
@@ -5328,6 +5271,7 @@ cima
 cimadolmo
 cimbergo
 cimbro
+cime lavaredo
 cimego
 cimena
 cimina
@@ -5356,9 +5300,10 @@ cinisi
 cino
 cinquale
 cinque strade cimpello
+cinque terre
 cinquefrondi
 cinquegrana
-cinquestradecimpello
+cinqueterre
 cintano
 cinte tesino
 cintello
@@ -5382,6 +5327,7 @@ cipriano po
 cipriano san barbara centinale
 circello
 circeo
+circuit
 cireglio
 cirella
 cirie
@@ -5401,7 +5347,6 @@ ciserano
 cislago
 cisliano
 cismon grappa
-cismondelgrappa
 cison valmarino
 cisondivalmarino
 cisoni
@@ -5413,6 +5358,8 @@ cisterna latina
 cisternadasti
 cisternadilatina
 cisternino
+cite vatican
+citeduvatican
 citeriore
 citerna
 citra
@@ -5420,17 +5367,22 @@ citta castello
 citta giardino
 citta pieve
 citta san angelo
+citta san marino
+citta vaticano
 cittadella
 cittadella capo
-cittadelladelcapo
 cittadellapieve
+cittadelvaticano
 cittadicastello
+cittadisanmarino
 cittaducale
-cittagiardino
 cittanova
+cittanova istria
+cittanovadistria
 cittareale
 cittasantangelo
 cittiglio
+city
 ciuffenna
 civate
 cive
@@ -5448,19 +5400,21 @@ cividatecamuno
 civile
 civita
 civita antino
+civita bagnoregio
 civita castellana
 civitacampomarano
 civitacastellana
 civitadantino
+civitadibagnoregio
 civitaluparella
 civitanova alta
 civitanova marche
 civitanova sannio
-civitanovaalta
 civitanovadelsannio
 civitanovamarche
 civitaquana
 civitate
+civitavecchia
 civitavecchia
 civitavecchia
 civitella
@@ -5489,7 +5443,6 @@ ciy
 cizzago
 cizzago
 cizzago comezzano
-cizzagocomezzano
 cizzolo
 claino
 claino osteno
@@ -5520,11 +5473,12 @@ coarezza
 coassolo
 coassolo torinese
 coassolotorinese
+coast
+coast
 coazze
 coazzolo
 coccaglio
 coccanile cesta
-coccanilecesta
 cocchiara
 cocconato
 cocconi
@@ -5534,7 +5488,6 @@ cocullo
 cocumola
 codaruina
 codemondo quaresimo
-codemondoquaresimo
 codena
 codevigo
 codevilla
@@ -5544,7 +5497,6 @@ codisotto
 codissago
 codiverno
 codogna cardano
-codognacardano
 codogne
 codogno
 codroipo
@@ -5561,6 +5513,8 @@ cogollodelcengio
 cogolo
 cogorno
 cointrin
+coira
+coire
 col lana
 col san martino
 cola
@@ -5573,16 +5527,17 @@ colelli
 colere
 colfelice
 colfosco
+colfosco
 coli
 colico
+colisee
+coliseum
 colla maffone
 colla muggiasca
 collagna
 collalbo
 collalto sabino
 collaltosabino
-collamaffone
-collamuggiasca
 collarmele
 collazzone
 colle
@@ -5619,39 +5574,27 @@ colle umberto
 colle val elsa
 colle verde
 colleatterrato alto
-colleatterratoalto
 collebeato
 colleberardi
 collebrianza
 collebrincioni
-collecampanoscrima
 collecchio
 collecorvino
 collecroce
 colledanchise
 colledara
-colledelfagiano
-colledellatorre
-colledelpino
-collediana
-colledifuori
 colledimacine
 colledimezzo
 colleditora
 colledivaldelsa
-collefarnese
 colleferro
 collefontana fontana liri inferiore
-collefontanafontanaliriinferiore
 collegiove
 collegno
-colleisarco
 collelavena
 collelongo
-collemainello
 collemandina
 collemeto
-collemonfortani
 collenocello
 collepardo
 collepasso
@@ -5668,15 +5611,10 @@ collesanmagno
 collesannita
 collesano
 collesantalucia
-collesantamariavarano
-collesestriere
-collespina
 colletorto
 colleumberto
 collevecchio
-colleverde
 colleverde ii
-colleverdeii
 colli
 colli
 colli cicerone
@@ -5690,8 +5628,6 @@ collialmetauro
 colliano
 colliavolturno
 collideltronto
-collidicicerone
-collidienea
 collina
 collina
 collinas
@@ -5707,8 +5643,6 @@ colloredo monte albano
 colloredo monte albano lauzzana
 colloredo prato
 colloredodimontealbano
-colloredodimontealbanolauzzana
-colloredodiprato
 colmegna
 colmirano
 colmurano
@@ -5720,10 +5654,6 @@ cologna gavazzo nuova
 cologna paese
 cologna spiaggia
 cologna veneta
-colognacaraverio
-colognagavazzonuova
-colognapaese
-colognaspiaggia
 colognaveneta
 cologne
 cologno
@@ -5742,10 +5672,8 @@ colombano lambro
 colombaro
 colombaro timoline
 colombarone
-colombarotimoline
 colombella
 colombiera molicciara
-colombieramolicciara
 colombo
 colombo
 colombo
@@ -5756,7 +5684,8 @@ colonno
 colorina
 colorno
 colosimi
-colsanmartino
+colosseo
+colosseum
 coltaro
 colturano
 colubro
@@ -5777,14 +5706,23 @@ comasco
 comazzo
 combatte
 combatte
+come
+come
+come lago
+come nord lago
+come san giovanni
 comeana
 comeglians
-comelico
+comelago
 comelico
 comelico superiore
 comelicosuperiore
+comenordlago
 comense
+comer see
 comerio
+comersee
+comesangiovanni
 comezzano
 comezzano cizzago
 comezzanocizzago
@@ -5799,12 +5737,20 @@ commenda
 commessaggio
 commezzadura
 como
+como
+como lago
+como lake
+como nord lago
+como san giovanni
+comolago
+comolake
+comonordlago
+comosangiovanni
 comparati
 compatri
 compiano
 compiobbi
 complesso agave
-complessoagave
 comun nuovo
 comunanza
 comune
@@ -5848,10 +5794,13 @@ confienza
 configni
 conflenti
 congiunti
+coni
+coni
+coni levaldigi
+conilevaldigi
 coniolo
 coniolo
 coniolo bricco
-coniolobricco
 cono
 consandolo
 conscenti
@@ -5859,7 +5808,6 @@ conscio
 conselice
 conselve
 consiglio rumo
-consigliodirumo
 consilina
 conta
 conte
@@ -5874,8 +5822,6 @@ contovello
 contrada
 contrada difesa ii
 contrada san anna iv
-contradadifesaii
-contradasantannaiv
 controguerra
 controne
 conturbia
@@ -5889,7 +5835,6 @@ conza campania
 conzadellacampania
 conzano
 coop cento
-coopcento
 coperchia
 copersito
 coperta traversagna
@@ -5915,7 +5860,6 @@ corcagnano
 corchiano
 corciano
 corciano pigge
-corcianopigge
 corcolle
 cordenons
 cordignano
@@ -5930,7 +5874,6 @@ coreglialigure
 coreno ausonio
 corenoausonio
 corese terra
-coreseterra
 coretto
 corfinio
 corgeno
@@ -5944,10 +5887,8 @@ corigliano calabro
 corigliano otranto
 corigliano rossano
 corigliano scalo
-coriglianocalabro
 coriglianodotranto
 coriglianorossano
-coriglianoscalo
 corinaldo
 corinna
 corio
@@ -5981,8 +5922,8 @@ corneliano alba
 cornelianodalba
 cornello
 corneno galliano carella mariaga
-cornenogallianocarellamariaga
 corner
+corniglia
 corniglio
 corno giovine
 corno rosazzo
@@ -5994,11 +5935,10 @@ cornuda
 coroldo
 corone
 coronella
+corones
 corpo cava
 corpo reno
-corpodicava
 corpolo
-corporeno
 corrado
 corrado
 corrado gex
@@ -6013,9 +5953,9 @@ corropoli
 corrubbio
 corsagna
 corsanico bargecchia
-corsanicobargecchia
 corsano
 corsico
+corsini
 corsini
 corsione
 cortaccia strada vino
@@ -6035,7 +5975,6 @@ corte frati
 corte palasio
 corte palasio
 cortebrugnatella
-cortedecortesi
 cortedecortesiconcignone
 cortedefrati
 cortefranca
@@ -6047,7 +5986,6 @@ cortenova
 cortenuova
 cortenuova
 cortenuova sopra
-cortenuovadisopra
 corteolona genzone
 corteolonaegenzone
 cortepalasio
@@ -6059,14 +5997,16 @@ corti
 corti
 corticella
 corticelle pieve
-corticellepieve
 cortiglione
+cortina
 cortina ampezzo
 cortina strada vino
 cortinadampezzo
 cortinasullastradadelvino
 cortino
 cortoghiana
+cortona
+cortona
 cortona
 corvara
 corvara
@@ -6081,16 +6021,14 @@ cosa
 coseano
 cosentino
 cosenza
-cosio arroscia
+cosenza
 cosio arroscia
 cosio valtellino
 cosiodarroscia
-cosiodiarroscia
 cosiovaltellino
 cosma damiano
 cosmo albanese
 cosniga zoppe
-cosnigazoppe
 cosoleto
 cossano belbo
 cossano canavese
@@ -6106,25 +6044,28 @@ costa
 costa
 costa
 costa amalfi
+costa amalfi
 costa barco
 costa lambro
 costa masnaga
 costa mezzate
 costa nobili
+costa paradiso
+costa rei
 costa rovigo
 costa san abramo
 costa serina
 costa smeralda
+costa smeralda
 costa valle imagna
 costa vescovato
 costa volpino
-costabarco
 costabissara
 costacciaro
+costadamalfi
 costadenobili
 costadimezzate
 costadirovigo
-costalambro
 costalunga
 costamasnaga
 costano
@@ -6134,32 +6075,37 @@ costantino calabro
 costanzana
 costanzo
 costanzo
+costaparadiso
 costarainera
+costarei
 costaroni
-costasantabramo
 costaserina
+costasmeralda
 costavalleimagna
 costavescovato
 costavolpino
 coste
 costermano garda
 costermanosulgarda
+costiera amalfitana
+costieraamalfitana
 costigliole asti
 costigliole saluzzo
 costiglioledasti
 costigliolesaluzzo
+cote amalfitaine
 cote azur
+coteamalfitaine
 cotignola
 cotronei
 cotropagno
 cottanello
 country park
-countrypark
+courchevel
 courmayeur
 covelo
 covo
 covolo levada
-covololevada
 cozza cornedo
 cozzana
 cozze
@@ -6167,9 +6113,10 @@ cozzile
 cozzo
 craco
 craco peschiera
-cracopeschiera
 crandola valsassina
 crandolavalsassina
+crans montana
+cransmontana
 cras
 crati
 crava
@@ -6199,6 +6146,9 @@ cremia
 cremignane
 cremolino
 cremona
+cremona
+cremone
+cremone
 cremonese
 cremonese
 cremonese
@@ -6208,7 +6158,6 @@ crepaldo
 crescentino
 crespadoro
 crespano grappa
-crespanodelgrappa
 crespellano
 crespiatica
 crespignaga
@@ -6228,7 +6177,6 @@ crichi
 crispano
 crispi cavour
 crispiano
-crispicavour
 crissa
 crissolo
 crist
@@ -6236,6 +6184,7 @@ cristina
 cristina aspromonte
 cristina bissone
 cristina gela
+cristina val gardena
 cristina valgardena
 cristoforo
 cristoforo
@@ -6265,7 +6214,6 @@ crocemosso
 crocetta montello
 crocetta nogare
 crocettadelmontello
-crocettanogare
 crocevie
 croci
 crociate
@@ -6276,7 +6224,6 @@ crone
 cropalati
 cropani
 cropani marina
-cropanimarina
 croppo
 crosa
 crosano
@@ -6303,15 +6250,12 @@ cta
 cuasso monte
 cuasso piano
 cuassoalmonte
-cuassoalpiano
 cuccaro monferrato
 cuccaro monferrato
 cuccaro vetere
-cuccaromonferrato
 cuccarovetere
 cucciago
 cucco riviere
-cuccoriviere
 cuccurano
 cuceglio
 cuculera nobile
@@ -6327,10 +6271,10 @@ cumignanosulnaviglio
 cunardo
 cuneo
 cuneo
+cuneo
 cuneo levaldigi
 cuneolevaldigi
 cunettone villa
-cunettonevilla
 cunevo
 cunico
 cuore
@@ -6384,7 +6328,6 @@ dairago
 dall argine
 dalmazzo
 dalmine
-dalpozzo
 damaso
 dambel
 dame
@@ -6407,6 +6350,7 @@ davagna
 daverio
 davoli
 davoli
+davos
 dazio
 decima
 decimo
@@ -6444,8 +6388,11 @@ desana
 dese
 dese
 desenzano garda
+desenzano garda sirmione
 desenzanodelgarda
+desenzanodelgardasirmione
 deserto
+designer outlet
 desio
 destra
 destro
@@ -6484,11 +6431,10 @@ diso
 divignano
 dizzasco
 dobbiaco
-doberdo lago doberdob
+doberdo lago
 doberdob
-doberdodellagodoberdob
+doberdodellago
 dodici morelli
-dodicimorelli
 dogaletto
 dogana
 dogana isola
@@ -6504,8 +6450,10 @@ dolegnadelcollio
 dolegnano
 dolianova
 dolina
-dolina
 dolo
+dolomiten
+dolomites
+dolomiti
 dolomiti
 dolzago
 domanico
@@ -6519,6 +6467,8 @@ domenica vittoria
 domenico
 domicella
 domio
+domizia
+domodossola
 domodossola
 domus maria
 domusdemaria
@@ -6541,13 +6491,10 @@ donato val comino
 dongo
 donigala
 donigala fenugheddu
-donigalafenugheddu
 donnalucata
 donnas
 donnici inferiore
 donnici superiore
-donniciinferiore
-donnicisuperiore
 donnini
 donnino
 donnino
@@ -6561,7 +6508,7 @@ dorgali
 doria
 doria
 dorio
-dorligo valle dolina
+dorligo valle
 dormelletto
 dorno
 dorsino
@@ -6581,7 +6528,6 @@ dossobuono
 dossobuono
 dossodelliro
 dosson
-dossoville
 doues
 dovadola
 dovarese
@@ -6590,6 +6536,8 @@ dozza
 dragonea
 dragoni
 drapia
+drei zinnen
+dreizinnen
 drena
 drenchia
 dresano
@@ -6600,7 +6548,6 @@ dro
 dronero
 drosi
 drubiaglio grangia
-drubiagliograngia
 druento
 druogno
 dualchi
@@ -6637,11 +6584,15 @@ egidio
 egidio monte albino
 egidio vibrata
 egna
+egnazia
 eia
 elba
 elba
 elba
+elba
+elba island
 elba marina campo
+elbaisland
 elbamarinadicampo
 elce
 elena
@@ -6677,6 +6628,8 @@ elvo
 ema
 emanuele
 emarese
+emerald coast
+emeraldcoast
 emilia
 emilia
 emilia
@@ -6685,7 +6638,13 @@ emilia
 emilia
 emilia
 emilia
+emilia
+emilia av
+emilia av mediopadana
+emilia mediopadana
 emilia viadagola
+emilie
+empedocle
 empedocle
 empoli
 empolitana
@@ -6698,6 +6657,7 @@ enemonzo
 engadin
 enna
 enneberg
+enneberg
 enomondo
 enrico forlanini
 enricoforlanini
@@ -6708,6 +6668,8 @@ envie
 enza
 enza
 enza
+eolie
+eolie
 epiro
 episcopia
 eppan weinstrasse
@@ -6746,6 +6708,7 @@ escolca
 esenta
 esi
 esine
+esino
 esino lario
 esinolario
 esperia
@@ -6760,6 +6723,7 @@ etabloz
 ete
 ete
 ete caldarette
+etna
 etnea
 etneo
 etneo
@@ -6775,6 +6739,7 @@ euganeo
 euganeo
 eulalia
 eupilio
+eur
 euroairport
 europa
 eusanio
@@ -6784,11 +6749,13 @@ eusebio
 evandro
 evangelista
 evangelisti rubino
-evangelistirubino
+evian bains
+evianlesbains
 ex parmigiano
 ex polo
 exilles
 exupery
+eze
 ezzelini
 ezzelino
 fabbri
@@ -6796,10 +6763,8 @@ fabbrica
 fabbrica curone
 fabbrica durini
 fabbricacurone
-fabbricadurini
 fabbriche vallico
 fabbriche vergemoli
-fabbrichedivallico
 fabbrichedivergemoli
 fabbrico
 fabbro
@@ -6811,9 +6776,7 @@ fabrizia
 fabrizio
 fabro
 fabro scalo
-fabroscalo
 facen travagola
-facentravagola
 fae
 faedis
 faedo
@@ -6841,6 +6804,7 @@ faiano
 faiano
 faicchio
 faidellapaganella
+fair
 faiti
 falcade
 falcade
@@ -6860,7 +6824,6 @@ faleri
 faleria
 falerna
 falerna scalo
-falernascalo
 falerone
 falesina
 falletto
@@ -6871,9 +6834,7 @@ falvaterra
 falze
 falze piave
 falze signoressa
-falzedipiave
 falzes
-falzesignoressa
 fanano
 fanano
 fane
@@ -6899,7 +6860,6 @@ farageradadda
 farainsabina
 faraldi
 faraldo nocelleto
-faraldonocelleto
 faranovarese
 faraolivanaconsola
 farasanmartino
@@ -6909,7 +6869,6 @@ farfa
 farfengo
 farigliano
 farina iv
-farinaiv
 farindola
 farini
 farnese
@@ -6919,27 +6878,25 @@ farneta
 farneto
 farnia
 faro superiore
-farosuperiore
 farra alpago
 farra isonzo
 farra lsonzo
 farra soligo
-farradalpago
 farradisoligo
 farradisonzo
-farradlsonzo
 fasana
 fasanella
 fasano
 fasano
+fasano
+fasano
 fasano san trinita pianello
-fasanosstrinitapianello
 fascia
 fassa
 fassa
 fassa
 fassa
-fassa sen jan
+fassa
 fatucchio
 fauglia
 faule
@@ -6953,7 +6910,6 @@ favaledimalvaro
 favara
 favara
 favari avatanei
-favariavatanei
 favaro san bernardo
 faver
 favignana
@@ -6966,6 +6922,7 @@ fedele lusignano
 fedele superiore
 federico fellini
 federicofellini
+fee
 feglino
 feglino
 feisoglio
@@ -6977,7 +6934,6 @@ felettis
 feletto
 feletto
 feletto umberto
-felettoumberto
 felice
 felice
 felice
@@ -7041,10 +6997,14 @@ ferrada
 ferrandina
 ferrania
 ferrara
+ferrara
 ferrara monte baldo
 ferraradimontebaldo
+ferrare
+ferrare
 ferrarese
 ferraris
+ferrat
 ferrazzano
 ferrera erbognone
 ferrera varese
@@ -7053,7 +7013,6 @@ ferreraerbognone
 ferrere
 ferriera
 ferriera pontasso
-ferrierapontasso
 ferriere
 ferriere
 ferro
@@ -7078,12 +7037,13 @@ fiave
 fibocchi
 fibreno
 ficarazzelli bagni italia
-ficarazzellibagniitalia
 ficarazzi
 ficarolo
 ficarra
 ficulle
 fidenza
+fidenza village
+fidenzavillage
 fidenzio
 fidenzio
 fidoni
@@ -7092,8 +7052,12 @@ fieallosciliar
 fiemme
 fiemme
 fiemme
+fiera
+fiera milano rho
 fiera primiero
-fieradiprimiero
+fiera roma
+fieradiroma
+fieramilanorho
 fierozzo
 fiesco
 fiesole
@@ -7119,7 +7083,6 @@ filadelfia
 filago
 filandari
 filare boschetto miniera
-filareboschettominiera
 filattiera
 filci
 filecchio
@@ -7178,10 +7141,21 @@ fiorenzuoladarda
 fiori
 fiorino
 firenze
+firenze
 firenze amerigo vespucci
+firenze campo marte
 firenze peretola
+firenze rifredi
+firenze san m novella
+firenze san maria novella
+firenze smn
 firenzeamerigovespucci
+firenzecampodimarte
 firenzeperetola
+firenzerifredi
+firenzesantamarianovella
+firenzesmn
+firenzesmnovella
 firenzuola
 firmo
 fiscaglia
@@ -7196,7 +7170,8 @@ fiumana
 fiumara
 fiumara
 fiumaretta ameglia
-fiumarettadiameglia
+fiume
+fiume
 fiume veneto
 fiumedinisi
 fiumefreddo bruzio
@@ -7219,24 +7194,69 @@ flaminio
 flavia
 flavon
 fleccia chianavasso
-flecciachianavasso
+flegrei
 flero
 flora
+florenca
+florenca amerigo vespucci
+florenca campo marte
+florenca peretola
+florenca rifredi
+florenca san m novella
+florenca san maria novella
+florenca smn
+florencaamerigovespucci
+florencacampodimarte
+florencaperetola
+florencarifredi
+florencasantamarianovella
+florencasmn
+florencasmnovella
 florence
 florence amerigo vespucci
+florence campo marte
 florence peretola
+florence rifredi
+florence san m novella
+florence san maria novella
+florence smn
 florenceamerigovespucci
+florencecampodimarte
 florenceperetola
+florencerifredi
+florencesantamarianovella
+florencesmn
+florencesmnovella
 florencia
 florencia amerigo vespucci
+florencia campo marte
 florencia peretola
+florencia rifredi
+florencia san m novella
+florencia san maria novella
+florencia smn
 florenciaamerigovespucci
+florenciacampodimarte
 florenciaperetola
+florenciarifredi
+florenciasantamarianovella
+florenciasmn
+florenciasmnovella
 florenz
 florenz amerigo vespucci
+florenz campo marte
 florenz peretola
+florenz rifredi
+florenz san m novella
+florenz san maria novella
+florenz smn
 florenzamerigovespucci
+florenzcampodimarte
 florenzperetola
+florenzrifredi
+florenzsantamarianovella
+florenzsmn
+florenzsmnovella
 floresta
 floriano
 floriano
@@ -7264,6 +7284,7 @@ fog
 fogarole
 foggia
 foggia
+foggia
 foglia
 fogliani
 foglianise
@@ -7280,7 +7301,9 @@ foianodellachiana
 foianodivalfortore
 folgaria
 folgarida
+folgarida
 folignano
+foligno
 foligno
 follina
 follo
@@ -7291,7 +7314,6 @@ fondachelli fantina
 fondachellifantina
 fondachello
 fondaco margherito
-fondacomargherito
 fondi
 fondo
 fondotoce
@@ -7312,18 +7334,15 @@ fontana monache
 fontana nuova bevia
 fontana pradosa
 fontana scurano
+fontana trevi
 fontana vaglio
-fontanadellemonache
+fontanaditrevi
 fontanafredda
 fontanafredda
 fontanafredda
 fontanaliri
-fontananuovabevia
-fontanapradosa
 fontanarosa
 fontanarossa
-fontanascurano
-fontanavaglio
 fontane
 fontane bianche
 fontane zurane gresine
@@ -7331,18 +7350,15 @@ fontanebianche
 fontanelice
 fontanella
 fontanella ozino
-fontanellaozino
 fontanellato
 fontanelle
 fontanelle
 fontanelle
 fontanesi san lucia
-fontanesisantalucia
 fontaneto agogna
 fontanetodagogna
 fontanetto po
 fontanettopo
-fontanezuranegresine
 fontanigorda
 fontanile
 fontaniva
@@ -7351,14 +7367,12 @@ fonte
 fonte alto
 fonte nuova
 fonte umano san martino alta
-fontealto
 fonteblanda
 fontecchio
 fontechiari
 fontegreca
 fonteno
 fontenuova
-fonteumanosanmartinoalta
 fontevivo
 fonti
 fonti
@@ -7388,15 +7402,19 @@ forio
 forlanini
 forli
 forli
+forli
 forli sannio
 forlidelsannio
 forlimpopoli
 forma
 formazza
 forme suio san cataldo
-formedisuiosancataldo
 formello
 formia
+formia
+formia
+formia gaeta
+formiagaeta
 formica
 formicola
 formigara
@@ -7412,9 +7430,7 @@ fornace
 fornace torribina
 fornace zarattini
 fornacelle
-fornacetorribina
 fornacette
-fornacezarattini
 fornaci
 fornaci
 fornaci
@@ -7422,7 +7438,6 @@ fornaci
 fornaci
 fornaci
 fornaci barga
-fornacidibarga
 fornari pieve
 fornase
 fornelli
@@ -7438,8 +7453,6 @@ forno canavese
 forno casale
 forno zoldo
 fornocanavese
-fornocasale
-fornodizoldo
 fornola
 fornole
 fornovo san giovanni
@@ -7447,10 +7460,11 @@ fornovo taro
 fornovoditaro
 fornovosangiovanni
 forone
-foroni
 forte
 forte marmi
+forte village
 fortedeimarmi
+fortevillage
 fortezza
 fortogna
 fortore
@@ -7474,30 +7488,27 @@ fossalta piave
 fossalta portogruaro
 fossaltadipiave
 fossaltadiportogruaro
-fossaltamaggiore
 fossalto
 fossalunga
 fossamerlo
 fossano
 fossanova san marco
-fossanovasanmarco
 fossarmato
 fossatello san luca marcelluzzo
 fossato ionico fossatello san luca marcelluzzo
 fossato serralta
 fossato vico
 fossatodivico
-fossatoionicofossatellosanlucamarcelluzzo
 fossatoserralta
 fossignano
 fossili
 fosso
 fosso ghiaia
 fosso san giuliano
-fossodisangiuliano
-fossoghiaia
 fossoli
 fossombrone
+fountain
+foxtown
 foza
 fra diavolo
 fra martino
@@ -7576,20 +7587,16 @@ fratta todina
 frattamaggiore
 frattaminore
 frattapolesine
-frattasantacaterina
-frattaterme
 frattatodina
 fratte
 fratte
 fratte rosa
 fratterosa
 fratticiola selvatica
-fratticiolaselvatica
 frattina
 frau walde san felix
 fraviano
 frazione chiesa
-frazionechiesa
 frazzano
 freddana monsagrati
 fregene
@@ -7636,7 +7643,6 @@ fucecchio
 fuipiano valle imagna
 fuipianovalleimagna
 fulgatore torretta
-fulgatoretorretta
 fumane
 fumeri
 fumo
@@ -7661,6 +7667,7 @@ fuscaldo
 fuscaldo
 fusi
 fusignano
+fusina
 fusine
 fusine
 fusino
@@ -7668,7 +7675,6 @@ futani
 g b pastine
 gabbiano
 gabbio cereda ramate
-gabbioceredaramate
 gabbioneta binanuova
 gabbionetabinanuova
 gabbro
@@ -7684,6 +7690,8 @@ gadesco pieve delmona
 gadescopievedelmona
 gadoni
 gaeta
+gaeta
+gaete
 gaggi
 gaggiano
 gaggino
@@ -7708,7 +7716,6 @@ gaiarine
 gaiazza
 gaiba
 gaibanella san edigio
-gaibanellasantedigio
 gaida
 gaiofana
 gaiola
@@ -7734,6 +7741,7 @@ galilei
 galileo galilei
 galileogalilei
 gallarate
+gallen
 galleno
 galleriano
 gallese
@@ -7762,13 +7770,14 @@ gallo
 gallo
 gallo
 gallo
+gallo
 gallo matese
 gallo tre re mezzana corti
 gallodoro
 gallomatese
-gallotreremezzanacorti
 gallotti
 galluccio
+gallura
 gallura
 gallura
 galta
@@ -7824,6 +7833,15 @@ garda
 garda
 garda
 garda
+garda
+garda lake
+garda sirmione
+gardalake
+gardaland
+gardasee
+garde
+gardena
+gardena
 gardena
 gardena
 gardigiano
@@ -7847,15 +7865,18 @@ gargazon
 gargazzone
 gargnano
 garibaldi
+garibaldi
+garibaldi
 garigliano
 garigliano
 garino
 garlasco
 garlate
 garlenda
+garmisch partenkirchen
+garmischpartenkirchen
 garniga nuova
 garniga terme
-garniganuova
 garnigaterme
 garofano
 garolfo
@@ -7869,7 +7890,6 @@ gattatico
 gattatico
 gatteo
 gatteo mare
-gatteoamare
 gattico veruno
 gatticoveruno
 gattinara
@@ -7879,8 +7899,6 @@ gauro
 gavardo
 gavarno rinnovata
 gavarno tribulina
-gavarnorinnovata
-gavarnotribulina
 gavasseto
 gavazzana
 gavazzo nuova
@@ -7890,7 +7908,6 @@ gaverinaterme
 gavi
 gavignano
 gavignano sabino
-gavignanosabino
 gavinana
 gavino monreale
 gavirate
@@ -7908,7 +7925,6 @@ gazzo
 gazzo veronese
 gazzola
 gazzolo volpino
-gazzolovolpino
 gazzoveronese
 gazzuolo
 gbpastine
@@ -7926,28 +7942,101 @@ gemonio
 genazzano
 genepro
 generosa
+genes
+genes
+genes
+genes brignole
+genes cristoforo colombo
+genes p principe
+genes piazza principe
+genes principe
+genes sestri
+genes stazione marittima
+genesbrignole
+genescristoforocolombo
 genesio
 genesio atesino
 genesio uniti
+genespiazzaprincipe
+genespprincipe
+genesprincipe
+genessestri
+genesstazionemarittima
+geneva
 geneva
 geneva cointrin
 genevacointrin
+geneve
+geneve
+geneve cointrin
+genevecointrin
+genf
+genf
+genf cointrin
+genfcointrin
 genga
 genio civile
-geniocivile
 genivolta
 gennaro vesuviano
+genoa
+genoa
+genoa
+genoa brignole
+genoa cristoforo colombo
+genoa p principe
+genoa piazza principe
+genoa principe
+genoa sestri
+genoa stazione marittima
+genoabrignole
+genoacristoforocolombo
+genoapiazzaprincipe
+genoapprincipe
+genoaprincipe
+genoasestri
+genoastazionemarittima
 genola
 genoni
 genova
 genova
+genova
+genova
+genova brignole
 genova cristoforo colombo
+genova nervi
+genova p principe
+genova piazza principe
+genova principe
 genova sestri
+genova stazione marittima
+genovabrignole
 genovacristoforocolombo
+genovanervi
+genovapiazzaprincipe
+genovapprincipe
+genovaprincipe
 genovasestri
+genovastazionemarittima
 genovesi
 gentile
 gentile
+genua
+genua
+genua
+genua brignole
+genua cristoforo colombo
+genua p principe
+genua piazza principe
+genua principe
+genua sestri
+genua stazione marittima
+genuabrignole
+genuacristoforocolombo
+genuapiazzaprincipe
+genuapprincipe
+genuaprincipe
+genuasestri
+genuastazionemarittima
 genuri
 genzano lucania
 genzano roma
@@ -7969,7 +8058,6 @@ gerano
 gerbido
 gerbole
 gerbole zucche
-gerbolezucche
 gerenzago
 gerenzano
 gergei
@@ -8007,13 +8095,11 @@ ghebbo canton
 ghedi
 ghemme
 ghetto trebbiantico
-ghettoditrebbiantico
 ghevio
 ghiaia
 ghiaie
 ghiardo
 ghiare madonna
-ghiaremadonna
 ghiffa
 ghilarza
 ghirano
@@ -8058,15 +8144,13 @@ giano vetusto
 gianodellumbria
 gianovetusto
 giardina gallotti
-giardinagallotti
 giardinello
 giardinetti tor vergata
-giardinettitorvergata
+giardini
 giardini naxos
 giardininaxos
 giardino
 giardino botto
-giardinobotto
 giardoni
 giarole
 giarratana
@@ -8089,8 +8173,6 @@ giglio
 giglio
 giglio castello
 giglio porto
-gigliocastello
-giglioporto
 gignese
 gignod
 gildone
@@ -8103,9 +8185,12 @@ ginestra
 ginestra fiorentina
 ginestra schiavoni
 ginestradeglischiavoni
-ginestrafiorentina
 ginestre
 ginestreto
+ginevra
+ginevra
+ginevra cointrin
+ginevracointrin
 gino lisa
 ginolisa
 ginosa
@@ -8125,7 +8210,6 @@ gioiosa marea
 gioiosaionica
 gioiosamarea
 gionghi cappella
-gionghicappella
 giorgi
 giorgi
 giorgilorio
@@ -8194,12 +8278,15 @@ giovanni
 giovanni
 giovanni
 giovanni
+giovanni
+giovanni
+giovanni
 giovanni asso
 giovanni bianco
 giovanni campano
 giovanni croce
 giovanni dosso
-giovanni fassa sen jan
+giovanni fassa
 giovanni fiore
 giovanni galdo
 giovanni gemini
@@ -8232,16 +8319,13 @@ giovenzano
 giovi ponte chiassa
 giovinazzo
 giovine
-gioviponteallachiassa
 giovo
 girardi bellavista terrazze
-girardibellavistaterrazze
 girasole
 girate
 girifalco
 girone
 gironico piano
-gironicoalpiano
 gissi
 giudecca
 giudicarie
@@ -8317,12 +8401,16 @@ godiasco salice terme
 godiascosaliceterme
 godo
 godrano
+goerz
+goerz centrale
+goerzcentrale
 goffredo
 goito
 golasecca
 golferenzo
 golfi
 golfo
+golfo aranci
 golfo aranci
 golfo spezia
 golfoaranci
@@ -8338,6 +8426,7 @@ gonnostramatza
 gonone
 gonte
 gonzaga
+gora
 gordona
 gorfigliano
 gorga
@@ -8346,14 +8435,19 @@ gorgo
 gorgo chiesa
 gorgo monticano
 gorgoalmonticano
-gorgodellachiesa
 gorgofreddo
 gorgoglione
 gorgonzola
 goriano sicoli
 gorianosicoli
+gorica
+gorica
+gorica centrale
+goricacentrale
 gorino
 gorizia
+gorizia centrale
+goriziacentrale
 gorla maggiore
 gorla minore
 gorlago
@@ -8363,12 +8457,14 @@ gorle
 gornate olona
 gornate superiore
 gornateolona
-gornatesuperiore
 gorno
 goro
 gorra
 gorreto
+gorz
+gorz centrale
 gorzano
+gorzcentrale
 gorzegno
 gosaldo
 gossolengo
@@ -8387,7 +8483,6 @@ gradiscadisonzo
 grado
 grado pineta
 gradoli
-gradopineta
 graffignana
 graffignano
 graglia
@@ -8405,10 +8500,10 @@ granarolo
 granarolo emilia
 granarolo emilia viadagola
 granarolodellemilia
-granarolodellemiliaeviadagola
 grancia
 grancona
 grandate
+grande
 grande
 grande
 grande
@@ -8438,6 +8533,7 @@ grappa
 grappa
 grappa
 grassano
+grasse
 grassobbio
 gratacasolo
 grato
@@ -8448,7 +8544,6 @@ grauno
 gravedona san gregorio
 gravedona uniti
 gravedonaeduniti
-gravedonasangregorio
 gravellona lomellina
 gravellona toce
 gravellonalomellina
@@ -8459,6 +8554,7 @@ gravina catania
 gravina puglia
 gravinadicatania
 gravinainpuglia
+graz
 grazie
 grazie
 grazie ancona
@@ -8484,6 +8580,7 @@ gregorio magno
 gregorio matese
 gregorio sassola
 gremiasco
+grenoble
 gresine
 gressan
 gressoney san jean
@@ -8500,7 +8597,6 @@ gricignano aversa
 gricignanodiaversa
 grignano
 grignano polesine
-grignanopolesine
 grignasco
 grigno
 grimacco
@@ -8509,6 +8605,7 @@ grimaldi
 grimani
 grimano
 grimano terme
+grindelwald
 grinzane cavour
 grinzanecavour
 grisi
@@ -8520,6 +8617,10 @@ grizzana morandi
 grizzanamorandi
 groden
 groden
+groden
+groden
+groeden
+groeden
 groeden
 groeden
 grognardo
@@ -8540,10 +8641,10 @@ grossa
 grosseto
 grosseto
 grosseto
+grosseto
 grosso
 grotta olmo
 grottaccia
-grottadellolmoi
 grottaferrata
 grottaglie
 grottaglie
@@ -8557,7 +8658,6 @@ grotte castro
 grotte san stefano
 grottedicastro
 grotteria
-grottesantostefano
 grotti
 grottola
 grottole
@@ -8565,7 +8665,6 @@ grottolella
 grs
 gruaro
 gruaro bagnara
-gruarobagnara
 grue
 grugliasco
 grumello cremonese uniti
@@ -8581,12 +8680,11 @@ grumoappula
 grumolo abbadesse
 grumolo pedemonte
 grumolodelleabbadesse
-grumolopedemonte
 grumonevano
 grunuovo campomaggiore san luca
-grunuovocampomaggioresanluca
 grutti
 gsies
+gstaad
 gu
 gua
 guacito
@@ -8610,7 +8708,6 @@ guardabosone
 guardamiglio
 guardavalle
 guardavalle marina
-guardavallemarina
 guardaveneta
 guardea
 guardia
@@ -8647,7 +8744,6 @@ guidi
 guidizzolo
 guidobono
 guidomandri marina
-guidomandrimarina
 guidonia
 guidonia montecelio
 guidoniamontecelio
@@ -8662,17 +8758,22 @@ guspini
 gussago
 gussola
 gva
+hadrian san villa
+hadriansvilla
 hafling
+hallstatt
+herculaneum
+herculanum
 hermada
 hoe
 hone
 iacp
 ialmicco
 iannassi bosco perrotta
-iannassiboscoperrotta
+ibla
 idro
 ieri
-ifilipponi
+iesolo
 igea marina
 iglesias
 igliano
@@ -8688,12 +8789,8 @@ ilario ionio
 ilarione
 ilbono
 ilcaravaggio
-ilfabbro
 illasi
 illorai
-ilrigo
-ilromito
-ilrosi
 imagna
 imagna
 imagna
@@ -8719,7 +8816,6 @@ incarico
 incisa scapaccino
 incisa val arno
 incisa valdarno
-incisainvaldarno
 incisascapaccino
 incudine
 indicatore
@@ -8727,10 +8823,6 @@ indiprete
 induno
 induno olona
 indunoolona
-industriale
-industriale
-industriale
-industriale bazzano
 infante
 inferiore
 inferiore
@@ -8756,6 +8848,7 @@ ingria
 inn
 innichen
 innsbruck
+innsbruck
 intelvi
 intelvi
 intelvi
@@ -8765,9 +8858,11 @@ intelvi
 intelvi
 intelvi
 interamna
+interlaken
 intignano
 intimiano
 intimiano olmeda
+intra
 intra suna
 intragna
 introbio
@@ -8831,22 +8926,30 @@ isasca
 isauro
 isca ionio
 isca marina
-iscamarina
 iscasulloionio
+ischgl
+ischia
+ischia
 ischia
 ischia
 ischia castro
 ischia porto
 ischiadicastro
-ischiaporto
 ischitella
 iseo
 iseo
+iseo
+iseosee
 isera
+isere
 isernia
 isernia
 isernia
 isili
+island
+islands
+islands
+islands
 isnello
 isola
 isola
@@ -8859,24 +8962,33 @@ isola
 isola
 isola arbia
 isola asti
+isola bianca
 isola cantone
 isola capo rizzuto
+isola capri
+isola capri
+isola capri marina grande
 isola dovarese
+isola elba
 isola femmine
 isola fondra
 isola giglio
 isola gran sasso italia
+isola ischia
+isola ischia
+isola istria
 isola liri
 isola piano
 isola rizza
+isola rossa
 isola san antonio
 isola scala
 isola vicentina
 isolabella
 isolabona
 isolaccia
-isoladarbia
 isoladasti
+isoladelba
 isoladelcantone
 isoladelgiglio
 isoladelgransassoditalia
@@ -8885,13 +8997,23 @@ isoladellefemmine
 isoladelliri
 isoladelpiano
 isoladicaporizzuto
+isoladicapri
+isoladicaprimarinagrande
 isoladifondra
+isoladischia
+isoladistria
 isoladovarese
 isolalta
 isolarizza
+isolarossa
 isolasantantonio
 isolavicentina
+isole borromee
+isole eolie
+isole eolie
 isole tremiti
+isoleborromee
+isoleeolie
 isoletremiti
 isontino
 isonzo
@@ -8911,12 +9033,11 @@ issime
 isso
 issogne
 istia ombrone stiacciole
-istiadombronelestiacciole
 istrana
-isurigus
+istria
+istria
 itala
 itala marina
-italamarina
 italia
 italia
 italia
@@ -8932,12 +9053,15 @@ ivrea
 ivrea
 ivrea
 ivrea
+ivree
 izano
+izola
 jacopo girone
 jacurso
 jan
 jato
 jean
+jean cap ferrat
 jelsi
 jemini
 jenesien
@@ -8949,6 +9073,8 @@ jesi
 jesi
 jesolo
 jesolo
+jesolo lido
+jesololido
 jolanda savoia
 jolandadisavoia
 jonadi
@@ -8960,21 +9086,40 @@ joppolo giancaxio
 joppologiancaxio
 josef strauss
 jovencan
+juan pins
+juanlespins
 kaltern weinstrasse
 kalternanderweinstrasse
 kamma
 karneid
 karol wojtyla
 karolwojtyla
+kassian
 kastelbell tschars
 kastelbelltschars
 kastelruth
 kiens
+kitzbuehel
+kitzbuhel
 klagenfurt
+klagenfurt
+klagenfurt woerthersee
+klagenfurt woerthersee
+klagenfurt worthersee
+klagenfurt worthersee
+klagenfurtamwoerthersee
+klagenfurtamworthersee
 klausen
+klosters
 kloten
 klu
 km
+kolfuschg
+kolosseum
+koper
+kranjska gora
+kranjskagora
+kronplatz
 kuens
 kurtatsch weinstrasse
 kurtatschanderweinstrasse
@@ -8982,33 +9127,34 @@ kurtinig weinstrasse
 kurtiniganderweinstrasse
 laas
 labico
-laborra
-labotte
 labro
 labso
-lacaletta
-lacalifornia
+lac come
+lac garde
+lac iseo
+lac majeur
+lac orta
 lacassa
 lacchiarella
 lacco
 lacco ameno
 laccoameno
+lacdecome
+lacdegarde
+lacdiseo
+lacdorta
 lacedonia
 laces
-lacinella
+lacmajeur
 laconi
 lacugnano
 ladispoli
 laerru
-lafiora
-laforma
-lagala
 laganadi
 laganosa
 lagarina
 lagaro
 laggio cadore
-laggiodicadore
 laghetti
 laghetto
 laghetto
@@ -9025,17 +9171,37 @@ lago
 lago
 lago
 lago
-lago doberdob
+lago
+lago
+lago
+lago bled
+lago braies
+lago como
+lago garda
+lago iseo
 lago maggiore
 lago maggiore
+lago maggiore
+lago orta
 lago puccini
+lago trasimeno
+lagodibled
+lagodibraies
+lagodicomo
+lagodigarda
+lagodiseo
+lagodorta
+lagomaggiore
 lagonegro
 lagopesole
 lagosanto
-lagrancia
-lagrande
+lagotrasimeno
 lagunare
 lagundo
+laibach
+laibach
+laibach brnik
+laibachbrnik
 laigueglia
 lainate
 laino
@@ -9048,10 +9214,26 @@ laise
 laives
 lajatico
 lajen
+lake
+lake
+lake bled
+lake braies
+lake como
+lake garda
+lake iseo
+lake maggiore
+lake orta
+lake trasimeno
+lakebled
+lakebraies
+lakecomo
+lakegarda
+lakeiseo
+lakemaggiore
+lakeorta
+laketrasimeno
 lallio
 laloggia
-lalucca
-laluce
 lama
 lama
 lama
@@ -9060,14 +9242,10 @@ lama peligni
 lama pezzoli
 lama reno
 lamaddalena
-lamaddalena
 lamadeipeligni
-lamadireno
 lamagdeleine
 lamamocogno
-lamapezzoli
-lamartella
-lamassiminacasallumbroso
+lambrate
 lambrinia
 lambro
 lambro
@@ -9082,31 +9260,29 @@ lamezia
 lamezia san eufemia
 lamezia terme
 lamezia terme
+lamezia terme centrale
 lameziasanteufemia
 lameziaterme
-lameziaterme
+lameziatermecentrale
 lamie
 lamie olimpie selva
-lamiediolimpieselva
 lamis
 lamon
 lamorra
 lamosano
 lampedusa
+lampedusa
 lampedusa linosa
 lampedusaelinosa
 lamporecchio
 lamporo
-lamuddizza
 lana
 lana
 lanciano
 lancusi penta bolano
-lancusipentabolano
 landi
 landi pedica
 landiona
-landipedica
 landriano
 langhe
 langhe
@@ -9124,13 +9300,11 @@ lanze
 lanzo
 lanzo intelvi
 lanzo torinese
-lanzodintelvi
 lanzotorinese
 lapedona
 lapide
-lapievemolino
+lapillo
 lapio
-laplace
 lappano
 laquila
 larciano
@@ -9140,7 +9314,6 @@ lardirago
 lares
 larga
 largo zullo sterparo
-largozullosterparo
 lari
 lari
 lariana
@@ -9154,20 +9327,16 @@ lario
 lario
 lario
 lario
-larosa
-larotta
 las plassas
 lasa
-lasalettatamara
 lasalle
-lasalutedilivenza
 lascari
-laserra
 lases
 lases
 lasino
 lasnigo
 laspezia
+laspeziacentrale
 lasplassas
 lassolaz
 lastebasse
@@ -9185,9 +9354,9 @@ latina
 latina
 latina
 latina
+latina
 latina iv km
 latina scalo
-latinascalo
 latisana
 latronico
 latsch
@@ -9216,6 +9385,8 @@ lauro
 lauro
 lauro
 lauro
+lausanne
+lauterbrunnen
 lauzacco
 lauzzana
 lavagna
@@ -9225,10 +9396,10 @@ lavaiano
 lavalle
 lavalleagordina
 lavallettabrianza
+lavaredo
 lavariano
 lavarone
 lavazzo
-lavecchia
 lavello
 lavena ponte tresa
 lavenapontetresa
@@ -9238,12 +9409,9 @@ lavenone
 lavezzola
 laviano
 lavilla
-lavilla
 lavinaio monterosso
-lavinaiomonterosso
 lavinio
 lavis
-lavittoria
 laxolo
 lazfons
 laziale
@@ -9258,9 +9426,8 @@ lazzaro
 lazzaro savena
 lazzate
 lazzeretto
-lebotteghe
-lecasineperignanospinelli
 lecastella
+lecce
 lecce
 lecce
 lecce
@@ -9273,13 +9440,17 @@ lecceneimarsi
 leccese
 leccio
 lecco
-lecozze
+lecco
+lech
 ledro
 ledro
 ledro
 leffe
-leforna
 leggiuno
+leghorn
+leghorn
+leghorn centrale
+leghorncentrale
 legionari
 legionari
 legnago
@@ -9287,8 +9458,6 @@ legnano
 legnano
 legnaro
 legno
-legrazie
-legraziediancona
 leguzzano
 lei
 leifers
@@ -9312,7 +9481,6 @@ lentella
 lentiai
 lenticchia
 lentigione sorbolo mane
-lentigionesorboloamane
 lentini
 lentiscosa
 leo
@@ -9329,13 +9497,11 @@ leone
 leone
 leone mose
 leone san elisabetta
-leonesantaelisabetta
 leonessa
 leonforte
 leonhard passeier
 leporano
 leporano marina
-leporanomarina
 lequile
 lequio berria
 lequio tanaro
@@ -9348,10 +9514,8 @@ lerchi
 lerici
 lerma
 lerrone
-lerughe
 lesa
 lesegno
-leselve
 lesignana
 lesignano bagni
 lesignanodebagni
@@ -9389,7 +9553,6 @@ levice
 levico terme
 levicoterme
 levizzano rangone
-levizzanorangone
 levone
 lezzeno
 libano
@@ -9405,7 +9568,6 @@ licciana nardi
 licciananardi
 licenza
 licinella torre paestum
-licinellatorredipaestum
 licodia
 licodia eubea
 licodiaeubea
@@ -9418,8 +9580,11 @@ lido
 lido
 lido
 lido
+lido
+lido
 lido adriano
 lido azzurro
+lido camaiore
 lido campomarino
 lido classe
 lido estensi
@@ -9434,28 +9599,22 @@ lido savio
 lido scacchi
 lido spina
 lido tarquinia
-lidoadriano
-lidoazzurro
-lidocampomarino
+lido venezia
 lidodegliestensi
-lidodeipini
-lidodellenazioni
-lidodiclasse
-lidodifermo
+lidodicamaiore
 lidodijesolo
-lidodinoto
 lidodiostia
-lidodipomposalidodegliscacchi
-lidodisavio
-lidodispina
-lidoditarquinia
+lidodivenezia
 liebe frau walde san felix
 liedolo
+lienz
 lierna
 liettoli
 lieu
 lignana
+lignano pineta
 lignano sabbiadoro
+lignanopineta
 lignanosabbiadoro
 ligonchio
 ligosullo
@@ -9483,6 +9642,7 @@ ligure
 ligure
 ligure
 ligure
+ligure portofino
 lillianes
 limana
 limatola
@@ -9496,7 +9656,6 @@ limina
 limite
 limite
 limiti greccio
-limitidigreccio
 limone garda
 limone piemonte
 limonepiemonte
@@ -9509,16 +9668,20 @@ linarolo
 linate
 linate
 linera
+lingotto
 linguaglossa
 lino
 linosa
 liona
+lione
+lione san exupery
+lionesaintexupery
 lioni
+lipari
 lipari
 lipioni
 lipomo
 lippia
-lipuntisangiovanni
 liri
 liri
 liri
@@ -9541,7 +9704,6 @@ literno
 litta
 litta
 litta parodi cascinagrossa
-littaparodicascinagrossa
 littorio
 livenza
 livenza
@@ -9557,8 +9719,15 @@ livinallongodelcoldilana
 livo
 livo
 livorno
+livorno
+livorno centrale
 livorno ferraris
+livornocentrale
 livornoferraris
+livourne
+livourne
+livourne centrale
+livournecentrale
 livraga
 lizzanello
 lizzano
@@ -9566,6 +9735,7 @@ lizzano belvedere
 lizzanoinbelvedere
 lizzola
 lju
+ljubljana
 ljubljana
 ljubljana brnik
 ljubljanabrnik
@@ -9576,6 +9746,7 @@ lobbi
 localita stefano
 locana
 locara
+locarno
 locate triulzi
 locate varesino
 locateditriulzi
@@ -9602,7 +9773,6 @@ lodine
 lodivecchio
 lodrino
 lodrone darzo
-lodronedarzo
 loggia
 lograto
 loiano
@@ -9709,7 +9879,7 @@ loreto
 loreto aprutino
 loreto stazione
 loretoaprutino
-loretostazione
+lorette
 loria
 loro ciuffenna
 loro piceno
@@ -9717,10 +9887,10 @@ lorociuffenna
 loropiceno
 lorsica
 losana
+losanna
 loseto
 losine
 losson battaglia
-lossondellabattaglia
 lotti
 lotzorai
 lova
@@ -9739,7 +9909,10 @@ lozzolo
 lsonzo
 lu bagnu
 lu cuccaro monferrato
-lubagnu
+lubiana
+lubiana
+lubiana brnik
+lubianabrnik
 lubrense
 lubriano
 luca
@@ -9759,11 +9932,15 @@ lucano
 lucca
 lucca
 lucca
+lucca
 lucca sicula
 luccasicula
 luce
 luce
 lucera
+lucerna
+lucerne
+lucia
 lucia
 lucia
 lucia
@@ -9792,7 +9969,8 @@ luco marsi
 luco mugello
 lucodeimarsi
 lucoli
-lucomugello
+lucques
+lucques
 lucrezia
 lucugnano
 ludriano
@@ -9832,7 +10010,6 @@ luna
 lunamatrona
 lunano
 lunetta frassino
-lunettafrassino
 lungavilla
 lungo
 lungro
@@ -9840,7 +10017,6 @@ luni
 luni mare
 lunigiana
 lunigiana
-lunimare
 luogosano
 luogosanto
 lupara
@@ -9878,20 +10054,25 @@ lusurasco
 lutago
 lutrano
 luvinate
+luzern
 luzzana
 luzzano
 luzzara
 luzzi
+lyon
 lyon san exupery
+lyons
+lyons san exupery
 lyonsaintexupery
+lyonssaintexupery
 lys
+m novella
 macario
 maccacari
 maccagno pino veddasca
 maccagnoconpinoeveddasca
 maccarese
 maccarese stazione
-maccaresestazione
 maccaretolo
 maccastorna
 macchia
@@ -9904,7 +10085,6 @@ macchiavalfortore
 macchie
 macchiozza
 maccoli perrillo
-maccoliperrillo
 macello
 macerata
 macerata campania
@@ -9915,7 +10095,6 @@ maceratola
 macere
 macherio
 macine borgo loreto
-macineborgoloreto
 maclodio
 macomer
 macra
@@ -9950,19 +10129,10 @@ madonna piano
 madonna piano
 madonna pozzo guacito
 madonna sasso
-madonnadellacqua
-madonnadellalbero
-madonnadellegrazieiacp
-madonnadelpantano
-madonnadelpiano
 madonnadelsasso
 madonnadicampiglio
-madonnadidossobuono
-madonnapozzoguacito
 madonnina cologno
-madonninaecologno
 madrano canzolino
-madranocanzolino
 madregolo
 madrigale
 madrisio
@@ -9979,6 +10149,7 @@ maggio
 maggio
 maggio
 maggiora
+maggiore
 maggiore
 maggiore
 maggiore
@@ -10021,7 +10192,6 @@ maglio blandino
 magliolo
 maglione
 maglione crosa
-maglionecrosa
 magnacavallo
 magnago
 magnago
@@ -10053,15 +10223,29 @@ maiera
 maierato
 mailand
 mailand bergamo
+mailand cadorna
 mailand centrale
+mailand garibaldi
+mailand lambrate
 mailand linate
 mailand malpensa
+mailand nord cadorna
 mailand orio serio
+mailand porta garibaldi
+mailand porta genova
+mailand rogoredo
 mailandbergamo
+mailandcadorna
 mailandcentrale
+mailandgaribaldi
+mailandlambrate
 mailandlinate
 mailandmalpensa
+mailandnordcadorna
 mailandorioalserio
+mailandportagaribaldi
+mailandportagenova
+mailandrogoredo
 maina
 mainarda
 mainello
@@ -10075,6 +10259,7 @@ mairano
 mairano
 maissana
 majano
+majeur
 malagnino
 malalbergo
 malanghero
@@ -10084,7 +10269,6 @@ malborghetto valbruna
 malborghettovalbruna
 malcesine
 malche san croce serroni
-malchesantacroceserroni
 male
 malegno
 maleo
@@ -10096,6 +10280,8 @@ malgesso bregano
 malgrate
 maligni
 malito
+mall firenze
+mall outlet
 mallare
 malles venosta
 mallesvenosta
@@ -10122,6 +10308,7 @@ mammola
 mamoiada
 manara
 manara
+manarola
 mancaversa
 manciano
 mancinelli vaccara
@@ -10140,7 +10327,6 @@ mandorleto
 mandra
 mandrio
 mandriola san agostino
-mandriolasantagostino
 mandrogne
 manduria
 mane
@@ -10149,6 +10335,7 @@ manerba garda
 manerbadelgarda
 manerbio
 manesseno
+manfredi
 manfredi
 manfredonia
 mangano
@@ -10163,17 +10350,17 @@ mannelli
 manocalzati
 manoppello
 manoppello scalo
-manoppelloscalo
 mansue
 manta
 mantegazza
 mantello
 mantico
 mantiglia ardea
-mantigliadiardea
 mantignana
 mantignano ugnano
-mantignanougnano
+mantoue
+mantoue
+mantova
 mantova
 mantovana
 mantovana
@@ -10181,6 +10368,8 @@ mantovano
 mantovano
 mantovano
 mantovano
+mantua
+mantua
 manzano
 manziana
 manzolino
@@ -10209,7 +10398,6 @@ maranodivalpolicella
 maranoequo
 maranola trivio
 maranolagunare
-maranolatrivio
 maranomarchesato
 maranoprincipato
 maranosulpanaro
@@ -10251,7 +10439,6 @@ marchesato
 marchese
 marchese
 marchesino bovo
-marchesinobovo
 marchirolo
 marciana
 marciana marina
@@ -10288,8 +10475,8 @@ marconi
 marconi
 marconia
 marcopolo
-marcosimone
 mardimago
+mare
 mare
 mare
 mare
@@ -10309,6 +10496,7 @@ mare
 marea
 marea
 marebbe
+marebbe
 marene
 marengo
 marengo
@@ -10322,6 +10510,7 @@ marettimo
 maretto
 margana
 margarita
+marghera
 margherita
 margherita
 margherita
@@ -10329,12 +10518,13 @@ margherita
 margherita adige
 margherita belice
 margherita ligure
+margherita ligure portofino
+margherita pula
 margherita savoia
 margherita staffora
 margheritadisavoia
 margherito
 margine coperta traversagna
-marginecopertatraversagna
 marginone
 margno
 margreid weinstrasse
@@ -10359,9 +10549,11 @@ maria
 maria
 maria angeli
 maria apparente
+maria bagno
 maria campagna
 maria capua vetere
 maria carita
+maria castellabate
 maria cedro
 maria cedro
 maria codifiume
@@ -10375,6 +10567,7 @@ maria hoe
 maria imbaro
 maria immacolata
 maria infante
+maria leuca
 maria licodia
 maria longa
 maria maddalena
@@ -10385,6 +10578,7 @@ maria monte
 maria navarrese
 maria non
 maria nova
+maria novella
 maria nuova
 maria nuova
 maria piano
@@ -10412,6 +10606,9 @@ marie
 mariglianella
 marigliano
 marignano
+marilleva
+marin
+marina
 marina
 marina
 marina
@@ -10459,6 +10656,7 @@ marina ardea tor san lorenzo
 marina camerota
 marina campo
 marina campo
+marina cantone
 marina caronia
 marina carrara
 marina casal velino
@@ -10467,12 +10665,15 @@ marina davoli
 marina fuscaldo
 marina ginosa
 marina gioiosa ionica
+marina grande
 marina grosseto
 marina mancaversa
 marina massa
 marina modica
 marina montemarciano
 marina palmense
+marina piccola
+marina pietrasanta
 marina pisa
 marina ragusa
 marina ravenna
@@ -10485,42 +10686,25 @@ marina san nicola
 marina san vito
 marina schiavonea
 marina vasto
-marinadialtidona
-marinadiandora
-marinadiardeatorsanlorenzo
+marinadelcantone
 marinadicamerota
 marinadicampo
-marinadicaronia
 marinadicarrara
-marinadicasalvelino
-marinadicerveteri
-marinadidavoli
-marinadifuscaldo
-marinadiginosa
 marinadigioiosaionica
-marinadigrosseto
-marinadimancaversa
 marinadimassa
-marinadimodica
-marinadimontemarciano
+marinadipietrasanta
 marinadipisa
 marinadiragusa
 marinadiravenna
-marinadisanlorenzo
-marinadisantamariadelcedro
-marinadisantilariodelloionio
-marinadisanvito
-marinadischiavonea
-marinadivasto
-marinapalmense
-marinaromea
-marinasannicola
 marinella
 marinella
 marinella
 marinella
+marinella selinunte
+marinelladiselinunte
 marineo
 marini
+marino
 marino
 marino
 marino
@@ -10534,6 +10718,11 @@ mariomameli
 mariotto
 marischio
 maristella
+marittima
+marittima
+marittima
+marittima
+marittima
 marittima
 marittima
 marittima
@@ -10576,8 +10765,12 @@ marsaglia
 marsala
 marsala
 marsciano
+marseille
 marseille provence
 marseilleprovence
+marseilles
+marseilles provence
+marseillesprovence
 marsi
 marsi
 marsi
@@ -10589,18 +10782,21 @@ marsicana
 marsico nuovo
 marsiconuovo
 marsicovetere
+marsiglia
+marsiglia provence
+marsigliaprovence
 marsure
 marta
 marta
 martana
 martano
+marte
 martell
 martella
 martella
 martellago
 martelletto
 martelli laganosa
-martellilaganosa
 martello
 marter
 martesana
@@ -10611,6 +10807,8 @@ martignana po
 martignanadipo
 martignano
 martignone
+martigny
+martin
 martin
 martin passeier
 martin thurn
@@ -10650,6 +10848,7 @@ martino campagna
 martino campo
 martino canavese
 martino castrozza
+martino castrozza
 martino cimino
 martino dall argine
 martino destra
@@ -10680,12 +10879,12 @@ martirano
 martirano lombardo
 martiranolombardo
 martiri pizzocalvo
-martiridipizzocalvo
 martis
 martone
 marudo
 maruggio
 marzabotto
+marzamemi
 marzanello
 marzano
 marzano appio
@@ -10720,7 +10919,6 @@ masero
 masi
 masi cavalese
 masi torello
-masidicavalese
 masiera
 masino
 masio
@@ -10729,8 +10927,8 @@ maslianico
 masnaga
 mason vicentino
 masone
-masonvicentino
 masotti
+massa
 massa
 massa
 massa
@@ -10749,13 +10947,10 @@ massadalbe
 massadisomma
 massaecozzile
 massafermana
-massafinalese
-massafiscaglia
 massafra
 massaia
 massalengo
 massalengo motta vigana
-massalengomottavigana
 massalombarda
 massalubrense
 massamarittima
@@ -10763,7 +10958,6 @@ massamartana
 massano
 massanzago
 massanzago ca baglioni san dono
-massanzagocabaglionisandono
 massariola
 massarosa
 massazza
@@ -10772,8 +10966,6 @@ massenzatico
 masserano
 masseria seminario
 masseria vecchia ovest
-masseriaseminario
-masseriavecchiaovest
 masserini
 massico
 massignano
@@ -10828,11 +11020,11 @@ mazara
 mazara ii
 mazara vallo
 mazaradelvallo
-mazaraii
 mazzano
 mazzano romano
 mazzanoromano
 mazzarino
+mazzaro
 mazzarra san andrea
 mazzarrasantandrea
 mazzarrone
@@ -10850,6 +11042,7 @@ meanasardo
 meano
 meano
 meano
+meazza
 meda
 mede
 medea
@@ -10858,16 +11051,17 @@ medeuzza
 medicina
 mediglia
 mediis
+mediopadana
 medolago
 medole
 medolla
 meduna livenza
 medunadilivenza
 meduno
+megeve
 meggiano
 megliadino san fidenzio
 megliadino san vitale
-megliadinosanfidenzio
 megliadinosanvitale
 meiern
 meina
@@ -10924,19 +11118,29 @@ menconico
 mendatica
 mendicino
 mendola
+mendrisio
 menfi
 mentana
+menton
+mentone
 meolo
+mer
+mer
 meran
+meran
+meran meran
 merana
+meranmeran
 merano
+merano
+merano meran
+meranomeran
 merate
 mercallo
 mercatale
 mercatale
 mercatale
 mercatale san quirico
-mercatalesanquirico
 mercatello metauro
 mercatellosulmetauro
 mercatino conca
@@ -10948,26 +11152,25 @@ mercato saraceno
 mercato vecchio
 mercatosanseverino
 mercatosaraceno
-mercatovecchio
 mercenasco
 mercogliano
 merenzata
 mereto tomba
 meretoditomba
+mergellina
 mergo
 mergo
 mergozzo
 meri
+meribel
 merine
 merlara
 merli
 merlino
 merone
 merso sopra
-mersodisopra
 mesagne
 mescolino minelle
-mescolinominelle
 mese
 mesenzana
 mesero
@@ -10980,6 +11183,14 @@ messer raimondo
 messer raimondo
 messignadi
 messina
+messina
+messina centrale
+messinacentrale
+messine
+messine
+messine centrale
+messinecentrale
+mestre
 mestre
 mestrino
 meta
@@ -11010,8 +11221,6 @@ mezzano
 mezzano
 mezzano inferiore
 mezzano superiore
-mezzanoinferiore
-mezzanosuperiore
 mezzate
 mezzate
 mezzavia
@@ -11076,13 +11285,47 @@ mignanego
 mignano monte lungo
 mignanomontelungo
 mignete
+milaan
+milaan bergamo
+milaan cadorna
+milaan centrale
+milaan garibaldi
+milaan lambrate
+milaan linate
+milaan malpensa
+milaan nord cadorna
+milaan orio serio
+milaan porta garibaldi
+milaan porta genova
+milaan rogoredo
+milaanbergamo
+milaancadorna
+milaancentrale
+milaangaribaldi
+milaanlambrate
+milaanlinate
+milaanmalpensa
+milaannordcadorna
+milaanorioalserio
+milaanportagaribaldi
+milaanportagenova
+milaanrogoredo
 milan
 milan bergamo
+milan cadorna
 milan centrale
+milan fair
+milan garibaldi
+milan lambrate
 milan linate
 milan malpensa
+milan nord cadorna
 milan orio serio
+milan porta garibaldi
+milan porta genova
+milan rogoredo
 milanbergamo
+milancadorna
 milancentrale
 milanere
 milanese
@@ -11093,23 +11336,73 @@ milanese
 milanese
 milanese
 milanese
+milanfair
+milangaribaldi
 milanino
+milanlambrate
 milanlinate
 milanmalpensa
+milannordcadorna
 milano
 milano bergamo
+milano cadorna
 milano centrale
+milano fiera
+milano garibaldi
+milano lambrate
 milano linate
 milano malpensa
 milano marittima
+milano nord cadorna
 milano orio serio
+milano porta garibaldi
+milano porta genova
+milano rho
+milano rogoredo
 milanobergamo
+milanocadorna
 milanocentrale
+milanofiera
+milanogaribaldi
+milanolambrate
 milanolinate
 milanomalpensa
 milanomarittima
+milanonordcadorna
 milanoorioalserio
+milanoportagaribaldi
+milanoportagenova
 milanorioalserio
+milanorogoredo
+milanportagaribaldi
+milanportagenova
+milanrogoredo
+milao
+milao bergamo
+milao cadorna
+milao centrale
+milao garibaldi
+milao lambrate
+milao linate
+milao malpensa
+milao nord cadorna
+milao orio serio
+milao porta garibaldi
+milao porta genova
+milao rogoredo
+milaobergamo
+milaocadorna
+milaocentrale
+milaogaribaldi
+milaolambrate
+milaolinate
+milaomalpensa
+milaonordcadorna
+milaoorioalserio
+milaoportagaribaldi
+milaoportagenova
+milaorogoredo
+milazzo
 milazzo
 milena
 mileto
@@ -11118,18 +11411,17 @@ milici
 milicia
 milis
 milis
-milisanpietro
 militello
 militello rosmarino
 militello val catania
 militelloinvaldicatania
 militellorosmarino
+mille
 millepini
 millesimo
 milo
 milzano
 mimosa poggio verde nuova comunita
-mimosapoggioverdenuovacomunita
 mincio
 mincio
 minelle
@@ -11154,7 +11446,6 @@ minucciano
 minulio
 mioglia
 miola pine
-mioladipine
 mira
 mirabella
 mirabella eclano
@@ -11187,7 +11478,6 @@ misano gera adda
 misano monte
 misanoadriatico
 misanodigeradadda
-misanomonte
 miscano
 misciano
 misericordia
@@ -11198,13 +11488,18 @@ missaglia
 missanello
 misterbianco
 mistretta
+misurina
 mizzole
 moasca
 mocogno
 moconesi
+modane
 modena
 modena
 modena
+modena
+modene
+modene
 modenese
 modica
 modica
@@ -11216,7 +11511,6 @@ moena
 moggio
 moggio sotto
 moggio udinese
-moggiodisotto
 moggioudinese
 moglia
 moglia
@@ -11246,7 +11540,6 @@ molara
 molare
 molazzana
 mole bisleti
-molebisleti
 molella
 molfetta
 molgora
@@ -11259,7 +11552,6 @@ molina aterno
 molina fiemme
 molina ledro
 molinaaterno
-molinadiledro
 molinara
 molinella
 molinelle
@@ -11270,7 +11562,6 @@ molini
 molini isola
 molini tenna
 molini triora
-moliniditenna
 moliniditriora
 molino
 molino
@@ -11282,12 +11573,6 @@ molino piano
 molino torti
 molino vecchio scapitola baio
 molinodeitorti
-molinodelpallone
-molinodelpiano
-molinomozzibittarelli
-molinonuovo
-molinopera
-molinovecchioscapitolabaio
 molise
 molise
 molise
@@ -11295,7 +11580,13 @@ molise
 molise
 moliterno
 mollia
+molo angioino
+molo beverello
+molo manfredi
+moloangioino
+molobeverello
 molochio
+molomanfredi
 molten
 molteno
 moltrasio
@@ -11322,10 +11613,13 @@ momperone
 monacale
 monache
 monacilioni
+monaco
+monaco baviera
+monaco baviera
+monacodibaviera
 monale
 monasterace
 monasterace marina
-monasteracemarina
 monastero
 monastero bormida
 monastero lanzo
@@ -11359,6 +11653,7 @@ moncucco torinese
 moncuccotorinese
 mondaino
 mondavio
+mondello
 mondolfo
 mondonico
 mondonuovo
@@ -11411,7 +11706,6 @@ monforte alba
 monforte marina
 monforte san giorgio
 monfortedalba
-monfortemarina
 monfortesangiorgio
 monfumo
 mongardino
@@ -11419,6 +11713,7 @@ monghidoro
 mongiana
 mongiardino ligure
 mongiardinoligure
+monginevro
 mongiove
 mongiuffi melia
 mongiuffimelia
@@ -11436,10 +11731,10 @@ monigadelgarda
 monleale
 monno
 monopoli
+monopoli
 monreale
 monreale
-monrupino repentabor
-monrupinorepentabor
+monrupino
 monsagrati
 monsampietro morico
 monsampietromorico
@@ -11452,6 +11747,7 @@ monsigliolo
 monsoreto
 monsummano terme
 monsummanoterme
+mont blanc
 monta
 montabone
 montacuto
@@ -11506,13 +11802,12 @@ montaltocarpasio
 montaltodellemarche
 montaltodicastro
 montaltodora
-montaltoligure
 montaltopavese
 montaltouffugo
 montan angelin arensod
 montan weinstrasse
+montana
 montananderweinstrasse
-montanangelinarensod
 montanara
 montanara pieve
 montanaro
@@ -11547,12 +11842,15 @@ monte
 monte
 monte
 monte
+monte
 monte albano
 monte albano lauzzana
 monte albino
 monte argentario
+monte argentario
 monte baldo
 monte caminetto
+monte carlo
 monte castello
 monte castello vibio
 monte cavallo
@@ -11561,6 +11859,7 @@ monte colombo
 monte colombo
 monte compatri
 monte cremasco
+monte etna
 monte giberto
 monte giovanni xxiii
 monte grimano
@@ -11622,11 +11921,11 @@ montecalvoinfoglia
 montecalvoirpino
 montecalvoli
 montecalvoversiggia
-montecaminetto
+montecarlo
 montecarlo
 montecarotto
 montecassiano
-montecastello
+montecassino
 montecastello
 montecastellodivibio
 montecastrilli
@@ -11661,7 +11960,6 @@ montechiarodasti
 montechiarugolo
 monteciccardo
 montecilfone
-montecolombo
 montecompatri
 montecopiolo
 montecorice
@@ -11679,6 +11977,7 @@ montedimalo
 montedinove
 montediprocida
 montedoro
+monteetna
 montefalcione
 montefalco
 montefalcone appennino
@@ -11721,7 +12020,6 @@ montegiorgio
 montegranaro
 montegrappa
 montegridolfo
-montegrimano
 montegrimanoterme
 montegrino valtravaglia
 montegrinovaltravaglia
@@ -11772,7 +12070,6 @@ montelupofiorentino
 montelupone
 montemaggiore belsito
 montemaggiore metauro
-montemaggiorealmetauro
 montemaggiorebelsito
 montemagno monferrato
 montemagnomonferrato
@@ -11781,13 +12078,11 @@ montemaledicuneo
 montemarano
 montemarciano
 montemarciano
-montemarcone
 montemarenzo
 montemarzino
 montemerlo
 montemesola
 montemezzo
-montemigliorelaselvotta
 montemignaio
 montemiletto
 montemilone
@@ -11809,7 +12104,6 @@ monteombraro
 montepagano
 montepaone
 montepaone lido
-montepaonelido
 monteparano
 montepastore
 montepertuso
@@ -11819,7 +12113,6 @@ monteporziocatone
 monteprandone
 montepulciano
 montepulciano stazione
-montepulcianostazione
 monterado
 monterano
 monterappoli
@@ -11838,8 +12131,8 @@ monteroni arbia
 monteroni lecce
 monteronidarbia
 monteronidilecce
-monterosello
 monterosi
+monterosso
 monterosso
 monterosso
 monterosso almo
@@ -11860,17 +12153,14 @@ monterubiaglio
 monterusciello
 montesanbiagio
 montesangiacomo
-montesangiovanni
 montesangiovannicampano
 montesangiovanniinsabina
 montesangiusto
-montesanmarino
 montesanmartino
 montesano marcellana
 montesano salentino
 montesano scalo
 montesanosalentino
-montesanoscalo
 montesanosullamarcellana
 montesanpietrangeli
 montesanpietro
@@ -11890,7 +12180,6 @@ montese
 montesegale
 montesilvano
 montesilvano colle
-montesilvanocolle
 montesolaro
 montespertoli
 monteu po
@@ -11908,10 +12197,10 @@ monteverdimarittimo
 monteviale
 monteviasco
 montevidoncombatte
-montevidoncombatte
 montevidoncorrado
 montevirginio
 montezemolo
+montgenevre
 monti
 monti
 monti
@@ -11931,9 +12220,7 @@ monticelli pavese
 monticelli terme
 monticellibrusati
 monticellidongina
-monticellifontana
 monticellipavese
-monticelliterme
 monticello
 monticello
 monticello alba
@@ -11944,18 +12231,14 @@ monticello mondonico
 monticellobrianza
 monticelloconteotto
 monticellodalba
-monticellodifara
-monticellomondonico
 montichiari
 montichiari
 monticiano
-montidarenaboscocaggione
 montieri
 montiferro
 montiglio monferrato
 montigliomonferrato
 montignano marzocca
-montignanomarzocca
 montignoso
 montirone
 montjovet
@@ -11964,10 +12247,8 @@ montoggio
 montonate
 montone
 montopoli sabina
-montopoli sabina
 montopoli val arno
 montopolidisabina
-montopoliinsabina
 montopoliinvaldarno
 montorfano
 montorio
@@ -11980,15 +12261,19 @@ montorioromano
 montoro
 montoro
 montoro superiore
-montorosuperiore
 montorso vicentino
 montorsovicentino
 montottone
 montresta
+montreux
 montu beccaria
 montubeccaria
 monvalle
 monza
+monza
+monza
+monza circuit
+monzacircuit
 monzambano
 monzese
 monzone
@@ -12014,12 +12299,12 @@ morciano romagna
 morcianodileuca
 morcianodiromagna
 morcone
+morcote
 mordano
 morelli
 morelli
 morelli
 morelli catena sottana
-morellicatenasottana
 morengo
 mores
 moresco
@@ -12039,6 +12324,7 @@ morimondo
 morino
 moriondo torinese
 moriondotorinese
+moritz
 moritz samedan
 morlupo
 mormanno
@@ -12106,7 +12392,6 @@ mossini
 mosso
 mosso
 mosso san maria
-mossosantamaria
 mosto
 motella
 motta
@@ -12139,6 +12424,10 @@ mottavisconti
 motteggiana
 mottella
 mottola
+mount etna
+mount vesuvius
+mountetna
+mountvesuvius
 mozzagrogna
 mozzanica
 mozzano
@@ -12154,8 +12443,9 @@ muccia
 muddizza
 muehlbach
 muehlen taufers
-muehlenintaufers
 muehlwald
+muenchen
+muenchen
 muenstertal
 mugello
 mugello
@@ -12170,16 +12460,17 @@ mugnanodinapoli
 mugnone
 muhlbach
 muhlen taufers
-muhlenintaufers
 muhlwald
 mulazzano
 mulazzano ponte
-mulazzanoponte
 mulazzo
 mulhouse
 mulini
 mulino
 muliparte
+munchen
+munchen
+munich
 munich
 munstertal
 mura
@@ -12201,13 +12492,15 @@ muroleccese
 murolucano
 muros
 murta maria
-murtamaria
 musano
 musci
 muscoline
 musei
+musei vaticani
+museivaticani
 musestre
 musestrelle
+museums
 musil
 musile piave
 musiledipiave
@@ -12224,7 +12517,6 @@ mutignano
 mutri
 muxaro
 muzza cornegliano laudense
-muzzadicorneglianolaudense
 muzzana turgnano
 muzzanadelturgnano
 muzzano
@@ -12240,21 +12532,108 @@ nanno
 nanto
 nanto
 nap
+napels
+napels
+napels afragola
+napels beverello
+napels calata porta massa
+napels campi flegrei
+napels capodichino
+napels centrale
+napels garibaldi
+napels mergellina
+napels molo beverello
+napels piazza garibaldi
+napels stazione marittima
+napelsafragola
+napelsbeverello
+napelscalataportadimassa
+napelscampiflegrei
+napelscapodichino
+napelscentrale
+napelsgaribaldi
+napelsmergellina
+napelsmolobeverello
+napelspiazzagaribaldi
+napelsstazionemarittima
 naples
+naples
+naples afragola
+naples beverello
+naples calata porta massa
+naples campi flegrei
 naples capodichino
+naples centrale
+naples garibaldi
+naples mergellina
+naples molo beverello
+naples piazza garibaldi
+naples stazione marittima
+naplesafragola
+naplesbeverello
+naplescalataportadimassa
+naplescampiflegrei
 naplescapodichino
+naplescentrale
+naplesgaribaldi
+naplesmergellina
+naplesmolobeverello
+naplespiazzagaribaldi
+naplesstazionemarittima
 napola
 napoles
+napoles
+napoles afragola
+napoles beverello
+napoles calata porta massa
+napoles campi flegrei
 napoles capodichino
+napoles centrale
+napoles garibaldi
+napoles mergellina
+napoles molo beverello
+napoles piazza garibaldi
+napoles stazione marittima
+napolesafragola
+napolesbeverello
+napolescalataportadimassa
+napolescampiflegrei
 napolescapodichino
+napolescentrale
+napolesgaribaldi
+napolesmergellina
+napolesmolobeverello
+napolespiazzagaribaldi
+napolesstazionemarittima
 napoli
 napoli
 napoli
 napoli
 napoli
 napoli
+napoli
+napoli afragola
+napoli beverello
+napoli calata porta massa
+napoli campi flegrei
 napoli capodichino
+napoli centrale
+napoli garibaldi
+napoli mergellina
+napoli molo beverello
+napoli piazza garibaldi
+napoli stazione marittima
+napoliafragola
+napolibeverello
+napolicalataportadimassa
+napolicampiflegrei
 napolicapodichino
+napolicentrale
+napoligaribaldi
+napolimergellina
+napolimolobeverello
+napolipiazzagaribaldi
+napolistazionemarittima
 narbolia
 narcao
 narco
@@ -12263,14 +12642,12 @@ nardo
 nardodipace
 narni
 narni scalo
-narniscalo
 naro
 narzole
 nasino
 naso
 nasuti
 natile nuovo
-natilenuovo
 natisone
 natisone
 nativo
@@ -12288,12 +12665,12 @@ nave
 nave san rocco
 navedano
 navelli
-navesanrocco
 naviglio
 naviglio
 naviglio
 naviglio
 naviglio
+navona
 naxos
 naz sciaves
 nazario
@@ -12309,8 +12686,29 @@ ne
 ne monti
 ne vestini
 neapel
+neapel
+neapel afragola
+neapel beverello
+neapel calata porta massa
+neapel campi flegrei
 neapel capodichino
+neapel centrale
+neapel garibaldi
+neapel mergellina
+neapel molo beverello
+neapel piazza garibaldi
+neapel stazione marittima
+neapelafragola
+neapelbeverello
+neapelcalataportadimassa
+neapelcampiflegrei
 neapelcapodichino
+neapelcentrale
+neapelgaribaldi
+neapelmergellina
+neapelmolobeverello
+neapelpiazzagaribaldi
+neapelstazionemarittima
 nebbiuno
 nebida
 negrar valpolicella
@@ -12324,7 +12722,6 @@ neirone
 neirotti
 neive
 neive borgonovo
-neiveborgonovo
 nembro
 nemi
 nemoli
@@ -12333,16 +12730,17 @@ nepezzano
 nepi
 nera
 nera
+nerano
 nereto
 neri
 nerito
 nerola
 nervesa battaglia
 nervesadellabattaglia
+nervi
 nerviano
 nervina
 nespoledo villacaccia
-nespoledovillacaccia
 nespolo
 nesso
 neto
@@ -12355,8 +12753,8 @@ neviano
 neviano arduini
 nevianodegliarduini
 neviglie
+nevoso
 neyran etabloz
-neyranetabloz
 niardo
 nibbia
 nibbiaia
@@ -12368,6 +12766,7 @@ nicastro
 niccolo
 niccolo celle
 niccone
+nice
 nice cote azur
 nicecotedazur
 niceto
@@ -12394,7 +12793,6 @@ nicolo
 nicolo
 nicolo arcidano
 nicolo comelico
-nicolo comelico
 nicolo gerrei
 nicolo tordino
 nicolosi
@@ -12408,7 +12806,6 @@ niellabelbo
 niellatanaro
 nievole
 nigoline bonomelli
-nigolinebonomelli
 nigra
 nimis
 ninea
@@ -12417,17 +12814,22 @@ niscemi
 nissoria
 niutta
 niviano
+niza
+niza cote azur
+nizacotedazur
 nizza
 nizza
+nizza
+nizza cote azur
 nizza monferrato
 nizza sicilia
+nizzacotedazur
 nizzadisicilia
 nizzamonferrato
 noale
 noasca
 nobile
 nobile monguzzo
-nobilemonguzzo
 nobili
 nocara
 nocchi
@@ -12441,7 +12843,6 @@ nocera superiore
 nocera terinese
 nocera umbra
 nocerainferiore
-nocerascalo
 nocerasuperiore
 noceraterinese
 noceraumbra
@@ -12456,7 +12857,6 @@ nogarazza
 nogare
 nogaredo
 nogaredo prato
-nogaredodiprato
 nogaro
 nogarole rocca
 nogarole vicentino
@@ -12482,6 +12882,8 @@ norcia
 nord
 nord
 nord
+nord cadorna
+nord lago
 norma
 normanni
 nosadello
@@ -12496,6 +12898,7 @@ nova
 nova
 nova
 nova
+nova gorica
 nova levante
 nova milanese
 nova ponente
@@ -12504,6 +12907,7 @@ nova siri scalo
 novacella
 novafeltria
 novagli
+novagorica
 novaledo
 novalesa
 novalevante
@@ -12511,8 +12915,11 @@ novamilanese
 novaponente
 novara
 novara
+novara
 novara sicilia
 novaradisicilia
+novare
+novare
 novarese
 novarese
 novarese
@@ -12521,7 +12928,6 @@ novarese
 novarese
 novaretto
 novasiri
-novasiriscalo
 novate mezzola
 novate milanese
 novatemezzola
@@ -12530,7 +12936,7 @@ nove
 nove san floriano
 novedrate
 novegro tregarezzo san felice
-novegrotregarezzosanfelice
+novella
 novella
 novellara
 novello
@@ -12541,13 +12947,12 @@ noventadipiave
 noventapadovana
 noventavicentina
 noverasco sporting mirasole
-noverascosportingmirasole
-novesanfloriano
 novi ligure
 novi modena
 novi velia
 novidimodena
 noviglio
+novigrad
 noviligure
 novivelia
 novoledo
@@ -12555,8 +12960,6 @@ novoli
 nsi
 nubia
 nucetto
-nucleo industriale bazzano
-nucleoindustrialedibazzano
 nughedu san nicolo
 nughedu san vittoria
 nughedusannicolo
@@ -12567,6 +12970,8 @@ nulvi
 numana
 nunziata
 nuoro
+nuova
+nuova
 nuova
 nuova
 nuova
@@ -12609,7 +13014,6 @@ nuragus
 nurallao
 nuraminis
 nuraxi figus
-nuraxifigus
 nuraxinieddu
 nureci
 nurri
@@ -12619,6 +13023,7 @@ nuvolento
 nuvolera
 nuxis
 ob soci
+obereggen
 occagno
 occhieppo inferiore
 occhieppo superiore
@@ -12641,9 +13046,7 @@ offida
 offlaga
 oggebbio
 oggiona san stefano
-oggiona san stefano
 oggionaconsantostefano
-oggionasantostefano
 oggiono
 oglianico
 ogliastro cilento
@@ -12660,8 +13063,12 @@ olang
 olb
 olba
 olbia
+olbia
+olbia
 olbia costa smeralda
+olbia isola bianca
 olbiacostasmeralda
+olbiaisolabianca
 olcenengo
 olcese
 oldenico
@@ -12682,7 +13089,6 @@ olgiatemolgora
 olgiateolona
 olginate
 olia speciosa
-oliaspeciosa
 oliena
 olimpia
 olimpie selva
@@ -12729,14 +13135,12 @@ olona
 olona
 oltre brenta
 oltre colle
-oltrebrenta
 oltreilcolle
 oltressenda alta
 oltressendaalta
 oltrona san mamette
 oltronadisanmamette
 olza fogarole
-olzafogarole
 olzai
 ombrone stiacciole
 ome
@@ -12744,7 +13148,6 @@ omegna
 omero
 omignano
 omignano scalo
-omignanoscalo
 omobono terme
 onani
 onano
@@ -12764,6 +13167,7 @@ onore
 onosanpietro
 onzo
 opaglio
+opatija
 opera
 opi
 opicina
@@ -12782,16 +13186,16 @@ orba
 orba
 orbassano
 orbetello
+orbetello monte argentario
 orbetello scalo
-orbetelloscalo
+orbetellomonteargentario
 orcenico inferiore
-orcenicoinferiore
+orcia
 orcia
 orcia
 orcia
 orciano pesaro
 orciano pisano
-orcianodipesaro
 orcianopisano
 orco feglino
 orcofeglino
@@ -12839,10 +13243,12 @@ orsarabormida
 orsaradipuglia
 orsaria
 orsenigo
+orso
 orsogna
 orsola
 orsola terme
 orsomarso
+orta
 orta atella
 orta nova
 orta san giulio
@@ -12850,11 +13256,13 @@ ortacesus
 ortadiatella
 ortanova
 ortasangiulio
+ortasee
+orte
 orte
 orte scalo
 ortelle
-ortescalo
 ortezzano
+ortigia
 ortignano raggiolo
 ortignanoraggiolo
 ortisei
@@ -12865,11 +13273,12 @@ ortonadeimarsi
 ortovero
 ortucchio
 ortueri
+ortygia
 orune
 orvieto
 orvieto
+orvieto
 orvieto scalo
-orvietoscalo
 orvinio
 orzano
 orzignano
@@ -12910,7 +13319,6 @@ ospital monacale
 ospitale cadore
 ospitaledicadore
 ospitaletto
-ospitalmonacale
 ossago lodigiano
 ossagolodigiano
 ossana
@@ -12918,8 +13326,6 @@ ossi
 ossimo
 ossimo inferiore
 ossimo superiore
-ossimoinferiore
-ossimosuperiore
 ossola
 ossona
 ossuccio
@@ -12928,7 +13334,6 @@ ostellato
 osteno
 osteno
 osteno claino
-ostenoclaino
 osteria
 osteria cacciatori stella
 osteria fontana
@@ -12938,23 +13343,23 @@ osteria nuova
 osteria nuova
 osteria nuova
 osteria ramazzano
-osteriadeicacciatoristella
-osteriadelgatto
-osteriadellafontana
-osteriadiramazzano
-osteriagrande
-osterianuova
-osterianuova
-osterianuova
 ostia
 ostia antica
+ostia antica
+ostia lido
+ostiaantica
+ostialido
 ostiano
+ostie
+ostiense
 ostiglia
 ostra
 ostra vetere
 ostravetere
 ostrense
 ostuni
+ostuni
+otrante
 otranto
 otranto
 otricoli
@@ -12968,6 +13373,10 @@ ottobiano
 ottone
 oulx
 oulx
+outlet
+outlet
+outlet serravalle
+outletserravalle
 ovada
 ovaro
 ovest
@@ -12984,11 +13393,11 @@ ozzano monferrato
 ozzano taro
 ozzanodellemilia
 ozzanomonferrato
-ozzanotaro
 ozzero
 p
 p p
 p palazzi
+p principe
 pabillonis
 pace
 pace mela
@@ -13010,7 +13419,6 @@ paderno franciacorta
 paderno grappa
 paderno ponchielli
 padernodadda
-padernodelgrappa
 padernodugnano
 padernofranciacorta
 padernoponchielli
@@ -13018,6 +13426,9 @@ padiglione
 padiglione
 padivarma
 padola
+padoue
+padoue
+padova
 padova
 padova
 padovana
@@ -13026,11 +13437,12 @@ padovana
 padria
 padriciano
 padru
+padua
+padua
 padula
 padula
 padule
 padule san marco
-padulesanmarco
 paduli
 padulle
 paesana
@@ -13039,17 +13451,16 @@ paese
 paese
 paestum
 paestum
+paestum
 paganella
 pagani
 paganica tempera
-paganicatempera
 paganico
 paganico
 paganico sabino
 paganicosabino
 pagazzano
 paggese san maria
-paggesesantamaria
 pagliara
 pagliara
 pagliare
@@ -13070,6 +13481,8 @@ pairana
 paisco loveno
 paiscoloveno
 paitone
+palace caserta
+palacrociere
 paladina
 palafea
 palagano
@@ -13082,7 +13495,7 @@ palasio
 palasio
 palata
 palata pepoli
-palatapepoli
+palau
 palau
 palazzago
 palazzi
@@ -13096,7 +13509,6 @@ palazzo pignano
 palazzo san gervasio
 palazzoadriano
 palazzocanavese
-palazzodelpero
 palazzolo
 palazzolo acreide
 palazzolo oglio
@@ -13106,16 +13518,26 @@ palazzoloacreide
 palazzolodellostella
 palazzolosulloglio
 palazzolovercellese
-palazzomancinellivaccara
 palazzopignano
 palazzosangervasio
 palazzuolo senio
 palazzuolosulsenio
 palena
+palerme
+palerme
+palerme centrale
+palerme falcone borsellino
+palerme punta raisi
+palermecentrale
+palermefalconeborsellino
+palermepuntaraisi
 palermiti
 palermo
+palermo
+palermo centrale
 palermo falcone borsellino
 palermo punta raisi
+palermocentrale
 palermofalconeborsellino
 palermopuntaraisi
 palese
@@ -13127,11 +13549,11 @@ palidoro
 palinuro
 palizzi
 palizzi marina
-palizzimarina
 palizzolo
 pallagorio
+pallanza
+pallanza
 pallanza intra suna
-pallanzaintrasuna
 pallanzeno
 pallare
 pallavicina
@@ -13208,13 +13630,14 @@ pantanelle
 pantano
 pantano
 pantano cosa
-pantanocosa
 pantelleria
 pantelleria
 pantianicco
 pantigliate
+panzano
 panzano chianti
 panzanoinchianti
+paola
 paola
 paola
 paolina
@@ -13235,7 +13658,6 @@ paolo civitate
 paolo jesi
 paolo solbrito
 paolo vi
-paolovi
 papa
 papanice
 paparano
@@ -13247,6 +13669,8 @@ papozze
 paquier
 parabiago
 parabita
+paradiso
+paraggi
 parano
 paratico
 paravati
@@ -13260,32 +13684,36 @@ parco mazzola
 parco naturale
 parco principi
 parco scizzo parchitello
-parcodiguerra
-parcoleonardo
-parcomazzola
-parcoprincipi
-parcoscizzoparchitello
 pare
 parella
 parenti
+parenzo
 parete
 pareto
 parghelia
+parigi
 paringianu
 parini
+parioli
+paris
 park
 parlasco
 parlesca solfagnano
 parma
 parma
 parma
+parma
 parma giuseppe verdi
 parmagiuseppeverdi
+parme
+parme
+parme
+parme giuseppe verdi
+parmegiuseppeverdi
 parmense
 parmense
 parmense
 parmezzana calzana
-parmezzanacalzana
 parmigiano
 parodi cascinagrossa
 parodi ligure
@@ -13297,6 +13725,7 @@ parona
 parrano
 parre
 partanna
+partenkirchen
 partina
 partinico
 partschins
@@ -13337,20 +13766,16 @@ passiria
 passo bidollo
 passo mirabella pianopantano
 passo ripe
+passo tonale
 passo treia
-passodelbidollo
-passodimirabellapianopantano
-passoditreia
+passodeltonale
 passons
-passoripe
 passoscuro
 pasta
 pastena
 pastene
 pastenelle pacitti sprumaro
-pastenellepacittisprumaro
 pasteria lapide
-pasterialapide
 pastine
 pastorano
 pastrengo
@@ -13380,6 +13805,7 @@ pattoli
 patu
 patuzza
 pau
+paul vence
 paularo
 pauli arbarei
 pauliarbarei
@@ -13395,8 +13821,11 @@ pavese
 pavese
 pavia
 pavia
+pavia
 pavia udine
 paviadiudine
+pavie
+pavie
 pavigliana
 pavona
 pavona palazzo margana
@@ -13419,7 +13848,6 @@ pecettotorinese
 pecorara
 pedace
 pedace perito
-pedaceperito
 pedagaggi
 pedali
 pedalino
@@ -13464,7 +13892,6 @@ pellice
 pellice
 pellice
 pellio intelvi
-pelliointelvi
 pellizzano
 pelugo
 penango
@@ -13510,7 +13937,6 @@ perfugas
 pergine valdarno
 pergine valdarno
 pergine valsugana
-perginevaldarno
 perginevalsugana
 pergola
 pergusa
@@ -13527,7 +13953,6 @@ perloz
 pernate
 perno
 pernocari presinaci
-pernocaripresinaci
 pernumia
 pero
 pero
@@ -13538,6 +13963,15 @@ perosa argentina
 perosa canavese
 perosaargentina
 perosacanavese
+perouse
+perouse
+perouse
+perouse san egidio
+perouse san francesco assisi
+perouse umbria
+perousesanfrancescodassisi
+perousesantegidio
+perouseumbria
 perrero
 perrillo
 perrotta
@@ -13577,13 +14011,16 @@ pesa
 pesaro
 pesaro
 pesaro
+pesaro
 pescaglia
 pescaia
 pescantina
 pescara
 pescara
 pescara abruzzo
+pescara centrale
 pescaraabruzzo
+pescaracentrale
 pescarolo uniti
 pescaroloeduniti
 pescasseroli
@@ -13594,16 +14031,17 @@ peschici
 peschiera
 peschiera borromeo
 peschiera garda
+peschiera garda
 peschieraborromeo
 peschieradelgarda
 pescia
 pescia romana
-pesciaromana
 pescina
 pesco
 pesco sannita
 pescocostanzo
 pescolanciano
+pescoluse
 pescopagano
 pescopagano
 pescopennataro
@@ -13612,11 +14050,8 @@ pescosannita
 pescosansonesco
 pescosolido
 peseggia gardigiano
-peseggiagardigiano
 pesina spezie
-pesinaspezie
 pesine bisse
-pesinebisse
 pesio
 pessano bornago
 pessanoconbornago
@@ -13625,11 +14060,11 @@ pessinacremonese
 pessinetto
 pessione
 petacciato
+peter san basilica
 petilia policastro
 petiliapolicastro
 petina
 petit fenis
-petitfenis
 petralia soprana
 petralia sottana
 petraliasoprana
@@ -13669,10 +14104,8 @@ pezzan
 pezzan
 pezzana
 pezzano filetta
-pezzanofiletta
 pezzaze
 pezze greco
-pezzedigreco
 pezzoli
 pezzolo valle uzzone
 pezzolovalleuzzone
@@ -13685,6 +14118,7 @@ piacentino
 piacentino
 piacentino
 piacentino
+piacenza
 piacenza
 piacenza adige
 piacenzadadige
@@ -13709,23 +14143,16 @@ piana crixia
 piana fara
 piana monte verna
 piana san raffaele
-pianabattolla
-pianacalzata
 pianacce
 pianacrixia
 pianadeglialbanesi
 pianadimonteverna
-pianasanraffaele
 pianazzo
 piancamuno
 piancastagnaio
 piancogno
 piandimeleto
-piandimugnone
-piandisanbartolotrespiano
 piandisco
-piandisco
-piandivenola
 piane
 piane
 piane archi quadroni
@@ -13733,9 +14160,6 @@ piane crati
 piane montegiorgio
 piane morro
 pianecrati
-pianedarchiquadroni
-pianedimontegiorgio
-pianedimorro
 pianella
 pianella
 pianello
@@ -13746,14 +14170,12 @@ pianello lario
 pianello val tidone
 pianello vallesina
 pianellodellario
-pianellovallesina
 pianellovaltidone
 pianengo
 pianetti
 pianezza
 pianezze
 pianezze lago
-pianezzedellago
 pianfei
 pianfurcano
 piangaiano
@@ -13763,7 +14185,6 @@ piani poggio fidoni
 pianico
 pianiga
 pianillo
-pianipoggiofidoni
 pianisi
 pianlungo
 piano
@@ -13799,35 +14220,20 @@ piano tavola
 piano valeriano bottagna
 piano voglio
 pianoconte
-pianodaccio
-pianodagazio
-pianodeigeli
-pianodelvoglio
-pianodiconca
-pianodicoregliaghivizzano
-pianodifrassineta
-pianodimommio
 pianodisorrento
-pianodivalerianobottagna
 pianola
-pianomaglioblandino
-pianomolinidisola
-pianopantaleo
 pianopantano
 pianopoli
 pianoro
-pianrossocosta
 piansano
 piantedo
 pianura
 pianura vomano
-pianuravomano
 piario
 piasco
 piateda
 piatto
 piattoni villa san antonio
-piattonivillasantantonio
 piave
 piave
 piave
@@ -13853,21 +14259,23 @@ piazza armerina
 piazza brembana
 piazza caduti
 piazza galdo san angelo
+piazza garibaldi
+piazza navona
 piazza pandola
+piazza principe
 piazza roma
 piazza serchio
+piazza spagna
 piazza tralia pendolo
 piazzaalserchio
 piazzaarmerina
 piazzabrembana
-piazzacaduti
-piazzadelgaldosantangelo
-piazzadipandola
+piazzadispagna
+piazzale roma
+piazzaleroma
+piazzanavona
 piazzano piana fara
-piazzanopianalafara
-piazzaroma
 piazzatorre
-piazzatraliapendolo
 piazze
 piazzola
 piazzola brenta
@@ -13878,6 +14286,7 @@ piccarello
 picciano
 piccilli
 piccione
+piccola
 piccolo
 piccolo
 piccolo
@@ -13900,8 +14309,6 @@ pie colle
 pie falcade
 pie sasso
 piea
-piedelcolle
-piedelsasso
 piedicavallo
 piedimonte
 piedimonte etneo
@@ -13911,13 +14318,10 @@ piedimonte san germano alta
 piedimonteetneo
 piedimontematese
 piedimontesangermano
-piedimontesangermanoalta
 piedimulera
 piediripa
-piefalcade
 piegaro
 piegolelle san bartolomeo
-piegolellesanbartolomeo
 piemonte
 piemonte
 piemonte
@@ -13934,7 +14338,6 @@ pier niceto
 pieranica
 pierantonio
 pieria prato carnico
-pieriapratocarnico
 pierino
 pieris
 piero
@@ -13965,7 +14368,6 @@ pietrafitta
 pietrafitta
 pietragalla
 pietragrande
-pietralacroce
 pietraligure
 pietralunga
 pietramarazzi
@@ -13982,10 +14384,13 @@ pietraporzio
 pietraroja
 pietrarubbia
 pietrasanta
+pietrasanta
 pietrastornina
 pietravairano
 pietre
 pietrelcina
+pietro
+pietro
 pietro
 pietro
 pietro
@@ -14054,6 +14459,7 @@ pieve albignola
 pieve alpago
 pieve bono prezzo
 pieve cadore
+pieve cadore cortina
 pieve cairo
 pieve cento
 pieve coriano
@@ -14079,17 +14485,13 @@ pieve torina
 pieve vecchia
 pieve vergonte
 pievealbignola
-pievealtoppo
 pieveanievole
 pievebovigliana
-pievedalpago
 pievedelcairo
 pievedelgrappa
 pievedibonoprezzo
 pievedicadore
 pievedicento
-pievedicoriano
-pievediledro
 pievedisoligo
 pievediteco
 pievedizio
@@ -14101,12 +14503,10 @@ pieveligure
 pieveottoville
 pievepelago
 pieveportomorone
-pievesaliceto
 pievesangiacomo
 pievesantostefano
 pievetesino
 pievetorina
-pievevecchia
 pievevergonte
 pigge
 piglio
@@ -14117,9 +14517,11 @@ pignataro interamna
 pignataro maggiore
 pignatarointeramna
 pignataromaggiore
+pignerol
 pignola
 pignone
 pigra
+pila
 pila
 pila
 pilastrello
@@ -14135,7 +14537,6 @@ pinarolopo
 pinasca
 pinasca
 pinasca dubbione
-pinascadubbione
 pincara
 pine
 pine
@@ -14144,10 +14545,12 @@ pinerolo
 pinerolo
 pineta
 pineta
+pineta
 pineto
 pini
 pini
 pini macchiozza
+pino
 pino
 pino
 pino asti
@@ -14156,10 +14559,9 @@ pino sponda lago maggiore
 pino torinese
 pino veddasca
 pinocchio ancona
-pinocchiodiancona
 pinodasti
-pinosullaspondadellagomaggiore
 pinotorinese
+pins
 pintura
 pinzano tagliamento
 pinzanoaltagliamento
@@ -14173,16 +14575,17 @@ piobesi torinese
 piobesi torinese
 piobesidalba
 piobesitorinese
-piobesitorinese
 piode
 piolatorre
 pioltello
 piombino
+piombino
 piombino dese
+piombino marittima
 piombinodese
+piombinomarittima
 pionca
 pioppe salvaro
-pioppedisalvaro
 pioppo
 pioraco
 piosina
@@ -14200,12 +14603,17 @@ piozzano
 piozzo
 piragineti
 piraino
+piran
+pirano
 piro
 pisa
 pisa
 pisa
+pisa centrale
 pisa galileo galilei
 pisa san giusto
+pisa san rossore
+pisacentrale
 pisagalileogalilei
 pisana
 pisana
@@ -14214,19 +14622,29 @@ pisani
 pisano
 pisano
 pisasangiusto
+pisasanrossore
 piscina
 piscinas
 piscinola
 piscioso
 pisciotta
 piscopio
+pise
+pise
+pise centrale
+pise galileo galilei
+pise san giusto
+pise san rossore
+pisecentrale
+pisegalileogalilei
+pisesangiusto
+pisesanrossore
 pisignano
 pisignano
 pisogne
 pisoniano
 pisticci
 pisticci scalo
-pisticciscalo
 pistoia
 pistoiese
 pistoiese
@@ -14254,6 +14672,7 @@ pizzighettone
 pizzinni
 pizzo
 pizzo
+pizzo
 pizzocalvo
 pizzoferrato
 pizzolano
@@ -14266,10 +14685,12 @@ pizzone ciamprisco
 pizzoni
 placanica
 place
+plaisance
+plaisance
+plan corones
 plan felinaz felinaz
 plan introd
-plandintrod
-planfelinazfelinaz
+plandecorones
 planu
 plasencis
 plassas
@@ -14286,6 +14707,8 @@ ploaghe
 plodio
 pmf
 pmo
+pn
+pn
 pnl
 po
 po
@@ -14312,8 +14735,6 @@ po
 po
 po bandino
 poasco sorigherio
-poascosorigherio
-pobandino
 pocapaglia
 pocenia
 podenzana
@@ -14328,7 +14749,6 @@ poggi superiore
 poggiana
 poggiardo
 poggibonsi
-poggiinferiorepoggisuperiore
 poggio berni
 poggio bustone
 poggio caiano
@@ -14354,20 +14774,14 @@ poggio terzarmata
 poggio torriana
 poggio verde nuova comunita
 poggioacaiano
-poggioberni
 poggiobustone
 poggiocatino
-poggiodeipini
-poggiodiroio
 poggiodomo
-poggioellera
-poggiofavarosanbernardo
 poggiofiorito
 poggioimperiale
 poggiola
 poggiomarino
 poggiomirteto
-poggiomirtetoscalo
 poggiomoiano
 poggionativo
 poggiopicenze
@@ -14380,11 +14794,9 @@ poggiosanlorenzo
 poggiosanmarcello
 poggiosannita
 poggiosanvicino
-poggioterzarmata
 poggiotorriana
 poggiridenti
 poggiridenti piano
-poggiridentipiano
 pogliano milanese
 poglianomilanese
 pognana lario
@@ -14393,13 +14805,13 @@ pognano
 pogno
 poiana granfion
 poiana maggiore
-poianadigranfion
-poianamaggiore
 poianella
 poiano
 poirino
 pojana maggiore
 pojanamaggiore
+pola
+pola
 polaveno
 polazzo
 polcenigo
@@ -14415,13 +14827,11 @@ polesine
 polesine
 polesine parmense
 polesine zibello
-polesineparmense
 polesinezibello
 poli
 polia
 policastro
 policastro bussentino
-policastrobussentino
 policoro
 polignano mare
 polignanoamare
@@ -14456,6 +14866,8 @@ polonghera
 polpenazze garda
 polpenazzedelgarda
 polpet
+poltu quatu
+poltuquatu
 polverara
 polverigi
 polvica
@@ -14474,7 +14886,20 @@ pomezia
 pomigliano arco
 pomiglianodarco
 pompei
+pompei
+pompei scavi
+pompei scavi
 pompeiana
+pompeii
+pompeii
+pompeii ruins
+pompeii ruins
+pompeiiruins
+pompeiscavi
+pompeji
+pompeji
+pompeya
+pompeya
 pompiano
 pomponesco
 pomposa lido scacchi
@@ -14486,7 +14911,6 @@ ponderano
 ponente
 ponna
 ponna superiore
-ponnasuperiore
 ponsacco
 ponso
 ponso
@@ -14499,7 +14923,6 @@ pontasserchio
 pontassieve
 pontasso
 pontboset
-pontbozet
 pontcanavese
 ponte
 ponte
@@ -14530,6 +14953,7 @@ ponte galeria pisana
 ponte gardena
 ponte lambro
 ponte legno
+ponte mille
 ponte nanto
 ponte nizza
 ponte nossa
@@ -14553,44 +14977,22 @@ ponte tresa
 ponte tressa
 ponte valtellina
 ponte venturina
-ponteabozzone
-ponteaelsa
-ponteaema
-ponteallania
-ponteapoppi
-pontearche
-pontearmellinazonaresidenziale
-ponteatressa
-pontebarizzo
 pontebba
 pontebuggianese
-pontecaffaro
 pontecagnano
 pontecagnano faiano
 pontecagnanofaiano
 pontecchio polesine
 pontecchiopolesine
 pontechianale
-pontecingoli
 pontecorvo
 pontecurone
-pontedassi
 pontedassio
-pontedellaspio
-pontedellaventurina
+pontedeimille
 pontedellolio
 pontedera
-pontedibarbarano
-pontedicastegnero
-pontediferro
 pontedilegno
-pontedinanto
 pontedipiave
-pontediserravalle
-pontedoro
-ponteetecaldarette
-pontefelcino
-pontegalerialapisana
 pontegardena
 pontegradella
 ponteinvaltellina
@@ -14601,34 +15003,21 @@ pontelatone
 pontelongo
 pontemaodino
 pontenellealpi
-pontenellealpipolpet
 pontenizza
 pontenossa
 pontenuovo
-pontenuovo
 pontenure
-pontepattoli
 pontepietra
 ponteranica
 ponterio pian porto
-ponteriopiandiporto
-ponterizzoli
-ponteronca
 ponterosso
 ponterotto giustizia
-ponterottogiustizia
-pontesanlorenzo
-pontesanmarco
-pontesanmichele
 pontesannicolo
 pontesanpietro
-pontesasso
 pontestazzemese
 pontestura
-pontetaro
 ponteterra
 pontetto roldo
-pontettoroldo
 pontevico
 pontey
 ponti
@@ -14647,11 +15036,10 @@ pontirolonuovo
 pontisulmincio
 pontoglio
 ponton elce
-pontondellelce
 pontoni
 pontremoli
+pontresina
 pontsaintmartin
-pontsuazampaillant
 ponza
 ponzano
 ponzano fermo
@@ -14676,30 +15064,37 @@ porcia
 pordenone
 pordenone
 pordenone
+pordenone
+porec
 porlezza
 pornassio
 porossan
 porotto cassama
-porottocassama
 porpetto
 porporano
 porretta terme
-porrettaterme
 porrino
 porro
+porta garibaldi
+porta genova
+porta massa
+porta nuova
+porta nuova
+porta susa
 portacomaro
+portadimassa
+portagaribaldi
 portalbera
+portasusa
 porte
 porte rendena
 portedirendena
 portella mare
-portelladimare
 portici
 portico caserta
 portico romagna
 portico san benedetto
 porticodicaserta
-porticodiromagna
 porticoesanbenedetto
 portigliola
 portiglioni
@@ -14717,14 +15112,20 @@ porto ceresio
 porto cervo
 porto cesareo
 porto corsini
+porto corsini
+porto empedocle
 porto empedocle
 porto ercole
 porto fuori
 porto garibaldi
 porto mantovano
+porto marghera
 porto morone
+porto pino
 porto potenza picena
+porto rafael
 porto recanati
+porto rotondo
 porto salvo
 porto san elpidio
 porto san giorgio
@@ -14734,6 +15135,7 @@ porto san paolo
 porto san stefano
 porto tolle
 porto torres
+porto torres
 porto valtravaglia
 porto viro
 portoazzurro
@@ -14742,22 +15144,28 @@ portocannone
 portoceresio
 portocervo
 portocesareo
-portocorsini
-portodadda
 portoempedocle
 portoercole
 portoferraio
+portoferraio
 portofino
-portofuori
-portogaribaldi
+portofino
 portogruaro
 portogruaro
 portomaggiore
 portomantovano
+portomarghera
+portonovo
 portopalo capo passero
 portopalodicapopassero
-portopotenzapicena
+portopiccolo
+portopino
+portorafael
 portorecanati
+portorosa
+portorose
+portorotondo
+portoroz
 portosalvo
 portosangiorgio
 portosanpaolo
@@ -14777,8 +15185,10 @@ porzio catone
 posada
 posatora
 poscante
+poschiavo
 posillipo
 posina
+positano
 positano
 possagno
 possidente
@@ -14790,12 +15200,16 @@ postal
 postalesio
 postiglione
 postioma
+postojna
 postua
+postumia
 potenza
 potenza
 potenza
+potenza centrale
 potenza picena
 potenza picena
+potenzacentrale
 potenzapicena
 potito
 potito
@@ -14819,7 +15233,7 @@ pozzaglio uniti
 pozzaglioeduniti
 pozzale
 pozzale case nuove
-pozzalecasenuove
+pozzallo
 pozzallo
 pozzarello
 pozzecco
@@ -14834,7 +15248,6 @@ pozzo chiana
 pozzo gotto
 pozzo guacito
 pozzodadda
-pozzodellachiana
 pozzol groppo
 pozzolengo
 pozzoleone
@@ -14845,6 +15258,7 @@ pozzolo formigaro
 pozzoloformigaro
 pozzomaggiore
 pozzonovo
+pozzuoli
 pozzuoli
 pozzuolo
 pozzuolo friuli
@@ -14862,6 +15276,8 @@ pradleves
 pradosa
 pragelato
 prags
+pragser wildsee
+pragserwildsee
 praia mare
 praiaamare
 praiano
@@ -14871,7 +15287,6 @@ pralormo
 pralungo
 pramaggiore
 pramaggiore blessaglia
-pramaggioreblessaglia
 pramollo
 prarolo
 prarostino
@@ -14888,21 +15303,17 @@ prata principato ultra
 prata sannita
 prata sotto
 pratacamportaccio
-pratacentro
 pratadansidonia
 pratadipordenone
 pratadiprincipatoultra
-pratadisotto
 prataglia
 pratameno
 pratantico indicatore
-pratanticoindicatore
 pratasannita
 pratella
 prati
 praticello
 praticello gattatico
-praticellodigattatico
 pratiglione
 pratissolo
 prativero ponzone
@@ -14913,30 +15324,29 @@ prato
 prato
 prato carnico
 prato carnico
+prato centrale
 prato cinquale
 prato comune
 prato coppola
 prato lauro
 prato mare
+prato nevoso
 prato perillo
 prato sesia
 prato stelvio
 pratoallostelvio
 pratocarnico
-pratocomune
-pratodelmare
-pratodicoppola
+pratocentrale
 pratofontana
 pratola peligna
 pratola serra
 pratolapeligna
 pratolaserra
-pratolauro
 pratole
 pratolino
 pratolongo
 pratolungo
-pratoperillo
+pratonevoso
 pratora
 pratosesia
 pratovecchio stia
@@ -14945,10 +15355,8 @@ pravisdomini
 pray
 prazzo
 prazzo superiore
-prazzosuperiore
 pre san didier
 preara moraro leva nord
-prearamorarolevanord
 preazzano
 precalcino
 precenicco
@@ -14967,7 +15375,6 @@ pregnanamilanese
 pregola
 prela
 prela castello
-prelacastello
 prelo
 premana
 premariacco
@@ -15017,7 +15424,10 @@ primo
 primo
 primulacco
 principato
+principato monaco
 principato ultra
+principatodimonaco
+principe
 principe
 principi
 priocca
@@ -15030,28 +15440,22 @@ priora
 prisco
 prisco sandrin piccolo
 priscoli
-priscosandrinpiccolo
 priula colfosco
-priulacolfosco
 priverno
 prizzi
 proceno
 procida
 procida
+procida
 procopio
-produttiva
 progetto case bazzano
 progetto case coppito 3
 progetto case sassa nsi
-progettocasebazzano
-progettocasecoppito3
-progettocasesassansi
 progno
 progresso
 promano
 propata
 prosecco contovello
-proseccocontovello
 proserpio
 prospero
 prospero
@@ -15065,22 +15469,21 @@ provagliodiseo
 provagliovalsabbia
 proveis
 provence
+provence
 proves
 provesano
 provezze
 provinciale gasparona
-provincialegasparona
 provvidenti
 prunella
 prunetto
+ps
 psa
 psr
 pucciarelli
 puccini
 puegnago garda
-puegnago garda
 puegnagodelgarda
-puegnagosulgarda
 puginate
 puglia
 puglia
@@ -15096,9 +15499,11 @@ puglianello
 pugliano
 pugliano
 puglietta
+pugnochiuso
 puia villanova
 puianello
-puiavillanova
+pula
+pula
 pula
 pula
 pulce
@@ -15106,15 +15511,16 @@ pulfero
 pulsano
 pumenengo
 punta
+punta ala
 punta marina
 punta raisi
 punta sabbioni
-puntamarina
+puntaala
+puntaldia
 puntaraisi
 puntasabbioni
 punti san giovanni
 puos alpago
-puosdalpago
 purello
 pusiano
 pusteria
@@ -15129,7 +15535,6 @@ quadri
 quadrivio
 quadroni
 quadroni fontolfi impicciaturo maligni
-quadronifontolfiimpicciaturomaligni
 quagliuzzo
 qualiano
 qualso
@@ -15152,13 +15557,11 @@ quartesana
 quartesolo
 quartiano
 quartiere sarmazzano
-quartieresarmazzano
 quarto
 quarto
 quarto altino
 quarto inferiore
 quartodaltino
-quartoinferiore
 quartu san elena
 quartucciu
 quartusantelena
@@ -15174,11 +15577,7 @@ quattro strade
 quattrocastella
 quattromiglia
 quattropani
-quattrostrade
-quattrostrade
-quattrostrade
-quattrostrade
-quattrostrade
+quatu
 querceta ponterosso
 querciagrossa
 quercianella
@@ -15212,7 +15611,6 @@ rabatta
 rabattone
 rabbi
 rabbi fonti
-rabbifonti
 rabla
 racale
 racalmuto
@@ -15224,6 +15622,7 @@ raddainchianti
 raddusa
 radicofani
 radicondoli
+rafael
 raffa
 raffadali
 raffaele
@@ -15231,13 +15630,19 @@ raffaele cimena
 raffaello sanzio
 raffaellosanzio
 ragalna
+ragaz
 raggiolo
 ragogna
 ragoli
 ragusa
 ragusa
 ragusa comiso
+ragusa ibla
 ragusacomiso
+ragusaibla
+raguse
+raguse comiso
+ragusecomiso
 raiano
 raimondo
 raimondo
@@ -15252,13 +15657,10 @@ ramazzano
 ramiola
 ramiseto
 ramodipalo rasa
-ramodipalorasa
 ramon
 ramon campagna
-ramoncampagna
 rampazzo
 ramponio verna
-ramponioverna
 ramuscello
 rancio valcuvia
 ranciovalcuvia
@@ -15273,7 +15675,9 @@ ranzo
 ranzo
 rapagnano
 rapallo
+rapallo
 raparo
+raphael
 rapino
 rapolano
 rapolano terme
@@ -15287,15 +15691,12 @@ raspa
 rassa
 rassina
 rastignano carteria sesto
-rastignanocarteriadisesto
 rasun anterselva
 rasun sopra
 rasunanterselva
-rasundisopra
 rasura
 ratschings
 rauscedo domanins
-rauscedodomanins
 ravanusa
 ravara
 ravarino
@@ -15303,13 +15704,21 @@ ravascletto
 ravello
 ravenna
 ravenna
+ravenna
+ravenna
+ravenna porto corsini
+ravennaportocorsini
+ravenne
+ravenne
+ravenne
+ravenne porto corsini
+ravenneportocorsini
 raveo
 raverio
 ravina
 ravindola
 raviscanina
 ravosa magredis
-ravosamagredis
 re
 re mezzana corti
 re uniti
@@ -15319,7 +15728,6 @@ reale
 realmonte
 reana roiale
 reana rojale
-reanadelroiale
 reanadelrojale
 reano
 reatino
@@ -15341,28 +15749,48 @@ refrontolo
 reg
 regalbuto
 reggello
+reggia caserta
+reggiadicaserta
+reggio calabre
+reggio calabre centrale
 reggio calabria
 reggio calabria
+reggio calabria
+reggio calabria centrale
 reggio calabria stretto
 reggio emilia
+reggio emilia
+reggio emilia av
+reggio emilia av mediopadana
+reggio emilia mediopadana
+reggio emilie
 reggio scornavacca vardano
 reggiocalabria
+reggiocalabria
+reggiocalabriacentrale
 reggiocalabriastretto
+reggiodecalabre
+reggiodecalabrecentrale
+reggiodemilie
 reggiodicalabria
+reggiodicalabriacentrale
+reggioemilia
+reggioemiliaav
+reggioemiliaavmediopadana
+reggioemiliamediopadana
 reggiolo
 reggionellemilia
 reghena
 regoledo
 regolelli
 regona
+rei
 reino
 reitano
 remanzacco
 remedello
 remedello sopra
 remedello sotto
-remedellodisopra
-remedellodisotto
 remondo
 renate
 renatico
@@ -15378,7 +15806,6 @@ reno
 reno
 reno centese
 reno terme
-renocentese
 renon
 repen
 repentabor
@@ -15390,14 +15817,12 @@ resia
 residenziale
 residenziale
 resina
-resinai
 resiutta
 restelli
 resuttano
 retegno
 retorbido
 rettifilo vannullo
-rettifilovannullo
 revel
 revello
 revere
@@ -15420,9 +15845,11 @@ rhemessaintgeorges
 rhemy
 rhemy bosses
 rho
+rho
+rho fiera
+rhofiera
 riace
 riace marina
-riacemarina
 riale
 rialto
 riano
@@ -15434,6 +15861,7 @@ ricadi
 ricaldone
 ricca
 riccia
+riccione
 riccione
 ricco
 ricco
@@ -15453,6 +15881,9 @@ rieti
 riffian
 rifiano
 rifreddo
+rifredi
+rifugio sapienza
+rifugiosapienza
 rigaletta
 rignano arno
 rignano flaminio
@@ -15464,11 +15895,13 @@ rigo
 rigolato
 rigoni podesta costa
 rijeka
+rijeka
 rilievo
 rima
 rimaggio
 rimasco
 rimella
+rimini
 rimini
 rimini
 rimini federico fellini
@@ -15498,16 +15931,12 @@ riolo terme
 rioloterme
 riolunato
 riomaggiore
-riomarina
 riomurtas
-rionellelba
 rionero sannitico
 rionero vulture
 rioneroinvulture
 rionerosannitico
 riosaliceto
-riosalsocasebernardi
-riosanmartino
 riotorto
 rioveggio
 riozzo
@@ -15520,7 +15949,6 @@ ripabianca
 ripabottoni
 ripacandida
 ripafratta farneta
-ripafrattafarneta
 ripalimosani
 ripalta arpina
 ripalta cremasca
@@ -15529,7 +15957,6 @@ ripaltaarpina
 ripaltacremasca
 ripaltaguerina
 ripapersico
-ripapozziquercetaponterosso
 riparbella
 ripateatina
 ripatransone
@@ -15585,7 +16012,6 @@ rivarolomantovano
 rivarone
 rivarossa
 rivarotta
-rivavaldobbia
 rivazzurra
 rive
 rive arcano
@@ -15612,13 +16038,11 @@ rivoliveronese
 rivolta adda
 rivoltadadda
 rivolto lonca
-rivoltolonca
 rivotorto
 rizza
 rizzardi
 rizziconi
 rizzolaga campolongo
-rizzolagacampolongo
 rizzoli
 rizzuto
 rizzuto
@@ -15633,8 +16057,6 @@ roascio
 roasio
 roata chiusani
 roata rossi
-roatachiusani
-roatarossi
 roatto
 robassomero
 robbiano
@@ -15704,7 +16126,6 @@ roccadegiorgi
 roccadevandro
 roccadibotte
 roccadicambio
-roccadicaprileone
 roccadicave
 roccadimezzo
 roccadineto
@@ -15724,10 +16145,8 @@ roccagloriosa
 roccagorga
 roccagrimalda
 roccaimperiale
-roccaimperialemarina
 roccalbegna
 roccalumera
-roccamalatina
 roccamandolfi
 roccamassima
 roccamena
@@ -15755,7 +16174,6 @@ roccasecca
 roccasecca stazione
 roccasecca volsci
 roccaseccadeivolsci
-roccaseccastazione
 roccasicura
 roccasinibalda
 roccasparvera
@@ -15791,12 +16209,10 @@ rocchetta vara
 rocchetta volturno
 rocchettaavolturno
 rocchettabelbo
-rocchettacairo
 rocchettadivara
 rocchettaecroce
 rocchettaligure
 rocchettanervina
-rocchettanuova
 rocchettapalafea
 rocchettasantantonio
 rocchettatanaro
@@ -15817,7 +16233,6 @@ roddi
 roddino
 rodeano
 rodeghieri rigoni podesta costa
-rodeghieririgonipodestacosta
 rodello
 rodeneck
 rodengo
@@ -15827,14 +16242,12 @@ rodero
 rodi garganico
 rodi milici
 rodia san saba
-rodiassaba
 rodigarganico
 rodigo
 rodimilici
 roe
 roe alte
 roe volciano
-roealte
 roero
 roero
 roero
@@ -15850,8 +16263,8 @@ rogliano
 rognano
 rogno
 rogolo
+rogoredo
 rogoredo valaperta rimoldo
-rogoredovalapertarimoldo
 rogorotto
 roiale
 roiate
@@ -15859,7 +16272,6 @@ roio
 roio piano
 roio sangro
 roiodelsangro
-roiopiano
 roisan
 rojale
 roldo
@@ -15867,9 +16279,17 @@ roletto
 rolo
 rom
 rom ciampino
+rom civitavecchia
 rom fiumicino
 rom leonardo vinci
+rom ostiense
+rom san pietro
 rom termini
+rom tiburtina
+rom trastevere
+rom tuscolana
+roma
+roma
 roma
 roma
 roma
@@ -15878,11 +16298,20 @@ roma
 roma
 roma
 roma ciampino
+roma civitavecchia
+roma eur
 roma fiumicino
 roma ii
 roma leonardo vinci
+roma ostiense
+roma san pietro
 roma termini
+roma tiburtina
+roma trastevere
+roma tuscolana
 romaciampino
+romacivitavecchia
+romaeur
 romafiumicino
 romagna
 romagna
@@ -15926,7 +16355,6 @@ romano canavese
 romano ezzelino
 romano garfagnana
 romano lombardia
-romanobanco
 romanocanavese
 romanodezzelino
 romanodilombardia
@@ -15934,33 +16362,54 @@ romanore
 romans
 romans isonzo
 romansdisonzo
+romaostiense
+romasanpietro
 romatermini
+romatiburtina
+romatrastevere
+romatuscolana
+romazzino
 rombiolo
 romciampino
+romcivitavecchia
 rome
 rome ciampino
+rome civitavecchia
 rome fiumicino
 rome leonardo vinci
+rome ostiense
+rome san pietro
 rome termini
+rome tiburtina
+rome trastevere
+rome tuscolana
 romea
 romea vecchia
-romeavecchia
 romeciampino
+romecivitavecchia
 romefiumicino
 romeleonardodavinci
 romeno
 romentino
+romeostiense
+romesanpietro
 rometermini
+rometiburtina
+rometrastevere
 rometta
 rometta marea
-romettamarea
+rometuscolana
 romfiumicino
 romito
 romito magra
-romitomagra
 romleonardodavinci
 romola
+romostiense
+romsanpietro
 romtermini
+romtiburtina
+romtrastevere
+romtuscolana
 ronago
 ronago
 ronca
@@ -15979,15 +16428,12 @@ roncegnoterme
 roncello
 ronchena
 ronchetto rane
-ronchettodellerane
 ronchi
 ronchi campanile
 ronchi legionari
 ronchi legionari
 ronchi valsugana
 ronchideilegionari
-ronchideilegionari
-ronchidicampanile
 ronchis
 ronchivalsugana
 ronciglione
@@ -16003,13 +16449,11 @@ roncoalladige
 roncobello
 roncobiellese
 roncobriantino
-roncocampocanneto
 roncocanavese
 roncocesi
 roncoferraro
 roncofreddo
 roncofreddo san paola
-roncofreddosantapaola
 roncola
 roncola
 roncoleva
@@ -16025,6 +16469,8 @@ ronzo chienis
 ronzochienis
 ronzone
 roppolo
+roquebrune cap martin
+roquebrunecapmartin
 rora
 roreto
 rosa
@@ -16033,6 +16479,8 @@ rosa
 rosa
 rosa
 rosa
+rosa marina
+rosamarina
 rosano
 rosario
 rosarno
@@ -16061,23 +16509,23 @@ rosignano monferrato
 rosignano solvay castiglioncello
 rosignanomarittimo
 rosignanomonferrato
-rosignanosolvaycastiglioncello
 rosmarino
 rosolina
 rosolini
 rosora
+rossa
 rossa
 rossana
 rossano
 rossano
 rossano stazione
 rossano veneto
-rossanostazione
 rossanoveneto
 rossi
 rossi
 rossiglione
 rosso costa
+rossore
 rosta
 rota
 rota greca
@@ -16091,6 +16539,7 @@ rotello
 rotonda
 rotondella
 rotondi
+rotondo
 rotondo
 rotta
 rotta
@@ -16124,6 +16573,7 @@ roveredoinpiano
 roveresche
 rovereto
 rovereto
+rovereto
 rovereveronese
 roveri
 rovescala
@@ -16133,10 +16583,15 @@ roveto superiore
 rovetta
 rovetta
 roviano
+rovigno
 rovigo
 rovigo
+rovigo
+rovinj
 rovito
 rovolon
+royal palace caserta
+royalpalaceofcaserta
 rozzampia
 rozzano
 rozzone
@@ -16163,6 +16618,8 @@ ruggiero
 rughe
 ruinas
 ruino
+ruins
+ruins
 rumo
 rumo
 ruoti
@@ -16178,6 +16635,29 @@ ruvo monte
 ruvo puglia
 ruvodelmonte
 ruvodipuglia
+rzym
+rzym ciampino
+rzym civitavecchia
+rzym fiumicino
+rzym leonardo vinci
+rzym ostiense
+rzym san pietro
+rzym termini
+rzym tiburtina
+rzym trastevere
+rzym tuscolana
+rzymciampino
+rzymcivitavecchia
+rzymfiumicino
+rzymleonardodavinci
+rzymostiense
+rzymsanpietro
+rzymtermini
+rzymtiburtina
+rzymtrastevere
+rzymtuscolana
+saas fee
+saasfee
 saba
 sabato
 sabaudia
@@ -16194,8 +16674,6 @@ sabbioni
 sabbioni
 sabbioni
 sabbioni zampine
-sabbionizampine
-sabina
 sabina
 sabina
 sabina
@@ -16226,7 +16704,6 @@ saccon
 sachet
 sacile
 sacro cuore
-sacrocuore
 sacrofano
 sadali
 sagama
@@ -16239,13 +16716,18 @@ sagronmis
 saiano
 saintchristophe
 saintdenis
+saintjeancapferrat
 saintmarcel
-saintmaurice
+saintmarin
+saintmoritz
+saintmoritzsamedan
 saintnicolas
 saintoyen
+saintpauldevence
 saintpierre
-saintrhemy
+saintraphael
 saintrhemyenbosses
+sainttropez
 saintvincent
 sairano
 sala
@@ -16259,7 +16741,6 @@ sala bolognese
 sala comacina
 sala consilina
 sala monferrato
-salaalbarro
 salabaganza
 salabiellese
 salabolognese
@@ -16294,7 +16775,16 @@ salerano canavese
 salerano lambro
 saleranocanavese
 saleranosullambro
+salerne
+salerne
+salerne
+salerne costa amalfi
+salerne pontecagnano
+salernecostadamalfi
+salernepontecagnano
 salerni
+salerno
+salerno
 salerno
 salerno costa amalfi
 salerno pontecagnano
@@ -16305,7 +16795,6 @@ saletta tamara
 saletto
 saletto
 saletto san bartolomeo
-salettosanbartolomeo
 salgareda
 sali vercellese
 salice
@@ -16313,7 +16802,6 @@ salice salentino
 salice terme
 salice terme
 salicesalentino
-saliceterme
 saliceto
 saliceto
 saliceto
@@ -16326,14 +16814,13 @@ salinagrande
 saline
 saline
 saline ioniche
-salineioniche
 salino
 salionze
 salisano
+salisburgo
+salisburgo
 salita riola
-salitariola
 salitto valle
-salittovalle
 salivercellese
 salizzole
 salle
@@ -16348,6 +16835,7 @@ salsomaggioreterme
 saltara
 salto
 saltrio
+saluces
 saludecio
 saluggia
 salurn weinstrasse
@@ -16378,6 +16866,9 @@ salza pinerolo
 salzadipinerolo
 salzairpina
 salzano
+salzbourg
+salzbourg
+salzburg
 salzburg
 sam marino
 samarate
@@ -16397,8 +16888,8 @@ sambuci
 sambuco
 sambughe
 samedan
+samedan
 sammardenchia
-sammarino
 sammichele bari
 sammicheledibari
 samo
@@ -16488,6 +16979,7 @@ san angelo esca
 san angelo fasanella
 san angelo formis
 san angelo fratte
+san angelo ischia
 san angelo limosano
 san angelo lizzola
 san angelo lodigiano
@@ -16518,6 +17010,7 @@ san anselme
 san ansovino
 san antimo
 san antioco
+san anton arlberg
 san antonino
 san antonino susa
 san antonio
@@ -16566,6 +17059,7 @@ san bartolomeo mare
 san bartolomeo val cavargna
 san basile
 san basile
+san basilica
 san basilio
 san basilio
 san bassano
@@ -16624,6 +17118,7 @@ san casciano bagni
 san casciano val pesa
 san cassiano
 san cassiano
+san cassiano
 san castrese
 san cataldo
 san cataldo
@@ -16635,6 +17130,7 @@ san caterina albanese
 san caterina este
 san caterina ionio
 san caterina ionio marina
+san caterina valfurva
 san caterina villarmosa
 san cecilia
 san cesarea terme
@@ -16677,6 +17173,7 @@ san cristina
 san cristina aspromonte
 san cristina bissone
 san cristina gela
+san cristina val gardena
 san cristina valgardena
 san cristoforo
 san cristoforo
@@ -16721,7 +17218,7 @@ san donato val comino
 san donnino
 san donnino
 san dono
-san dorligo valle dolina
+san dorligo valle
 san edigio
 san egidio
 san egidio
@@ -16806,6 +17303,8 @@ san francesco assisi
 san francesco campo
 san fratello
 san gabriele mondonuovo
+san gallen
+san gallo
 san gallo
 san gavino monreale
 san gemini
@@ -16908,12 +17407,15 @@ san giovanni
 san giovanni
 san giovanni
 san giovanni
+san giovanni
+san giovanni
+san giovanni
 san giovanni asso
 san giovanni bianco
 san giovanni campano
 san giovanni croce
 san giovanni dosso
-san giovanni fassa sen jan
+san giovanni fassa
 san giovanni fiore
 san giovanni galdo
 san giovanni gemini
@@ -16986,6 +17488,8 @@ san ippolito
 san ippolito
 san jacopo girone
 san jean
+san jean cap ferrat
+san kassian
 san lazzaro savena
 san leo
 san leonardo
@@ -17042,6 +17546,7 @@ san lucia
 san lucia
 san lucia
 san lucia
+san lucia
 san lucia abruzzi
 san lucia mela
 san lucia piave
@@ -17049,6 +17554,7 @@ san lucia san maria nova
 san lucia serino
 san lucido
 san lupo
+san m novella
 san macario
 san magno
 san mamete
@@ -17085,6 +17591,8 @@ san margherita
 san margherita adige
 san margherita belice
 san margherita ligure
+san margherita ligure portofino
+san margherita pula
 san margherita staffora
 san maria
 san maria
@@ -17104,9 +17612,11 @@ san maria
 san maria
 san maria angeli
 san maria apparente
+san maria bagno
 san maria campagna
 san maria capua vetere
 san maria carita
+san maria castellabate
 san maria cedro
 san maria cedro
 san maria codifiume
@@ -17120,6 +17630,7 @@ san maria hoe
 san maria imbaro
 san maria immacolata
 san maria infante
+san maria leuca
 san maria licodia
 san maria longa
 san maria maddalena
@@ -17130,6 +17641,7 @@ san maria monte
 san maria navarrese
 san maria non
 san maria nova
+san maria novella
 san maria nuova
 san maria nuova
 san maria piano
@@ -17145,9 +17657,11 @@ san maria valle
 san maria varano
 san maria versa
 san maria vico
+san marin
 san marina
 san marina salina
 san marinella
+san marino
 san marino
 san marino
 san marino
@@ -17185,6 +17699,7 @@ san martino buon albergo
 san martino campagna
 san martino campo
 san martino canavese
+san martino castrozza
 san martino castrozza
 san martino cimino
 san martino dall argine
@@ -17256,6 +17771,7 @@ san michele tiorre
 san miniato
 san miniato basso
 san monica cella
+san moritz
 san moritz samedan
 san nazario
 san nazzaro
@@ -17286,7 +17802,6 @@ san nicolo
 san nicolo
 san nicolo
 san nicolo arcidano
-san nicolo comelico
 san nicolo comelico
 san nicolo gerrei
 san nicolo tordino
@@ -17328,7 +17843,9 @@ san paolo jesi
 san paolo solbrito
 san patrizio
 san patrizio
+san paul vence
 san pellegrino terme
+san peter san basilica
 san pier isonzo
 san pier marina
 san pier niceto
@@ -17340,6 +17857,8 @@ san piero patti
 san piero sieve
 san pierre
 san pietrangeli
+san pietro
+san pietro
 san pietro
 san pietro
 san pietro
@@ -17426,6 +17945,7 @@ san quirico orcia
 san quirino
 san raffaele
 san raffaele cimena
+san raphael
 san rhemy
 san rhemy bosses
 san roberto
@@ -17441,6 +17961,7 @@ san rocco porto
 san romano
 san romano
 san romano garfagnana
+san rossore
 san rufina
 san rufo
 san saba
@@ -17476,6 +17997,8 @@ san sigismondo
 san silvestro
 san siro
 san siro
+san siro
+san siro stadium
 san sofia
 san sofia epiro
 san sossio baronia
@@ -17485,7 +18008,6 @@ san sosti
 san sperate
 san spirito
 san spirito
-san stefano
 san stefano
 san stefano
 san stefano
@@ -17522,12 +18044,16 @@ san terenziano
 san terenzo
 san teresa
 san teresa gallura
+san teresa gallura
 san teresa riva
 san tomaso agordino
 san tomaso agordino
 san tommaso tre archi
 san trinita pianello
+san tropez
 san ulrich
+san ulrich groden
+san ulrich groeden
 san urbano
 san urbano
 san valburga
@@ -17546,8 +18072,11 @@ san venerina
 san vero milis
 san vicino
 san victor
+san vigil enneberg
 san vigilio
 san vigilio
+san vigilio marebbe
+san villa
 san vincent
 san vincenzo
 san vincenzo
@@ -17602,21 +18131,13 @@ san zenone lambro
 san zenone po
 sana
 sanarica
-sanbaronto
-sanbartolo
-sanbartolomeo
-sanbartolomeo
-sanbartolomeo
 sanbartolomeoalmare
-sanbartolomeoinbosco
 sanbartolomeoingaldo
 sanbartolomeovalcavargna
 sanbasile
 sanbasilio
-sanbasilio
 sanbassano
 sanbellino
-sanbenedetto
 sanbenedettobelbo
 sanbenedettodeimarsi
 sanbenedettodeltronto
@@ -17625,83 +18146,49 @@ sanbenedettopo
 sanbenedettoullano
 sanbenedettovaldisambro
 sanbenignocanavese
-sanbernardino
-sanbernardino
 sanbernardinoverbano
-sanbernardo
-sanbiagio
-sanbiagio
-sanbiagio
-sanbiagio
-sanbiagio
-sanbiagio
-sanbiagio
 sanbiagiodellacima
-sanbiagiodellavalle
 sanbiagiodicallalta
 sanbiagioplatani
 sanbiagiosaracinisco
 sanbiase
-sanbiase
 sanbonifacio
-sanboviosanfelice
-sanbrancato
-sanbriccio
 sanbuono
 sancalogero
 sancandido
 sancanziandisonzo
-sancarlo
-sancarlo
-sancarloallarena
 sancarlocanavese
-sancarlocondofurimarina
 sancascianodeibagni
 sancascianoinvaldipesa
 sancassiano
 sancassiano
-sancastrese
-sancataldo
-sancataldo
 sancataldo
 sancesareo
 sancesariodilecce
 sancesariosulpanaro
-sanchiaffredo
 sanchiriconuovo
 sanchiricoraparo
 sancipirello
-sancipriano
 sanciprianodaversa
 sanciprianopicentino
 sanciprianopo
-sanciprianosbarbaracentinale
-sanciroulmifilci
-sanclaudio
 sanclemente
-sanclemente
-sanclemente
-sancolombano
-sancolombano
 sancolombanoallambro
 sancolombanobelmonte
 sancolombanocertenoli
 sancono
 sancosmoalbanese
-sancostantino
 sancostantinoalbanese
 sancostantinocalabro
 sancostanzo
 sancristoforo
 sanctis
 sand taufers
-sandamaso
 sandamianoalcolle
 sandamianodasti
 sandamianomacra
 sandanieledelfriuli
 sandanielepo
-sandefendente
 sandemetriocorone
 sandemetrionevestini
 sandetole
@@ -17711,88 +18198,49 @@ sandintaufers
 sandon
 sandonaci
 sandonadipiave
-sandonato
-sandonato
-sandonato
-sandonato
 sandonatodilecce
 sandonatodininea
 sandonatomilanese
 sandonatovaldicomino
-sandonnino
-sandonnino
-sandorligodellavalledolina
+sandorligodellavalle
 sandra
 sandrigo
 sandrin piccolo
 sandro pertini
 sandropertini
-sanfatucchio
-sanfaustino
-sanfaustino
-sanfedeleintelvi
-sanfedelelusignano
-sanfedelesuperiore
 sanfele
-sanfelice
-sanfelice
-sanfelice
 sanfeliceacancello
 sanfelicecirceo
 sanfelicedelbenaco
 sanfelicedelmolise
 sanfelicesulpanaro
-sanfeliciano
-sanferdinando
 sanferdinando
 sanferdinandodipuglia
 sanfermodellabattaglia
-sanfidenzio
 sanfili
-sanfilippobattendieri
 sanfilippodelmela
-sanfilipposuperiore
 sanfior
 sanfiorano
-sanfiordisotto
-sanfloriano
 sanflorianodelcollio
-sanflorianoolmi
 sanfloro
-sanfoca
 sanframondi
-sanfrancesco
 sanfrancescoalcampo
 sanfratello
 sanfre
 sanfront
-sangabrielemondonuovo
 sangallo
 sangano
 sangavinomonreale
 sangemini
-sangenesio
 sangenesioatesino
 sangenesioeduniti
 sangennarovesuviano
 sangermanochisone
-sangermanodeiberici
 sangermanovercellese
 sangervasiobresciano
-sangiacomo
-sangiacomo
-sangiacomo
-sangiacomo
-sangiacomo
-sangiacomo
-sangiacomo
-sangiacomo
 sangiacomodeglischiavoni
 sangiacomodellesegnate
-sangiacomodelmartignone
-sangiacomodimusestrelle
 sangiacomofilippo
-sangiacomomarinella
 sangiacomovercellese
 sangiano
 sangillio
@@ -17800,30 +18248,18 @@ sangimignano
 sanginesio
 sangineto
 sangineto lido
-sanginetolido
-sangiorgio
-sangiorgio
-sangiorgio
-sangiorgio
-sangiorgio
-sangiorgio
 sangiorgioacremano
 sangiorgioalbanese
 sangiorgioaliri
-sangiorgioaltagliamentopozzi
 sangiorgiobigarello
 sangiorgiocanavese
 sangiorgiodellarichinvelda
 sangiorgiodellepertiche
 sangiorgiodelsannio
-sangiorgiodilivenza
 sangiorgiodilomellina
 sangiorgiodinogaro
-sangiorgiodipesaro
 sangiorgiodipiano
 sangiorgioinbosco
-sangiorgioinbrenta
-sangiorgioinsalici
 sangiorgioionico
 sangiorgiolamolara
 sangiorgiolucano
@@ -17833,24 +18269,12 @@ sangiorgiopiacentino
 sangiorgioscarampi
 sangiorgiosulegnano
 sangioriodisusa
-sangiovanni
-sangiovanni
-sangiovanni
-sangiovanni
-sangiovanni
-sangiovanni
-sangiovanni
-sangiovanni
 sangiovannialnatisone
 sangiovanniapiro
-sangiovanniateduccio
 sangiovannibianco
-sangiovannidasso
 sangiovannideldosso
-sangiovannidifassasenjan
+sangiovannidifassa
 sangiovannidigerace
-sangiovannidilivenza
-sangiovanniepaolo
 sangiovannigemini
 sangiovanniilarione
 sangiovanniincarico
@@ -17862,33 +18286,19 @@ sangiovanniinpersiceto
 sangiovannilapunta
 sangiovannilipioni
 sangiovannilupatoto
-sangiovannipatoni
 sangiovannirotondo
-sangiovannisanbernardino
-sangiovannisantacaterina
 sangiovannisuergiu
 sangiovanniteatino
 sangiovannivaldarno
-sangiuliano
 sangiulianodelsannio
 sangiulianodipuglia
 sangiulianomilanese
-sangiulianonuovo
 sangiulianoterme
-sangiulianovecchio
-sangiuseppe
-sangiuseppe
-sangiuseppe
-sangiuseppe
-sangiuseppe
 sangiuseppejato
-sangiuseppelepratacotropagno
 sangiuseppevesuviano
 sangiustino
-sangiustinovaldarno
 sangiustocanavese
 sangodenzo
-sangregorio
 sangregoriodasassola
 sangregoriodicatania
 sangregoriodippona
@@ -17901,35 +18311,21 @@ sangro
 sangro
 sangro
 sanguinetto
-sanjacopoalgirone
+sanktmoritz
+sanktmoritzsamedan
 sanlazzarodisavena
 sanleo
 sanleonardo
-sanleonardo
-sanleonardo
-sanleonardodicutro
 sanleonardoinpassiria
-sanleonemose
 sanleuciodelsannio
-sanliberale
-sanliberato
 sanlorenzello
-sanlorenzo
-sanlorenzo
-sanlorenzo
-sanlorenzo
-sanlorenzo
-sanlorenzo
 sanlorenzo
 sanlorenzoalmare
 sanlorenzobellizzi
 sanlorenzodelvallo
-sanlorenzodirovetta
 sanlorenzodisebato
 sanlorenzodorsino
-sanlorenzoinbanale
 sanlorenzoincampo
-sanlorenzoinnoceto
 sanlorenzoisontino
 sanlorenzomaggiore
 sanlorenzonuovo
@@ -17937,19 +18333,12 @@ sanluca
 sanlucido
 sanlupo
 sanluri
-sanmacario
-sanmamete
 sanmangodaquino
 sanmangopiemonte
 sanmangosulcalore
 sanmarcellino
 sanmarcello
-sanmarcellopistoiese
 sanmarcellopiteglio
-sanmarco
-sanmarco
-sanmarco
-sanmarco
 sanmarcoargentano
 sanmarcodalunzio
 sanmarcodeicavoti
@@ -17957,58 +18346,32 @@ sanmarcoevangelista
 sanmarcoinlamis
 sanmarcolacatola
 sanmarino
-sanmartino
-sanmartino
-sanmartino
-sanmartino
-sanmartino
-sanmartino
-sanmartino
-sanmartinoalcimino
 sanmartinoalfieri
-sanmartinoallapalma
 sanmartinoaltagliamento
-sanmartinobassa
 sanmartinobuonalbergo
 sanmartinocanavese
 sanmartinodagri
 sanmartinodallargine
-sanmartinodeimulini
-sanmartinodellabattaglia
 sanmartinodellago
-sanmartinodellescale
-sanmartinodestra
-sanmartinodicampagna
+sanmartinodicastrozza
 sanmartinodifinita
 sanmartinodilupari
 sanmartinodivenezze
-sanmartinoinargine
 sanmartinoinbadia
-sanmartinoincampo
-sanmartinoinfreddanamonsagrati
 sanmartinoinpassiria
 sanmartinoinpensilis
 sanmartinoinrio
 sanmartinoinstrada
-sanmartinointrignano
-sanmartinopizzolano
 sanmartinosannita
-sanmartinosantanzino
 sanmartinosiccomario
-sanmartinosinistrac
-sanmartinospino
 sanmartinosullamarrucina
 sanmartinovallecaudina
 sanmarzanodisangiuseppe
 sanmarzanooliveto
 sanmarzanosulsarno
 sanmassimo
-sanmatteo
-sanmaurizio
 sanmauriziocanavese
 sanmauriziodopaglio
-sanmauro
-sanmauroamare
 sanmaurocastelverde
 sanmaurocilento
 sanmaurodisaline
@@ -18017,28 +18380,13 @@ sanmaurolabruca
 sanmauromarchesato
 sanmauropascoli
 sanmaurotorinese
-sanmichele
-sanmichele
-sanmichele
-sanmichele
-sanmichele
-sanmichele
-sanmichele
 sanmichelealladige
 sanmichelealtagliamento
-sanmicheledeimucchietti
 sanmichelediganzaria
-sanmicheledipiave
 sanmichelediserino
-sanmicheleegrato
-sanmicheleinbosco
 sanmichelemondovi
 sanmichelesalentino
-sanmicheletiorre
 sanminiato
-sanminiatobasso
-sannazario
-sannazzaro
 sannazzaro
 sannazzaro burgondi
 sannazzarodeburgondi
@@ -18047,11 +18395,6 @@ sannazzarovalcavargna
 sannicandro bari
 sannicandrodibari
 sannicandrogarganico
-sanniccolodicelle
-sannico
-sannicola
-sannicola
-sannicola
 sannicola
 sannicolaarcella
 sannicolabaronia
@@ -18059,12 +18402,6 @@ sannicoladacrissa
 sannicoladellalto
 sannicolalastrada
 sannicolamanfredi
-sannicolo
-sannicolo
-sannicolo
-sannicolo
-sannicoloatordino
-sannicolocomelico
 sannicolodarcidano
 sannicolodicomelico
 sannicologerrei
@@ -18092,56 +18429,28 @@ sannitico
 sannitico
 sannitico
 sanpancrazio
-sanpancrazio
-sanpancrazio
 sanpancraziosalentino
-sanpanfilodocre
-sanpantaleo
-sanpantaleone
-sanpaolo
-sanpaolo
 sanpaolo
 sanpaoloalbanese
 sanpaolobelsito
-sanpaolocannistra
 sanpaolodargon
 sanpaolodicivitate
 sanpaolodijesi
 sanpaolosolbrito
-sanpatrizio
 sanpellegrinoterme
 sanpierdisonzo
-sanpierino
-sanpiermarina
 sanpierniceto
-sanpieroasieve
-sanpieroinbagno
-sanpieroincampo
 sanpieropatti
-sanpietro
-sanpietro
-sanpietro
-sanpietro
-sanpietro
-sanpietro
-sanpietro
-sanpietro
-sanpietro
-sanpietro
 sanpietroalnatisone
 sanpietroaltanagro
 sanpietroamaida
-sanpietroapatierno
 sanpietroapostolo
 sanpietroavellana
-sanpietrobelvedere
-sanpietrocapofiume
 sanpietroclarenza
 sanpietrodicadore
 sanpietrodicarida
 sanpietrodifeletto
 sanpietrodimorubio
-sanpietrodolba
 sanpietroinamantea
 sanpietroincariano
 sanpietroincasale
@@ -18150,122 +18459,76 @@ sanpietroinfine
 sanpietroingu
 sanpietroinguarano
 sanpietroinlama
-sanpietrointrento
-sanpietroinvalle
-sanpietroinvincoli
-sanpietroinvolta
 sanpietromosezzo
 sanpietromussolino
-sanpietropiturno
-sanpietrospecchiarica
-sanpietrovaldastico
 sanpietrovallemina
 sanpietrovernotico
 sanpietroviminario
 sanpiodellecamere
-sanpolo
-sanpolo
 sanpolodeicavalieri
 sanpolodenza
 sanpolodipiave
-sanpoloinchianti
 sanpolomatese
 sanponso
 sanpossidonio
-sanpotito
 sanpotitosannitico
 sanpotitoultra
 sanprisco
 sanprocopio
 sanprospero
-sanprospero
-sanprospero
-sanquirico
 sanquiricodorcia
-sanquiricoincollina
 sanquirino
 sanraffaelecimena
 sanremo
+sanremo
 sanroberto
-sanrocchetto
-sanrocco
-sanrocco
-sanrocco
-sanrocco
-sanrocco
 sanroccoalporto
-sanromano
-sanromano
 sanromanoingarfagnana
 sanrufo
-sansabino
-sansalvatore
-sansalvatore
 sansalvatoredifitalia
 sansalvatoremonferrato
 sansalvatoretelesino
 sansalvo
-sansalvomarina
-sansavino
-sansavino
-sansebastiano
 sansebastianoalvesuvio
 sansebastianocurone
 sansebastianodapo
-sansecondo
 sansecondodipinerolo
 sansecondoparmense
 sansepolcro
 sanseverinolucano
 sanseverinomarche
 sansevero
-sansigismondo
-sansilvestro
+sansicario
 sansiro
+sansiro
+sansirostadium
 sansossiobaronia
 sansostene
-sansostenemarina
 sansosti
 sansperate
 sanstinodilivenza
-santabarbara
-santabrigida
 santabrigida
 santacaterinaalbanese
 santacaterinadelloionio
-santacaterinadelloioniomarina
 santacaterinadeste
+santacaterinavalfurva
 santacaterinavillarmosa
 santacesareaterme
-santacolombaii
-santacorinna
-santacristina
 santacristinadaspromonte
 santacristinaebissone
 santacristinagela
 santacristinavalgardena
-santacroce
-santacroce
-santacroce
-santacrocebigolina
 santacrocecamerina
 santacrocedelsannio
 santacrocedimagliano
-santacrocescuole
 santacrocesullarno
 santadi
-santadomenica
 santadomenicatalao
 santadomenicavittoria
 santaelisabetta
-santaeufemialamezia
-santafiora
 santafiora
 santaflavia
-santafrancesca
 santagapito
-santagata
-santagata
 santagatabolognese
 santagatadegoti
 santagatadelbianco
@@ -18275,119 +18538,62 @@ santagatadipuglia
 santagatafeltria
 santagatafossili
 santagatalibattiati
-santagatamartesana
 santagatasuiduegolfi
 santagatasulsanterno
 santagiuletta
 santagiusta
 santagiustina
-santagiustina
 santagiustinaincolle
 santagnello
-santagostino
 santalbanostura
-santalberto
-santalberto
-santalbino
 santalessioconvialone
 santalessioinaspromonte
 santalessiosiculo
 santalfio
 santaluce
-santalucia
-santalucia
-santalucia
-santalucia
-santalucia
-santalucia
-santalucia
-santalucia
 santaluciadelmela
 santaluciadipiave
 santaluciadiserino
-santaluciasantamarialanova
-santamargherita
-santamargherita
-santamargheritadadige
 santamargheritadibelice
+santamargheritadipula
 santamargheritadistaffora
 santamargheritaligure
-santamaria
-santamaria
-santamaria
-santamaria
-santamaria
-santamaria
-santamaria
+santamargheritaligureportofino
+santamariaalbagno
 santamariaamonte
-santamariaapparente
-santamariaavalle
 santamariaavico
 santamariacapuavetere
-santamariacodifiume
 santamariacoghinas
 santamariadegliangeli
-santamariadeisabbioni
 santamariadelcedro
-santamariadelfocallo
 santamariadellaversa
 santamariadelmolise
-santamariadelmonte
-santamariadelpiano
-santamariadicampagna
+santamariadicastellabate
+santamariadileuca
 santamariadilicodia
-santamariadinon
 santamariadisala
-santamariadisettimo
 santamariahoe
 santamariaimbaro
-santamariainduno
-santamariainfante
-santamariainpietrafitta
-santamariainstelle
-santamariainvalle
 santamarialacarita
 santamarialafossa
 santamarialalonga
-santamarialastella
-santamarialegrotte
-santamariamaddalena
 santamariamaggiore
-santamarianavarrese
-santamarianuova
+santamarianovella
 santamarianuova
 santamarina
 santamarinasalina
 santamarinella
-santamarta
-santamatonasuti
-santambrogio
 santambrogioditorino
 santambrogiodivalpolicella
 santambrogiosulgarigliano
 santammaro
-santamonicacella
 santanastasia
 santanatoliadinarco
 santandra
-santandrea
-santandrea
-santandrea
-santandreaamontecchio
 santandreaapostolodelloionio
-santandreabagni
-santandreabonagia
 santandreadelgarigliano
 santandreadiconza
 santandreafrius
-santandreainbesanigo
-santandreaincasale
-santandreainmonte
-santandreaioniomarina
-santandreapizzoneciamprisco
-santangelo
-santangelo
-santangelo
 santangeloacupolo
 santangeloafasanella
 santangeloallesca
@@ -18396,13 +18602,10 @@ santangelodalife
 santangelodeilombardi
 santangelodelpesco
 santangelodibrolo
-santangelodicelle
 santangelodipiovedisacco
-santangeloinformis
-santangeloinlizzola
+santangelodischia
 santangeloinpontano
 santangeloinvado
-santangeloinvillagiglio
 santangelolefratte
 santangelolimosano
 santangelolodigiano
@@ -18410,97 +18613,49 @@ santangelolomellina
 santangelomuxaro
 santangeloromano
 santaninfa
-santanna
-santanna
-santanna
-santanna
-santanna
 santannaarresi
-santannaavagnina
 santannadalfaedo
-santannai
-santannamorosina
-santansovino
 santantimo
 santantioco
-santantonino
 santantoninodisusa
-santantonio
-santantonio
-santantonio
-santantonio
-santantonio
-santantonio
-santantonio
-santantonio
 santantonioabate
-santantoniodascula
 santantoniodigallura
-santapalombaromaii
 santapaolina
 santapollinare
-santapollinare
-santapollinare
-santarcangelo
 santarcangelo
 santarcangelo romagna
 santarcangelodiromagna
 santarcangelotrimonte
 santarpino
 santarsenio
-santarufina
-santasevera
-santaseveranord
 santaseverina
 santasofia
 santasofiadepiro
-santateclacastelpagano
-santateresa
 santateresadiriva
 santateresagallura
-santatto
-santavalburga
-santaveneraportosalvo
-santavenere
 santavenerina
-santavittoria
 santavittoriadalba
 santavittoriainmatenano
 sante marie
-santegidio
-santegidio
-santegidio
 santegidioallavibrata
 santegidiodelmontealbino
 santelena
-santelena
-santelenairpina
 santelenasannita
-santelia
 santeliaapianisi
 santeliafiumerapido
 santelpidioamare
 santemarie
 santena
-santenea
-santeodoro
 santeodoro
 santeodoro
 santeramo colle
 santeramoincolle
-santerenziano
-santerenzo
-santermete
 santerno
 santerno
 santeufemiaamaiella
 santeufemiadaspromonte
-santeufemiadellafonte
-santeulalia
-santeusanio
 santeusaniodelsangro
 santeusanioforconese
-santeusebio
 santhia
 santicosmaedamiano
 santilariodelloionio
@@ -18508,31 +18663,19 @@ santilariodenza
 santina
 santino
 santippolito
-santippolito
-santo
 santolcese
-santomarino
 santomasoagordino
 santomenna
 santomero
-santommasotrearchi
 santomobonoterme
-santoniodeilazzari
 santonofrio
-santonofriofloriano
 santonuovo
 santopadre
 santoreste
 santorso
-santorsola
 santorsolaterme
-santospirito
-santostefano
-santostefano
 santostefanoalmare
 santostefanobelbo
-santostefanobonaldo
-santostefanocarraie
 santostefanodaveto
 santostefanodelsole
 santostefanodicadore
@@ -18541,7 +18684,6 @@ santostefanodimagra
 santostefanodirogliano
 santostefanodisessanio
 santostefanoinaspromonte
-santostefanoinvairano
 santostefanolodigiano
 santostefanoquisquina
 santostefanoroero
@@ -18550,36 +18692,20 @@ santu lussurgiu
 santuario
 santulussurgiu
 santurbano
-sanvalentino
-sanvalentinoallamuta
 sanvalentinoinabruzzociteriore
 sanvalentinotorio
-sanvenanzio
-sanvenanzio
 sanvenanzo
 sanvendemiano
-sanvendemianofossamerlo
 sanveromilis
 sanvigilio
-sanvigilio
+sanvigiliodimarebbe
 sanvincenzo
-sanvincenzo
-sanvincenzoatorri
 sanvincenzolacosta
 sanvincenzovalleroveto
-sanvincenzovallerovetosuperiore
-sanvitale
-sanvitalegrande
 sanvitaliano
 sanvito
-sanvito
-sanvito
-sanvito
-sanvito
-sanvitoalmantico
 sanvitoaltagliamento
 sanvitoaltorre
-sanvitocerreto
 sanvitochietino
 sanvitodeinormanni
 sanvitodicadore
@@ -18588,29 +18714,23 @@ sanvitodileguzzano
 sanvitolocapo
 sanvitoromano
 sanvitosulloionio
-sanvittore
-sanvittore
 sanvittoredellazio
 sanvittoreolona
 sanza
-sanzaccaria
-sanzeno
-sanzeno
 sanzeno
 sanzenodimontagna
 sanzenonaviglio
-sanzenone
 sanzenoneallambro
 sanzenonealpo
 sanzenonedegliezzelini
-sanzenosangiuseppe
 sanzio
 saonara
+sapienza
 saponara
 saponara marittima
-saponaramarittima
 sappada
 sappo minulio
+sapri
 sapri
 saracena
 saraceno
@@ -18623,6 +18743,7 @@ sardagna
 sardara
 sardi
 sardigliano
+sardinia
 sardo
 sardo
 sardo
@@ -18658,6 +18779,7 @@ sassa nsi
 sassacci
 sassano
 sassari
+sassari
 sassello
 sassetta
 sassinoro
@@ -18677,12 +18799,12 @@ sassoferrato
 sassofortino
 sassola
 sassomarconi
-sassomorelli
 sassuolo
 satriano
 satriano
 satriano lucania
 satrianodilucania
+saturnia
 saturnia
 saturnia inferiore
 sauri
@@ -18693,9 +18815,10 @@ sauzedicesana
 sauzedoulx
 sava
 savarna conventello
-savarnaconventello
 savazza
 savelletri
+savelletri fasano
+savelletridifasano
 savelli
 savena
 saviano
@@ -18728,10 +18851,14 @@ savoia
 savoia lucania
 savoiadilucania
 savona
+savona
+savona
+savone
+savone
+savone
 savonera
 savorgnano
 savorgnano torre
-savorgnanodeltorre
 scacchi
 scafa
 scafati
@@ -18740,7 +18867,9 @@ scala
 scala
 scala
 scala coeli
+scala turchi
 scalacoeli
+scaladeiturchi
 scaldasole
 scale
 scalea
@@ -18777,11 +18906,6 @@ scalo ferroviario
 scalo ferroviario
 scalo ferroviario
 scalo teverina
-scalodibaragiano
-scaloferroviario
-scaloferroviario
-scaloferroviario
-scaloteverina
 scaltenigo
 scalve
 scalzapecora
@@ -18797,11 +18921,9 @@ scandolararavara
 scandolararipadoglio
 scandriglia
 scannabue cascine capri
-scannabuecascinecapri
 scanno
 scano brembo
 scano montiferro
-scanoalbrembo
 scanodimontiferro
 scansano
 scanzano jonico
@@ -18818,15 +18940,18 @@ scardovari
 scario
 scarlino
 scarlino scalo
-scarlinoscalo
 scarmagno
 scarnafigi
 scaro reggio scornavacca vardano
-scaroreggioscornavaccavardano
 scarperia san piero
 scarperiaesanpiero
 scarpizzolo
 scauri
+scavi
+scavi
+scavi pompei
+scavi pompei
+scavidipompei
 scena
 scerne
 scerni
@@ -18851,6 +18976,7 @@ schio
 schivenoglia
 schlanders
 schlern
+schlern
 schluderns
 schnals
 schwechat
@@ -18863,6 +18989,7 @@ sciaves
 scicli
 scido
 scigliano
+sciliar
 sciliar
 scilla
 scillato
@@ -18880,8 +19007,8 @@ scomigo
 scontrone
 scopa
 scopello
+scopello
 scopeto madonna gulia
-scopetomadonnagulia
 scoppito
 scorcelletti
 scordia
@@ -18911,7 +19038,6 @@ sebastiano vesuvio
 sebato
 seborga
 secca grande
-seccagrande
 secchia
 secchia
 secchiano
@@ -18927,17 +19053,21 @@ secula
 sedegliano
 sedena
 sedici pini macchiozza
-sedicipinilamacchiozza
 sedico
 sedilo
 sedini
 sedrano
 sedriano
 sedrina
+see
+see
+seefeld tirol
+seefeldintirol
 sefro
 sega
 segabiello
 segariu
+segesta
 segesta
 seggiano
 seghe
@@ -18949,15 +19079,19 @@ segrate
 segrino
 segusino
 sei casali
+seis
+seis schlern
+seisamschlern
+seiser alm
+seiseralm
 selargius
 selbagnone
 selcetta
 selci
 selci lama
-selcilama
 selegas
 selino basso
-selinobasso
+selinunte
 sella giudicarie
 sellagiudicarie
 sellano
@@ -18968,22 +19102,22 @@ selliamarina
 selva
 selva
 selva cadore
+selva gardena
 selva molini
 selva montello
 selva progno
 selva val gardena
 selvadeimolini
-selvadelmontello
 selvadicadore
 selvadiprogno
 selvadivalgardena
+selvagardena
 selvatelle
 selvatica
 selvazzano dentro
 selvazzanodentro
 selve
 selve marcone
-selvemarcone
 selvino
 selvotta
 selvotta
@@ -18993,7 +19127,6 @@ seminara
 seminario
 semogo
 semonte casamorcia
-semontecasamorcia
 sempione
 semproniano
 sen jan
@@ -19008,6 +19141,7 @@ senigallia
 senio
 senis
 senise
+senjan
 senna comasco
 senna lodigiana
 sennacomasco
@@ -19076,10 +19210,8 @@ serralungadicrea
 serramanna
 serramazzoni
 serramezzana
-serramiceli
 serramonacesca
 serrano
-serrapedace
 serrapetrona
 serrara fontana
 serrarafontana
@@ -19092,13 +19224,16 @@ serrata
 serravalle
 serravalle
 serravalle
+serravalle
 serravalle chienti
+serravalle designer outlet
 serravalle langhe
 serravalle pistoiese
 serravalle po
 serravalle scrivia
 serravalle sesia
 serravalleapo
+serravalledesigneroutlet
 serravalledichienti
 serravallelanghe
 serravallepistoiese
@@ -19106,7 +19241,6 @@ serravallescrivia
 serravallesesia
 serre
 serre rapolano
-serredirapolano
 serrenti
 serri
 serrone
@@ -19144,16 +19278,15 @@ sesto uniti
 sestoalreghena
 sestocalende
 sestocampano
-sestocremonese
 sestoeduniti
 sestofiorentino
-sestoimolese
 sestola
 sestosangiovanni
 sestri
 sestri levante
 sestriere
 sestriere
+sestrieres
 sestrilevante
 sestu
 settala
@@ -19194,14 +19327,12 @@ sexten
 sezzadio
 sezze
 sezze scalo
-sezzescalo
 sfaranda
 sferracavallo
 sferracavallo
 sforzacosta
 sfruz
-sgonico zgonik
-sgonicozgonik
+sgonico
 sgurgola
 siamaggiore
 siamanna
@@ -19238,6 +19369,11 @@ siderno
 sieci
 siena
 siena
+siena
+sienna
+sienna
+sienne
+sienne
 sieti
 sieve
 sigillo
@@ -19266,13 +19402,13 @@ silvano orba
 silvano pietra
 silvanodorba
 silvanopietra
+silvaplana
 silvella
 silvestro
 silvi
 silvi paese
 silvio berlusconi
 silvioberlusconi
-silvipaese
 simala
 simaxis
 simbario
@@ -19280,7 +19416,6 @@ simeri
 simeri crichi
 simeri mare
 simericrichi
-simerimare
 simone
 sinagra
 sinalunga
@@ -19296,15 +19431,21 @@ sinistrac
 sinnai
 sinni
 sinopoli
+sion
 sipicciano
+siracusa
+siracusa
 siracusa
 siri
 siri scalo
 sirignano
 siris
 sirmione
+sirmione
 siro
 siro
+siro
+siro stadium
 sirolo
 sirone
 siror
@@ -19313,33 +19454,40 @@ sirtori
 sissa
 sissa trecasali
 sissatrecasali
+sistiana
 sistiana visogliano
-sistianavisogliano
 sito
+sitten
 siurgus donigala
 siurgusdonigala
 siusi
+siusi
+siusi sciliar
+siusiallosciliar
 siviano
 siziano
 sizzano
+sl
 sluderno
 smarano
-smariafiumicello
+smargheritaligureportofino
+smeralda
 smeralda
 smerillo
+smn
 smv
 soana
 soave
 soave
 soccavo
 soccher paiane casan arsie
-soccherpaianecasanarsie
 socchieve
 soccorso
 soccorso
 soci
 soci
 soddi
+soelden
 sofia
 sofia epiro
 sogliano cavour
@@ -19355,8 +19503,6 @@ solagna
 solanas
 solano inferiore
 solano superiore
-solanoinferiore
-solanosuperiore
 solara
 solarino
 solaro
@@ -19375,7 +19521,9 @@ solbiatearno
 solbiateconcagno
 solbiateolona
 solbrito
+solda
 soldano
+solden
 sole
 sole
 sole
@@ -19390,7 +19538,6 @@ solicchiata
 soliera
 solignano
 solignano nuovo
-solignanonuovo
 soligo
 soligo
 solofra
@@ -19480,8 +19627,19 @@ soriso
 sorisole
 sormano
 sorradile
+sorrent
+sorrent
+sorrent marina piccola
+sorrente
+sorrente
+sorrente marina piccola
+sorrentemarinapiccola
+sorrentmarinapiccola
 sorrento
 sorrento
+sorrento
+sorrento marina piccola
+sorrentomarinapiccola
 sorso
 sortino
 sospiro
@@ -19515,15 +19673,14 @@ sotto
 sotto
 sotto
 sotto
-sotto
 sotto monte giovanni xxiii
 sottocastello
 sottoilmontegiovannixxiii
+sottomarina
 sottoselva
 sover
 soverato
 soverato superiore
-soveratosuperiore
 sovere
 soveria mannelli
 soveria simeri
@@ -19542,6 +19699,10 @@ sozzigalli
 spadafora
 spadellata
 spadola
+spagna
+spalato
+spanish steps
+spanishsteps
 sparanise
 sparone
 sparso
@@ -19561,6 +19722,8 @@ sperone
 spessa
 spezia
 spezia
+spezia
+spezia centrale
 speziale
 spezie
 spezzano albanese
@@ -19568,19 +19731,16 @@ spezzano piccolo
 spezzano sila
 spezzanoalbanese
 spezzanodellasila
-spezzanopiccolo
 spiaggia
 spianate
 spiano
 spiazzo
 spicchio sovigliana
-spicchiosovigliana
 spigno monferrato
 spigno saturnia
 spigno saturnia inferiore
 spignomonferrato
 spignosaturnia
-spignosaturniainferiore
 spilamberto
 spilimbergo
 spilinga
@@ -19600,7 +19760,6 @@ spineto scrivia
 spinetoli
 spinetoscrivia
 spinetta marengo
-spinettamarengo
 spinimbecco
 spino
 spino
@@ -19610,11 +19769,12 @@ spinola
 spinone lago
 spinoneallago
 spinoso
-spinpalazzi
 spirano
 spirito
 spirito
+split
 spoccia
+spolete
 spoleto
 spoleto
 spoleto
@@ -19633,10 +19793,15 @@ sprumaro
 spulico
 squillace
 squillace lido
-squillacelido
 squinzano
 stabbia
 stabia
+stabia
+stadio meazza
+stadio san siro
+stadiomeazza
+stadiosansiro
+stadium
 staffa
 staffolo
 staffora
@@ -19646,20 +19811,14 @@ stagnolombardo
 staiti
 staletti
 stallavena lugo
-stallavenalugo
 stallone talavorno
-stallonetalavorno
 stanghe
 stanghella
+stantonamarlberg
 staranzano
 starza vecchia
-starzavecchia
 station
 statte
-stazione
-stazione
-stazione
-stazione
 stazione
 stazione
 stazione
@@ -19675,6 +19834,10 @@ stazione allerona
 stazione carimate
 stazione fasano
 stazione fornola
+stazione marittima
+stazione marittima
+stazione marittima
+stazione marittima
 stazione masotti
 stazione montalto coretto
 stazione morrovalle
@@ -19682,23 +19845,12 @@ stazione padule
 stazione parlesca solfagnano
 stazione pavona palazzo margana
 stazione valmozzola
-stazionediallerona
-stazionedifasano
-stazionedipadule
-stazionediparlescaesolfagnano
-stazionedipavonapalazzomargana
-stazionefornola
-stazionemasotti
-stazionemontaltocoretto
-stazionemorrovalle
-stazionevalmozzola
 stazzano
 stazzema
 stazzona
 stchristinaingroden
 stchristinaingroeden
 stefanaconi
-stefano
 stefano
 stefano
 stefano
@@ -19738,11 +19890,14 @@ stelle
 stelvio
 stelvio
 stenico
+steps
+stern
 sternatia
 sterparo
 sterzing
 steverjan
 stezzano
+stgallen
 stia
 stia
 stiacciole
@@ -19750,7 +19905,6 @@ stiago
 stiatico
 stiava
 sticciano scalo
-sticcianoscalo
 stienta
 stigliano
 stigliano
@@ -19764,15 +19918,18 @@ stintino
 stio
 stiore
 stiviere
+stkassian
 stleonhardinpasseier
 stlorenzen
 stmartininpasseier
 stmartininthurn
+stmoritz
 stmoritzsamedan
 stornara
 stornarella
 storo
 stpankraz
+stpetersbasilica
 stra
 stra montanara pieve
 strada
@@ -19790,8 +19947,6 @@ strada vino
 strada vino
 strada vino
 strada vino
-stradaincasentino
-stradainchianti
 strade
 strade
 strade
@@ -19802,7 +19957,6 @@ stradella
 stradella
 strambinello
 strambino
-stramontanarapieve
 strangolagalli
 strassoldo
 straulas
@@ -19810,6 +19964,7 @@ strauss
 stravignino
 stregna
 strembo
+stresa
 stresa
 stretti
 stretto
@@ -19829,10 +19984,13 @@ stroppo
 strozza
 struda
 stulrich
+stulrichingroden
+stulrichingroeden
 stura
 stura
 stura
 sturno
+stvigilinenneberg
 suardi
 suasa
 suaz ampaillant
@@ -19849,6 +20007,7 @@ suf
 suio san cataldo
 suisio
 sulbiate
+sulden
 sulmona
 sulzano
 sumirago
@@ -19886,7 +20045,6 @@ superiore
 superiore
 supersano
 supino
-suplanu
 surano
 surbo
 surdo
@@ -19897,7 +20055,9 @@ susa
 susa
 susa
 susa
+susa
 susanna
+suse
 susegana
 susella
 sustinente
@@ -19906,15 +20066,21 @@ sutri
 sutrio
 suvereto
 suzzara
+syracuse
+syracuse
+syracuse
+syrakus
+syrakus
+syrakus
 szg
 tabellano
 tabiago cibrone
-tabiagocibrone
 tabiano
 taburno
 taceno
 tadasuni
 tadino
+taesch
 taggi
 taggia
 tagliacozzo
@@ -19940,6 +20106,7 @@ taipana
 taisten
 talamello
 talamona
+talamone
 talana
 talao
 talavorno
@@ -19960,9 +20127,13 @@ tanaro
 tanaro
 tanaunella
 tanca marchese
-tancamarchese
 taneto
 taormina
+taormina giardini
+taormina mare
+taorminagiardini
+taorminamare
+taormine
 tapogliano
 tar
 tarano
@@ -19970,10 +20141,22 @@ taranta peligna
 tarantapeligna
 tarantasca
 taranto
+taranto
+taranto
 taranto grottaglie
 tarantogrottaglie
 tarcento
 tardiano
+tarent
+tarent
+tarent
+tarent grottaglie
+tarente
+tarente
+tarente
+tarente grottaglie
+tarentegrottaglie
+tarentgrottaglie
 tarmassia
 taro
 taro
@@ -19984,8 +20167,10 @@ tarquinia
 tarres
 tarsia
 tartano
+tarvis
 tarvisio
 tarzo
+tasch
 tassarolo
 tassullo
 taufers
@@ -20004,7 +20189,6 @@ tavagnacco
 tavagnasco
 tavarnelle
 tavarnelle val pesa
-tavarnellevaldipesa
 tavarnuzze
 tavazzano villavesco
 tavazzanoconvillavesco
@@ -20013,10 +20197,8 @@ taverna
 taverna
 taverna
 taverna ravindola
-tavernaravindola
 tavernaro
 taverne arbia
-tavernedarbia
 tavernelle
 tavernelle
 tavernelle
@@ -20059,10 +20241,11 @@ telve
 telve sopra
 telvedisopra
 tempa mandra
-tempalamandra
 tempera
 tempio pausania
 tempiopausania
+temples
+templi
 temu
 tencarola
 tenna
@@ -20087,6 +20270,7 @@ terenziano
 terenzo
 terenzo
 teresa
+teresa gallura
 teresa gallura
 teresa riva
 tergu
@@ -20145,9 +20329,13 @@ terme
 terme
 terme
 terme
+terme
+terme centrale
 terme lari
+terme saturnia
 terme terra sole
 terme vigliatore
+termedisaturnia
 termeno strada vino
 termenosullastradadelvino
 termevigliatore
@@ -20156,12 +20344,17 @@ termini
 termini imerese
 terminiimerese
 termoli
+termoli
+termoli
 ternate
 ternengo
+terni
 terni
 terno isola
 ternodisola
 terontola
+terontola cortona
+terontolacortona
 terra
 terra sole
 terracina
@@ -20185,9 +20378,9 @@ terrassa padovana
 terrassapadovana
 terravecchia
 terraverde corte palasio
-terraverdecortepalasio
 terrazze
 terrazzo
+terre
 terre adige
 terre reno
 terre roveresche
@@ -20225,7 +20418,6 @@ teste
 testico
 teti
 tetti neirotti
-tettineirotti
 tettorosso
 teulada
 teverina
@@ -20238,17 +20430,19 @@ tezze
 tezze
 tezze brenta
 tezzesulbrenta
+themallfirenze
+themalloutlet
 thiene
 thiesi
+thorens
 thuile
 thurn
 tiana
 tiarno sopra
 tiarno sotto
-tiarnodisopra
-tiarnodisotto
 tiberina
 tiberina
+tiburtina
 ticchione
 ticciano
 ticengo
@@ -20271,6 +20465,7 @@ tiggiano
 tiglieto
 tigliole
 tignale
+tignes
 timoline
 tinella
 tinella
@@ -20282,9 +20477,11 @@ tioneditrento
 tiorre
 tirano
 tirano
+tirano
 tires
 tirino
 tiriolo
+tirol
 tirol
 tirolo
 tirrena
@@ -20299,7 +20496,6 @@ titominniti
 tivoli
 tivoli
 tivolille pasquali merenzata
-tivolillepasqualimerenzata
 tizzano val parma
 tizzanovalparma
 tizzoro
@@ -20326,6 +20522,7 @@ tollegno
 tollo
 tolmezzo
 tolmezzo
+tolone
 tolve
 tomaso agordino
 tomaso agordino
@@ -20339,17 +20536,16 @@ tommaso tre archi
 ton
 ton
 tonadico
+tonale
 tonara
 tonco
 tondarella virano
 tonengo
 tonengo
 tonengo casale
-tonengocasale
 tonezza cimone
 tonezzadelcimone
 tonnara bonagia
-tonnaradibonagia
 tonnarella
 toppo
 tor lupara
@@ -20369,6 +20565,7 @@ toranocastello
 toranonuovo
 torbiato
 torbole
+torbole
 torbole casaglia
 torbole garda
 torbolecasaglia
@@ -20379,17 +20576,14 @@ torchiara
 torchiarolo
 torchiati
 torchione moia
-torchionemoia
 tordandrea
 tordinia villa ripa
-tordiniavillaripa
 tordino
 torella lombardi
 torella sannio
 torelladeilombardi
 torelladelsannio
 torelli torrette
-torellitorrette
 torello
 torello priscoli
 torgiano
@@ -20418,14 +20612,23 @@ torino
 torino
 torino
 torino caselle
+torino lingotto
+torino pn
+torino porta nuova
+torino porta susa
+torino ps
 torino sangro
 torinocaselle
 torinodisangro
+torinolingotto
+torinopn
+torinoportanuova
+torinoportasusa
+torinops
 torio
 toritto
 torlino vimercati
 torlinovimercati
-torlupara
 tormeno
 tornaco
 tornareccio
@@ -20442,7 +20645,6 @@ torrazza coste
 torrazza mandelli
 torrazza piemonte
 torrazzacoste
-torrazzadeimandelli
 torrazzapiemonte
 torrazzo
 torre
@@ -20461,13 +20663,16 @@ torre bormida
 torre busi
 torre cajetani
 torre canavese
+torre canne
 torre caracciolo
 torre cavenzano
 torre colonna sperone
 torre fine
 torre greco
 torre isola
+torre lago
 torre lago puccini
+torre lapillo
 torre maina
 torre mangano
 torre melissa
@@ -20476,6 +20681,7 @@ torre mosto
 torre negri
 torre nocelle
 torre orsaia
+torre orso
 torre paestum
 torre pallavicina
 torre passeri
@@ -20498,31 +20704,28 @@ torrebormida
 torrebruna
 torrecajetani
 torrecanavese
-torrecaracciolo
-torrecolonnasperone
+torrecanne
 torrecuso
 torredarese
 torredebusi
 torredelgreco
+torredellago
 torredellagopuccini
-torredelmangano
+torredellorso
 torredenegri
 torredepasseri
 torredepicenardi
 torrederoveri
-torredifine
 torredimosto
 torrediruggiero
 torredisantamaria
 torredisola
 torreglia
 torregrotta
+torrelapillo
 torrelenocelle
 torremaggiore
-torremaina
-torremelissa
 torremezzo falconara
-torremezzodifalconara
 torremondovi
 torrenieri
 torrenova
@@ -20530,20 +20733,17 @@ torreorsaia
 torrepallavicina
 torrepellice
 torreratti persi
-torrerattipersi
+torres
 torres
 torresangiorgio
-torresangiovanni
 torresanpatrizio
 torresantasusanna
 torreselle
 torresina
-torresuda
 torretta
 torretta
 torretta
 torretta scalzapecora
-torrettascalzapecora
 torrette
 torrevecchia pia
 torrevecchia teatina
@@ -20576,7 +20776,6 @@ torriinsabina
 torrile
 torrion quartara
 torrioni
-torrionquartara
 torrita siena
 torrita tiberina
 torritadisiena
@@ -20589,17 +20788,12 @@ tortona
 tortona
 tortora
 tortora marina
-tortoramarina
 tortorella
 tortoreto
 tortoreto lido
-tortoretolido
 tortorici
-tortreteste
 torvaianica
 torvaianica alta
-torvaianicaalta
-torvergata
 torviscosa
 toscana
 toscanella
@@ -20608,6 +20802,7 @@ toscolanomaderno
 tosi
 tossicia
 tossignano
+toulon
 tovena
 tovo san agata
 tovo san giacomo
@@ -20617,9 +20812,7 @@ tps
 trabia
 tradate
 trafinello
-trafinelloi
 tragliatella campitello
-tragliatellacampitello
 tralia pendolo
 tramatza
 trambileno
@@ -20637,6 +20830,7 @@ trani
 transacqua
 traona
 trapani
+trapani
 trapani birgi
 trapani marsala
 trapanibirgi
@@ -20652,7 +20846,10 @@ trasaghis
 trasanni
 trasimeno
 trasimeno
+trasimeno
 trasquera
+trastevere
+trastevere
 tratalias
 trausella
 travaco siccomario
@@ -20669,6 +20866,7 @@ travesio
 travo
 tre archi
 tre berte
+tre cime lavaredo
 tre croci
 tre denari
 tre fontane
@@ -20681,7 +20879,6 @@ trebbiantico
 trebbiense
 trebbio
 trebbo
-treberte
 trebiciano
 trebisacce
 trecasali
@@ -20693,9 +20890,8 @@ trecate
 trecchina
 trecella
 trecenta
-trecroci
+trecimedilavaredo
 tredozio
-trefontane
 tregarezzo san felice
 tregasio
 treggiaia
@@ -20715,8 +20911,13 @@ tremiti
 tremosine garda
 tremosinesulgarda
 trens
+trent
+trent
 trenta
+trente
+trente
 trentinara
+trento
 trento
 trento
 trento
@@ -20724,12 +20925,10 @@ trentola ducenta
 trentoladucenta
 trenzano
 treponti
-trepontoni
 treporti
 treppo carnico
 treppo grande
 treppo ligosullo
-treppocarnico
 treppogrande
 treppoligosullo
 trepuzzi
@@ -20738,7 +20937,6 @@ tres
 tresa
 tresana
 tresche conca
-trescheconca
 trescine
 trescore balneario
 trescore cremasco
@@ -20746,7 +20944,6 @@ trescorebalneario
 trescorecremasco
 tresenda
 tresigallo final rero
-tresigallofinaldirero
 tresignana
 tresivio
 tresnuraghes
@@ -20756,8 +20953,11 @@ trestina
 trevano
 trevenzuolo
 trevi
+trevi
+trevi fountain
 trevi lazio
 trevico
+trevifountain
 treviglio
 trevignano
 trevignano romano
@@ -20767,15 +20967,25 @@ treville
 trevinellazio
 treviolo
 trevisago
+trevise
+trevise
+trevise antonio canova
+trevise centrale
+trevise san angelo
+treviseantoniocanova
+trevisecentrale
+trevisesantangelo
 treviso
 treviso
 treviso
 treviso
 treviso antonio canova
 treviso bresciano
+treviso centrale
 treviso san angelo
 trevisoantoniocanova
 trevisobresciano
+trevisocentrale
 trevisosantangelo
 trevozzo
 trezza
@@ -20798,10 +21008,26 @@ tricerro
 tricesimo
 trichiana
 triei
+trient
+trient
+triest
+triest
+triest
+triest centrale
+triest ronchi legionari
+triest stazione marittima
+triestcentrale
 trieste
 trieste
+trieste
+trieste centrale
 trieste ronchi legionari
+trieste stazione marittima
+triestecentrale
 triesteronchideilegionari
+triestestazionemarittima
+triestronchideilegionari
+trieststazionemarittima
 triggianello
 triggiano
 triginto
@@ -20814,7 +21040,6 @@ trinita
 trinita agultu
 trinita agultu vignola
 trinita pianello
-trinitadagultu
 trinitadagultuevignola
 trinitapoli
 trinite
@@ -20830,7 +21055,6 @@ triuggio
 triulzi
 trivento
 trivero prativero ponzone
-triveroprativeroponzone
 trivigliano
 trivignano
 trivignano udinese
@@ -20850,6 +21074,7 @@ troina
 tromello
 trompia
 tronca
+tronchetto
 trontano
 tronto
 tronto
@@ -20862,9 +21087,19 @@ tronzano vercellese
 tronzanolagomaggiore
 tronzanovercellese
 tropea
+tropez
 troviggiano
 trovo
 trs
+trst
+trst
+trst
+trst centrale
+trst ronchi legionari
+trst stazione marittima
+trstcentrale
+trstronchideilegionari
+trststazionemarittima
 truccazzano
 truden naturpark
 trudenimnaturpark
@@ -20890,15 +21125,41 @@ tuninetti
 tuoro trasimeno
 tuorosultrasimeno
 turago bordone
-turagobordone
 turania
 turano lodigiano
 turanolodigiano
 turate
 turbigo
+turchi
 tures
 turgnano
 turi
+turijn
+turijn caselle
+turijn lingotto
+turijn pn
+turijn porta nuova
+turijn porta susa
+turijn ps
+turijncaselle
+turijnlingotto
+turijnpn
+turijnportanuova
+turijnportasusa
+turijnps
+turin
+turin caselle
+turin lingotto
+turin pn
+turin porta nuova
+turin porta susa
+turin ps
+turincaselle
+turinlingotto
+turinpn
+turinportanuova
+turinportasusa
+turinps
 turri
 turriaco
 turrivalignani
@@ -20908,12 +21169,16 @@ tusa
 tuscania
 tuscia
 tusciano
+tuscolana
 tuturano
 ubiale
 ubiale clanezzo
 ubialeclanezzo
 uboldo
 ucria
+udin
+udin
+udine
 udine
 udine
 udinese
@@ -20924,12 +21189,9 @@ uggia pazzera bizzarrino
 uggiano chiesa
 uggiano montefusco
 uggianolachiesa
-uggianomontefusco
-uggiapazzerabizzarrino
 uggiate ronago
 uggiate trevano
 uggiateconronago
-uggiatetrevano
 ugnano
 ugo niutta
 ugoniutta
@@ -20938,14 +21200,17 @@ ulassai
 ulatirso
 ulignano
 uliveto terme
-ulivetoterme
 ullano
 ulmi filci
 ulrich
+ulrich groden
+ulrich groeden
 ulten
 ultimo
 ultra
 ultra
+umag
+umago
 umano san martino alta
 umbertiano
 umbertide
@@ -20981,6 +21246,7 @@ urbano
 urbano
 urbano
 urbe
+urbin
 urbino
 urbisaglia
 urgnano
@@ -20988,6 +21254,7 @@ uri
 uria
 urigus
 urio
+urtijei
 ururi
 urzulei
 usago
@@ -21015,7 +21282,6 @@ vaccarino
 vaccarizzo albanese
 vaccarizzo delfino
 vaccarizzoalbanese
-vaccarizzodelfino
 vacchereccia
 vaccheria
 vacil
@@ -21028,9 +21294,9 @@ vado
 vado
 vado centro
 vado ligure
-vadocentro
 vadoligure
 vadue
+vaduz
 vagienna
 vagli
 vagli sotto
@@ -21072,10 +21338,14 @@ val fortore
 val fortore
 val fortore
 val gardena
+val gardena
+val gardena
+val isere
 val lemina
 val liona
 val masino
 val nizza
+val orcia
 val parma
 val pesa
 val pesa
@@ -21083,6 +21353,7 @@ val rezzo
 val sabbia
 val sambro
 val taro
+val thorens
 val tidone
 val tidone
 val tidone
@@ -21113,7 +21384,6 @@ valdagno
 valdaone
 valdaora
 valdaora sotto
-valdaoradisotto
 valdarno
 valdarno
 valdarno
@@ -21126,18 +21396,19 @@ valdellatorre
 valdemone
 valdengo
 valderice
-valdicava
 valdichy
 valdidentro
 valdieri
 valdilana
 valdina
 valdinizza
+valdisere
 valdisotto
 valdivizze
 valdizoldo
 valdobbia
 valdobbiadene
+valdorcia
 valdottavo
 valduggia
 valeggio
@@ -21145,6 +21416,7 @@ valeggio mincio
 valeggiosulmincio
 valentano
 valentia
+valentia pizzo
 valentino
 valentino
 valentino abruzzo citeriore
@@ -21168,7 +21440,9 @@ valfortore
 valfortore
 valfortore
 valfurva
+valfurva
 valganna
+valgardena
 valgardena
 valgatara
 valgioie
@@ -21183,11 +21457,11 @@ valla
 vallada agordina
 valladaagordina
 vallalta
-vallalta
 vallanzengo
 vallarga
 vallarsa
 vallata
+valle
 valle
 valle
 valle
@@ -21210,7 +21484,6 @@ valle castellana
 valle castello
 valle caudina
 valle cerrina
-valle dolina
 valle imagna
 valle imagna
 valle intelvi
@@ -21228,26 +21501,24 @@ valle san bartolomeo
 valle san giovanni
 valle san nicolao
 valle stazione carimate
+valle templi
 valle uzzone
 valle vado
 valleagricola
 valleaurina
-vallebernardo
 vallebona
 vallecannobina
 vallecastellana
-vallecerrina
 vallecorsa
 vallecrosia
 vallecupa
+valledeitempli
 valledellangelo
 valledicadore
 valledicasies
 valledimaddaloni
-valledivado
 valledolmo
 valledoria
-valleecastello
 vallefiorita
 vallefoglia
 valleggia
@@ -21260,24 +21531,20 @@ vallelunga pratameno
 vallelungapratameno
 vallemaio
 vallemare
-vallemartella
-vallemosso
 vallepietra
 vallerano
 vallermosa
 vallerotonda
 vallesaccarda
 vallesalimbene
-vallesanbartolomeo
-vallesangiovanni
 vallesannicolao
-vallesanta
 vallescuropasso localita stefano
-vallescuropassolocalitastefano
 vallese
 vallesina
 valletta brianza
 valleve
+valley temples
+valleyofthetemples
 valli
 valli pasubio
 vallico
@@ -21345,6 +21612,7 @@ valtellina
 valtellino
 valtellino
 valtellino
+valthorens
 valtopina
 valtorta
 valtournenche
@@ -21358,15 +21626,12 @@ valvasone arzene
 valvasonearzene
 valverde
 valvestino
-valvomano
 valvori
 valzemola
 vambolieri
 vandoies
 vandoies sopra
 vandoies sotto
-vandoiesdisopra
-vandoiesdisotto
 vannullo
 vanzaghello
 vanzago
@@ -21394,12 +21659,15 @@ varapodio
 varazze
 varco notar ercole
 varco sabino
-varconotarercole
 varcosabino
 vardano
 varedo
 varena
 varenna
+varenna
+varenna esino
+varennaesino
+varese
 varese
 varese
 varese ligure
@@ -21409,7 +21677,6 @@ varesino
 variano
 varigotti
 variney chez roncoz
-varineychezroncoz
 varisella
 varmo
 varna
@@ -21425,12 +21692,21 @@ vasia
 vasto
 vasto
 vastogirardi
+vatican
+vatican city
+vatican museums
+vaticancity
+vaticani
+vaticanmuseums
+vaticano
+vaticano
+vatikan
+vatikanstadt
 vattaro
 vattaro
 vauda canavese
 vauda canavese superiore
 vaudacanavese
-vaudacanavesesuperiore
 vazzano
 vazzola
 vbs
@@ -21443,7 +21719,6 @@ vecchia
 vecchia ovest
 vecchiano
 vecchiano nodica
-vecchianonodica
 vecchio
 vecchio
 vecchio
@@ -21462,7 +21737,6 @@ veduggio colzano
 veduggioconcolzano
 veggia villalunga
 veggiano
-veggiavillalunga
 vegliaturo
 veglie
 veglio
@@ -21471,6 +21745,10 @@ vejano
 vela
 velasca
 velate
+velden woerther see
+velden worther see
+veldenamwoerthersee
+veldenamworthersee
 veleso
 velezzo lomellina
 velezzolomellina
@@ -21491,7 +21769,6 @@ velodastico
 veloveronese
 velturno
 vena maida
-venadimaida
 venafro
 venagrande
 venanzio
@@ -21503,24 +21780,50 @@ venarotta
 venas
 venasca
 venaus
+vence
 vendemiano
 vendemiano fossamerlo
 vendoglio carvacco
-vendogliocarvacco
 vendone
 vendrogno
 venecia
+venecia
+venecia fusina
 venecia marco polo
+venecia marittima
+venecia mestre
+venecia san lucia
+venecia sl
+venecia stazione marittima
 venecia tessera
 venecia treviso
+veneciafusina
 veneciamarcopolo
+veneciamarittima
+veneciamestre
+veneciasantalucia
+veneciasl
+veneciastazionemarittima
 veneciatessera
 veneciatreviso
 venedig
+venedig
+venedig fusina
 venedig marco polo
+venedig marittima
+venedig mestre
+venedig san lucia
+venedig sl
+venedig stazione marittima
 venedig tessera
 venedig treviso
+venedigfusina
 venedigmarcopolo
+venedigmarittima
+venedigmestre
+venedigsantalucia
+venedigsl
+venedigstazionemarittima
 venedigtessera
 venedigtreviso
 venegazzu
@@ -21538,7 +21841,26 @@ veneta
 veneta
 venetico
 venetico marina
-veneticomarina
+venetie
+venetie
+venetie fusina
+venetie marco polo
+venetie marittima
+venetie mestre
+venetie san lucia
+venetie sl
+venetie stazione marittima
+venetie tessera
+venetie treviso
+venetiefusina
+venetiemarcopolo
+venetiemarittima
+venetiemestre
+venetiesantalucia
+venetiesl
+venetiestazionemarittima
+venetietessera
+venetietreviso
 veneto
 veneto
 veneto
@@ -21549,28 +21871,97 @@ veneto
 veneto
 veneto
 veneto
+veneza
+veneza
+veneza fusina
+veneza marco polo
+veneza marittima
+veneza mestre
+veneza san lucia
+veneza sl
+veneza stazione marittima
+veneza tessera
+veneza treviso
+venezafusina
+venezamarcopolo
+venezamarittima
+venezamestre
+venezasantalucia
+venezasl
+venezastazionemarittima
+venezatessera
+venezatreviso
 venezia
+venezia
+venezia
+venezia fusina
+venezia lido
 venezia marco polo
+venezia marittima
+venezia mestre
+venezia mestre
+venezia piazzale roma
+venezia san lucia
+venezia sl
+venezia stazione marittima
 venezia tessera
 venezia treviso
+veneziafusina
+venezialido
 veneziamarcopolo
+veneziamarittima
+veneziamestre
+veneziapiazzaleroma
+veneziasantalucia
+veneziasl
+veneziastazionemarittima
 veneziatessera
 veneziatreviso
 venezzano
 venezze
 veniano
 venice
+venice
+venice fusina
+venice lido
 venice marco polo
+venice marittima
+venice mestre
+venice piazzale roma
+venice san lucia
+venice sl
+venice stazione marittima
 venice tessera
 venice treviso
+venicefusina
+venicelido
 venicemarcopolo
+venicemarittima
+venicemestre
+venicepiazzaleroma
+venicesantalucia
+venicesl
+venicestazionemarittima
 venicetessera
 venicetreviso
 venise
+venise
+venise fusina
 venise marco polo
+venise marittima
+venise mestre
+venise san lucia
+venise sl
+venise stazione marittima
 venise tessera
 venise treviso
+venisefusina
 venisemarcopolo
+venisemarittima
+venisemestre
+venisesantalucia
+venisesl
+venisestazionemarittima
 venisetessera
 venisetreviso
 venola
@@ -21579,6 +21970,7 @@ venosta
 venosta
 ventasso
 venticano
+ventimiglia
 ventimiglia
 ventimiglia sicilia
 ventimigliadisicilia
@@ -21592,10 +21984,14 @@ verano
 verano brianza
 veranobrianza
 verbania
+verbania pallanza
+verbaniapallanza
 verbano
 verbicaro
+verbier
 vercana
 verceia
+verceil
 vercellese
 vercellese
 vercellese
@@ -21617,15 +22013,12 @@ verdello
 verderio
 verderio inferiore
 verderio superiore
-verderioinferiore
-verderiosuperiore
 verdi
 verdi
 verdini
 verduno
 verezzi
 vergano villa
-verganovilla
 vergata
 vergata
 vergato
@@ -21657,11 +22050,22 @@ verolengo
 veroli
 verona
 verona
+verona pn
+verona porta nuova
 verona valerio catullo
 verona villafranca
+veronapn
+veronaportanuova
 veronavaleriocatullo
 veronavillafranca
+verone
+verone pn
+verone porta nuova
+verone valerio catullo
+verone villafranca
 veronella
+veronepn
+veroneportanuova
 veronese
 veronese
 veronese
@@ -21670,6 +22074,8 @@ veronese
 veronese
 veronese
 veronese
+veronevaleriocatullo
+veronevillafranca
 verrayes
 verres
 verretto
@@ -21706,10 +22112,14 @@ vestigne
 vestini
 vestone
 vestreno
+vesuv
+vesuve
 vesuviana
 vesuviano
 vesuviano
 vesuvio
+vesuvio
+vesuvius
 vetere
 vetere
 vetere
@@ -21741,29 +22151,28 @@ viadagola
 viadana
 viadana
 viadanica
-viafaustocoppi
 viagrande
-vialarga
-vialatinaivkm
 viale
 vialfre
-vialippia
 vialone
 viano
-viapastrengo
+viareggio
 viareggio
 viarigi
-viasgiovanni
 vibio
 vibo valentia
+vibo valentia pizzo
 vibonati
 vibovalentia
+vibovalentiapizzo
 vibrata
 vicalvi
 vicarello
 vicari
 vicaria
 vicchio
+vicence
+vicence
 vicentina
 vicentina
 vicentina
@@ -21780,6 +22189,7 @@ vicentino
 vicentino
 vicentino
 vicentino
+vicenza
 vicenza
 vicenza
 vicino
@@ -21792,7 +22202,6 @@ vico canavese
 vico equense
 vico gargano
 vico lazio
-vicocanavese
 vicodelgargano
 vicoequense
 vicofertile
@@ -21819,8 +22228,13 @@ vidor
 vidracco
 vie
 vienna
+vienna
 vienna schwechat
 viennaschwechat
+vienne
+vienne
+vienne schwechat
+vienneschwechat
 vieste
 vietri mare
 vietri potenza
@@ -21836,7 +22250,6 @@ viganosanmartino
 vigarano mainarda
 vigarano pieve
 vigaranomainarda
-vigaranopieve
 vigardolo
 vigasio
 vigatto
@@ -21849,24 +22262,22 @@ viggiu
 vighignolo
 vighizzolo
 vighizzolo este
-vighizzolodeste
+vigil enneberg
 vigilio
 vigilio
+vigilio marebbe
 vigliano asti
 vigliano bettolino
 vigliano biellese
-viglianobettolino
 viglianobiellese
 viglianodasti
 vigliatore
 vigliatore 2
-vigliatore2
 vignacastrisi
 vignale
 vignale monferrato
 vignale riotorto
 vignalemonferrato
-vignaleriotorto
 vignanello
 vignate
 vignola
@@ -21878,9 +22289,9 @@ vignole
 vignole borbera
 vignole olmi
 vignoleborbera
-vignoleolmi
 vignolo
 vignone
+vignoni
 vigo
 vigo cadore
 vigo fassa
@@ -21890,26 +22301,20 @@ vigo ton
 vigodarzere
 vigodicadore
 vigodifassa
-vigoditon
 vigolana
 vigolo
 vigolo marchese
 vigolo vattaro
-vigolomarchese
-vigolovattaro
 vigolzone
-vigomeano
 vigone
 vigonovo
 vigonovo fontanafredda
 vigonovo sopra
-vigonovodisopra
-vigonovofontanafredda
 vigonza
 vigonzone
-vigorendena
 viguzzolo
 vill albese
+villa
 villa
 villa
 villa
@@ -21930,6 +22335,7 @@ villa agri
 villa alme
 villa arco
 villa asolo
+villa balbianello
 villa baldassarri
 villa bartolomea
 villa basilica
@@ -21942,6 +22348,7 @@ villa caldari
 villa campanile
 villa campolasta
 villa carcina
+villa carlotta
 villa castelli
 villa ceccolini
 villa celiera
@@ -21990,6 +22397,8 @@ villa san antonio
 villa san antonio
 villa san filippo
 villa san giovanni
+villa san giovanni
+villa san giovanni
 villa san giovanni tuscia
 villa san giuseppe
 villa san leonardo
@@ -22013,49 +22422,35 @@ villa villa
 villa vomano
 villa zaccheo
 villaadriana
-villaagnedo
-villabaldassarri
 villabartolomea
 villabasilica
 villabassa
 villabate
 villabella
 villabiscossi
-villaborgo
 villabruna umin
-villabrunaumin
 villacaccia
-villacaldari
-villacampanile
-villacampolasta
 villacarcina
+villacarlotta
 villacastelli
-villaceccolini
 villaceliera
+villach
 villachiara
-villaciambra
 villacidro
+villaco
 villacollemandina
 villacortese
 villadadda
-villadadige
-villadagri
 villadalme
-villadarco
-villadasolo
 villadeati
-villadelbosco
+villadelbalbianello
 villadelbosco
 villadelconte
 villadibriano
 villadichiavenna
-villadimolvena
 villadiserio
 villaditirano
-villadivilla
-villadivilla
 villadogna
-villadoneta
 villadoro
 villadose
 villadosia
@@ -22063,10 +22458,7 @@ villadossola
 villaestense
 villafalletto
 villafaraldi
-villafelice
 villafontana
-villafontana
-villafornace
 villafranca
 villafranca
 villafranca asti
@@ -22086,6 +22478,8 @@ villafrancatirrena
 villafrati
 villaga
 villaganzerla
+village
+village
 villaggio argentina
 villaggio busonera
 villaggio gulfi
@@ -22094,15 +22488,6 @@ villaggio pino ginestre
 villaggio residenziale
 villaggio sole
 villaggio taunus
-villaggioargentina
-villaggiobusonera
-villaggiodelpinoleginestre
-villaggiodelsole
-villaggiogulfi
-villaggiomontegrappa
-villaggioresidenziale
-villaggiotaunus
-villagrande
 villagrande
 villagrande
 villagrande
@@ -22110,19 +22495,14 @@ villagrande strisaili
 villagrandestrisaili
 villaguardia
 villaguattera
-villainferno
 villair amerique
-villairamerique
 villalagarina
 villalago
 villalatina
 villalba
 villalba
-villalbese
-villalempa
 villalfonsina
 villaliterno
-villalittorio
 villalta
 villalunga
 villalvernia
@@ -22135,9 +22515,6 @@ villaminozzo
 villamiroglio
 villammare
 villamontagna
-villamotta
-villamusone
-villanabian
 villanders
 villandro
 villanova
@@ -22179,7 +22556,6 @@ villanovadardenghi
 villanovadasti
 villanovadelbattista
 villanovadelghebbo
-villanovadelghebbocanton
 villanovadelsillaro
 villanovadicamposampiero
 villanovaforru
@@ -22188,9 +22564,7 @@ villanovamarchesana
 villanovamondovi
 villanovamonferrato
 villanovamonteleone
-villanovasantamargherita
 villanovasolaro
-villanovastrisaili
 villanovasullarda
 villanovatruschedu
 villanovatulo
@@ -22198,23 +22572,13 @@ villanterio
 villanuova
 villanuova clisi
 villanuovasulclisi
-villaoliveti
-villaopicina
 villaorba
-villapasquali
-villapedergnano
 villaperuccio
 villapiana
 villapiana lido
 villapiana ronchena
 villapiana scalo
-villapianalido
-villapianaronchena
-villapianascalo
-villapigna
 villapinta
-villapoma
-villapotenza
 villapriolo
 villaputzu
 villar dora
@@ -22223,32 +22587,23 @@ villar pellice
 villar perosa
 villar san costanzo
 villaraspa
-villaraspa
-villaraverio
 villarazzo
 villarbasse
 villarboit
 villardora
 villareggia
-villarendena
 villarfocchiardo
 villaricca
 villarmosa
 villaromagnano
 villarosa
-villarosa
 villarotta
 villarpellice
 villarperosa
 villarsancostanzo
-villasalina
 villasalto
-villasanfilippo
 villasangiovanni
 villasangiovanniintuscia
-villasangiuseppe
-villasanleonardo
-villasanmartino
 villasanpietro
 villasansecondo
 villasanta
@@ -22259,7 +22614,6 @@ villasantangelo
 villasantantonio
 villasantina
 villasantostefano
-villasaviola
 villaseta
 villasimius
 villasmundo
@@ -22274,11 +22628,7 @@ villaurbana
 villavallelonga
 villaverde
 villaverla
-villaverucchio
 villavesco
-villavicentina
-villavomano
-villazaccheo
 ville
 ville
 ville
@@ -22288,9 +22638,10 @@ ville sarre
 villedanaunia
 villedifiemme
 villefranche
+villefranche mer
+villefranchesurmer
 villeneuve
 villesse
-villesursarre
 villetta barrea
 villettabarrea
 villette
@@ -22335,6 +22686,8 @@ vino
 vino
 vinovo
 vinschgau
+vintimille
+vintimille
 vintl
 vinzaglio
 viola
@@ -22369,6 +22722,7 @@ vitale
 vitale
 vitale grande
 vitaliano
+viterbe
 viterbo
 viticuso
 vitigliano
@@ -22424,7 +22778,6 @@ vivaro romano
 vivaroromano
 viverone
 vivo orcia
-vivodorcia
 vizze
 vizzini
 vizzola ticino
@@ -22454,6 +22807,7 @@ volongo
 volpago montello
 volpagodelmontello
 volpara
+volpe
 volpedo
 volpeglino
 volpiano
@@ -22494,11 +22848,11 @@ voran
 vottignasco
 voze
 vrn
+vulcano
 vulture
 waidbruck
 walde san felix
 weather station
-weatherstation
 weinstrasse
 weinstrasse
 weinstrasse
@@ -22511,21 +22865,37 @@ welsberg taisten
 welsbergtaisten
 welschnofen
 wengen
+wien
+wien
+wien schwechat
+wienschwechat
+wildsee
+woerther see
+woerthersee
+woerthersee
 wojtyla
+wolkenstein
 wolkenstein groden
 wolkenstein groeden
 wolkensteiningroden
 wolkensteiningroeden
+worther see
+worthersee
+worthersee
 x
 xxiii
 zaccanopoli
 zaccaria
 zaccheo
+zadar
 zafferana etnea
 zafferanaetnea
 zag
+zagabria
+zagabria
 zagarise
 zagarolo
+zagreb
 zagreb
 zambana
 zambrone
@@ -22536,6 +22906,7 @@ zane
 zanica
 zappello
 zapponeta
+zara
 zarattini
 zavattarello
 zeccone
@@ -22548,7 +22919,6 @@ zelo buon persico
 zelo surrigone
 zelobuonpersico
 zeloforomagno
-zelosurrigone
 zeme
 zeminiana
 zenevredo
@@ -22572,6 +22942,7 @@ zerbolo
 zerfaliu
 zeri
 zerman
+zermatt
 zermeghedo
 zero branco
 zerobranco
@@ -22585,44 +22956,29 @@ zibello
 zibello
 zibido lambro
 zibido san giacomo
-zibidoallambro
 zibidosangiacomo
 zignago
 zimella
 zimone
 zinasco
 zinasco nuovo
-zinasconuovo
+zinnen
 ziracco
 zoagli
 zocca
 zocco
 zoccorino vergo
-zoccorinovergo
 zogno
 zola predosa
 zolapredosa
 zoldo
 zoldo
 zoldo alto
-zoldoalto
-zolla
 zollino
 zona 179
-zona artigianale foroni
-zona industriale
-zona industriale
-zona industriale
 zona laurin
 zona p p
 zona residenziale
-zona179
-zonaartigianaleforoni
-zonaindustriale
-zonaindustriale
-zonaindustriale
-zonalaurin
-zonapeep
 zone
 zoppe
 zoppe cadore
@@ -22636,12 +22992,14 @@ zuccarello
 zucche
 zuclo
 zuerich
+zuerich
 zuerich kloten
 zuerichkloten
+zug
 zugliano
 zugliano terenzano cargnacco
-zuglianoterenzanocargnacco
 zuglio
+zugo
 zullo sterparo
 zumaglia
 zumpano
@@ -22650,10 +23008,15 @@ zungri
 zuni
 zurane gresine
 zurich
+zurich
 zurich kloten
-zurichkloten`,
-"postings": `[30722,38494,36910,2096,2096,2314,25694,11786,44397,35448,15116,8416,35448,15116,8416,15088,33344,34573,36133,36133,1116,25494,47713,16480,16480,33646,34026,21536,1726,33314,35334,45134,1910,25878,40542,19074,13768,5620,16952,42116,19212,35316,43205,44562,32657,29652,16996,14552,456,14988,2424,1356,3204,24497,14988,2424,1356,1421,1421,760,3204,24497,29226,33938,46654,45949,35300,23832,20408,10116,13752,22984,22984,13752,8452,19216,5470,40665,24381,24381,17432,43733,14244,14244,10256,43201,42030,43197,36129,41649,29848,2344,31736,12128,26112,29848,2344,31736,12128,26112,8896,29026,1952,1952,5630,2392,18828,25170,1982,3474,5714,6034,6054,6070,6186,7590,7642,7802,9610,10934,11446,11454,12994,13610,15750,17398,19606,21958,21966,29430,38638,3068,7898,9814,13874,13902,23218,35674,41646,1020,18012,27236,18012,27236,2116,15354,19370,22218,35338,4114,4394,6104,28002,16080,21088,460,14836,28529,28301,28529,28301,24122,29246,40002,41726,44238,5610,29950,6502,28346,19266,17422,33018,4042,32474,4274,19142,14206,41954,41550,18524,38101,6836,21784,7124,2888,34781,34781,21058,39333,20100,20100,40889,15364,24056,14040,11620,29936,29936,40650,40790,5326,7342,10888,46069,18068,15442,22482,24774,25198,23206,31426,18382,23194,25394,29530,29534,47830,11808,23202,21092,22322,28342,33060,43193,38697,3276,20016,3276,20016,26746,27874,25682,516,27982,2324,10132,20764,36238,19442,46357,1071,7844,18578,19708,31760,10804,21352,44921,44921,31650,19220,16260,12384,19220,16260,12384,27896,23516,35436,24545,11068,6832,31192,15120,37020,6228,19424,30876,19424,30876,27288,28848,28848,12488,44557,34217,34217,4520,1244,1096,13262,15482,17714,17722,17750,17754,17790,18622,22534,24782,24790,31038,4112,40185,4112,37320,9472,8592,7038,21634,23862,23906,23922,27870,29914,35378,8874,18474,40758,900,21540,6036,15478,34928,21540,900,6036,34928,40185,41225,22934,36125,9812,47625,35192,47625,9812,35192,41225,18540,32765,37024,37024,41593,7528,21366,1452,15582,15280,15280,35052,35052,2686,38453,38650,34754,5400,25916,41297,44789,40661,43365,32014,34190,43189,22298,31014,11308,11308,18340,26004,20696,17576,32249,17576,32249,9028,21604,30461,1556,25226,43261,6460,28537,2024,6898,36638,15676,4524,4524,9296,9296,9332,29352,13496,30637,31052,14570,13684,748,27994,41861,19380,19380,20644,13852,20644,15414,21884,212,31636,14956,31636,14956,29002,6038,8712,35394,21750,27346,40657,10564,16114,25724,27744,35330,15494,43185,15792,27032,27032,17742,27026,21782,3804,42873,1032,1068,1068,27276,9756,27976,17144,12740,25960,27036,15408,47261,27036,15408,47261,6784,16678,33642,19348,23996,17144,15283,33464,23188,37084,18740,38466,8716,12268,17852,17852,7616,7702,7620,7624,7620,7624,7384,15014,20768,6312,23198,32150,33830,47230,36948,6310,17746,20786,24402,2504,18950,32433,6262,10012,22776,7394,29342,30406,30854,33666,34354,34866,39642,42186,46850,14152,13488,484,17880,20744,13488,14152,12388,7072,31092,8596,3588,12388,7072,31092,8596,3588,38190,24485,15236,32778,27900,6346,14600,16132,7984,26258,33318,37378,38234,40462,45016,8276,39480,5540,12644,2884,9796,9796,8276,39480,33168,19398,41449,21032,10344,14396,3476,32960,3476,32960,9404,9404,3330,10424,13048,4220,31646,27496,19276,12300,27936,37469,38537,43642,41250,16572,15744,47633,31408,31408,36121,41161,41161,38097,39994,25662,9190,3586,9324,42046,3936,43757,14732,10390,26896,372,372,32738,35533,23662,32501,32501,14452,43866,7974,25408,8564,2256,1698,4314,31466,9810,16074,19040,36117,27810,46349,244,22162,28390,1896,1896,1896,1896,27940,25320,31280,31280,20342,17580,5864,24450,15100,15100,10568,30880,39365,39365,29070,20366,21390,21734,23798,36562,36794,38894,47630,19310,39146,40634,40866,30250,21266,19750,21138,38402,42538,40266,26474,35404,22285,18916,39189,268,25292,25292,47457,29976,31308,9534,19802,40365,46777,46329,46777,30814,46329,550,3050,4130,5378,22350,23422,33342,35670,36266,37258,37602,16678,14950,39414,12370,27694,27738,30246,21590,35374,47050,4390,12426,27350,21762,33462,6386,20950,10306,27698,12086,32470,9336,8392,18316,19666,15796,15796,1292,26764,2212,9924,2212,9924,44038,32245,32245,5738,20754,28518,39990,44530,44658,44710,45898,16114,17510,39018,41770,46726,18180,17798,17336,11864,17336,11864,966,26741,7354,17100,37465,37465,27098,31562,46302,47533,13552,28497,10186,33168,13806,45741,45741,28625,29068,29068,13806,1422,41773,41773,19290,25620,25620,24836,18990,26064,1282,25778,4430,43557,23956,41806,11130,3206,15334,19138,19898,26586,27066,33478,33750,36606,36654,38814,40570,42534,44666,2314,41570,548,21810,39198,548,16576,31836,47089,31836,38093,33312,33312,20300,21488,20300,21488,21544,31846,39150,652,3776,31840,3776,31840,43181,1899,1108,15285,15287,18592,8556,16436,41169,18846,36322,39986,16684,21666,19310,28594,21118,33550,5940,3560,5940,3560,12112,18652,18652,16662,4142,31626,46546,20332,29088,4124,14736,448,46513,6934,21288,472,45858,42168,47777,42168,47777,14088,14130,18920,10320,21662,22237,5436,5580,28936,17226,22237,24878,24096,30126,30193,6670,30226,34893,37854,24529,24529,12928,21898,24720,9060,11824,8770,38258,29726,16322,32349,8504,25658,5773,21638,9516,26505,10136,40146,16908,32510,38941,43730,38737,17298,12180,38737,23448,23448,4548,958,2660,41490,4540,7868,7568,3280,6268,2782,11982,18538,28020,26196,916,36874,11062,27358,13500,11428,38421,38421,10720,26361,26361,11994,43549,32381,32381,3338,22012,34846,20468,45737,20468,3341,43861,30814,43901,29106,3404,1976,25242,248,29192,5068,2140,7034,3930,46836,13194,38974,8250,18230,35706,36813,9590,39484,31652,23708,41405,34417,38125,1704,9972,38125,1704,9972,41405,2216,23712,10348,24624,39129,32465,9722,47517,38089,24064,19692,34749,27592,27592,38769,3432,46558,17660,29892,2422,36781,45068,31860,47626,22648,16608,29120,12572,3898,5182,6630,11294,24462,10354,26486,37352,30457,30457,2524,9408,18872,27664,25286,4026,6760,11065,40653,40653,46489,18408,16236,18408,16236,7464,23324,23324,7464,10022,18412,17510,14324,31198,37102,42170,47474,47778,11938,9340,9340,16858,16164,36190,13936,27768,298,21096,16264,16264,14092,38085,3952,6342,43626,11516,24948,4336,15748,15748,17228,1256,12926,36113,45733,38181,9928,1520,45245,45245,10428,6656,30773,616,8668,616,8668,37232,41570,7908,27456,22436,27456,22436,28066,42022,18658,4768,4824,34834,34433,46425,46686,12722,23990,26038,35394,5972,1860,44442,1640,1906,11312,47210,33468,10808,292,5862,7458,7462,13326,15490,15506,17802,22566,22574,24842,27022,27030,32926,37062,39542,39554,16162,33472,23656,1670,12608,16792,16792,33326,37278,13822,5392,14054,12304,34857,34857,27700,5372,5332,16890,18744,18464,43806,24068,10130,47597,11680,1028,16796,3840,43177,43177,47032,36109,44005,35132,7846,6434,47897,47897,47661,13988,13988,2282,16612,21122,28048,39018,36249,38590,15584,44929,44929,27372,6868,31758,696,39652,676,4014,5286,22726,8692,972,42497,42497,5652,24477,24477,31300,3348,4196,16540,16540,11700,35120,1368,35056,29550,7365,22652,17856,22360,798,27360,3570,17554,38757,32924,3232,13624,6040,32924,3232,13624,6040,21006,9344,27168,33084,12162,44134,282,44821,26280,1672,33645,33645,38549,22676,19448,45729,39253,13768,20678,23062,41165,40649,16084,38081,39421,33116,36881,4960,40645,25548,38081,39421,40649,36881,16084,33116,4960,40645,25548,36725,38382,32281,28974,14804,30189,30189,42369,26016,10050,32389,41269,30549,756,28526,2852,34166,34390,5516,16388,5516,16388,29356,11936,11936,32241,34149,24776,11432,7174,10046,21002,31698,39146,41658,8352,43381,17545,8352,43381,17545,28350,34401,1608,8288,32237,1608,8288,9137,43173,14500,11872,28068,28068,11872,14500,36105,40641,43169,44509,9712,3496,5008,7424,23220,19156,7804,9712,19156,23220,5008,3496,7424,7804,18668,12232,32237,34266,11520,16652,16652,10400,40618,47962,26768,14164,35136,13144,43489,43609,38074,20086,24840,24840,24780,30884,11072,30884,24780,11072,39714,8844,29124,12956,28236,38106,34813,46784,46812,4690,36988,310,12460,32233,32233,25274,19180,47773,20128,38250,29980,36397,13148,9142,38862,32409,31844,31844,32437,23788,14044,41493,47016,43165,34593,43681,41581,17000,36930,16936,5304,5304,4656,20272,24124,24124,32649,35917,19912,23304,45362,32558,32082,37461,7964,25580,36101,37461,7964,25580,36101,38069,28884,15800,39209,29252,43161,42174,36601,5172,3876,36097,5172,3876,36097,20648,27292,20648,36457,32597,27488,45241,43945,1008,1008,45829,37308,30453,36474,40697,44317,38165,44717,45060,11304,11304,16356,29128,7872,13152,2572,26900,28108,29780,5160,30390,15588,38521,5848,34298,22896,46705,64,1750,5410,8690,204,204,12900,11436,14078,8244,44313,204,14680,204,12900,19012,46122,9032,272,29196,28888,38557,28808,28808,21258,23566,27690,3028,45414,47801,5785,4296,24300,27748,29822,39865,32714,43218,42454,7906,7622,28702,34650,34718,35742,36522,38398,32046,10382,13362,25062,18450,39393,24304,17340,18016,10904,42094,24192,26513,17808,20472,16532,16880,44481,7332,9772,9772,16688,38873,7332,11376,44329,29956,5976,25998,27954,9980,32285,32285,20966,38377,30449,19210,24330,42014,43157,24598,29346,38438,43517,18214,18072,844,10272,23400,18072,844,23400,10272,21112,20132,9110,30794,39426,34301,32337,32753,38877,28892,2192,28892,2192,25258,47593,25180,47593,25180,12024,43153,5962,8022,8034,16190,20506,33766,40874,11876,11876,34389,34389,41718,5610,30313,30313,37028,700,21286,282,35798,29360,36394,19352,30048,12904,43149,10960,22209,30862,34142,543,17553,17553,20510,22738,44121,29172,29172,40637,3500,20700,11988,27240,28188,38065,1916,13248,27038,14494,11202,24798,24854,32902,39518,39526,23924,13904,43245,38617,18636,27548,31096,27548,18636,31096,7740,31848,8918,10620,38061,38061,11352,12960,6916,28637,28637,2476,41525,2476,41525,34633,44861,34522,14364,54,13706,23238,45020,11380,4484,11380,4484,4108,27934,38057,38057,26501,43741,8516,38842,27704,45778,852,23162,7280,32850,19224,27636,5544,30108,29656,28072,19224,27636,28072,29656,5544,30108,1824,12766,25968,34137,34137,16382,22121,22277,34686,39041,32876,44201,5480,16424,34577,17424,17424,32876,44201,5480,16424,34577,35000,36729,30012,45080,13678,16122,35176,11172,27542,45410,39526,12478,45130,6210,622,21626,12058,35176,17104,19428,11172,30988,452,9182,24160,44357,10088,6662,15752,11356,11356,18544,15016,45725,38797,15680,15680,15856,29406,18054,7654,13558,27040,42,160,40,40,16240,22712,46840,18346,47130,41041,15804,26,15288,4216,34822,32774,41846,45406,24278,43298,44290,47334,5700,9426,13528,13528,11176,47702,32229,31006,44681,47893,47281,44166,5104,16268,32725,25822,13110,24208,32928,42144,32928,42144,36481,20412,15808,22840,20412,15808,22840,3284,3284,40634,15636,17996,16028,25448,9348,4552,33420,45937,14144,38633,15345,15345,32626,45957,28674,30445,12204,22032,22032,40629,10244,46533,15632,47578,18320,43349,43,8498,32698,33790,34334,34474,42626,44826,46758,3646,22702,14974,33298,43410,30493,1828,40838,23836,9586,12696,29950,31670,22460,13396,29256,17652,22820,39742,42326,4400,40689,34133,5012,3912,14268,13156,30441,14636,18468,40717,40998,42264,1040,7242,21926,30070,39770,11524,33176,46497,6644,29862,3558,25214,40006,34129,9412,25270,5980,19148,26216,37088,45721,20416,1412,31720,8666,12392,32801,32801,10752,788,46986,37260,19044,886,47813,47813,5484,31138,44002,41822,18170,17812,11260,4136,488,5404,38526,15048,40625,42029,34329,42077,42057,44849,32417,36741,39069,42029,42077,42057,34329,44849,36741,32417,39069,12820,23960,20304,36358,32458,20704,20704,46964,14336,30466,35180,40621,22780,87,26060,38053,16204,16204,2614,11968,28812,28812,22464,21966,43145,43145,21608,39464,47469,33180,32461,17916,17916,21956,11384,21956,11384,41613,9312,39193,28950,37356,22468,32970,15560,6940,26689,26689,5888,22330,47285,6086,7628,26701,26701,820,17584,48,12042,84,84,84,84,84,84,23696,30597,30597,5094,6494,6502,12744,42216,15052,12236,7632,220,5729,45777,5728,22472,7912,45777,5728,22472,7912,43433,18776,27784,29972,21696,5044,14990,38810,40866,28494,21888,25012,4660,7636,4660,7636,34125,18324,41793,2844,36093,42445,43353,29472,21184,21448,20552,36089,2070,14740,43141,16740,26120,12868,20742,36342,12872,46844,38437,38437,15530,17818,29660,27472,27472,27500,4516,29412,44502,27532,32225,10060,46453,32221,15860,3352,3352,39373,39373,8848,28489,31196,17816,12996,32693,9300,25016,31196,17816,25016,12996,32693,9300,15666,16396,7044,30888,15564,15564,19242,36385,36717,42098,46169,47677,15412,16072,40617,41309,38049,45717,18312,44189,42985,46189,36745,46337,38041,28449,29508,32634,38681,9736,36513,32757,38037,6588,39054,29584,86,40613,34121,22928,38033,47609,43493,32217,44237,3376,9616,19600,2172,28485,44113,44409,30709,20136,43593,32025,44157,25184,26629,25096,9220,14188,6444,3624,7852,25600,8108,15416,44057,2648,43137,6588,40617,18236,41309,38049,45717,18312,15412,16072,47609,25096,44189,42985,46189,36745,38045,46337,11076,47121,11076,47121,38041,28449,29508,17664,38681,32880,1936,9736,27116,26772,36513,32757,35460,38037,45885,15368,15368,32806,6436,6436,26497,43769,29584,40613,34121,22928,38033,29000,33120,29000,33120,43493,6352,10292,32217,3376,9616,19600,2172,20136,43593,32025,44157,25184,44237,28485,44113,44409,30709,4704,3368,26629,9220,14188,3624,6444,7852,25600,8108,15416,44057,2648,43137,9266,20182,24866,27074,29006,32994,33052,39534,28629,28629,11360,4642,15864,28569,15812,42268,19456,41669,10730,33352,28136,2010,154,7988,7988,21820,28024,47461,35396,36077,17900,7232,20816,34117,46261,46254,46621,20752,20752,7446,8098,13318,32046,33502,34113,40506,42418,43477,45374,38841,34846,13908,36609,15512,32213,39166,38885,39221,38841,36465,13908,36609,15512,32213,1474,34682,13160,1676,38885,39221,5308,40609,40609,39488,22584,15124,15124,29364,33034,25100,28896,10688,14656,40605,42081,39246,45973,9520,13690,27766,34617,32665,44137,41097,23002,44206,4708,28028,44454,32209,31664,12700,7052,19785,19785,12700,15816,4496,6108,6764,6764,12536,26574,3288,3288,20718,34110,14048,2668,220,5729,5728,5728,47986,27190,35060,11656,40826,1100,27178,27244,38029,2220,3922,10432,39293,29456,29368,29368,38025,12704,28297,28297,26686,4898,20420,5788,25194,27248,15968,29304,41413,40601,43133,13400,41385,41445,6316,41445,6316,11306,40813,6272,7532,45713,24746,47889,22874,6044,6048,6048,9614,32205,17384,28522,31306,27296,7916,17948,18240,18240,32741,32741,9620,3618,4938,6358,17920,34446,42614,43342,23160,23160,11704,30517,16088,16088,13137,10064,88,7352,7352,7352,7352,15854,18074,29350,43129,37200,36193,13688,13688,2056,13940,1464,40597,40597,45709,38677,22736,22736,207,34948,43833,8542,15234,3278,3286,3294,5710,9042,9406,10930,12966,12986,17338,17346,17350,21942,13012,42622,47274,39045,39045,9148,33064,12612,46848,13240,46848,13240,29286,39006,31100,7640,31100,7640,38169,38169,356,541,25932,540,540,25932,540,540,27172,22476,29308,47725,9036,6524,22740,22740,24952,35344,10908,2056,15291,3326,16616,11764,30080,30585,30585,8876,14950,34952,36777,4748,2428,15968,24784,30892,47689,28192,28192,30896,38669,29774,38410,37457,38021,1392,8068,29570,22728,5656,39297,5792,46968,36073,20308,2652,25024,2652,9018,35004,9524,19916,11546,3000,22744,19544,27092,14762,30186,19920,23964,23964,7335,34801,18000,24844,19420,10500,18876,1468,10436,5188,46461,45953,45953,12876,17264,10860,43125,2128,26725,41333,40593,46117,32625,32625,26308,6614,6600,17972,17972,25756,13404,22205,8116,15128,11316,18982,38657,26124,31708,2686,8982,16800,18880,14292,25870,17028,13024,13024,30437,15248,43817,17180,7778,26128,20672,40589,22364,22368,24724,24128,7484,47453,19924,4500,9476,24048,34105,14864,14864,18058,9048,38605,44810,33862,5984,8192,16900,16900,23748,2064,7388,45705,43957,296,3436,296,3436,18806,10800,8376,7876,7392,15488,7392,15488,11940,5731,41317,46653,47629,28526,38105,39133,46097,32717,46093,39085,43121,47805,40917,36069,34393,45921,22245,38013,26477,46653,38105,43657,31104,31104,31258,5944,5660,7076,47782,4602,22008,46097,47629,32201,39133,32717,32201,17924,17924,36069,5016,34101,5016,34101,38289,8176,29476,29476,38017,43913,36065,46741,40245,38013,2748,5948,22221,22221,11822,13990,16174,16178,18370,18378,18386,20782,20790,20802,27474,27482,29526,31418,31422,33214,33222,35250,37222,40742,15672,15672,39305,28606,6320,6320,13164,39053,39053,33854,46093,279,39085,16804,34846,5120,148,276,276,33068,40949,23660,6948,23660,6948,9454,32309,47289,40585,18852,5686,8520,33172,18076,25064,34097,35304,5908,18166,41394,3388,9706,3388,948,23510,34093,5518,29938,114,1914,17034,1914,16744,10666,12710,17454,19222,19226,19678,19682,23882,24374,34093,46433,46433,18368,18368,17792,24040,12880,26020,41261,30088,30088,10812,45124,15252,10828,8840,8840,16086,40581,30433,42365,25584,27002,23088,23088,41157,41157,8380,27888,3888,7644,39001,39001,3504,24481,9528,10912,38009,41665,45970,35554,6220,18640,6220,3780,3780,46710,26561,25324,36885,36885,6240,30757,3592,13856,45773,45773,16336,4574,2892,4666,28557,32325,18548,35749,22732,20228,22732,20228,36506,38269,43961,6976,42361,43121,10404,20232,42276,3646,43146,44049,20708,22552,22552,38777,38981,38981,36061,13022,4376,23840,21230,23582,22556,23844,38721,12824,1024,28481,520,12748,15424,27492,16136,43597,6052,6052,5796,13628,13628,41733,21292,22988,19184,23172,11440,43825,33388,16692,39674,8524,18748,18748,45092,22832,8524,6112,45825,42238,46998,4044,28654,46570,31108,31108,1212,43117,32197,33492,45701,10782,19400,27998,46605,7572,7396,44477,22036,31566,45769,24164,28900,6552,47373,31056,31056,29260,31496,16428,29260,31496,16428,29810,4488,38005,5626,8340,43113,8600,30170,18856,41129,37453,37453,38489,38489,47621,34798,27956,27044,20840,20840,22992,4800,4800,43849,8900,34681,34681,48013,9316,43613,47805,3032,39237,42590,43258,44966,8044,8044,21158,5228,5228,16508,30429,32749,41361,29416,10068,29416,10068,26493,19228,34089,34349,34349,258,3014,5290,21234,23526,38694,43582,3998,17286,32594,19712,10072,43281,16520,16520,36992,36849,884,5440,40577,884,39173,18344,31816,3880,31816,18344,3880,39157,42858,36437,22372,22372,41137,17952,17952,5440,32193,33674,27388,27388,6920,2538,9186,11022,14218,30254,32122,36773,42570,12708,43842,26489,10204,47809,27752,36057,13372,28609,43253,8072,30425,15972,9740,728,5584,4232,5584,4232,46077,12708,34677,29852,36613,40573,2752,47809,20712,26489,27752,29692,43109,16940,43253,15972,25068,16208,31692,8852,31692,8852,19716,36505,36505,24000,6404,14976,6472,36057,38002,25684,36053,21116,21188,34494,21116,21188,25888,13372,28609,38185,46682,43341,4900,26509,23264,40777,40777,4900,26509,43341,23264,40569,40569,27852,26694,8660,40978,5880,10204,3656,43653,31532,28273,28273,14868,16468,44185,9292,40565,40565,10832,29600,29600,10832,13514,3692,8106,8072,10384,14172,22932,22932,30425,29784,9740,41301,44193,22201,22201,18572,11570,15826,20716,7428,23200,12272,44901,39233,23200,44077,12272,44901,39233,19905,20716,14072,38581,3362,4474,9182,11082,11098,11110,11118,13210,13218,15402,19974,19998,22378,22422,26782,26810,26814,26842,28810,28846,30886,30906,30938,30946,34922,47042,39430,18280,23792,46509,39061,39061,2994,46021,10352,26485,26485,10352,25396,16956,40561,7236,38149,40557,22376,20476,22376,20476,16212,23560,13818,33408,9152,3440,4508,14340,8948,45793,45793,44857,1348,7172,7172,34321,10276,34904,25760,42101,42101,27904,40553,25728,12208,40549,26284,26284,13084,13084,31933,43105,43842,47165,9716,20480,20480,9716,40325,39802,36529,36529,31854,10964,21512,43101,27960,40545,32705,11444,11444,1400,21416,1400,21416,46852,12000,550,24565,24565,43097,36913,36913,35320,15184,22229,22229,16580,15372,30629,37997,31112,21068,28076,21068,31112,28076,24848,9352,33284,39730,16404,36645,30900,34886,46421,20246,29422,46421,816,42021,42021,19048,8170,9416,38446,14034,40917,3660,10016,2328,26633,2328,26633,5548,12184,46065,46065,34330,19837,19837,44813,8384,624,5232,18184,25764,28733,32513,28733,32513,9420,24493,9420,24493,38505,26264,10468,38457,38457,44733,40361,43093,29788,34209,14912,22844,10574,10578,12738,24382,35526,37462,44705,4260,12866,15820,3270,37449,19258,38305,36049,44,21052,39313,15820,4260,5276,33762,43089,12156,10224,44705,10984,37264,43085,37449,14504,1864,33104,41705,41705,31544,41181,38173,45650,29420,9876,43689,33160,29420,33160,9876,43689,37993,12492,12492,33969,40725,44353,30713,26172,33256,6620,6620,33256,15908,8456,35288,35288,36389,40541,40541,16972,16972,10280,45024,44293,20984,20984,42284,8568,30750,10768,26358,29480,30805,9624,9624,17820,17820,6056,6056,21152,21152,17588,36557,44089,16748,16748,35008,39760,10768,13556,6244,13556,6244,23018,4712,20868,20868,46137,2268,1254,3072,26750,31668,19280,31668,19280,7432,34393,13252,13252,19060,19060,34085,40817,8672,46996,46996,11236,25524,3292,22784,3292,22784,40,2604,15640,34550,24628,35140,18780,44721,16736,37989,24892,20484,20484,16736,37989,24892,13440,29896,4828,1404,9304,40537,30829,4746,46816,39370,47085,2536,2536,22508,19496,19320,22034,45697,10418,17076,2288,6642,43809,43809,29620,32190,26776,21936,35064,17108,24728,22440,32964,47717,47717,28172,29984,26378,38197,42357,3582,7020,23982,21224,34637,34637,4452,37985,41310,11320,44910,8528,1000,6788,26868,25328,4078,25920,13444,2444,39405,39405,16272,32042,33546,42618,3338,11118,26354,9064,21644,1084,4160,43457,4396,43081,6356,6356,7504,7284,26490,40533,25414,25426,45838,47270,26625,9532,9532,14744,39134,33088,14916,37446,2540,9356,2540,9356,44217,7138,8696,3116,21872,37981,6440,6440,35380,31214,47769,20920,22198,38113,38901,46633,3508,24896,45693,36045,408,39217,11388,11602,12576,15428,12576,15428,43077,11996,29832,10296,29840,29832,10296,29840,12540,24104,28194,36289,32262,424,9134,32377,19853,32377,19853,4958,11768,46924,46924,31638,29156,31248,31116,36329,11180,38325,28697,28697,42353,38050,10472,24506,36825,36825,11772,39492,6540,27048,9932,2576,7536,29844,45282,9536,36041,36041,31376,36445,47613,43641,9145,45921,45689,15188,44361,19100,23716,43073,36169,36445,4004,7734,46361,13109,22588,17566,7373,9093,2272,10440,36298,25828,29700,34701,37977,39337,24748,13109,8648,18924,17592,40529,23604,11624,11624,22588,29856,9093,2272,21192,542,3794,30250,32530,36377,38961,39746,43522,15224,18188,15644,43777,25544,48029,1104,9936,3628,1180,1180,15224,18188,43777,48029,9936,32968,24752,32968,24752,15644,25544,1104,7880,3628,22996,17388,31340,21296,20556,22996,31340,17388,21296,20556,14192,2124,20052,22230,10450,41433,47589,5512,30593,5512,14604,38629,20020,30593,2636,15148,20560,18220,24900,21492,680,680,21492,15936,45994,7373,3252,20624,9940,5280,19124,26068,19124,26068,10440,14400,26904,22748,14488,37973,2348,6840,6840,30422,36190,4048,22289,22289,19066,34081,46381,36996,27128,31316,39137,41293,39137,41293,36996,27128,31316,27608,8548,31792,47613,27596,6792,2384,30685,28152,11392,43641,7216,7216,7488,7488,9145,31058,45052,47101,47101,36801,44829,4380,25188,16906,27774,2292,47501,22245,41185,11448,37969,14308,11264,3908,3908,18586,38285,21002,2914,888,38661,39277,41037,44909,38661,32722,39277,38517,42078,41037,44909,44229,46709,30750,28657,41221,39205,46709,28657,41221,39205,19928,19928,32577,38381,34142,34822,38409,34493,38833,46537,36910,44033,44337,41785,34466,38793,44169,46473,39389,36926,38381,38409,34493,38833,46537,41785,44033,15868,15868,13168,13376,288,22345,24521,28509,30417,39033,44241,21960,15152,18972,3356,18972,21960,15152,3356,44209,44209,44337,38690,38793,44169,46473,39389,48045,39349,340,6814,43453,44437,45685,28661,34461,28661,34461,45681,4832,16022,27964,10076,36037,28325,41217,35913,14198,11452,11452,20312,22222,20312,9424,9424,13560,34481,25536,12376,16392,12376,25536,16392,30185,12172,30185,12172,8652,37965,7582,36649,30413,6176,7508,6176,7508,9480,344,28940,28940,46890,44885,23416,20336,17612,14096,12964,12964,24398,11310,45677,1980,3168,25704,1968,3076,17848,29176,3168,1980,3076,25704,1968,17848,29176,28016,19178,35730,24377,45084,44465,3444,13448,31820,3444,44465,13448,28944,31820,13328,24904,47097,47097,18004,18004,1248,38649,38649,33446,2704,7744,31570,45237,11728,6640,17596,6640,17596,17708,28477,11204,22560,17600,11204,22560,17600,46585,46585,27878,27300,31929,31929,4612,4612,7748,6116,13944,44978,18576,45857,9720,3568,23564,28948,5092,40505,21156,14196,31568,34073,37204,14280,12504,34069,1422,31344,6728,18752,33456,3552,12040,35324,10836,13888,6572,43069,24012,6732,2820,4716,31548,12320,10236,23288,14312,32932,13564,23420,16544,4088,3740,16812,16488,27612,2132,31740,8620,23520,35272,39861,14328,35144,1660,20808,23564,13756,10140,39417,15976,15976,35160,28948,5092,35368,5552,21156,31568,34513,34073,18976,37204,7708,18388,5556,18576,9720,39229,3568,40505,33516,39496,33456,45857,31548,10236,23288,14196,29424,35324,10836,6572,43069,24012,8620,23520,35272,39861,12842,45673,2144,2896,14280,45669,12288,18928,1172,25688,5204,32185,3892,1152,32185,3892,1172,25688,5204,1152,12504,34069,31344,6728,21996,18752,3552,7920,25936,12040,20820,33356,13888,15492,10020,21004,14920,3766,37413,6888,45233,25768,15492,6924,3188,464,3188,464,4456,2966,25818,41617,2352,12752,2352,12752,3088,40857,40857,46928,46928,41089,43413,2544,48017,32972,2784,32972,22680,29406,10020,21004,41357,42093,9264,34944,9264,42093,34944,4760,20936,20936,35012,32345,34609,25192,28140,42148,31120,39536,20140,17824,43881,4492,22512,32884,28140,42148,25192,17824,31120,39536,20140,43881,4492,22512,32884,5434,23692,4664,4664,14296,18700,30533,14296,24788,24788,18700,30533,29860,34956,29860,34956,14404,894,2426,10682,12654,15410,15550,17686,22870,24478,27638,27914,32681,36033,37770,41706,43326,45574,47930,47950,29224,25196,17796,8248,17344,31256,6844,7992,43065,21160,16032,46289,46609,23092,21018,31256,25196,8248,29224,21160,17796,17344,6844,7992,46609,43065,16032,46289,23092,9724,46333,19188,19128,27856,23776,19128,19188,27856,23776,14920,37441,6732,2820,46856,22788,11908,36361,21452,4716,27860,30689,26072,12320,29372,28681,14076,26164,5020,6464,14076,26164,6464,5020,25332,34910,37961,40517,41837,24852,6660,21964,29004,27188,27000,45028,16808,29740,21496,13316,45849,25604,46449,3572,8356,5892,40513,32808,25648,6736,3768,36029,9268,16484,26705,24852,6660,21964,29004,27188,27000,16808,36029,3572,21496,45849,45028,29740,25604,8356,6736,16484,13316,46449,5892,40513,32808,25648,3768,9268,26705,21196,33746,21876,42260,14220,23536,10152,14312,32932,45665,7832,41993,13564,4088,3740,16812,16488,27612,2132,23420,35260,35260,16544,31740,21548,8932,22752,26252,32976,7104,37957,17928,40509,42236,43061,42172,25772,42236,42172,43061,25772,16696,7788,19374,45152,21228,23540,23540,21228,1336,5048,10024,5048,10024,14328,35224,35144,1660,2824,4720,41081,22080,18712,3916,11042,30090,35529,10932,27772,20240,14748,26932,18680,23608,40501,2944,43569,19076,16884,5912,16492,8252,8428,14992,2044,16548,26936,7400,45661,27772,20240,14748,10932,8252,23608,2944,8428,45661,2044,18680,40501,14992,16492,26932,16548,43569,19076,16884,5912,26936,7400,18712,3916,14248,21380,30992,30497,41685,20340,13568,20340,13568,44225,26481,37953,11944,37953,11944,17392,17392,18080,16448,37646,6120,14660,14660,10572,12580,12580,10572,6710,16558,16562,16992,22848,27594,10324,47885,8292,47885,8292,12308,10324,14960,5488,26537,9360,14872,14872,23796,23796,25892,17148,35384,1792,9802,45866,43057,1818,37562,38078,44586,68,1838,4322,7142,52,52,52,52,264,19282,1358,34309,43982,10816,40050,46250,23906,16234,19306,36902,8922,26477,21400,23434,25930,6746,8434,3260,12828,12828,380,45865,45865,10422,21218,8812,30557,30557,18884,36818,46702,33641,28685,7752,42058,704,28685,40497,33641,704,12936,32872,22480,47301,22480,47301,45917,15376,9816,41193,9816,30561,11708,46770,14374,28533,44777,44777,28904,9244,34373,4164,28601,3688,3688,22484,42222,7752,25336,25062,35190,37140,7512,7512,2728,43821,14008,14008,21848,21848,35068,25412,25412,34653,5236,33294,47898,31380,13860,17396,9040,17396,9040,40778,15756,6476,45993,45993,44205,44205,34429,44593,37208,43053,40493,36025,36025,34597,34597,43605,43605,14478,9156,12602,17738,36890,5024,11660,40709,5192,27176,26545,4724,27176,26545,4724,20364,20756,20756,20364,41317,1652,17541,36021,32546,32418,37176,1620,16486,18706,22900,47521,31284,10670,42034,26048,26048,3192,8048,2376,2376,5368,45718,47829,41689,41689,47829,25832,21500,25832,21500,14752,27782,32478,31348,31124,31348,10544,31124,31640,27004,9628,37630,39414,18980,31060,9308,46860,42252,18980,46860,42252,31060,9308,23404,23408,16888,8700,16888,8700,24744,24744,6828,36689,16064,16064,29916,32181,15760,13572,30513,30513,15760,13572,23192,23192,38585,11456,18440,11228,13950,40893,47709,7436,47709,39010,32558,32365,1192,8274,44662,19877,10444,33400,58,8798,36017,47797,24550,36658,38929,46397,13492,38929,46397,13492,10820,45657,5388,22197,22197,34449,43049,14456,9390,35452,35452,6768,13087,19416,33637,33637,11240,7420,31260,31260,18148,16816,36013,34065,32357,12528,17604,29864,40489,17032,17032,21356,27220,29536,2296,10756,2672,34761,32622,34761,22998,46553,11912,36393,36393,24236,24632,28737,28737,15940,19841,31128,13434,17712,42104,17712,42104,43045,20368,39425,39425,39692,39692,34061,27304,7480,22684,9044,9044,42212,476,29594,14756,34057,22590,4584,23056,19052,43277,7540,12968,1120,12968,1120,41033,41205,43041,38541,38541,36009,38953,19566,35450,36494,38082,39540,43325,12088,35072,5176,23452,12336,25568,43325,39540,12088,25568,35072,5176,23452,12336,43929,30996,30996,46545,46545,46754,20144,20144,15104,15226,25462,9484,2580,28952,16092,24108,9484,24108,2580,28952,16092,27864,2900,15618,47449,9692,9692,23928,44725,31500,31500,8076,8076,43037,6772,9248,46820,29312,17716,22936,1236,19866,1196,27908,19604,3720,19604,3720,5336,40598,10356,386,22688,28142,31818,28713,23848,6796,36005,39454,17348,24636,17348,24636,22193,1472,1048,1472,1048,30092,14674,3982,10618,6998,8238,17152,34053,3448,43033,236,1592,43361,16752,46161,35148,11812,45653,11828,15212,31452,32936,46321,36002,43029,16820,18084,14300,5492,26761,26761,7440,45030,25156,27096,29072,27096,29072,24956,15292,46936,29076,33020,46601,15532,9280,28789,28789,5852,31712,46166,41266,5765,32246,9085,32812,3596,5198,5202,14286,40926,47346,31524,30845,26673,30845,26673,8420,8420,20972,19932,3858,14298,16498,20998,31986,35814,38262,7168,7168,21788,11832,2868,38293,8796,8796,2032,19192,33858,34233,34233,37312,47605,20242,1456,5968,25094,17608,15980,25366,18638,25518,800,11114,23196,10614,21678,28729,34510,39213,44930,47669,47958,47921,47377,15720,47921,15720,13910,39436,40293,40485,41289,43249,45229,47377,23196,11582,13754,18314,10188,10188,36665,36665,41345,724,10514,21504,15912,13576,11596,13576,11596,44801,45645,34074,608,24640,10876,29540,29540,19702,21582,23806,17642,25552,7648,17569,17569,16140,15724,9744,11184,19936,14876,11184,19936,29544,44690,29092,37060,16756,37060,16756,14876,29096,18724,6664,26757,18716,18716,26757,1424,45985,45225,18262,18262,13346,22434,283,22293,32646,280,920,26474,14964,34177,30409,30409,15978,40481,33633,38834,33212,33212,34398,15592,26008,4052,23612,41402,23456,25260,24605,32816,43025,9212,39500,42134,43021,23006,43017,22940,20424,7756,16810,16838,23634,23650,25746,25750,27742,29754,44109,22702,14012,31312,38645,47081,13222,29940,12756,6722,30258,6848,43421,33436,29484,29522,47933,40478,31064,46693,29688,29688,23000,23000,5136,19894,16512,308,308,4244,33072,19838,40477,8816,43745,40477,36952,33184,45749,33184,14032,18416,14032,18416,30653,32820,34581,43785,33304,10766,38705,22692,46402,4014,8614,31330,32558,16700,6754,40473,39857,1920,33392,44673,17956,15192,3264,31874,3264,35236,7652,17884,7652,17884,7656,4556,11396,43013,43013,16184,16184,41446,46864,6846,40469,22564,924,22564,924,4152,19074,14316,12438,892,32453,6692,3048,2100,35525,35525,6692,892,8464,32453,5520,31472,3048,11268,8398,12972,43269,43329,24509,29100,11712,37000,3724,3724,15824,9540,9540,15824,26622,25972,25776,2964,31592,2964,25776,35356,30405,876,26176,30405,26176,876,23700,8686,157,656,18986,21056,35328,19064,27788,14304,12068,14576,21100,10476,5196,35328,19064,21056,10476,12068,5196,27788,14304,14576,21100,25072,5735,11530,47881,28469,28469,41377,45470,31264,31264,22890,7150,32177,45746,38966,26168,33440,24792,39440,10938,40074,41798,7856,23852,7738,16522,17932,47909,43309,32173,6060,15295,43773,47337,19940,19940,13172,35016,6124,36001,36001,31746,20104,46538,9364,9364,37268,37949,28473,35997,35997,41749,8080,25200,32010,3796,35993,45785,32793,39369,39369,9880,3256,2772,24052,23914,19548,21814,7288,20208,4528,44669,13948,13948,40465,7492,1410,23210,19845,37945,30980,47257,7968,45641,40913,44565,22852,18832,22250,25452,7244,44161,46393,47077,34049,33264,33264,44161,46393,25780,12212,1746,1766,2366,6382,9626,25122,27038,27342,44926,47858,27808,21940,32593,44301,43573,43397,34045,37941,36633,39025,38745,41774,33216,27640,43009,16704,43005,38753,33268,43701,9884,2184,24593,40461,40461,9632,45637,21940,45633,32593,3748,8640,29850,27808,19056,43573,43701,38745,44301,34045,37284,31580,33268,2184,43397,2224,30393,30393,42224,556,37941,43481,23664,36633,23338,32169,39025,41509,25652,8720,35989,37937,37272,34809,34908,28816,34908,28816,2920,27640,16704,12760,33216,43009,43005,38753,19104,9884,21072,24593,26753,26753,6254,43001,41401,32605,3820,12132,31476,22980,24112,3820,12432,24112,12132,41401,32605,20402,40014,28240,18088,27526,33246,41597,31476,22980,46824,36666,18472,40757,35985,18472,40757,35985,46305,39345,23308,23820,28734,40457,34549,40381,42997,28589,6248,34549,40381,42997,28589,6248,6128,41662,592,4668,4668,6252,6252,592,44854,40070,43210,32850,15618,6018,35981,26469,43965,26469,28689,22273,22273,1074,8990,48002,12276,34666,12480,31268,20344,4988,23856,19845,40453,18008,36713,30509,42089,9444,13042,20372,22756,1588,29214,27572,13884,13884,3426,11330,13482,19608,31858,45510,30401,31428,33226,47946,16168,16168,1462,15648,28470,11528,11528,22488,38789,18842,1364,5733,26108,18912,17570,23036,25340,304,44693,3970,25464,32165,41953,41953,11460,14252,46114,36554,11460,14036,38373,19646,25490,32570,46630,23524,39744,27708,39744,27708,23524,40449,41957,25380,40797,47098,35276,2608,40737,9866,40445,4904,5052,4904,5052,3296,34041,37206,10724,26354,9160,31700,1156,20488,29664,21648,41681,31132,41501,47273,47273,17194,32161,40237,37933,5096,4912,36205,36205,4106,23152,9970,4818,44493,19356,19356,12106,26886,12256,32070,14508,41973,41769,41973,41769,16892,27712,20018,14556,14556,32710,1740,21266,29742,21232,21232,24908,44661,44661,30589,37929,22254,1784,18152,2848,44174,46930,28465,36910,34694,1070,27308,736,35977,16824,2584,44865,40441,16244,38141,28805,12240,2196,45449,45449,22189,2464,6324,17268,34037,40357,10184,28454,37128,10184,37128,21120,21120,42993,42993,34410,25784,35973,5260,5672,38238,46501,43845,44653,24373,8724,360,13141,24373,8724,360,13141,10144,38498,13176,4248,29744,17004,29744,17004,1984,6420,25104,34033,25104,35204,25256,25256,1988,5712,5712,34762,13772,3600,13772,3600,40437,15156,30870,15156,43885,17720,17720,29262,32189,32189,46098,18552,24212,14100,14100,24212,37348,22734,7996,44338,12666,40433,46701,34285,46701,35969,34285,25622,28230,15284,15284,1568,39077,17468,9944,27192,2872,10480,34245,43869,34297,34297,8728,1124,33842,39544,18244,18244,41721,19284,35020,35024,28956,37925,29568,15226,47073,23004,7712,20564,21968,40942,29568,47073,23004,20564,7712,11972,15456,18092,18092,24196,18020,41841,46781,46781,15904,15904,21968,7614,47074,23006,43717,25470,30674,44129,37921,37921,28960,7972,29460,7972,29460,29824,30573,1632,23060,37280,23060,23060,34029,44381,25204,25204,22904,46566,16276,14750,504,37100,47473,9456,37100,47473,9456,8502,29914,30477,30477,26024,24796,30904,24796,30904,3244,24984,25528,30096,26132,31068,19270,41382,43474,3330,36473,36821,10916,13580,35208,16248,34025,25152,378,29264,32980,4672,36473,6276,23380,35208,13580,16248,36821,30586,10916,35965,39806,27870,19682,26872,10126,20098,27120,34805,34025,25152,29264,32980,4672,20534,11732,11732,7456,13256,7456,13256,798,6528,10944,34470,31480,34757,34757,15536,47145,11464,30473,30473,34762,34021,39273,6610,33124,27892,44093,44093,37344,37344,48037,21622,43969,37004,32888,28196,29054,4804,46477,14608,13584,20568,20568,1144,694,13734,29418,9714,11642,13750,15918,18190,21944,27180,21948,27196,46345,24912,404,22986,29438,34342,18198,20572,30469,5828,20772,26465,26465,26461,19612,38317,10220,10220,18444,20024,39185,43529,40429,37917,21908,3784,10968,10718,31925,4056,36889,4148,36889,22026,42120,43737,35682,26038,18170,26058,18262,29046,39234,1072,1072,27138,8078,18218,26422,28658,31518,35678,41678,41741,44181,45930,3898,40006,5626,10530,25702,38598,36834,31228,41045,39241,8000,28617,8000,28617,39853,44786,46649,38834,22040,21384,34017,25976,12676,32369,32369,41889,47446,42989,11750,5496,29180,29180,12014,536,5737,5736,5736,5736,5736,29428,29428,32852,29488,43709,15196,32157,5739,55,11272,34381,11272,34381,20206,47305,29748,47305,29748,13452,43977,43977,28461,24644,28686,5743,5988,13408,13408,17288,21404,5800,31352,31352,13412,580,39510,5740,5740,36305,36305,43333,31072,44366,4460,10504,12370,10160,10160,10148,11600,11600,28738,39361,35432,15432,39620,39620,8800,31796,6064,15984,29010,29050,15984,12584,47865,6360,2640,6800,46521,11400,1992,12340,1992,12340,37913,37144,37172,10744,40849,16482,47069,5692,41710,5444,13416,20276,46445,43337,7576,18230,3378,1492,41893,28782,33188,45066,8502,5862,27342,32914,6410,20606,31416,31416,47877,2612,2612,34258,24248,31350,21498,17904,13420,10692,28614,33076,24473,3234,7200,13052,14808,38442,17888,20256,20256,13504,41062,12832,14840,12544,7218,9636,18194,12666,19034,20414,42053,17724,38930,39560,33030,23096,2110,33629,39564,35228,5220,17352,24732,4942,36173,1500,1500,41229,1052,39782,45221,17232,11676,6432,6432,43501,10660,26050,44302,13260,29104,15548,7472,24968,29104,15548,13260,7472,24968,36446,46338,8368,28842,24962,40425,41974,16280,35957,18308,18308,17436,12648,14664,20028,29200,13776,20872,20874,20872,30825,30825,45765,46081,22290,40421,9252,33360,39716,16096,17876,20224,33244,33244,45629,5720,8174,32037,2732,5730,17356,25980,30290,20316,16172,16172,33594,23910,26094,16758,18932,32701,2488,22084,22084,9068,31410,47481,47657,13318,862,8706,28144,32730,37638,40066,43890,8742,1134,21630,18842,13456,19754,35521,35521,28293,15540,35517,45217,35517,45217,40417,22342,45402,28526,24517,19728,37909,13186,13238,7192,35513,45150,35444,8174,15436,9696,20738,47309,31800,44034,13730,40413,13760,25108,47594,23050,34013,37148,46529,22185,44982,37148,22181,46529,31164,20912,23022,11628,8256,34325,18860,19656,31384,45112,13532,38217,11654,47113,9776,5856,39849,32585,32585,5804,26288,30016,32294,11364,2286,4956,28346,4956,3604,16708,598,35953,6432,6432,20280,41898,42180,38561,16712,41006,33380,24856,24856,11023,968,6878,37878,9640,1906,37594,41962,43674,6898,5382,9748,46233,10206,11020,40118,11020,11020,34358,534,16222,39978,41558,37318,16546,35474,8514,19118,21408,17170,31724,38662,17190,38674,38610,46437,24200,278,5648,39422,1890,3310,2186,12174,35786,36098,45850,46868,36998,19814,2598,37092,130,1174,2798,3778,3790,5034,5074,10070,22126,3198,628,38738,13588,13588,32606,40946,18348,23244,15304,1820,13788,31062,120,120,19358,26940,18024,17728,5042,8226,30410,17070,21552,3560,3560,2318,27622,41013,3664,12830,2568,9434,20314,18328,27448,25210,6132,6972,688,30302,39318,24553,1796,37120,39110,6766,42150,33444,33444,28044,28156,18644,19266,27694,17492,30120,41429,12090,9644,28160,28160,12312,33424,2756,16234,43346,16230,34154,28244,43790,26298,28662,45970,5618,2438,10834,12850,31168,14998,546,12722,28266,28278,35354,8094,18418,41554,15684,7332,44190,43706,33334,16930,46482,14450,8554,46181,46181,36610,26546,36956,5754,6338,2718,32718,40965,29008,41005,29008,41005,47585,27576,47585,27576,8204,42917,13410,1204,6704,6704,17440,32401,14332,34881,34881,46721,46721,45625,14104,47637,31288,31288,32505,416,29888,8120,20858,45621,22792,22792,14652,43574,33316,12652,3412,33316,12652,3412,43237,25344,1714,26457,12344,25344,42986,18372,36938,12332,12332,1898,46238,23860,1596,23860,1596,14924,152,152,41965,43425,18784,12680,34869,34869,15240,42210,26934,42244,47581,11324,29704,47905,32153,28501,32153,15988,28501,14176,36485,38449,21852,420,35336,35336,36565,26078,46373,34009,36310,41802,19080,6068,17668,22856,3948,21420,11776,19080,6068,3948,33050,38621,38621,17668,22856,21420,11776,29900,25606,45617,20056,41029,41029,21412,20900,21060,43398,41177,42654,44285,38062,30181,30181,32149,20876,33573,4836,32149,4836,20876,33573,40409,27738,992,44998,37437,37437,46944,27390,27434,33838,37514,13898,40062,12164,31000,45398,46038,44174,46281,28610,31232,31232,1352,36530,38589,38589,43298,40821,12728,41853,39046,9164,11,34230,34558,33786,3332,3332,24998,44685,34960,24534,16024,14702,30397,45613,9906,15380,47873,47873,24514,26574,27386,27682,35726,41234,45874,47410,13678,2994,6754,29882,5062,38278,34733,39126,39126,6448,23616,27386,15516,38749,33625,3334,6214,38241,2072,17422,18598,7082,13460,30908,46241,22374,36301,20212,47926,35522,11030,12726,4422,18756,2260,38389,40885,17196,26302,6544,1064,22074,22842,28650,33554,5962,7516,19288,21676,19288,21676,42981,5472,40405,168,39712,39712,38126,11146,14624,25208,29184,29184,25208,20108,28777,43853,43853,20904,48061,38846,41486,41910,44506,44753,27968,42206,1070,37905,44905,40401,45609,21076,15384,3956,3956,29604,29602,25348,18714,23502,41657,41657,4252,16252,21708,21036,1564,32302,44962,39402,13780,13780,16034,16078,20734,45605,45605,31388,23008,3852,18096,19901,6340,11916,6340,11916,42977,34569,9428,9428,15682,34793,1616,25984,1616,25984,46034,31504,9004,13592,19660,46253,46253,16460,31874,44461,30742,31508,25836,35949,17066,14684,27312,30036,19082,33082,38642,41718,8890,37398,41141,22016,5128,45866,45866,26374,31921,2796,3392,2796,3392,26558,40706,23902,22860,4588,22860,4588,8030,40058,16518,38774,41273,19630,26780,2800,13596,13596,26780,2800,2402,33990,38982,638,3862,3918,2780,2780,47810,45869,16,372,372,372,372,10192,19232,5084,26442,4092,21982,24034,31694,5272,23284,34005,26028,45965,42045,42045,4352,21712,14760,5596,14760,5596,8514,4352,26529,46042,8160,8160,8,444,20940,6580,28553,23248,5246,5562,45601,47345,47345,6136,46190,16,372,372,372,372,16,372,372,372,372,16,372,372,372,372,31704,32034,37902,45394,27526,26714,1844,21792,1414,29934,375,14512,47953,15256,31784,39468,45802,45894,17650,32218,28561,14282,41065,7339,46090,144,7337,16410,46450,14460,30661,14140,14140,15388,35945,37897,46053,5200,21200,5200,21200,13864,18310,5152,644,11836,7500,2188,34645,17400,26076,26076,39845,38869,38869,928,35941,43465,39666,12908,31172,998,14498,34790,35938,41325,44061,46153,46430,14408,30394,47493,47577,42973,41305,46217,47493,4356,19790,47537,14408,47577,42973,14516,52,41305,46217,36286,40837,24465,40837,18580,11468,47137,47137,8196,8004,40397,43405,43589,43589,15440,15440,22444,22444,24465,37132,28964,6364,8008,28266,38233,1240,34353,38233,37893,33320,23488,27652,29268,1240,34353,10040,2346,34146,37889,43838,13992,39656,14356,20952,36453,23544,27224,32145,33334,26200,19196,36677,43949,13600,13600,38601,18508,18508,45597,10408,3004,122,172,5745,28080,28080,3812,34669,33520,37561,37561,3960,932,32385,21164,25264,9278,1176,30964,32141,44341,30246,36549,23100,48054,41905,36085,13121,41905,22177,36085,28457,30701,41605,44421,44877,46025,30389,30389,36746,32521,19512,29548,25416,29552,29548,25416,29552,41125,40393,11080,43521,34001,11080,43521,34001,28750,36501,13604,8200,8200,13604,41529,43626,21598,6592,6592,25296,45593,21202,21210,23542,33128,27980,27980,16478,29624,10172,40389,16674,29792,36405,44469,8656,42969,40769,11868,8052,11868,8052,40769,21456,33997,22174,1436,41369,41369,46129,37434,37433,29920,16524,16524,37433,29920,26717,33018,8056,36081,38925,38925,36081,26569,5124,27460,46338,44466,26944,20060,26944,20060,35076,10548,25692,18888,25692,18888,33364,29160,746,7714,19664,31136,26296,996,1728,14764,12780,12616,1728,19664,31136,26296,12780,996,12616,14764,34173,46518,28794,1906,9186,36477,11562,22020,4324,32137,10360,1900,25296,1900,32984,22944,31102,2228,17036,35240,20824,20824,31140,31140,41482,20148,20148,36960,26650,34964,18568,29668,16716,29668,16716,12806,20566,21990,16256,46249,34269,18732,1260,3008,16256,46249,34269,18732,21590,39089,25484,25484,45589,45589,41849,27386,34589,47957,47957,27984,35702,22169,14016,15972,31610,12506,25840,22337,41561,27052,8862,12396,2814,6804,27008,42965,19084,30032,3722,3726,4970,6410,8146,16262,18510,20870,20882,26166,19750,5747,19944,41158,41341,35256,23296,672,15084,13180,17828,20152,20152,1612,39660,39660,38265,38265,11736,44778,43537,18836,45585,15992,28382,34046,2501,36597,36733,25844,14928,14928,31930,12784,27716,22088,34070,1422,7024,28286,19382,6532,29228,47441,46094,23620,280,31346,32621,32621,25268,25268,37885,36709,22592,8308,8308,7354,33782,31176,41873,18192,18192,28052,2244,14932,4616,30693,35933,46389,10092,41417,10092,12940,37276,10576,12840,37276,12840,10576,31656,29608,13590,38569,38865,8012,46009,25400,37877,37877,32202,41789,28908,16496,16496,38909,21824,13784,39841,17156,17156,1788,3128,21680,7248,10382,29886,22350,16400,26410,24216,286,284,284,588,45581,42961,14344,46657,37881,32190,2528,25028,25028,39696,12140,8472,8472,25940,10096,8084,8084,37873,43545,23492,16144,2388,32481,33993,39086,41174,46457,47365,29708,30673,33416,29708,30673,37430,16656,10858,21810,30809,17236,37869,11880,11880,27056,9648,37180,32892,10196,10196,21460,13952,35360,5108,4752,47321,40385,25112,9544,6730,20376,8856,42957,41209,15006,47869,23824,29012,22492,22492,36765,1476,17360,1476,17360,1502,2626,2666,3574,4794,9658,11558,11734,11740,13666,15834,15850,16090,18142,22910,30522,47826,16010,39706,24490,43321,15828,3512,15828,3512,13264,8358,18682,20962,4334,17672,46125,3062,12558,19134,6958,20652,20652,13632,24394,21138,25662,26737,4756,17364,22716,47617,33192,47617,33192,39285,3438,27200,30912,39094,19292,4464,4464,8208,48026,6536,32253,32253,9240,9240,5832,34838,42953,41313,3516,36789,34405,36789,34405,46713,47977,40382,20828,27252,27252,9272,18808,40377,40377,40373,7322,4560,17240,6680,13764,13764,9368,9368,44553,46229,9548,11884,42949,9820,18528,34877,34877,9820,15944,280,368,26058,30746,32581,7118,10266,33621,24228,4968,4968,13424,8476,28630,12770,47174,13822,11610,1408,1408,1408,18612,26621,26621,23012,5318,15460,28248,32,1073,1072,1072,1072,1072,23610,5942,46922,35464,8752,1644,8752,1644,15906,47065,39590,6070,7642,13610,25040,17112,31682,19360,19360,25040,23460,30789,22325,30857,30857,22948,4564,24308,22380,39772,44601,8510,34866,47130,17642,20010,11276,17444,15870,39640,39640,32493,47437,23016,23016,28262,6058,10642,15854,28252,5992,42202,45213,21424,24312,12400,15286,18462,34886,2036,11160,45913,45913,46625,36082,34853,46057,36409,36409,17460,10892,38161,40369,7660,24736,28454,36577,18448,18448,7610,9618,15578,20594,21310,28634,32030,32290,38386,38702,42318,42322,44146,33082,44418,45390,43990,23770,18226,34934,28818,28820,45577,38205,30765,39225,24046,34350,18100,12216,29712,12216,29712,37429,37429,17132,11033,11033,5568,5568,32454,44453,44453,41825,27060,15008,1832,29988,38761,2508,9888,9888,19732,12732,28222,45160,19324,10448,4096,10448,4096,21010,32470,45573,42945,45573,42945,26292,20216,27812,13214,14812,6674,12126,27570,27884,33989,31520,31520,33989,32554,34598,7336,7336,1776,24470,23624,1744,19016,12324,2404,19016,1744,12324,2404,8820,8826,7088,8820,7088,45649,45649,25222,46978,28545,3306,4090,14938,18754,19854,26986,31894,33778,40782,43622,44550,44758,21634,3558,8098,42614,15402,694,3106,7602,14426,35722,22970,23830,14470,22626,14858,6414,4946,40054,8190,6498,10886,35718,5302,45050,32274,24686,280,280,314,3742,4230,5814,8834,13606,16926,17550,19602,23314,28274,32770,34138,35714,36230,36338,39522,39910,40046,40982,41630,42610,44266,46050,47362,47210,9586,3998,18218,23050,13898,2402,29886,7118,31682,9834,14430,39738,40694,1518,5678,8154,45386,38534,1586,12446,2434,1738,27602,32774,40050,9078,4122,9114,23414,2930,11502,18760,27754,36429,33857,2356,24214,33857,16036,34521,34521,24072,46613,8804,34642,34205,34205,14612,22165,13894,33458,23784,256,256,20526,19364,30385,38926,45209,45382,830,44974,25910,16620,25906,23720,1226,35710,16620,23720,1720,22502,37425,23342,47981,23628,19160,5422,17574,24358,30266,32490,41990,42606,47194,7086,34470,5762,1694,9700,1868,10902,24988,7978,32018,6382,3934,27392,33774,45446,286,6570,13218,31216,11084,23686,10696,43241,36737,27376,36153,27376,1075,20270,8016,8016,7994,23350,13692,13692,33985,24004,3554,4772,15652,39700,28346,3190,17224,13394,17224,18094,29432,9984,31864,10988,31764,9072,28112,26204,34094,46733,4776,17976,42941,27616,46309,38133,34509,11840,11840,34509,41885,25964,1996,29796,29796,42937,1168,9372,5916,9552,9372,5916,7664,17936,44645,17936,44645,20380,12064,46573,46948,34777,34968,27476,10028,4042,42124,1010,9652,17732,9224,41453,42933,10120,40765,8164,8164,6424,40845,21064,40845,17404,16552,21912,37865,1264,11976,11976,43445,4304,10486,31018,28968,28968,36245,5072,22125,5072,22125,41997,47937,13464,20862,26662,31150,39014,43510,46270,46285,22796,22796,44278,32586,44041,21716,20032,20032,22760,9948,36185,18420,846,7990,8042,13978,16182,26466,32306,38042,43014,10644,7668,33981,38818,26052,15984,15984,47765,26453,11348,11348,26453,15872,7276,15872,7276,26784,7030,1836,984,1836,984,33961,42929,22161,43994,6808,28972,28972,23894,21080,40330,12582,27672,354,24414,31678,32856,26454,30802,20786,4322,17450,12450,25670,21110,35080,24466,13336,27100,35124,35124,27100,3856,3856,13536,4784,41929,29204,5284,5284,34421,30605,30605,9228,16040,33232,20186,21612,20838,35838,23302,17736,17736,37421,11780,11780,17040,47393,12044,12044,16010,18262,16010,18262,35084,43985,33977,22864,31144,25116,20576,9704,9704,16340,33006,39444,9460,20348,44445,332,15297,32118,24648,39065,44281,39065,2232,1312,15310,6872,2880,15244,2354,8904,45186,16556,30381,16556,14844,30381,44941,38357,17016,18936,15299,16196,34165,34165,35074,804,18196,6072,18196,6072,21556,21556,47253,4140,2300,4140,11784,37861,11784,37861,2300,26693,26693,42925,16020,9962,20762,39342,8732,27560,42921,8432,2948,8432,2948,39261,8212,19384,19384,26312,7544,12670,21124,23224,34936,17408,10700,30781,30781,23224,18764,5966,18940,29904,19236,10372,5396,25896,18940,29904,19236,27816,10372,23352,13268,37417,17496,2788,35925,37857,35088,1232,20356,20356,12042,31358,46342,84,84,10516,40713,5178,7808,32974,34365,34365,11053,336,336,12028,33368,36497,7170,43650,46370,37360,4424,2616,13716,1411,27372,28450,19594,22656,43994,35921,39165,39165,18104,35326,41141,2478,1892,46872,45781,26754,36546,41974,44854,44958,5042,23986,46766,9834,19460,40,42917,9824,26136,46029,36705,43469,25106,25130,29266,39662,10850,19094,17368,23104,1806,30710,412,33718,42905,808,14646,14790,32798,43838,47785,2904,25032,14430,15496,24461,1618,24461,15496,33108,28374,42901,9490,4568,4568,22118,34738,44054,30862,42546,710,7526,12950,15810,19190,30394,30526,32098,32514,33826,34858,35518,35854,39398,42042,42102,45182,40154,39886,25674,46788,3323,13816,3320,13490,13494,31262,34230,35906,38230,40502,47102,16626,41409,9422,24494,7370,47036,19568,29080,47142,19020,47789,4592,42897,22952,22952,26788,26788,5996,11164,4620,13016,8822,8826,8838,30150,3106,37434,3170,19306,19310,19314,21654,23986,46766,36902,38402,43693,45569,13766,20934,38886,42314,17450,17244,42192,12390,14550,16750,27686,41558,1706,5342,12410,14502,18946,23590,25706,35310,38058,10648,44773,13774,37942,46876,27550,21652,36697,36697,21652,2304,5306,16560,11049,16560,11049,12548,4728,6154,16044,2472,26182,31738,15260,21700,6082,13578,15902,18118,22290,33258,35794,44125,47601,37853,17800,20244,3268,23020,7080,39664,21008,10484,3992,29588,13912,27064,3576,4808,32824,29108,36209,37853,17800,20244,21008,10484,3576,7080,3992,29588,3268,39664,23020,41641,13912,27064,4808,31620,31620,20890,8166,8170,11966,18518,20878,20894,11532,44401,38501,25732,3220,9376,32828,33024,29272,22660,33973,33973,4840,44773,21720,42025,42025,10486,17954,41658,5264,29992,7184,10838,41030,41770,41674,13890,1428,11078,17578,19930,18200,34642,29924,13898,7086,27102,19108,36058,13820,33288,9380,9380,15056,868,25506,1540,17538,14200,14200,13016,7014,7018,8830,19668,24044,24044,1902,27104,6220,6220,35509,13772,204,204,15976,15976,7832,15980,13088,9744,1418,13091,41674,33172,18244,18244,29460,29460,11672,8480,41669,34617,35280,44485,35749,38269,17612,6000,43810,10388,10388,16760,9752,46693,19540,36701,912,26140,41273,34669,39841,33412,36662,11722,42893,40741,40741,35909,9046,26669,28785,45108,25044,22516,2946,16194,17044,18134,23090,25134,31362,45565,46246,20874,37138,47418,15326,8756,40521,10104,41997,46285,18478,9756,17892,1480,31272,19240,27912,19240,27912,15996,44521,2656,23356,15996,11472,5808,45941,43677,6574,12598,24458,14180,23724,35801,37849,5632,19781,23724,37849,46940,14180,35801,32109,17565,36861,6018,7314,9486,11342,11422,17418,36822,42382,15688,28278,544,508,545,544,508,545,34453,30621,30621,3058,13996,15464,47465,5748,8908,8908,6604,30968,40901,3564,23210,976,22329,22329,21962,44629,28868,44629,7760,30998,31034,32878,34994,4992,33132,10868,3964,47357,22824,22353,11206,40921,32842,35905,9168,35905,9168,24292,38546,47685,21236,38729,25988,472,8360,47705,30177,22956,29510,40526,46441,46441,3910,37845,15118,3976,6944,5670,22794,24206,25042,25054,27210,28162,35178,36489,34337,37372,11672,33693,17860,30269,14880,46593,27402,46185,42889,31276,216,37372,44525,37216,2176,2176,25588,8412,8412,3092,27108,3120,40349,176,926,16654,23514,42885,41674,22261,22261,3728,10624,9752,12656,41373,45074,27504,15158,30870,45561,34489,10728,23632,23632,10728,35232,35232,19200,4200,19948,31917,41398,21300,27720,12404,18954,33965,46698,37841,40758,3408,44385,6256,42881,23084,23204,10928,37837,25352,43066,41565,4204,9384,9384,5920,5920,29316,28445,21304,38337,47161,36317,36317,17557,6232,46101,38717,42877,902,23454,8474,16630,16646,18850,7884,39198,28289,1186,7292,37833,44137,28325,37413,260,4182,6998,8742,12594,14662,16974,21360,21360,10582,41425,784,39273,9792,37778,47134,9556,36549,11280,1078,3734,1512,392,7602,6368,20446,33961,22161,11802,30020,2656,2512,15596,39448,19982,46353,47385,37830,3712,29960,29276,32133,2620,12292,26876,3300,3300,27792,33957,43606,32129,32129,1848,37825,15182,23254,26642,40042,45262,47698,41710,13826,8,8,10770,26358,15318,38673,38673,16584,4300,13826,6964,24613,24613,6980,31004,26948,31004,26948,46045,8860,8860,43417,4544,27068,27130,28769,17676,26952,44817,40341,10044,10044,8676,7296,34293,17616,15112,37821,11948,27656,17160,8572,14588,33372,14670,35505,14474,37817,43070,32790,30474,35897,40337,5740,45557,1962,18258,9328,28645,11476,40753,4168,37032,6236,6236,41933,41933,32832,17960,45553,30490,42602,1910,23528,40333,21724,1012,5586,10176,10176,25624,30849,30849,7154,14996,14996,33953,44202,13117,22234,30570,32786,36542,36641,44986,22217,44133,40977,45745,34153,28649,17537,38121,39821,2497,28585,36157,42865,36158,43225,44221,22217,44133,40977,34153,28585,38121,45745,28649,17537,39821,2497,36157,42865,43225,44221,27386,37813,19572,26510,28790,28852,8124,8124,47433,27518,47761,1442,3394,4538,5870,5878,5906,7490,9310,13358,13374,15614,17914,20230,27086,31106,31114,35054,37130,39578,42154,42158,46926,47430,31180,9868,12348,15216,1396,6372,28745,11328,11328,26080,6622,24453,40329,40329,22908,20064,20064,22908,27820,35374,28610,123,15876,120,37809,30173,10840,43122,8910,13986,8588,4264,39738,7548,34662,17549,3994,14410,14426,30394,45096,37150,7338,38301,11404,27796,29636,29636,36269,16066,47105,39504,37805,1056,5298,15646,19622,32721,32721,45270,3686,4858,14022,30270,35722,40694,39105,21220,7564,23208,23208,27396,39624,136,11144,11144,17412,4172,5412,16380,16380,47050,3327,3324,3324,3324,5751,3396,35028,43813,44846,19952,34437,4624,11332,4624,27256,11332,24076,37409,3080,4224,31728,19464,34849,1044,7264,19642,4390,12998,17390,19626,19634,21986,24226,33432,7264,20428,34257,34257,5808,11536,12048,15044,15044,10920,46465,4596,5102,12426,18942,18970,2030,2562,3478,11382,19618,20618,23938,25030,12970,19956,24652,15874,18178,20478,20530,22970,27326,27350,39694,46982,15880,17918,27400,27400,9388,3416,9388,3416,31318,2624,2624,37802,18688,16326,37797,30040,30797,7924,9872,35893,29320,47673,21728,8296,17048,39837,14768,29672,17964,17964,29672,2708,22384,6376,35889,37364,29524,29524,10222,47249,16734,11690,2174,4434,11062,16814,17126,29678,38554,42598,43602,45206,46486,47182,47834,38250,27934,14218,20738,20890,18910,22706,38110,18798,36898,11690,14798,11920,3824,32634,38458,6932,36905,6932,36905,4844,8396,16440,8396,16440,31236,27322,26449,29324,40873,40873,38682,19468,26690,44457,39686,9560,29232,46209,33112,22764,14052,20780,14052,20780,26880,33574,34265,20204,34265,4062,25592,12718,26694,37434,16794,6906,8754,17010,21542,23814,10638,12630,21586,23830,31634,320,8354,45941,19404,19404,20982,43677,1308,16650,22270,26682,27950,33218,41882,42550,43430,43590,44074,44270,46274,45134,10778,4874,46678,21262,8790,12168,37104,9438,30737,24014,27824,8624,36225,8624,25788,36225,22157,33617,36805,20204,20656,7343,18006,19833,11980,11980,552,7341,7340,7340,40729,36177,47485,21040,21040,1200,28442,11788,11788,35885,5744,5744,2548,15692,21828,20248,17566,33949,1504,40685,37793,20726,19736,20924,26649,26649,15884,14438,17052,5896,38313,10182,25538,38313,23568,19432,11058,31596,3702,1518,8046,27670,9432,15696,9432,15696,15154,15764,17200,4600,4600,2988,20656,37212,5812,5812,30916,29556,11924,45549,9864,9864,30920,34558,20656,17302,25736,42861,40321,38153,22768,27260,35881,5028,5500,5752,5752,5755,41694,33945,15668,15668,37789,44993,44993,44573,47028,32613,46141,26180,29868,26180,19516,29868,40317,41834,38805,38805,22388,880,5288,18596,5288,18596,41601,33941,7300,32633,32633,20432,5640,32914,46862,46880,47922,30100,6734,5632,19781,19798,41521,940,16682,1050,6166,31292,13720,11480,36410,43778,46197,46422,33937,34753,42857,44981,43993,46370,43485,38542,41945,39341,33524,33937,34753,43993,43485,41945,33524,42857,44981,39341,41661,41661,38445,38445,44197,43893,40761,16068,14380,19829,23752,44162,42196,44489,46940,1484,40313,41222,46589,20036,1526,2582,2822,4902,8534,9374,9878,11794,18910,24282,30310,37138,40770,47418,47718,26510,20492,2952,23932,10530,30377,17740,17744,12464,21104,12260,22064,12188,27724,17740,17744,12464,22064,12188,21104,12260,27724,3132,32458,24992,30924,47445,47445,20628,1970,4628,33496,38989,16284,16284,12450,27642,33933,44497,30056,44245,5894,5902,30682,32250,23064,43286,29208,23064,28437,30373,12684,12690,39790,35354,23864,19672,4,40,56,120,24,40,40,56,120,24,40,44370,6514,36634,8328,8328,28168,10452,24220,13636,32537,40309,29164,8128,20580,6484,44781,45422,32601,25420,25420,11744,36833,36833,18284,18108,15160,22044,12844,26084,40785,11306,12976,43838,27916,22720,9760,9760,35877,2552,2712,13958,13640,47109,24,9760,16452,27988,31234,46932,19244,278,10738,17158,45882,15706,44153,14848,17248,7754,42058,43386,6684,40206,5514,29964,19740,14772,25628,13086,38654,5668,37016,5668,37016,46493,44450,44649,22321,22321,34629,1316,32130,36417,9656,9656,3520,30761,12362,480,28318,22520,21662,23582,16854,19248,12856,4360,14830,14520,8644,26729,26729,9892,11188,34729,27228,36346,36873,36873,32125,28577,28577,604,6218,27370,2646,9738,15958,43570,8132,6740,34585,44338,7672,7416,29996,7204,44541,42853,46293,2804,34185,42849,27620,18476,14776,468,10080,14780,20040,13916,4812,468,13916,27620,28433,18476,28433,14776,14780,10080,20040,4812,45545,35032,13674,10628,35501,24922,7580,7580,7812,33404,22666,8606,42845,34261,8484,32517,17080,4018,41869,18634,27558,33770,6618,37434,46992,878,1898,3834,16458,11540,25406,14778,19650,44106,46666,34109,34109,13428,18692,18696,18696,944,42017,14284,14284,15888,35873,6322,8702,30369,30554,30838,35194,36294,41370,42594,43630,45982,19398,7034,25930,14478,8554,3058,72,22257,2736,41590,47974,86,2842,19869,72,22257,35869,1730,3086,3310,6910,8310,8782,13362,15558,20262,22706,24370,32254,36142,38314,41574,44698,7090,24582,13788,13272,15514,22146,4848,4848,22392,19578,34345,42841,42349,32940,39382,20068,24570,39878,40954,40970,35674,8918,4538,4416,31334,4416,38870,22253,22253,41585,33508,23064,23064,21446,22086,24530,26390,27234,28486,29830,37614,37618,37766,39998,44098,44114,44410,44750,45758,46194,47266,19802,28594,43258,1254,4078,10670,42034,32010,21814,41898,46042,45894,16674,45186,19594,19094,30710,42546,7154,16326,19798,24282,30046,3902,41626,33650,30778,46678,12102,32006,38998,45358,47342,2746,44954,24622,37610,23386,42542,44046,43010,15898,2998,32190,27368,27368,1460,20880,1460,20880,19408,23690,6852,1268,5678,2478,3266,7474,8810,9298,12702,14566,18698,20258,24614,24618,26354,26362,26762,28298,28370,28798,30166,30190,30558,30782,32370,32798,33606,34366,34386,35478,35770,36573,36698,36902,36941,38402,38821,39374,39834,40858,42026,43402,43713,44970,32777,24449,11061,30169,11022,32121,37445,9133,36297,19865,28613,28285,24469,8824,32117,43385,11045,40841,24445,40305,26445,28281,28429,36149,26098,46765,45205,42033,34253,35865,19777,30545,32777,24449,11061,30169,32121,37445,9133,36297,19865,28613,28285,24469,8824,32117,43385,11045,40841,24445,26445,28281,28429,45205,42033,46765,35865,19777,30545,40305,36149,34253,2978,33613,44069,44418,8864,27710,904,19078,34774,36570,38422,40038,41578,15698,276,276,33929,42837,39325,1598,3882,6690,10162,14766,18702,31913,33910,34890,1222,5482,21014,25546,27582,16000,14260,16000,29328,6594,6192,46884,40345,32946,40301,5924,44841,36749,42037,32113,13644,21684,3608,22153,14264,41701,10896,25874,37036,47061,364,1414,2200,5756,5756,8626,12466,12478,19018,21362,29802,37785,16878,12620,12620,10632,36197,14348,47510,12222,5448,27380,26582,32109,2088,39357,36661,36661,27380,41105,6014,32474,35861,8136,18204,18204,21516,45390,11222,13830,20678,744,744,4676,26956,26956,4726,8074,18014,19846,20138,21422,22894,27566,30262,33598,34518,39378,40722,42402,43594,44466,44746,45378,47206,27874,27026,34354,35706,20678,24598,33766,2686,42590,30254,26842,9802,30258,18230,39782,23902,35702,31362,3702,25874,36138,42586,13830,10526,44306,6470,39150,23558,41010,7774,42294,42582,13006,21866,34566,10422,11934,3044,26012,23936,23936,44473,44473,31716,31672,21972,10552,8260,28741,20496,16660,21240,24882,5422,5358,16660,21240,25992,35168,24542,45541,40297,24316,38349,13540,4308,1360,21560,3290,35172,35172,46061,9896,22048,4916,4852,4852,4916,44405,18424,46769,16384,46769,42833,25086,20156,16384,13468,10918,34213,11244,34213,36878,428,11046,42345,42829,21364,6608,26300,26557,26441,5100,4060,6688,12220,10396,21364,10396,6608,26300,26557,26441,1320,28982,13000,26533,26533,5100,4060,6688,12220,36514,8088,28525,28525,32502,2156,31804,46792,30365,19552,42009,36625,42009,36625,44081,12334,20956,25646,45104,39062,17565,45076,27834,41001,24756,24756,45168,24132,5140,22078,500,32629,44149,4010,21162,25670,29710,31618,11088,32677,4176,45841,25900,24441,43762,28824,8680,45933,45201,30817,32398,38714,4474,13246,28358,29774,19374,25750,21598,19650,36142,5118,31414,1934,4234,36545,752,752,36545,3524,14368,14368,4288,21732,21732,12852,11092,45001,31392,44706,25076,25076,44794,19472,26792,26792,19472,32781,40745,40898,1872,7764,25444,4996,42825,2828,3452,47757,15788,11664,8228,14020,14020,21856,47753,32301,18428,32301,18428,47525,15444,15361,33925,8882,8890,10778,32758,18452,32694,22596,5112,15600,30717,16362,2588,5452,31832,42821,42817,3156,29970,47177,26032,45197,10732,4328,15200,31878,6984,18944,952,5524,952,5524,18944,18892,3498,4718,13626,13654,22918,34972,25080,19164,45537,20660,2000,41925,13472,47965,33136,39604,5504,33210,4276,2236,8060,836,39568,836,3248,17940,32317,35857,44613,26697,26697,20928,20928,25488,25488,17521,19825,2332,8300,47245,2332,8300,47245,22396,4080,26594,16288,16288,25500,46778,19696,17164,24437,14056,31122,21976,11336,47093,47093,1780,38949,38949,20352,20284,11408,6508,32214,8996,2378,19078,16886,27790,35497,80,1081,4920,6856,42813,32653,3822,20930,47426,47989,5546,13028,27404,25212,30674,31808,31320,25212,31808,31320,42001,16100,16100,20252,3758,48030,20500,20720,30361,35853,40289,35853,40289,13582,28597,37781,38225,26796,21374,45742,9780,33921,14884,17982,33917,39668,7860,22496,30060,14024,9129,26908,33528,15102,21930,44582,20986,19938,22214,24858,32026,36442,37110,38334,41338,41986,42578,46298,46410,13874,45374,15006,38818,17774,34478,37634,8710,16782,3682,32566,45533,45120,40610,12588,10508,35849,30353,30357,33913,27944,17020,30754,30481,11248,14436,14436,46729,4,40,56,120,24,40,40,56,35845,830,1134,1478,2006,2018,2494,6010,7594,1994,120,24,4,40,56,120,24,33909,40,40,56,120,24,33909,40,40,1344,14980,9008,45193,19394,7074,17306,21892,45193,4274,24016,7140,7140,24016,32441,13364,26116,18112,36553,36553,2698,15954,38950,10844,9828,6488,12592,5716,12592,5716,1630,9110,46254,1914,11346,5918,46586,14560,12018,2248,18684,31690,31220,38361,38361,856,42809,6876,10848,30334,6876,10848,28421,46617,22600,19112,22600,19112,43953,11604,11604,3334,26184,1576,1544,34250,8470,40870,19773,26088,39710,43273,4392,13608,41321,4392,13608,41321,25690,46673,40514,7068,1800,10976,7252,31628,764,10772,40285,31076,14182,15604,100,5050,5058,2802,772,40842,10112,42272,988,20660,16048,31824,36853,18480,36853,18480,7816,40281,10156,1536,1536,31768,12932,30578,12352,16590,30625,41637,24433,20844,27992,39672,18984,27992,39672,18984,37040,44009,1748,1748,14470,15520,23332,44001,44001,38513,492,8962,13026,22274,38405,39538,41049,33324,16034,37777,33324,37777,21204,2832,44797,19909,39366,20686,47749,35794,39321,29112,39321,29112,41786,47686,38525,42805,47745,47541,33905,29016,47961,29016,47745,33905,38525,42805,47541,47961,28102,29882,30046,31750,42248,12624,46828,17116,20660,12980,20320,44990,25356,39548,37044,18600,22568,28912,47721,5922,24916,32836,32836,24916,15500,28621,30834,15448,28828,31484,39572,42754,47494,31600,24860,14852,30165,30165,17362,24864,32840,22524,24864,32840,22524,38341,46265,46888,22868,22528,46888,22868,22528,11844,11844,10992,11302,560,13320,46796,37068,31008,25468,25468,40277,20004,34721,27012,27012,22000,12080,3816,41074,33782,1944,7454,17770,17774,28894,28918,31046,1664,13380,26960,45529,1560,1106,4514,11218,17846,20126,20142,20146,20154,20170,20190,20198,20206,22554,22562,22578,22602,22626,22638,24918,24942,28942,28970,31094,31098,31110,31142,32998,33002,33014,47306,39026,18890,29746,17748,39833,14936,17748,39833,14936,20804,24868,12052,28176,42152,42152,42341,29968,29968,47681,12944,21616,16004,16004,17968,32298,32478,32617,15832,15832,29020,29332,740,1004,7322,27528,27528,35702,30112,30112,10164,10164,14224,2760,2460,22202,39829,2160,2160,9256,35036,35092,24872,23756,23170,25934,20664,13508,13508,4924,40273,21736,20664,47477,31528,12152,30541,36761,40269,17168,7012,17168,7012,8424,35096,27072,28916,26964,27016,26800,27072,28916,26964,27016,26800,5164,26437,46365,24656,17184,38625,31212,6708,34410,13184,47429,16456,25216,2396,31212,16456,6708,13184,47429,25216,2396,30813,20664,20664,30813,32105,24610,9172,19616,19616,37773,26968,10094,32685,46549,18988,9436,18988,9436,43669,22068,17272,48057,33272,21656,25848,3902,6074,11274,17974,22862,25958,31126,31550,33310,36585,41322,41626,42538,18474,40758,6898,3928,39714,34797,37769,21016,42220,29592,8990,48001,3968,15916,28220,11502,35837,23300,18116,14438,13956,41589,19576,30753,16416,6744,4064,33556,14228,18788,4437,4128,8496,21308,36337,3996,27600,6568,23384,36569,27564,17476,5076,6652,8332,21190,7316,16666,31856,45509,28228,42801,3928,20504,25820,8828,47004,7928,20504,25820,8828,47004,7928,1160,36333,39616,25608,9089,16408,12408,31324,16408,12408,28417,31324,34797,12144,18616,6564,35100,37769,21016,10260,2164,18704,2164,18704,42220,26433,11748,11748,21044,40266,42065,45525,5032,1524,9848,5032,1524,9848,338,28413,41441,29592,1810,44765,29024,22572,29024,22572,5000,45521,21464,48001,3968,24232,16828,27846,5344,4100,5344,4100,8344,15916,24268,25480,30821,13956,31456,4064,21768,14524,8436,33548,21468,21208,33548,21208,21468,12116,16412,45136,3940,25812,18656,19644,19644,18656,16364,23464,6260,29752,5340,29752,6260,5340,24296,23392,16764,23572,33670,23396,13960,18352,29612,28220,35104,19252,9052,34898,4412,38666,26244,35837,23300,20288,20288,15504,45072,15504,45072,4928,4928,10556,18116,8312,18812,47008,36509,17222,22954,42797,46290,33552,21048,25924,45148,23424,29640,33552,25924,29640,21048,45148,23424,8868,32573,10300,6880,4894,8002,9890,13612,34182,38038,33384,28224,31012,3860,31012,3860,12120,12764,47425,47425,12764,22576,22576,39508,39508,14528,5132,24446,41589,19576,35108,32321,12564,37152,30753,29632,10412,21564,31604,29616,2484,23800,31432,8664,35284,31744,8664,27800,35284,31744,3390,16912,42793,40261,10704,30569,30569,16968,45517,43525,42789,16416,6744,3836,2936,33901,33901,45513,12274,42785,18720,16864,10880,10880,8264,41857,5208,33556,14228,17276,18788,6668,4180,6668,4180,4437,12244,36318,41865,15012,19676,31016,20260,20260,15012,19676,31016,21494,908,38913,21012,21012,17472,42781,7381,8496,21308,36337,3996,27600,6568,36569,27564,8604,16976,44533,16976,44533,8604,17476,5076,6652,23384,4128,8332,4036,35493,5476,33140,33532,18708,8988,8988,14184,35212,720,44925,44925,34501,3864,24660,20072,24660,7316,20072,14968,1636,17372,27676,40257,27580,27580,16148,39622,31856,45509,28228,40253,37048,5022,17204,36253,34845,20916,45505,11842,35833,40249,26429,40669,45501,11544,35937,10032,27316,26541,11544,10032,35937,27316,26541,20034,28725,17752,12984,4816,36309,41073,12984,4816,17752,36309,41073,1508,7354,20992,34845,23372,21902,20124,20124,24541,24541,5156,9660,17864,15920,17908,41201,21020,12264,35829,5180,12264,35829,5180,15700,24429,31608,18816,6928,6928,31608,18816,2320,45497,19849,19849,13964,13964,26304,31788,20508,20508,17944,200,9728,594,45493,40989,8268,18248,18248,12046,10664,20160,10664,20160,32956,32956,27520,32790,11284,39138,3428,32988,14668,8984,14668,8984,10376,10100,30826,35454,39178,43981,43981,15768,19436,30116,11192,25456,11848,14858,17868,28116,4780,16188,16188,30114,16600,29756,22836,21368,26804,26804,15306,6748,14784,33122,9392,4590,27076,47189,27320,13616,13616,27320,44605,14412,15894,46726,47806,17756,15464,23576,23576,36278,18620,12484,33276,18620,12484,12322,43690,29872,29872,33276,5144,44938,15072,15072,27080,2632,9988,42777,47024,44210,31810,39117,42773,44850,13930,16292,27364,47353,21244,5376,5376,14592,15318,17702,35825,18248,18248,31909,20884,7966,47313,45489,31958,32313,37765,37765,9922,45485,28698,32101,44425,46006,28000,25272,27996,26884,4856,27844,4312,8832,27948,26534,6004,25272,27996,28000,26884,4856,23868,21916,27844,8832,27948,4312,6004,15948,19857,3096,16916,9564,6590,39201,5952,7888,38526,6076,5759,1903,34478,25508,40901,13808,35841,35841,20684,25310,5174,36226,3736,46394,1876,40241,10416,1272,10416,1272,36754,13808,35841,35841,20684,8972,46177,46177,16464,7334,36138,32449,44333,1900,25310,27280,37954,24425,10996,26972,44889,24800,3078,5718,27132,43293,20164,16500,10580,10636,10580,10636,28032,46193,46193,33897,34841,15836,22092,36273,43990,38933,3668,3668,32414,46645,25048,6280,44513,20778,5588,30645,42530,42769,12342,21762,30869,30869,16296,16296,30064,27,45866,47498,6434,16052,16052,18252,18252,45813,13968,36894,47,20,44,44,39825,20,44,44,20,470,682,954,1274,12378,44,44,19520,15264,31466,10178,1328,24252,2204,24421,24421,7108,13276,39608,12788,41250,36917,36917,8154,18494,16594,27034,25306,9764,9764,25306,13792,13792,39049,33650,4732,40937,38253,38801,31552,38253,1122,2022,7598,9682,31354,5570,13792,40034,38122,13792,23468,25698,40030,28874,35190,799,15608,5022,19034,20,44,44,17680,38309,2676,2676,35222,40233,34817,31610,21362,25004,36382,13280,32805,32805,3480,18820,21568,28120,35821,5224,33262,35262,10488,43725,47241,18824,8020,8020,2592,37114,40229,40229,37236,22800,10950,26220,660,9748,17886,2302,10584,11992,11992,32896,43789,43789,18120,43441,42765,47057,26912,12988,3062,5777,16490,37630,29638,796,796,14942,564,38734,34254,34542,41830,45370,26258,21638,27690,22026,12362,2278,26234,35130,3698,19882,28038,30218,37394,40026,47710,17298,33226,47946,28262,24558,7144,33144,3200,9012,20692,32900,24804,32900,24804,5170,36341,36341,32810,16300,21630,10750,1812,14984,46,34621,27334,29410,4512,12792,12792,4512,2740,42108,28686,32297,32297,35210,33396,45853,19068,23598,30349,38622,708,32525,1708,10708,8440,708,32525,1708,10708,8440,3752,38110,2360,16980,22134,25944,6264,43513,28618,18288,37761,37761,6414,13920,23176,13920,23176,28409,1752,1276,16738,21242,7404,15568,34912,23108,30778,2808,5816,28200,29834,35400,24136,10248,32790,39406,46762,12296,2382,38461,29248,18038,39318,8636,1852,39822,45066,3054,21558,22238,46678,18256,2492,11676,8772,24525,45481,7268,36461,25360,30928,18256,2492,11676,208,24754,21740,21740,4486,13242,17670,22474,22494,34946,39181,8772,24525,17980,2004,17980,2004,9852,45393,13476,24513,24513,11724,3760,24808,4932,8064,6284,8064,4932,6284,34249,34249,45393,1440,5056,16832,5056,11412,1440,16832,36865,6988,36926,44141,32904,30861,30861,28036,31772,28036,31772,40225,21796,15020,12092,33609,1036,1242,12102,30786,31498,32006,32802,36282,39278,40382,44374,46562,47378,47618,47578,36554,34466,38794,44170,46474,39390,9574,11462,12622,18798,21394,21582,21850,28530,32234,33706,36918,39054,42378,42806,44378,44902,44974,19524,26316,24320,17500,46033,46033,35489,35416,19744,13340,12412,11548,9664,22096,20894,41133,12948,15108,12948,15108,3716,22604,25792,47406,31148,37072,31148,37072,2076,18124,31556,18624,7792,10168,11552,28204,11288,26525,11288,26525,7256,19960,16836,16836,2042,7726,9718,11586,15930,20462,29442,18062,13844,379,47554,776,376,376,26888,7498,37008,3372,17684,17684,27324,8488,8608,27324,8488,8608,3424,8960,3420,3424,8960,3420,7260,47197,47197,7196,41253,30622,10038,42200,29928,42200,22858,19388,44678,24882,38369,12436,24204,31632,12436,24204,31632,37108,37108,45056,24140,42297,24080,42164,24494,12884,25276,23030,26714,33894,39066,31304,46920,31304,46920,3414,3422,4570,5914,5934,6022,9398,17938,34445,25120,34445,25120,42184,42184,15704,15704,46089,46089,26152,33974,13648,3272,10494,21312,45477,45477,11514,33428,25596,46892,26677,29280,47382,10034,28056,26156,32533,25160,15222,37902,40918,27264,25160,37124,13246,3456,33328,19818,4788,36070,12628,10736,12628,10736,11680,9382,15060,21472,17822,17826,17838,1432,2940,34901,34901,32097,32097,16494,16506,45254,33889,29628,33889,29628,24996,24996,16964,34237,29140,12282,45473,13972,12912,3124,23668,5928,27184,26808,19620,40,20384,40,20384,26808,19620,17056,12248,12248,40221,1376,4262,20076,11852,10980,15228,42188,12486,43830,8940,19476,23636,17504,11856,19010,32992,14640,32992,14640,38193,15708,12508,47390,25370,23872,1668,3052,22500,26320,1668,3052,22500,6712,28801,16984,28801,28232,27584,27584,9768,39113,1732,29800,29800,20236,19024,24084,17252,2208,21050,30841,30841,31488,42761,38741,3528,15840,22400,24664,36241,15024,37304,31224,30677,42757,15028,1208,28060,9568,3484,9568,3484,15674,40217,10924,14108,13352,27408,30345,37757,38281,18948,8092,19624,18948,8092,19624,35817,42753,35248,35248,3532,42753,24224,24224,27412,8936,20436,42041,43317,42041,43317,31842,11416,38221,46896,8280,31266,45889,45469,45469,36829,47781,46429,34837,26661,30785,36281,46561,40957,47781,34837,46429,40957,26661,30785,36281,46561,2498,1422,13724,7820,8336,14232,14232,16426,1324,8726,10588,18768,17256,29760,32637,1680,29028,4818,22960,29572,13188,24690,3380,18484,36626,22608,23672,21832,37096,39594,22404,5636,47138,3788,20168,36869,3788,20168,36869,20360,41478,41478,28706,15268,29586,8880,4236,8880,23676,2448,25572,39258,11556,11556,40213,37076,30485,42069,12992,596,11560,32305,20584,12992,32305,596,11560,20584,32733,38469,47573,37753,92,4918,4934,4954,16226,30000,40209,19452,10456,44545,37750,30837,30837,12356,30341,13284,2080,39950,42998,2330,30850,25346,1296,26425,26425,14306,37745,42228,42228,18028,37617,37617,24020,43897,24577,34485,35485,34361,12512,9992,43749,28920,33512,18952,16720,18952,16720,36190,41197,39684,39684,18128,11484,35042,16368,6968,3100,3208,10208,23272,21970,40942,21476,42749,42749,12888,11488,28706,32093,19368,26812,40205,39382,42745,11632,10640,19368,26812,42745,34533,5628,2040,14112,22448,5628,14112,2040,22448,40205,11632,10640,23344,23344,23728,23940,36,152,152,152,152,206,2240,18156,6776,37741,37737,37733,17120,33605,33605,14866,24240,7369,7369,24272,25000,25142,37729,30846,38857,47746,41901,42586,3012,1808,3012,1808,9996,21520,21896,21896,40306,2408,39720,25852,2364,7374,2364,44958,30337,3972,3972,25856,12440,7676,43233,23164,46225,42204,47421,42204,23876,38170,16304,34976,5062,5066,8238,10082,17620,25182,35216,27416,20682,32022,40022,5426,6180,33886,34494,35388,47406,44897,8444,40201,86,35901,20682,35481,18896,27848,42741,41782,42574,45190,33881,39062,43486,43933,46565,46565,7060,7345,45465,7584,35813,35813,3172,35666,23586,18900,6042,7378,9670,15046,21102,34746,38274,45386,35378,9590,14494,39802,8686,25506,22582,13133,13133,2974,30161,39161,38129,27920,542,20832,33877,38849,1488,5456,25650,11564,30157,26722,13796,20302,41917,46341,26641,44793,25306,44617,26721,46341,26641,44793,44617,26721,34197,30932,17060,5292,29032,24256,42337,15126,34758,45164,41154,124,5761,18562,5760,5760,10054,25474,42702,28653,28653,36610,32722,27084,27084,37052,29728,18160,28405,29644,15772,5532,45989,1340,13796,17688,33092,28773,21026,5118,43062,44338,4972,4972,7220,7220,29336,1908,1908,42406,26594,38473,37725,40197,13826,13830,18250,32944,32944,14598,26242,12866,10252,10252,30617,6140,13826,13830,18250,40997,30333,34861,30329,40997,30333,30329,30505,34861,26549,32549,21128,43997,39257,39257,38545,38545,282,14440,13924,39386,43449,22612,19580,13982,8538,34782,768,14724,23880,23880,16768,13106,44577,47569,38534,14416,19726,40018,15032,4268,14946,32362,21524,46013,35420,16308,30124,30124,17292,4632,21212,4342,24668,20482,25218,27318,29378,33118,396,9694,8140,8140,37405,24417,39382,11096,13652,11096,13652,2812,2812,29944,36358,9094,3446,10212,47641,11100,22616,22616,11100,47741,37390,31905,31905,31901,39817,32429,4316,17480,11816,22333,27464,28581,37862,30202,41545,6328,40929,46956,44630,27924,7680,1907,27552,39628,6196,40193,35809,18032,18292,6624,6914,23746,33378,23726,24760,15321,33638,40189,25472,9594,25472,30325,5348,9194,24710,28814,38229,38229,27420,33196,31080,13101,26602,40186,32421,45461,21388,23312,25576,15176,35364,25576,31584,23312,21388,4116,36845,10526,22330,19296,41877,8254,42750,35194,45905,47542,21428,33220,33220,20668,20668,37248,33873,19480,22100,21316,36213,27756,372,17208,8414,42737,2060,42737,2060,8316,38321,28326,45130,28678,24972,25740,31906,26236,34980,45032,31184,28401,13306,33601,33601,11888,4636,38145,42746,42913,11142,13192,30936,13192,30936,26816,38806,39166,42734,1586,8982,13728,13728,32265,34940,40681,29340,29344,29340,29344,17006,29906,42729,4946,44413,290,29764,2542,26820,140,1905,47814,1904,1904,1904,1904,1904,1904,39121,2914,19862,240,33890,40054,12148,8430,2680,184,1909,1908,1908,20588,20588,19028,19584,39002,21880,12552,44094,2008,4792,2008,4792,2168,37721,37721,12468,33462,18904,23680,28084,19204,44701,35408,18800,18904,31572,21132,24489,24489,43633,43633,41821,41821,11186,4640,4640,29436,29436,28832,35805,12532,5696,5696,23640,47925,47925,14888,14892,14888,14892,18410,23428,23760,23428,23760,19082,16420,41526,39037,28397,18648,17484,23944,17084,7064,36721,39281,35308,35308,22504,21920,21744,31748,31748,23684,23684,20836,20836,9260,26702,44637,37717,38429,22452,30741,30741,20440,24413,24413,35802,34984,34984,15988,25312,16016,13698,42242,6442,8190,10026,16354,232,23216,23216,11652,11652,42721,42725,21320,11568,45074,36753,34770,43473,42453,30321,39021,4098,8872,35797,46569,27136,41802,16664,32561,35797,46569,40985,27136,8872,16664,32561,47861,11568,12176,9688,18604,36753,42453,5206,30321,39021,34689,41913,43729,21620,34897,36277,21620,43729,34897,36277,6936,42717,37438,38765,40181,44913,25052,16344,32329,25052,32329,16344,15924,44433,2516,18356,46245,46245,17760,40654,34601,30317,44025,39401,20388,3672,19821,39401,19118,41285,5010,6498,8954,9542,10238,22222,24409,29590,33906,34206,34382,36934,38542,38998,41946,42642,46525,47169,44561,41549,32569,28453,41481,30745,32457,35793,30833,41781,4068,34578,39245,45457,38353,44561,41549,30745,45457,32569,28453,41481,30833,4068,39245,35789,32457,35793,41781,30334,17088,2836,43473,18792,22828,3345,34765,34765,25124,13288,15728,31812,19897,19897,862,3670,4850,4854,4874,6318,6334,8066,9910,11870,18406,32154,34218,37634,40614,36165,15341,19885,34713,47237,47565,2420,22872,28605,22349,33885,26637,16472,26601,16472,2420,22872,28605,22349,33885,41801,41801,26637,33096,26601,42869,24585,4936,4936,36921,46972,47349,23704,25678,40177,31882,37074,46002,2878,12130,16430,19810,15934,33162,618,16442,30110,8614,25798,8760,41473,23496,14420,47857,36937,47853,28976,47857,47853,39764,33869,12848,4008,8508,34865,12848,4008,8508,34865,22052,30769,36937,12224,34649,34649,7426,9206,13254,15406,16854,17602,20066,22426,19238,18728,18518,44970,14942,23024,37713,47269,47269,32690,28393,3874,28350,42570,14946,28354,13350,40173,23214,29394,43254,26421,25220,5868,24920,28088,31200,35340,21480,37292,37709,16772,25220,45140,23884,40169,45358,12632,46434,26421,5868,18736,24920,10364,16960,37705,17478,31576,23888,25948,7128,41469,46900,29716,29596,1600,21248,14444,36617,14464,3490,5078,8946,19502,24126,24970,25162,28762,30634,32930,37626,39206,41054,41146,41534,42566,43918,44158,44642,44770,45194,31646,21666,31758,34686,20790,33762,3582,23982,3794,25462,7150,9906,9962,12670,25674,12598,12690,13930,17702,20778,18494,47554,13106,40906,27614,41766,21334,2134,45366,19982,45810,42562,4158,14066,33758,36858,6694,24610,28669,31950,36746,37922,47233,25224,47229,20740,11820,18164,8272,38237,18194,2596,21980,16476,8040,47133,15612,47685,5168,23028,15892,40165,20592,14288,3632,22696,29492,34077,20944,46317,17464,25224,34077,5168,45453,47229,18164,8040,20740,11820,8272,38237,47133,3632,22696,36593,23028,2596,21980,16476,15612,42713,16372,15892,40165,20592,14288,29492,20944,46317,17464,45450,10328,24538,24976,11634,16624,8532,16624,8532,8764,29168,37156,32089,45004,43857,40161,38509,42709,40877,24324,8576,24405,20512,20512,13196,26790,32293,32293,23228,9774,38362,1088,11126,46806,34457,40846,3036,28586,30734,41834,36882,38746,39552,32554,47417,5820,15670,28389,28389,39552,47417,5820,43905,21860,21860,13868,29810,5732,4870,18608,22532,11104,28385,22532,11104,28385,39472,5732,1128,1216,4940,4940,30725,41697,41697,30153,23316,44321,1924,28980,28980,2104,6386,2104,6288,6288,17854,40809,29576,24812,38889,12796,12446,285,328,26446,284,284,284,26410,44249,16206,36134,26916,29630,284,13200,28256,9125,41774,16840,31897,36145,37701,6144,27624,3160,46773,46773,324,3850,20970,33770,33865,5738,6618,47561,38781,12192,26417,46541,18974,41365,43369,40906,20632,26413,17984,46085,22408,27328,32405,7796,45246,7272,29450,44474,23732,44306,45945,41025,12472,39813,35412,26474,24260,23968,38729,39125,47141,47141,39125,26617,42705,37374,27928,14974,26114,19300,12712,29464,44297,27204,47917,10852,29132,5763,155,7347,6210,6402,6518,11598,17598,17646,18206,20150,20162,20470,20514,20606,20642,22446,22978,23222,24662,26958,29390,31330,37990,43882,47122,38861,30873,30873,38861,13292,16312,18672,4984,40157,41382,34122,12316,34305,40153,40154,44029,8736,1228,40153,47701,18804,5684,23432,38609,43297,39402,14644,8468,40869,16588,16592,25796,30733,5080,37697,7824,29676,27556,35264,28092,43305,10940,36554,5684,47701,18804,23432,30733,37697,45116,38609,43297,25860,14644,30314,2308,8468,40869,16588,16592,25796,9121,21688,5080,21508,7824,29676,27556,28092,35264,43305,10940,17988,36933,36933,6008,6008,27208,27208,20392,20044,44277,30309,44277,30309,36373,32085,4468,11792,11792,15844,43301,15076,41526,11928,4962,9974,16238,16258,18458,20826,30606,40149,42701,14160,42701,14160,16604,26268,5698,33861,33861,3164,3084,3084,20908,37228,5528,12768,12768,10460,41069,20220,4072,4072,8348,40909,16844,14896,23818,19556,16920,74,26546,26566,35698,36742,14374,38262,8226,31618,9910,22536,15848,15848,24402,14060,12096,47225,34226,8388,24672,32485,12640,32996,16056,32996,9238,17692,47413,440,956,956,1684,27124,11572,20636,36158,37324,9672,20586,41949,12952,11678,37160,47557,47557,2924,16216,36978,47985,11108,11220,43865,20950,22309,2180,43854,39584,47985,11108,15822,16724,42030,46178,47614,6308,24401,44037,40145,46557,46685,44441,32081,46121,40825,6612,33853,44977,33858,19893,35785,19813,45969,24533,38845,26409,39704,11340,20444,36893,27332,18036,44377,10036,43829,32361,6332,30865,42909,32077,43601,30553,41337,3696,3488,22357,39353,30305,9386,35781,15732,33849,40825,35785,19813,44037,30865,40145,46557,35781,46121,20848,6612,33853,3330,1712,1712,18456,18456,39512,19893,4000,11208,44441,15552,46685,33849,10036,1624,32081,44977,38845,20444,36893,6332,39353,43829,45969,24533,26409,39704,34497,15732,11340,16728,38709,21168,11892,42697,6308,24401,27332,18036,32378,44377,8180,32361,41277,7684,34769,34769,42909,32077,17534,45445,45445,43601,30553,41337,3696,3488,22357,47737,20172,30305,44429,41609,41609,6148,27112,29036,15952,28765,4449,40141,44253,41318,33845,13620,3984,27140,9572,9572,15952,7716,34357,34357,41506,6584,11220,43865,14384,38921,22072,33000,23472,3636,22072,33000,23472,3636,24924,26370,10496,10496,8400,30866,41461,18772,6596,35777,3236,780,7222,7226,9440,29116,44869,24397,24397,16316,37693,26405,26405,45977,7554,17804,20516,24676,20748,20748,24369,24369,684,6812,47221,27540,6812,47221,27540,23972,46689,37689,27158,6738,11050,15166,24361,34770,42946,38637,12160,13432,384,10616,33841,3196,30301,28381,24393,2644,15894,19809,3828,5526,1888,3304,40969,15046,38273,19805,4964,1856,15656,2768,12160,27484,16944,13432,384,10616,33841,38637,3196,30301,3884,31240,28381,24393,1548,8054,3800,2644,12864,12864,19809,3828,46222,3304,38273,40969,1888,19805,11000,4964,1856,15656,11256,2768,24168,38825,16418,6746,17260,30297,44537,9117,29512,104,18392,43617,12038,29680,23500,23500,20672,29236,18992,30293,28856,496,14714,31938,2876,19810,2876,30594,43926,18870,21254,13976,13976,9900,7892,7892,8216,24501,10000,28377,33837,33837,33280,33280,39433,20596,20596,43265,34465,34465,2440,42005,45805,32274,17534,17280,42689,40701,41893,7588,40925,1010,39342,7588,40925,33004,13656,16152,33004,3418,39169,9276,9276,17212,11896,348,37685,8144,6012,8144,6012,13800,9576,14116,13800,36837,45909,40137,37056,42974,26824,29456,8780,8780,18996,13660,36964,17624,17316,9916,30465,30465,36968,28860,22412,31152,26828,47329,42685,31560,13512,36657,34470,7224,14532,21172,47901,13512,36657,31560,7224,14532,47901,40646,12838,28373,28373,21172,21176,46173,30613,48025,48025,30940,34553,26370,116,4974,35986,36673,37762,25424,47270,19838,46113,34693,46697,44697,28677,17696,13800,13800,25424,46113,44697,34693,46610,6912,12416,6912,12416,46697,28757,40133,46469,46717,28677,44065,17696,8408,8408,15080,17320,42128,47849,47849,24960,32789,32789,30458,9850,20852,27588,11426,7864,8304,9784,29468,18040,2138,17832,2720,7592,7592,29370,31204,47929,47929,46577,17376,11952,28208,34561,7514,30104,27544,22876,19700,19700,35290,37224,47053,38565,27508,24960,20448,21180,9580,5468,5468,42681,33602,13570,16104,46201,25864,29468,32073,7720,25800,20742,47653,31020,44949,25744,12032,25744,12032,19588,45606,9800,9800,4614,6178,35174,45789,14782,14534,2274,44618,17764,26976,22930,4332,4332,5250,39153,4022,46001,34638,46001,22249,22249,3988,10760,29648,4066,5312,31686,32382,34141,36909,36925,34141,36909,36925,25386,15357,43437,42176,32069,32069,25056,8242,38786,43666,23480,38829,43461,6152,25164,6152,25164,37196,5758,37196,45441,36785,39093,39093,45144,42333,31024,287,1911,42677,15326,13664,30521,13664,30521,38413,986,1402,1762,4422,14642,19126,19142,21490,25910,25926,23548,5346,38685,41121,32269,33833,32269,7208,13093,34605,25428,5416,20396,2434,28369,152,43373,28369,152,43373,17549,33829,33829,42693,22804,13810,28040,1756,41969,13095,3331,34505,18956,27804,22317,43730,43837,43837,34916,1688,42673,39556,37681,35773,19564,19564,35998,22620,35456,33536,35456,33536,11148,1604,11224,32746,37677,3622,35929,39289,39289,960,37673,6344,33825,6344,33825,532,4348,532,47217,32844,20176,3764,32661,36421,36621,43781,46277,3764,9101,39809,32661,36421,36621,43781,46277,17534,46597,37669,32065,5872,24680,47505,18960,23040,25280,4860,32860,7932,4860,32860,7932,41189,7724,7724,38034,14238,25206,26698,35694,40014,16506,12922,10794,7828,45437,31322,23112,34145,34145,34289,5460,7112,4504,24024,11684,20996,20996,15000,23364,25556,34725,4280,32562,13222,1896,1896,12860,27586,14120,47117,524,28282,5732,5732,16868,16886,27790,34394,25290,154,38329,26401,5600,32622,40958,34697,47213,44021,44021,37665,44965,44965,45433,47325,47325,36201,25036,25036,22772,5604,41818,3770,41934,7688,22880,31208,47610,19720,1112,23806,23736,33722,10228,10228,12636,25952,44022,13804,13804,24562,46832,32061,24505,24505,13804,42669,13804,42669,35196,11684,30289,30289,4284,20610,8232,31436,16848,132,28430,31440,32394,28717,36946,23532,43285,43285,28212,30674,18210,33148,1094,42106,10788,26517,10004,26517,10004,19964,33278,6816,2148,3830,4532,24764,7936,7936,40129,25228,41753,14142,40125,23044,20112,18396,1915,7132,2908,112,1912,1912,128,46018,1912,1912,112,5036,128,8958,24601,36533,42665,23552,28004,8148,13668,30285,40121,30285,40121,41389,13032,5082,26397,1332,20750,45274,47126,1182,3782,5090,34286,37850,39009,8278,39009,6224,42633,27530,26374,4864,3460,25432,42661,36470,46558,46213,46213,35252,41038,19412,38993,20520,34829,34829,43494,11196,32057,30281,27020,27020,16192,16192,44737,37661,35184,3536,33036,39634,25008,45064,39588,45064,39588,48070,33034,600,19328,35477,35477,28365,29136,5240,16668,2416,30277,46800,10952,29040,36669,10520,1380,5886,36353,13392,13392,20600,10886,23644,5746,45961,34281,39029,4868,4868,4292,648,23068,23068,24816,41237,6628,5244,19132,5244,19132,6628,46029,31444,41382,15300,30669,47845,43697,47841,45008,196,3333,3332,3332,3332,3332,26614,44177,33558,36790,6470,14276,23290,40117,35769,13808,8220,34821,40721,13808,27628,40113,46670,19528,19528,8284,8284,27536,20264,35769,43565,40117,24116,4208,4208,24116,8220,34821,40721,33822,40109,30697,38838,29442,17533,12516,45429,42657,31612,21572,42653,42653,14628,25284,13732,31356,25284,13732,31356,42649,17533,20976,12516,12136,34862,35765,27568,27568,10332,1610,3212,42645,34277,8526,40105,14314,45036,6224,5574,34709,40673,11112,2664,13356,6516,27268,47733,2664,6516,27268,44609,22416,13356,46205,20180,1928,20180,1928,29528,29528,9708,9708,11112,15392,41633,41497,41057,3360,15956,18208,3360,18208,15956,33008,19968,45425,47733,15349,30972,16320,16320,14688,8184,13630,15282,15830,16286,26286,36042,1068,1068,43978,8156,8156,29804,23436,46417,568,18332,18332,6184,6184,37801,37801,34825,13914,13450,7056,46681,46681,42910,3270,37450,15303,3335,33817,11796,36914,47529,45040,46904,15420,44689,38365,44689,38365,32948,13204,38917,8964,7768,9488,9488,7596,15928,29376,15928,29376,7596,30649,31084,14230,19334,15468,31028,13922,14958,24876,25656,20084,42174,27764,31564,19972,39728,26357,33292,42132,45150,14448,46976,20184,14788,32797,45421,25644,21372,10948,2972,42240,23212,5248,18584,27680,16924,29828,25632,27604,37184,16776,15204,14156,20080,19972,39728,27760,42132,24876,25656,6892,20084,46976,14448,27764,31564,26357,33292,21372,10948,2972,37300,18660,31676,42156,17768,31676,42156,17768,19152,9676,37252,21324,10316,20184,14788,32797,25560,12800,45421,26188,25644,21704,12328,19088,25824,21576,29684,17136,42240,5352,23212,43393,5248,6860,21376,27660,18584,27680,16924,29828,25632,23740,6780,28425,23484,23484,28425,31752,27604,26980,21432,5216,37184,40101,24028,31088,27144,13296,27828,37657,44117,8854,8836,28008,8836,28008,32373,43533,32934,39516,41393,31516,39576,37112,44373,35040,19136,20116,27164,26192,26192,39516,41393,27164,31516,39576,37112,44373,35040,19136,20116,6290,43542,26606,27238,36694,38254,42558,46134,47514,43642,15166,40097,9492,20088,32908,35761,41381,41381,24820,23072,23072,6156,6156,22808,12556,19392,41281,41281,12556,9732,19392,26665,38189,11576,38189,20074,22546,26966,11576,21328,15132,7028,7028,36425,23976,8784,21642,29380,11492,29240,26613,26613,41241,26518,27632,37698,42641,47012,47012,42641,24964,10006,41610,17628,12004,0,280,8,8,60,0,1646,5230,6706,16622,26638,31502,280,8,44958,8,60,280,8,2482,8290,8986,12070,16390,47222,33813,33308,11168,33308,11168,27336,8,43357,30004,37722,13736,3958,8490,10274,10298,10306,10314,12250,14370,14378,18790,18818,21106,23450,23474,25582,27614,29690,35690,42234,47398,9141,13208,2716,20962,2028,9141,13208,2716,2028,43721,45417,11964,11964,60,10956,280,0,280,8,8,60,36150,41085,41085,280,8,8,23116,9232,60,8884,24581,24581,8,36705,30681,30681,8,40093,60,7562,36217,11752,32078,3640,4736,40773,38897,44393,40089,43213,32341,22964,16060,16060,13044,37654,41817,41817,43941,38693,1077,3732,33200,1077,3732,38693,18488,33200,6716,34673,38433,7896,21924,15232,43841,34920,9320,7896,33100,21924,15232,43841,34920,33809,6200,14208,35665,35665,27272,39249,43801,44325,35757,9320,46166,46952,17632,28864,35753,25364,25364,33204,26224,36972,32497,3612,9506,15337,25486,26610,36489,42637,38417,3176,29384,9496,47020,14102,12496,33805,27728,12660,36629,32238,4438,37288,1724,19256,23780,19256,1724,23780,43469,30273,1220,20188,11041,1220,20188,11041,24018,8112,2452,18628,39476,24824,362,24365,9097,6292,9097,6292,38366,47185,13384,43474,9176,36886,23892,25128,43909,25128,23892,28693,25532,23764,14692,17024,12420,1738,34337,36537,37649,30950,3744,29516,26832,32053,45753,24740,38957,2628,29144,24589,4102,5956,7552,7552,45761,6204,16108,44945,20724,18336,20724,20760,8952,20760,8952,8326,840,28361,18336,15782,25232,14578,16874,45350,11496,36898,23476,612,16250,14792,9952,40085,824,13566,2764,44389,20570,15396,2858,14214,2792,46182,14124,7728,26836,5464,34988,33208,33208,6632,30242,21338,46313,23954,28769,28124,48005,27424,36206,14696,30314,7826,3808,39390,38977,2368,27732,18864,25956,1760,25956,1760,41282,12386,2252,2214,25166,47837,8126,11580,11580,36349,11668,36030,43374,45922,47342,44761,44761,3950,3974,12262,12266,21070,23442,23446,27602,29658,33282,35830,44873,23426,29670,29674,33266,35286,39726,40378,41466,42230,32218,36525,2106,6386,31536,9956,41213,47157,2468,44365,44365,8492,26324,39756,4906,21928,21928,18512,39708,39708,6158,13344,33028,22664,32397,35128,39592,13348,48069,33032,9284,35745,2746,22301,32257,42629,10048,32713,30068,6492,29212,4104,33012,32713,10048,30068,6492,29212,4104,33012,14728,21692,23232,37012,17636,28836,25388,29876,11212,31032,13672,39520,31032,13672,5536,5442,5426,6994,8710,12578,16978,542,19000,19158,30944,17416,30944,17416,39329,180,3328,3328,3328,3328,39520,33693,33801,34529,35741,35741,8024,45012,37401,6992,13694,33797,6992,33797,8222,22540,40166,35718,39081,20538,26098,38854,39141,31414,35737,30149,30149,38477,35733,31492,46669,46669,33793,33793,45012,11756,17860,35348,28924,4740,13812,13812,34822,2120,2120,40081,23430,13436,15172,11152,13812,13812,19560,30269,2532,13258,41077,41698,26393,7626,8418,26522,41518,24034,11218,12366,32049,10592,23032,29768,2342,5526,34386,27684,46804,46804,27684,3676,7348,34773,2556,11004,22104,43505,11037,12058,28513,36221,20968,8912,8912,20968,17561,25636,46908,36401,15306,40077,34773,8688,8688,27972,13516,19976,31396,24828,42329,15092,9146,34274,44805,25494,34026,24120,29246,40001,41725,44238,5608,29948,6500,28345,19264,17420,33016,4040,32473,4272,19140,14204,5324,22322,28341,15476,32013,34189,36637,6038,35392,21748,27344,21780,41249,39993,25660,9188,3584,1696,4314,31464,29070,20366,21390,21734,23798,36561,36793,38893,19308,39145,40633,40865,30249,21264,19748,21136,38401,42537,40265,26473,550,3050,4130,5378,22350,23422,33342,35669,36265,37601,16676,14948,39413,12368,27692,27736,30245,21588,35372,47049,4388,12424,27348,21760,33460,6384,20948,10304,27696,12084,32469,5738,20754,28517,39989,44529,44657,44709,45897,16112,17508,39017,41770,46725,27098,46301,1280,4428,41805,11128,3206,15333,19138,19898,26585,27066,33478,33749,36605,36653,38813,40570,42533,44665,2312,41569,21808,39197,39150,18844,36321,39985,8768,38257,29724,4024,16856,43805,45361,32558,45413,43217,42454,7622,28701,34650,34717,35742,36522,38397,32045,10380,13360,25060,25996,27954,24328,42013,18212,23236,27542,45409,39524,12476,45128,6208,620,21624,12056,9180,32774,41845,45405,24276,43298,47333,8498,32697,33789,34333,34473,42625,44825,46757,3644,22700,14972,33296,43409,39740,42325,2068,26573,20718,26685,42621,29284,39005,9018,25868,13020,13816,8168,32041,33546,42617,3337,11116,26353,18586,21000,2912,19176,35729,37645,1816,37562,38077,44585,40050,46250,23904,16232,19304,36901,8920,32418,14672,3980,6996,8236,41265,21580,23804,18260,18260,13344,10764,46401,4012,8612,31328,32557,31873,38965,10936,40073,41797,44853,40069,43209,32848,15616,6016,17192,38497,8500,29912,39805,27868,19680,10124,20098,35681,26036,18168,26056,18260,29044,39234,8078,35677,41677,45929,3896,40005,5624,10528,25700,38597,36834,3378,28781,5860,27340,32912,6408,20604,38441,12664,19032,33028,28840,24962,33593,23908,26092,16758,860,8704,32729,37637,40065,43889,8740,1132,21628,18840,22341,45401,28526,8172,37878,1906,37593,41961,43673,6896,5380,534,16220,39977,41557,37316,16546,35473,8512,19116,17188,38674,1890,3308,40945,39109,546,12720,28265,28277,35352,41553,43705,33332,16928,46481,5754,40061,45397,46037,34229,34557,33785,14700,24514,26574,27386,27682,35725,41233,47409,13676,2992,6752,29880,5060,38277,27386,11029,12724,4420,22842,5960,32302,44961,17064,38642,41717,8888,37397,8028,40057,16516,38773,19628,5560,32033,45394,27524,26713,29932,45801,46517,28793,1906,9184,12804,33781,41173,7320,10264,47173,13820,11608,5316,39590,8510,34866,47129,17640,20008,6058,10642,15852,7610,9618,15578,20594,21310,28633,32029,32289,38385,38701,42317,42321,44145,33080,44417,45389,43989,23768,18224,34932,13212,6672,12124,27570,3306,4090,14938,19854,26986,31893,33777,40781,43621,44549,44757,21632,3556,8096,42613,15400,692,3104,7600,14424,35721,22968,23828,14468,22624,14856,6412,4944,40053,8188,6496,10884,35717,5300,45048,32273,24684,314,3742,4230,5814,8834,13606,16926,17550,19602,23314,28274,32769,34138,35713,36230,36338,39522,39910,40045,40981,41629,42609,44265,46050,47361,47209,9584,3998,18216,23048,13896,2400,29884,7116,31680,9832,14428,39736,40693,1516,5676,8152,45385,38533,1584,12444,2432,1736,27602,32773,40049,9076,4120,9113,23414,2928,20524,38926,45381,828,44973,25908,25904,1224,35709,22502,5422,17574,24357,30265,32490,41989,42605,47193,7084,34469,1692,10900,7976,32017,6380,3932,33773,286,6570,13216,23348,26454,30801,20784,4320,17448,12448,25668,21108,5040,23984,46766,20932,38886,42313,34641,27102,1184,15180,23252,40041,45262,47697,41709,13824,15317,13824,14472,30489,42601,16732,11688,2174,4433,11062,16814,17124,29678,38553,42597,43602,45206,46485,47181,47833,38249,27932,14216,20736,20888,18908,22704,38109,18796,36897,11688,14796,12716,26694,37434,20980,16650,22269,26681,27950,33218,41881,42549,43429,43590,44073,44269,46273,45134,10776,4872,46677,21260,8788,27668,41693,27642,45881,15706,21660,23580,16852,22664,4016,18632,27558,33769,6616,6322,8702,30554,30838,35194,36293,41370,42593,43629,45981,19396,7032,25928,14476,8552,3056,24569,39878,40953,40970,35673,8916,4536,31332,21446,24530,26389,27234,28486,29830,37613,37618,37766,39997,44097,44114,44410,44749,45757,47265,19801,28593,43257,1252,4076,10668,42034,32009,21812,41897,46041,45893,16672,45185,19592,19092,30710,42545,7152,16324,19797,24280,30044,3900,41625,33649,30777,46678,12100,32005,38997,45357,47341,2744,44953,24621,37609,23386,42541,44045,43010,15896,2996,14564,26096,2976,36570,38422,40037,41577,47509,11222,13828,20676,4726,8074,18014,19846,20138,21422,22894,27566,30261,33597,34517,39377,40722,42402,43594,44745,45377,47205,27872,27024,34354,35705,20676,24597,33765,2684,42589,30253,26840,9802,30257,18228,39781,23900,35701,31360,3700,25872,36137,42585,13828,10524,44305,6468,39149,23556,41009,7772,42293,42581,13004,21864,34565,10420,11932,24880,5420,5356,27832,43761,32397,38713,4472,13244,28357,29772,19372,25748,21596,19648,36141,5116,31412,1932,19938,22213,24858,32026,36441,37110,38333,41338,41985,42577,46297,46409,13872,45373,15004,38817,17772,34477,37633,8708,16780,3680,32565,1628,9109,32477,15304,40033,25696,40029,28872,35188,3060,16490,37629,38733,34254,34541,41829,45369,26256,21636,27688,22024,12360,2276,26234,35128,3698,19881,28038,30217,37393,40025,47710,17296,33224,47945,28260,24557,10748,7496,10492,11512,15220,37901,12280,47389,25368,39592,28705,44957,20680,32021,40021,5424,47405,20680,42573,45189,35666,23584,6042,7377,9668,15046,21102,34745,38274,35376,9588,14492,39801,8684,25504,22580,19726,40017,9592,18516,44969,14940,32689,3874,28349,42569,14944,28353,13348,17478,3490,5078,8946,19502,24126,24970,25162,28761,30633,32930,37625,39206,41053,41145,41533,42565,43917,44158,44641,44769,45194,31644,21664,31756,34685,20788,33761,3580,23980,3792,25460,7148,9904,9960,12668,25672,12596,12688,13928,17700,20776,18492,47553,13105,40905,27614,41765,21332,2134,45365,19980,45809,42561,4156,14064,33757,36857,29808,26565,35697,36742,14372,38261,8224,31616,9908,36976,12036,30594,43925,18868,21252,4020,31684,8240,38785,43665,14238,25206,26698,35693,40013,16504,12920,32562,13220,48069,33032,19332,43541,26605,27238,36693,38254,42557,46133,47513,15164,35689,47397,20960,30241,21336,41282,41465,7626,8418,26521,41517,24032,11216,12364,2340,34385,6654,37621,40009,9105,29048,17644,5320,32954,35685,10052,11124,37597,46761,17428,2334,21584,3832,732,42553,41813,20328,25186,12072,17068,21256,23948,43401,19260,7324,9302,37585,11290,14290,19806,21150,25634,26526,30382,32761,48033,23988,22724,11200,28493,16176,10780,32261,19632,5900,15556,10792,22544,21640,47000,18964,9500,43685,3684,5430,10368,33745,10864,21752,48021,35661,35657,26657,10856,5572,29532,47830,32509,37438,9768,8018,18432,39981,28337,19072,42529,5360,34873,45353,16536,4876,22173,46221,43753,7156,17304,35266,29074,28641,34313,9284,8372,31742,32641,19268,44101,16872,45349,18430,42525,39013,8580,7806,8334,13056,33741,35866,37581,38529,39973,42254,18376,12736,36493,10512,20856,19312,11800,36345,2380,14376,3240,23256,33737,42521,16628,6020,31774,32001,15480,22076,38117,24566,38613,38881,23168,9680,17573,47153,6336,11420,29388,41406,21528,45413,43217,28701,34717,38397,13360,32045,10380,25060,25996,24328,42013,18212,23236,45409,39524,12476,620,45128,6208,21624,12056,9180,41845,45405,24276,47333,32697,33789,34333,34473,42625,44825,46757,22700,43409,3644,14972,33296,39740,42325,2068,26573,26685,42621,25868,13020,13816,8168,32041,42617,3337,11116,26353,21000,2912,19176,35729,37645,1816,38077,44585,3980,6996,8236,41265,21580,23804,10764,46401,4012,8612,31328,32557,31873,38965,10936,40073,41797,40069,43209,6016,32848,15616,17192,29912,39805,27868,19680,10124,29044,23578,9740,28781,27340,5860,32912,6408,20604,38441,12664,19032,41621,28840,17324,9740,37641,8704,860,32729,37637,40065,43889,8740,21628,1132,18840,22341,45401,8172,32333,6296,46002,288,288,40061,45397,46037,34229,34557,33785,14700,35725,41233,47409,2992,6752,13676,29880,5060,38277,11029,12724,4420,5960,44961,17064,41717,8888,37397,8028,19628,40057,32033,27524,26713,29932,45801,10374,28793,9184,12804,13300,15472,33781,41173,11120,7320,10264,47173,13820,11608,5316,17640,47129,20008,15852,28633,32029,32289,38385,38701,42317,42321,44145,23768,18224,45389,43989,33080,44417,34932,20296,13212,6672,12124,23896,44985,44985,31893,33777,40781,43621,44549,44757,692,21632,14424,32273,3556,15400,10884,4944,5300,35721,22968,6412,40053,6496,8096,42613,35717,3104,14468,23828,22624,14856,8188,45048,7600,24684,32769,35713,40045,40981,41629,42609,44265,47361,8152,12444,9113,9584,47209,23048,13896,31680,40693,45385,7116,9832,14428,18216,2400,29884,5676,1584,2432,39736,1516,38533,1736,32773,40049,9076,4120,2928,45381,25904,25908,828,44973,1224,35709,24357,30265,41989,42605,47193,7084,34469,1692,3932,33773,13216,23348,30801,21108,4320,17448,12448,25668,20784,8622,14622,16930,47006,47014,11760,34641,1184,15180,23252,40041,47697,41709,13824,15317,14472,30489,42601,16732,4433,17124,38553,42597,46485,47181,47833,22704,27932,14796,36897,11688,20736,38249,14216,38109,20888,18908,18796,12716,8788,27668,7328,41693,45881,21660,16852,23580,4016,18632,33769,6616,36293,42593,43629,45981,7032,19396,14476,8552,3056,25928,40037,30261,33597,34517,39377,44745,45377,47205,30257,27024,42585,21864,24597,2684,26840,27872,18228,36137,33765,31360,41009,39781,42589,23900,3700,11932,35705,20676,30253,35701,13828,10524,6468,13004,34565,44305,23556,39149,7772,42293,42581,25872,10420,5420,24880,5356,27832,43761,38713,4472,13244,28357,36141,19372,25748,31412,21596,29772,19648,5116,1932,22213,36441,38333,41985,42577,46297,46409,13872,3680,34477,15004,37633,16780,38817,45373,17772,8708,32565,1628,9109,40033,25696,40029,7776,7776,28872,35188,5408,5408,3060,37629,38733,8744,34541,41829,45369,21636,27688,22024,26256,2276,12360,19881,30217,37393,40025,24557,47945,17296,33224,28260,5302,14474,21470,25702,25906,26178,27842,28074,28078,28082,29874,12338,16706,18906,21174,21418,23558,28094,37318,12326,18870,19114,24118,20680,32021,40021,5424,47405,42573,45189,7377,9668,34745,35376,14492,39801,9588,8684,25504,22580,40017,9592,18516,32689,44969,14940,28353,28349,42569,14944,28761,30633,37625,41053,41145,41533,42565,43917,44641,44769,18492,21332,12688,13105,21664,31756,34685,33761,7148,20788,23980,9904,13928,47553,31644,3580,3792,25460,25672,9960,12668,12596,45365,42561,33757,36857,17700,20776,40905,41765,45809,19980,4156,14064,29808,26565,35697,14372,8224,9908,38261,31616,36976,12036,43925,18868,21252,4020,31684,8240,38785,43665,35693,16504,40013,12920,13220,584,19332,43541,26605,36693,42557,46133,47513,15164,35689,47397,20960,21336,41465,26521,41517,24032,11216,12364,2340,34385,37621,40009,9105,5320,29048,17644,35685,11124,10052,2932,21584,3832,732,42553,41813,20328,21256,23948,43401,19260,7324,3684,45361,29284,39005,23904,19304,36901,16232,8920,14672,44853,38497,35681,26036,18168,26056,18260,35677,41677,45929,40005,5624,25700,10528,38597,3896,13060,33593,23908,26092,17188,28277,16516,38773,5560,46517,24120,40001,41725,6500,4040,29948,19264,4272,19140,17420,33016,5608,32473,28345,14204,20524,10900,7976,32017,6380,5324,28341,15476,32013,34189,36637,27344,35392,21748,21780,20980,22269,26681,41881,42549,43429,44073,44269,46273,10776,4872,21260,46677,24569,40953,35673,8916,31332,4536,26389,37613,39997,44097,44749,45757,47265,3900,28593,44045,2996,1252,32009,21812,19801,47341,10668,45893,15896,30044,41625,38997,43257,7152,30777,2744,44953,19592,19092,41897,42545,45357,37609,42541,4076,16672,16324,24621,45185,19797,24280,33649,12100,32005,14564,26096,2976,47509,41249,39993,9188,3584,25660,10368,32477,1696,31464,37605,36561,36793,38893,40265,19308,39145,40865,21136,21264,19748,40633,30249,42537,38401,26473,35669,36265,37601,12368,27736,27692,27696,16676,12424,33460,14948,39413,6384,30245,47049,20948,12084,32469,21588,35372,4388,27348,21760,10304,10748,28517,39989,44529,44657,45897,17508,39017,16112,44709,46725,46301,1280,4428,41805,11128,15333,26585,33749,36605,36653,38813,42533,44665,2312,41569,21808,44957,23584,18844,36321,39985,8768,38257,2480,2480,29724,4024,16856,30241,37597,46761,17428,12072,17068,33745,26657,5572,10856,43805,39981,46221,43753,7156,32001,15480,22076,23688,37593,41961,43673,5380,6896,16220,39977,41557,37316,35473,19116,8512,3308,23688,4476,40945,10864,21752,48021,1764,1764,35661,35657,39109,14206,37589,35352,12720,28265,41553,43705,16928,33332,46481,5836,8500,23984,5040,18506,47369,20932,42313,44805,7496,41577,29532,31540,10492,32509,11512,39197,15220,37901,39309,23504,12280,7940,47389,25368,37585,32761,48033,15556,11200,28493,32261,22724,18964,16176,10780,5900,21640,47000,23988,43685,19632,10792,22544,9500,17300,39269,17300,18432,28337,42529,19072,5360,34873,45353,16536,4876,22173,17304,28641,34313,8372,32641,44101,19268,16872,45349,42525,39013,8580,13056,33741,37581,38529,39973,36345,3240,23256,36493,10512,2380,18376,20856,11800,12736,14376,19312,33737,42521,16628,6020,16860,38117,25372,38613,38881,23168,9680,47153,11420,29388,6336,17573,1898,4948,12808,34889,34889,23268,31690,8616,12672,8302,39732,33298,9856,45345,23808,37577,13064,19426,31156,12902,19474,19530,7944,7836,22628,3540,14148,39290,14028,46661,19793,14240,7692,1300,5358,27428,7836,812,9288,47970,10872,12076,33589,10232,20528,20528,21836,1964,34377,33733,36926,38573,10464,192,17896,31460,29720,22358,23522,33526,47854,27876,10486,2840,39177,10128,10128,27876,22004,6556,39969,21110,2840,39177,864,8670,14816,17008,17008,14394,39398,19130,33236,39452,24688,39452,24688,3108,32709,32709,44729,43377,24244,1186,3016,1948,22530,23588,5064,2856,23588,5064,2856,35653,13388,6654,37622,40010,22246,33729,42866,43646,25168,25168,21756,31448,20892,20892,4418,14202,20002,23812,23812,388,32673,38137,39965,39965,36158,12500,712,39528,3578,21340,27698,23912,23912,25236,41010,5508,13224,46105,17172,17172,13142,22262,24422,24526,26634,26730,26758,28574,28802,30534,30842,32526,34318,34870,34882,34902,40870,41778,44261,44534,44918,45478,46066,46774,36929,41485,41909,44505,45997,36929,41485,41909,44505,45997,35649,20406,26590,5769,23592,15208,1572,632,37573,20608,29440,20608,29440,14360,30749,30749,19036,28521,21900,28521,21900,10240,7016,7016,4680,15498,47962,28096,27018,45050,33585,41101,34161,35645,12196,34317,34317,26844,17776,46017,46017,3872,3872,44273,39101,13832,31997,14616,13794,21024,21024,31468,13832,9370,25876,25876,36026,16156,19778,23770,31522,31838,27212,39961,22884,848,23052,7840,13782,18268,23076,7358,1016,17140,34369,38834,13794,46745,1840,26040,23916,13782,10740,29952,19984,8584,26722,14878,31696,31696,45341,30322,9938,26349,35641,29812,32864,32868,46369,46369,14580,44345,3216,46018,8748,33725,2092,32594,7466,7470,9270,9322,24894,32962,35114,38598,41306,16876,16876,23120,28984,22149,9106,29050,17646,5322,11690,35152,43509,43509,5054,12034,35637,33336,19168,5781,32954,35686,10054,11126,19636,44257,11956,46073,41833,41833,4820,19532,24060,45337,3464,15776,33248,38945,44569,24332,8842,25564,44589,18226,5252,44013,20728,1136,17966,18400,10450,1372,39957,22281,25612,24457,24457,22108,30793,30793,13892,13892,23388,20452,31660,8808,8808,30622,34545,31420,20684,34181,25384,16008,20684,34181,31420,25384,16008,35633,45590,2108,2108,44817,47973,47973,18044,30754,43873,42256,37188,14860,42010,40973,30421,30421,7510,23376,13898,2012,27384,23076,27384,19536,25708,20456,872,23346,31776,7004,13480,19640,13480,19640,39748,7188,11008,19120,47729,9342,19504,3844,16474,17512,43793,1060,16180,16180,9430,11636,1496,18048,25154,6884,16782,21262,42,4670,7706,13598,13618,20386,13680,39482,6212,6212,5268,8032,8032,31296,42136,48065,29734,12418,35050,40353,44713,46593,31648,12104,44581,37389,5884,25492,9016,14236,12560,31648,12104,8924,29922,31036,29052,31036,29052,5724,6480,35312,44581,29836,35629,37389,25512,14496,14496,5884,9016,14236,25492,14820,26044,34157,39354,42517,25516,34992,3848,20640,7468,9216,20640,25516,34992,3848,7468,9216,12452,33721,33721,11012,30128,14432,36834,47649,10712,17488,47665,9218,11170,15430,17698,28874,2280,23648,2280,23648,35044,47002,28100,28100,20268,20268,20988,18264,24506,4572,17284,34341,636,33717,8956,312,13740,8956,4572,17284,34341,13740,636,33717,16376,312,1074,1960,26848,43006,1960,2456,6024,27644,42513,7980,24573,45333,28988,30657,33713,44954,2016,30948,8944,572,19988,2016,30948,8944,572,19988,14824,42288,24336,26328,36161,37598,46762,17430,2334,21586,3834,734,1880,3302,18264,22632,1648,28573,28573,36517,19769,32541,31993,35244,18520,18520,16632,26208,28128,5364,30145,33488,10678,31889,19386,7774,11614,14568,14568,5598,8914,12782,12794,14874,14994,19378,21742,29798,12754,19406,21766,10796,14930,19362,21750,26070,16898,30132,3180,28549,640,6678,42509,28354,16528,42554,2178,2916,28502,10674,7840,37454,19484,3630,4880,8598,31885,26144,13068,24340,39953,44213,23340,23340,21994,28876,17836,29392,17836,29392,43289,41814,3040,39949,24,24,39949,33480,17308,26272,21670,10716,41573,10716,41573,22258,17176,3924,43497,19488,29842,31780,27606,30641,31040,4344,42294,3228,12618,19336,42505,188,8774,24526,14536,37328,6160,20330,25186,12108,17380,39945,47149,15136,31989,6456,6456,28333,28333,14494,19752,19752,33709,45329,7780,20048,18268,45817,46041,378,33560,15307,46810,7900,35625,4445,36189,36189,25436,39265,41353,20894,26385,45156,12074,17070,12600,14212,14212,12600,42140,18132,18132,22858,38014,18360,37385,45181,42309,45181,42309,36681,7176,3468,15329,26998,10108,26733,25288,25288,17312,34201,11292,9452,9396,11292,9452,9396,22582,24980,8294,18966,34742,19756,20192,6388,10596,41154,46637,15960,44837,2816,18556,33705,33705,3634,4838,4084,42501,39580,12372,27270,20400,20400,11042,18064,43937,13008,32916,10398,2560,1284,2688,2560,7444,13304,7444,13304,7120,1284,22972,2692,6188,11368,1972,29288,22912,6756,4662,5018,6050,9570,11874,15762,25418,29498,30286,31342,32186,33450,35458,37554,38938,42670,45290,46782,47094,4494,11386,37569,14890,26946,40805,1656,27432,27432,10056,12200,28329,42498,27952,29732,32130,3756,3756,27952,29732,24172,15168,4764,13932,21840,11252,24264,17452,6720,17452,6720,22812,30874,26920,4684,29216,33484,3020,4070,3224,7180,13744,14000,45774,11804,21258,28148,23950,43402,19262,14894,20062,43982,3486,3894,6466,7638,13574,16102,25542,29554,30514,33454,33538,34102,36854,39906,40058,40122,42074,42474,43178,47902,11500,41017,11500,38209,27436,7048,33581,33581,9596,14828,21668,14828,21668,33228,5212,7304,19890,6304,20892,20892,20792,24768,40993,10784,41021,28180,6820,24692,13602,35469,21298,36757,10600,41766,47198,6696,45833,7326,28012,14388,12428,34666,29396,216,13394,45861,43634,7036,31881,10672,7036,10672,31881,28590,37565,43585,23124,19889,19889,22636,14392,39397,22636,14392,39397,3772,4364,22028,38754,41921,42493,43226,20612,9056,1552,29444,39941,28326,17426,23772,35112,6576,35112,22145,22145,36581,41162,42582,7800,7800,17850,25132,25132,21592,28705,7696,9302,37586,47302,896,25570,29642,2336,47418,12604,8330,23128,27440,34250,11232,43553,3648,46960,39258,19258,14832,36541,36541,3136,33701,466,47401,16432,31334,30237,20616,20616,37296,17092,28441,28441,42485,42485,47201,11900,6428,28709,28709,26578,3112,9098,26630,28426,28638,30729,32589,33902,36826,36906,41226,44085,44233,44922,44994,46330,38465,44910,44997,28749,36877,34409,44937,37749,41153,39381,47941,38465,44997,37749,41153,39381,28749,36877,34409,44937,47941,15524,14256,29220,18260,18260,17456,11290,14290,19806,21150,25634,26526,30382,32762,44846,48034,23990,22726,11202,28494,16178,10782,32262,19634,5902,15558,10794,22546,21642,47002,18966,9502,43686,7361,13368,14114,24622,28753,47782,27740,27740,27148,37610,13802,23080,23132,16988,46442,7848,27524,3492,8410,30233,33974,45325,42489,28541,44917,44917,14080,10652,34193,23992,23080,13802,17128,16596,3686,21816,25752,41745,2046,13824,11688,13828,20676,15304,10536,10540,9788,20680,6348,24609,2278,11946,13006,34625,38689,31985,39070,3562,6222,13814,13838,18246,20666,23066,29462,38689,31985,32662,36422,36622,43782,46278,40478,3548,38593,36980,7408,24609,16636,43229,45954,1902,38725,33240,31400,10972,38905,1914,30229,17840,6864,35621,15070,39786,39222,43389,24176,10268,9000,22456,46912,25136,33697,9768,15478,22514,30878,14540,29400,20938,43866,8404,25774,5256,6824,40862,42280,24344,21952,9078,547,37562,11504,13036,1716,18136,7520,34169,21268,7370,24156,15452,41713,1710,4526,5938,15110,16170,19786,19850,20706,27858,30182,30530,33582,33786,37398,37466,39430,40154,40290,42310,43318,44646,45218,45350,47262,47558,47850,10604,10336,26617,21532,3140,33577,34222,7412,11130,15370,24686,26794,41513,5430,3652,37186,15964,21772,8460,23260,14272,2048,7351,43561,34397,34397,43382,21190,31828,39752,2950,30601,3384,8628,32445,3242,3682,15074,20842,21862,21866,32274,13113,6400,6400,20196,20196,48049,18380,18380,11296,35961,29560,16006,26248,9464,26160,23910,42486,29292,23360,11960,41245,30665,31981,33694,20796,10370,21334,20118,24806,26950,28954,34958,39937,44105,44105,33689,5576,23266,15311,21084,33376,33376,17780,108,15308,15308,4976,44893,41729,6446,8202,30306,36870,2968,44222,42481,19272,39644,10008,9912,29056,33685,9742,35842,25308,25308,25308,25308,41938,21272,16784,3184,4184,2406,2776,26852,3878,19861,19861,26381,8976,8976,27836,17096,28665,42477,36945,36945,41757,30225,30225,28321,31977,36365,7556,18052,18052,22916,22916,4188,26228,12494,38577,34578,25496,6548,29908,4028,12518,12526,4122,23722,24389,33746,22698,25550,9114,6900,9468,16200,16200,35617,8560,8560,12366,16718,9600,45845,19444,18296,29496,29496,44449,44449,26426,4340,4340,25172,22141,22066,25376,39322,18300,41809,10866,21754,48022,6392,8158,35613,21276,716,30984,31512,20688,20688,26378,35662,23276,35658,26658,10858,5574,30008,10710,39933,11692,11692,1768,510,546,1226,1954,2098,2122,2134,2162,2166,2614,4930,6238,6842,7938,8278,8286,8422,8562,9594,9710,10198,10230,10498,11514,11606,11878,11882,13694,13886,14246,14558,14674,15798,16062,16266,17146,19062,20102,22926,23302,25370,26406,26542,27254,29478,33194,33798,34270,35582,47886,3910,8294,7100,13836,13836,7100,62,41941,1804,1804,1304,15660,35440,252,6080,6080,33681,42994,8294,936,38425,43973,27444,5664,26240,23816,31688,10676,10676,26240,23816,31688,3920,3920,35609,4256,16224,16224,26000,40941,40941,34522,16116,13900,5088,8324,13900,5088,8324,47317,39797,10216,45901,35605,24928,12916,43306,3024,24932,25098,14128,14128,29500,37116,13876,16006,37557,18272,23094,29494,33186,35268,74,35601,45925,41737,15314,39612,30024,36381,36381,39073,13072,16550,21042,23402,25578,45998,4032,33677,39929,3616,3616,1528,15036,27108,20678,31732,37553,42473,37553,42473,23386,25642,41653,44309,31364,20200,4494,9222,9502,11386,13530,20042,20486,29190,6438,14154,16346,26478,25300,23762,14676,29148,20120,22920,26470,26938,34998,37332,35332,11716,35332,11716,32566,4608,13526,25300,16902,12692,16012,16012,7098,706,22137,30054,18272,17216,7008,1912,1912,664,17546,26593,26593,18560,18560,30426,12008,38393,13776,16904,21216,21216,16904,7278,28216,2956,18734,41457,25616,15572,41690,45321,2152,10308,4966,17328,12520,4980,45794,14704,29534,47830,14010,16290,41117,44633,36589,6396,32510,23136,43314,35597,19492,24884,38834,32958,47997,32529,32529,29520,29520,38809,38809,36233,34078,11057,11062,15313,11034,33569,33270,35274,25676,25676,39925,43797,10680,21392,10680,21392,44881,16054,7732,47825,7732,47825,29504,42469,19004,10560,30565,30577,30577,37549,38837,38837,24558,18968,27840,18968,27840,26597,26597,16386,34638,8448,31188,20946,574,1934,3354,3358,4466,5822,7402,9170,11074,11102,11106,19942,24638,26802,26806,26858,27014,28386,28,1930,9190,32838,288,14620,288,14620,5362,6960,31368,31368,11057,45317,26924,19096,31372,42465,14584,22816,25476,21484,15064,23652,26148,20532,38653,15404,20532,38653,15404,37336,5734,11138,23258,37026,39966,41294,41349,43702,964,25240,29404,6084,39532,18056,23508,28844,26749,40778,34665,40705,352,15900,15325,44369,28317,31877,31044,9920,35220,23596,19008,30850,25140,14596,9192,15932,15780,23952,26984,36229,27232,19724,5428,40861,964,18496,7948,29404,6084,39532,25880,23508,28844,26749,34665,14480,25240,18056,352,15325,28317,35220,14596,15932,15780,40705,9920,23952,27232,15900,8100,7092,23596,3064,44369,31877,46237,46237,31044,35593,12816,19008,25140,9192,42733,42733,1858,26984,36229,19724,5428,38177,46916,40861,12772,30141,38266,26589,26589,26598,13696,12524,13696,12524,44102,16120,3620,23444,10942,45313,39301,41906,10340,12568,23744,29448,23440,16896,27352,29448,23440,23744,16896,27352,16120,3620,15620,23444,6452,32745,29736,32745,6676,25640,6676,25640,39921,29018,5644,19765,1444,42146,8792,24617,24617,29776,5384,22233,22233,8892,15313,13125,30853,30853,33569,14132,12190,26645,6164,6164,38969,21396,14190,42461,29244,15576,29244,15576,1415,5564,2564,44621,44621,33673,33673,26602,26212,23140,20758,13836,13836,12456,33448,33452,33448,33452,14708,11132,792,31973,15736,512,1412,1412,1412,1412,14900,26674,41537,33540,33540,37545,8632,16328,40881,10254,12230,39776,26332,48009,11612,11612,3544,46722,11300,11300,22254,34924,5004,30952,19508,18532,32510,44165,44785,38930,36285,41505,30674,15314,23156,3704,45914,11978,47297,30537,44165,45309,7040,6458,31969,5328,5612,6560,1940,17012,30609,14084,44785,23292,36285,24514,32609,37541,21436,9836,34234,5148,30330,26988,47693,2436,2436,9448,35589,35585,31622,18140,18140,15974,37381,21344,164,11718,45366,2284,2284,9684,31965,41505,3690,45837,20860,27516,45837,20860,27516,3144,23368,42457,9386,18676,46629,46629,17529,4688,13748,4688,13748,39917,26373,26373,6520,17992,24144,42454,35782,32353,26366,16124,6700,18848,25712,1140,4884,10312,10312,23156,37080,18848,4692,9366,316,549,4862,11846,548,29348,548,548,29348,548,38985,24498,2020,9504,9504,2020,3472,34996,37164,3472,34996,11904,13544,29152,34406,8776,3148,26892,6416,30501,24088,96,1077,1076,1076,42449,1772,36809,34566,25834,28070,20620,29726,17784,36237,19440,37438,36237,19440,3312,35126,5840,29114,33040,26100,36261,29060,6300,45177,7308,4626,10532,26369,26369,21140,32277,20864,20864,27880,28434,18172,291,4074,25304,25304,26553,4480,40961,6952,5592,11616,3514,34413,22056,622,10166,10478,12134,18654,23326,37136,11156,37136,11156,9020,37537,25244,1079,7604,25304,25304,45173,35426,15978,23056,551,19767,25308,30221,43637,25912,31588,12380,25716,37533,10608,26336,21800,24350,44625,12228,12228,44501,44501,37240,21984,21984,4604,6028,9742,16298,4144,33564,16332,27776,10656,14952,39862,6724,23414,8610,28565,42049,22888,22888,4576,26104,228,8142,18482,20866,2398,4192,36357,10612,33669,10612,33669,36357,7560,26365,7560,26365,28578,44,44,30052,21844,30052,46641,35581,35581,21626,31874,9770,13840,13840,14534,21254,34354,11918,2960,9886,14922,47874,2194,8442,1906,12218,18750,26260,16542,37510,11350,11610,11626,13742,18198,18210,20590,20598,22798,27384,27384,11584,11584,7318,15096,18436,8320,8018,18434,46398,27152,2860,16444,4696,15040,39793,44774,22786,16948,24092,45797,15624,28132,32742,12892,5704,5704,13076,31868,30028,39456,39460,33252,24008,7212,37493,10190,8364,32886,34986,40206,41329,23920,41061,23920,41061,38213,38481,37529,37244,21440,28313,25312,12086,31961,36314,24549,5876,24549,5876,36433,11174,44741,25540,10200,46218,19208,35048,19208,35048,25540,26345,11696,5688,11640,11640,19992,11644,43686,8536,8536,21868,11982,5182,24462,9612,7142,36817,25062,35190,16486,18706,5198,22432,31746,18842,2186,36098,21202,21210,23542,16010,19982,13984,25084,29408,18562,2914,19862,39632,25166,12058,6446,6438,14154,16346,11136,3514,16016,39409,14004,26614,3626,25144,9612,11508,9860,27160,15712,25422,39982,40566,26709,10882,24716,25038,29174,29178,47645,1532,23148,13844,42073,42073,1618,2930,8414,33774,42738,41437,23180,45810,11136,28010,17332,4240,36817,22432,11372,24832,4372,24036,29408,13520,16016,14004,47734,4888,35577,17656,37192,2696,2696,14352,1386,28338,47545,19074,42530,5362,1956,22618,2372,32669,21988,21988,42441,39246,380,380,14320,15508,31404,25520,21502,23782,29870,15740,20292,18262,36257,24696,29296,26992,15140,39596,7136,7136,33665,30213,31424,31424,33665,44517,37340,39913,23144,14544,23084,29182,33794,42542,42562,43410,44046,45301,45305,45662,23204,25680,37256,7844,44289,18384,31852,16020,25816,47949,10422,46753,8174,29266,39662,13490,13494,18176,16680,26581,31957,4098,16874,45350,20536,34273,36521,39909,26232,44910,34986,36313,25680,7844,44289,22708,31852,25816,46753,16640,7476,47821,37256,18384,16020,16680,36313,12776,12896,47949,19316,2864,28721,46257,9804,38490,18176,30084,12836,12836,25664,46505,26581,31957,35292,16564,19760,21144,21280,20536,36521,39909,26232,34273,44845,44845,28309,32330,10928,45088,36841,13980,47586,13980,40733,35296,22924,13984,22924,754,14798,45297,18954,6904,33260,26856,6904,33260,42437,36181,45044,26856,24936,36325,4384,23778,47993,15722,38157,16186,25084,2980,15716,29580,47942,39676,29084,13228,2678,3586,13918,46808,46808,41977,39632,45293,1188,40833,31822,37346,39600,16394,28850,21600,20324,37525,24284,2062,7854,33202,11358,13510,15734,25078,9458,31282,31290,21028,35200,17872,15658,20290,22742,43877,21348,30076,12924,12924,7160,39688,39409,42433,46109,34241,13848,45289,39905,45289,39905,34830,9508,4644,33544,33544,20558,6032,24772,6032,24772,25018,27166,30209,5844,9236,9236,6950,43010,44597,15664,16360,15664,16360,19340,3400,39317,39724,39317,39724,46018,4404,40793,28164,300,29186,17912,17912,9358,11334,38201,42429,46165,46165,26860,14136,11696,23280,13700,19704,45285,12252,22526,39901,46145,33044,980,30546,28104,31946,39897,19996,39429,19996,39429,26276,8036,7355,75,28710,39070,41086,41565,46318,36626,3904,22133,22133,7266,28302,35710,47246,47962,7312,5932,7312,5932,15670,47277,2724,39680,43921,13040,13040,22313,9964,22313,25986,3152,30072,16722,16568,37521,34425,5706,37168,46980,46980,16834,39097,10442,25602,31478,36298,668,13704,13704,42085,46325,16160,27452,16160,27452,16024,39789,39789,4368,44349,34874,45354,16538,1092,1092,18664,42425,20092,24700,4878,22174,45281,45281,33056,47793,12,72,72,548,72,72,548,12,72,72,548,72,72,548,34525,7524,5936,7524,5936,46222,41541,43754,7158,6250,8086,9926,23226,12812,28797,28797,1154,1166,1538,3638,4354,6294,8110,11866,16202,27458,12,72,72,548,72,72,548,33753,11934,13484,12,72,72,548,72,72,548,12,72,72,548,72,72,548,39022,4212,9762,15986,12020,16788,1448,19376,19376,45277,31953,29696,17525,33850,18500,25316,5708,5708,1388,24278,14800,27216,25088,11158,20010,22438,22450,32862,34930,34934,45014,576,15418,15144,24594,32218,35430,44058,36554,6088,6092,8968,30525,30529,30525,30529,5762,22982,34462,28928,15566,37489,37489,11034,33570,6504,27578,18588,4580,34537,32426,17466,41421,9512,9512,18304,16666,18718,43765,47326,22548,16348,13548,25020,8992,7000,4158,17306,6168,11588,9196,2264,76,1150,380,380,380,380,9840,6246,7894,9818,9822,16094,18334,18338,27454,22668,15544,33152,24180,22976,20000,22976,20000,15898,31326,11344,11344,9604,5680,22130,9242,38245,39648,47045,27354,25440,19652,7448,41257,20812,11648,32982,28992,17704,374,35156,16128,26864,19034,11592,47489,1286,1694,5318,5322,1254,14234,27726,29750,28505,3944,39893,18564,29714,17788,20460,17788,20460,35573,12012,5904,5904,12012,27156,27156,13134,44173,40525,41673,34661,39385,46049,22126,2052,36797,25148,44173,7164,40525,41673,37064,36984,34661,27346,14168,39385,432,24888,46049,21018,1384,14572,1384,5382,27648,28305,14904,13097,6636,3590,4810,6286,8162,35546,3602,4802,4814,7914,7930,7934,11778,13966,23178,34214,36102,224,11790,35266,37517,2998,16526,43577,48041,47041,2316,6956,16644,47041,6956,2316,33661,13308,33348,26928,35569,17926,16644,6648,12284,29074,38345,17394,30705,21804,39889,7784,18190,31858,45510,28230,11860,30956,7359,7356,7356,7356,4132,6908,14712,14712,6908,46377,26534,47913,19596,41149,22892,22892,6512,31949,6512,31949,36413,4796,35565,46413,400,14716,14720,33542,9400,26653,30581,43345,43345,28642,34314,27028,28673,7240,28673,7240,27028,7102,38493,38493,35561,42421,24940,33821,24940,33821,10284,4648,1580,19442,46405,42208,42208,30598,15528,33893,15528,33893,15484,24288,40853,20800,37513,40897,45273,43313,3708,20800,37513,43313,9798,29300,46665,31945,46665,31945,11984,40897,9200,4908,19789,38937,38937,19789,2112,38297,45273,13332,22297,35557,36306,36685,37490,38337,40750,41110,41113,42061,46149,47161,47549,9608,41645,15353,40789,26745,7700,41489,34833,38073,7904,20964,46984,42097,33500,42417,8540,35553,43581,38001,4744,5432,32545,27780,25092,32645,23336,9968,7612,16228,33048,45873,34789,48053,32470,46269,5964,39885,11720,23512,37829,5296,45269,12016,44989,46005,32413,47497,18060,44677,47381,19817,42405,30201,24537,34225,31937,24561,32393,47125,38838,26609,38853,33340,19898,33476,40570,38641,4228,23412,32489,45261,16648,45132,21444,42401,19500,32952,21148,18504,43645,7704,13524,35428,22129,8162,35545,40749,41109,45257,46385,15353,40789,38073,7904,20964,20692,2412,41093,46984,42097,37509,37509,40230,35553,43581,38001,4744,5432,32545,27780,20464,32645,3316,23336,7612,9608,41645,26745,7700,41489,34833,31160,33500,42417,9968,8540,25092,44989,7704,13524,40749,41109,18060,47381,42305,9976,39057,9024,16228,13312,33048,45873,34789,42413,48053,382,36769,13324,10180,4952,9204,21764,7096,1148,13324,1148,10180,4952,9204,21764,7096,14908,18364,37505,38973,44809,43649,38665,32553,36469,34741,41937,38973,44809,32553,34741,43649,38665,36469,41937,40801,44833,45821,46269,15068,15068,5964,34613,39885,32737,32737,11720,29816,23512,19873,21776,22297,37829,25884,5296,45269,45265,22314,24944,16932,25720,15272,23240,13080,12016,35116,37501,41761,46005,32413,47497,18276,18276,13129,30205,31941,32270,34657,34705,34785,36449,37497,39881,40677,43221,15580,18536,27356,7460,21284,39768,8104,22420,18460,34885,25404,7452,17844,17220,39877,21992,26996,39785,35424,24348,39768,22420,15580,27356,7460,21284,18460,34885,21992,8104,30136,22112,25404,7452,17844,17220,39877,26996,39785,18536,35424,24348,13708,46737,7736,7736,44677,19817,42409,42405,30201,26340,10684,32785,37653,41777,32785,37653,41777,24537,36369,34225,31937,42301,11016,13236,17648,24708,11140,20096,24561,46581,32393,43661,13232,30976,13236,24704,47125,17648,1288,8922,29064,10824,26609,35549,24708,11140,20096,38853,24352,38641,4228,23412,32489,45261,42401,19500,32952,4408,16648,45132,21444,33340,33476,18504,21148,43645,22265,15276,28269,9080,17516,38485,9208,39873,20012,22305,21904,25804,35428,7952,22129,8978,35545,45257,46385,23158,46157,46530,9808,16076,47969,9808,16076,42397,22672,20896,47969,29820,29820,37368,18232,15992,15992,6096,2084,35541,44933,20404,20404,42389,1884,31370,14066,2600,28932,9286,8374,31742,32642,54,19270,1412,44102,16874,45350,1412,14632,28996,10,3868,33758,3562,6222,13814,13838,18246,20666,23066,29462,3364,15986,13848,28880,32920,27284,44017,7848,38834,2650,22424,22424,2770,18144,14330,22428,10392,27512,29542,6006,20358,24758,42393,37485,28334,42385,22640,32286,23320,20540,30960,19344,18430,42526,39014,8582,436,33300,37481,22241,7806,8334,13058,33742,35866,37582,38530,39974,42254,28064,18378,12738,36494,10514,20858,19314,11802,36346,2382,14378,3242,23258,28064,40829,10288,37018,19990,33738,42522,16630,6022,528,26094,31774,32002,46101,15482,22078,35146,1164,1164,25808,4652,14484,8544,24712,24100,42232,42232,21932,45253,45253,16018,8928,29188,29188,11424,11424,14068,37477,6172,31244,42112,43138,27480,27480,13780,13780,25316,832,12060,45458,22060,13880,35537,11578,1700,29452,4892,4892,45100,22644,42160,2520,4674,34878,13780,13780,10326,23486,36858,6216,27088,46749,25392,25392,6216,30197,5184,33164,31624,14548,31624,14548,19144,1662,21154,24110,24114,26194,5824,6930,26706,34766,39410,45258,4441,25316,31048,45249,383,4210,39704,27386,26577,26577,3562,6222,13814,13838,18246,20666,23066,29462,16004,16004,18256,23084,206,16008,16008,16008,16008,4870,11502,28184,38118,46386,5616,5616,11027,21672,2984,11024,33657,19684,44762,17174,15784,7956,6100,45877,14648,36086,25248,20544,24148,23966,24385,39636,9514,8980,34221,8980,15346,34221,25252,41981,31336,24566,38614,38882,23170,9682,17574,47154,6338,11422,29390,18404,18404,33653,46988,40933,33156,20548,24152,23328,39869,23184,4896,4896,2700,18522,20732,16352,20732,16352,14162,37473,42381,7608,42381,7608,31252,9844,33504,13712,42377,42377,42373,15628,10084,11782,32425,32425,4700,2136,2136,14006,34002,37377,37377,47817,19172,30721,43625,22117,34737,44053,41397,41477,46558,30721,43625,22117,34737,44053,41397,41477,25176,30478,37220,37220,7228,34441,27468,1419,24184,35164,30858,47293,1416,1416,1416,7960,26377,26377,29564,46442,24188,17072,23600,19688,22225,24466,1416,1416,1416]`,
-"rowCount": 12018
+zurichkloten
+zurigo
+zurigo
+zurigo kloten
+zurigokloten`,
+"postings": `[40368,51098,47753,2115,2115,3928,34808,17243,56482,48215,21485,12520,48215,21485,12520,21450,45210,13511,43682,46882,2015,34448,61657,23160,23160,45768,43878,29610,3028,45148,47763,60013,3303,35113,54068,26458,19811,8725,23775,54790,26630,47720,10480,57488,42727,39920,23825,20770,885,21320,4070,2425,5310,5305,21320,4070,2425,2237,1340,5310,5305,38858,44728,60403,60247,47610,32450,28000,14800,19785,31160,31160,19785,12560,26640,8538,54177,32387,24370,57362,20395,20395,15005,57327,53913,57412,47432,53742,40270,3965,42930,17680,35460,40270,3965,42930,17680,35460,13220,38578,3415,3415,8738,4025,26140,33878,3468,5823,8858,9353,9378,9398,9538,11483,11548,11753,14143,15878,16833,16843,18793,19603,22248,24328,27163,30153,30163,39178,51358,5125,11868,14403,19928,19958,31498,46888,52833,1825,25020,36430,25020,36430,3660,10288,26848,28713,47768,6713,7078,9440,2406,18992,2406,37923,22645,28980,890,1438,21120,37847,37852,32853,38883,53438,53858,54953,8713,40468,9958,5023,26708,24358,43488,6603,41468,6923,26543,20348,54153,54243,25715,50292,10395,29940,10785,4835,45447,28943,48527,27600,27600,54657,21775,32765,20130,17050,40435,40435,53493,52393,2978,11078,15820,59937,25090,21873,30518,33343,33913,31468,41743,25503,31453,34163,39378,39383,61938,17270,31463,28985,28543,37033,43555,58202,48427,5435,27500,5435,27500,35213,37713,34793,976,16100,16100,976,16100,16100,975,16100,16100,37898,3935,16105,16105,14820,28450,48078,26948,59387,1899,11801,25788,27290,42960,15715,29380,57427,42688,26645,22880,18015,26645,22880,18015,37740,31990,48180,30397,16370,10390,41300,21490,48445,11130,11130,2873,9600,26925,40815,26925,40815,36535,11250,11250,18145,57332,44167,1475,2245,1085,19168,21918,24658,24668,24703,24708,24753,25843,30578,33353,33363,41093,6710,52287,6710,51195,13970,12790,10678,29738,32488,32543,32568,37708,40383,47883,13183,25648,52853,1645,29615,9355,21913,45825,29615,1645,9355,45825,52447,31098,46797,14400,61482,46265,14400,46265,14605,25740,41962,48450,48450,52477,11395,29398,2600,22038,21690,21690,46015,46015,4563,49787,51273,44548,670,35160,52612,56357,52737,56737,42063,44248,55382,27863,41058,16670,16670,25450,35305,28360,24485,42172,24485,13390,29695,38922,2760,33948,55797,9905,37222,3520,10493,47438,22155,7315,7315,13755,13755,13800,39075,19455,39977,41110,20788,19695,1325,37913,54127,26865,26865,28291,19905,28290,21838,30060,390,16112,42645,21280,42645,21280,38548,9358,12950,47988,29888,36613,52922,391,16112,15425,22693,34870,37520,47738,21933,56437,22300,36130,36130,24693,36123,29933,6285,56382,995,1895,1895,36495,14326,37890,24010,18465,35240,36135,21830,61012,36135,21830,10330,23428,45493,26820,32670,24010,21694,45565,31445,48580,26020,50343,12955,17840,24830,24830,3573,11515,11623,11520,11525,11520,11525,11205,21353,28455,9725,31458,41748,44148,61163,3570,3570,48310,9723,24698,28483,31478,4280,26298,41702,9658,14660,30890,11218,39058,39728,39988,43688,44993,45223,51873,55148,60583,3575,20275,19445,3575,925,24860,28420,19445,20275,18020,10720,41165,12795,6015,18020,10720,41165,12795,6015,49413,31597,21640,43163,37745,9768,20825,22715,11970,35678,45153,49423,49483,54038,58315,12335,51480,8635,18350,4830,14380,14380,12335,51480,43926,26888,53892,28910,15140,20575,5825,43415,5825,43415,13890,13890,175,488,5503,7142,486,486,486,486,488,488,18865,6850,42678,36905,26725,17895,37805,50987,50997,57418,54083,23275,22240,61527,41665,41665,47407,52042,49917,52808,34758,13623,6013,13790,51738,6450,57742,20990,15213,35950,706,706,41288,47937,32193,42432,20645,54928,148,34220,1710,3855,2983,6973,42308,14398,22638,26415,47257,37618,58937,450,2527,5577,28763,37088,3285,3286,3285,3286,451,2527,5577,3285,3286,3285,3286,37810,5970,41445,41445,11115,27918,24490,9125,30803,21465,21465,15430,40820,48762,38633,27948,29423,29868,32403,46748,48253,48993,61498,26768,49778,54543,54313,40708,29248,27343,29083,50948,55388,53538,34773,48090,29707,26255,50477,515,34036,34035,61422,40545,41500,8193,14048,53272,59457,59467,38653,1038,5098,6733,8423,29323,31853,45193,46843,47663,50028,50693,23428,21268,50273,17983,37448,37508,40028,29678,10448,47843,60918,7073,18068,36618,29908,45563,9818,28783,15083,37453,17628,42418,13805,12490,25415,378,27238,22305,22305,2320,35785,3795,14540,3795,14540,56568,42407,8888,28433,36858,53033,55068,57338,57893,60278,22693,24468,48503,54603,59118,13480,25245,24763,24250,17340,24250,17340,1738,34767,11093,23955,50957,14975,36213,42523,60408,61277,19530,37147,14893,43925,19853,58727,37462,38630,38630,19853,4205,2238,3833,53817,26743,34650,34650,33420,26358,35395,2303,34963,7128,13468,57577,32620,51478,16448,5313,19808,25893,26538,34918,36173,43648,45583,45893,47063,48968,53298,55128,56283,3928,54138,1036,29973,50813,1036,23280,43110,60987,43110,50707,45145,45145,27865,29550,27865,29550,29620,43123,50423,1215,18987,6250,43115,6250,43115,55737,3289,1985,16117,21697,1986,16117,21697,21699,25805,12715,23100,54232,26163,46903,54098,23435,29778,26768,37103,29058,45743,9220,5945,9220,5945,17660,25885,25885,23408,6743,42608,59758,27905,38660,6725,20995,875,59742,10533,29280,910,59698,54945,54945,20196,20195,20248,26260,15110,29773,29037,4605,8495,8675,38465,5358,13523,33473,32815,40798,7015,24482,10183,39853,44762,50218,31402,18710,30078,33275,13430,17290,13033,50303,40063,22958,42662,12650,34753,7827,29743,14025,34352,14830,52358,23715,43168,51092,57513,50482,24203,17745,31885,31885,7340,1728,4525,54428,7335,11840,11450,5440,9665,4708,17498,25738,37970,35580,1670,47598,15098,36628,19460,16810,49062,15615,35322,17513,54697,5038,30230,45308,28070,59942,28070,5027,57957,38653,57737,38683,5720,3460,33968,455,7167,11400,7995,3695,10673,2876,19018,60565,19083,51293,12303,25313,46997,47073,14118,51490,42710,32265,54167,45117,49942,2990,14600,2990,14600,3800,32270,15145,33155,50547,41792,14283,61407,50737,32775,27270,45627,13468,37245,37245,49597,5765,59433,24590,40345,4068,47562,58420,43175,61483,30720,23340,38700,18260,6388,8143,10128,16653,31738,15153,51325,40072,4310,18950,13895,26195,37400,34023,6583,10295,15202,53327,58397,25550,22850,25550,22850,11310,31685,31685,11310,14673,25555,24468,20490,41308,48618,54948,17443,13810,13810,23653,22760,46733,20000,37555,598,28990,22885,22885,20200,49402,6475,9763,16920,33560,3195,22245,22245,24115,2260,18708,48127,59122,49612,14545,2715,60442,15260,10165,39807,1165,12895,1165,12895,4195,50375,54138,11880,36790,30460,36790,30460,38033,466,16122,51818,25898,7605,4610,44178,44067,59447,59463,18453,32663,35363,47988,9275,3225,56878,466,16122,465,3298,16122,16675,61213,45570,15720,585,9118,11303,11308,16127,19248,21928,21948,24768,30618,30628,33428,36118,36128,43363,48533,51598,51613,22758,45575,32185,2943,18305,23580,23580,45173,50733,19868,8440,20153,17900,44982,8365,8415,8350,23693,26025,25635,57493,32780,14818,61572,17126,1835,23585,6330,55442,60990,47552,57592,46130,11803,9873,61977,61477,20065,20065,3888,23345,29063,38010,8840,8840,2563,2563,48503,47382,48348,22040,54982,36650,10455,42958,1260,51970,1240,6568,8283,30828,12925,1750,57182,8765,32822,41475,5635,6820,23235,23235,13485,13486,17150,46115,2445,46035,39528,10427,30725,24835,30360,1398,36630,5993,22663,48812,43360,5375,19620,9360,43360,5375,19620,9360,28878,13815,36315,43690,17723,57598,533,56627,35705,2945,45767,18955,48912,30755,26955,59622,48942,2058,3578,19810,28338,53977,53492,22650,50127,50212,43810,47417,7860,53522,34550,22650,43810,7860,34550,46332,49993,41762,38513,21080,40392,18955,57847,35325,14713,41922,52742,39622,1335,36898,4790,43883,44253,8600,23040,8600,23040,39080,17440,17440,42922,44577,33345,16815,10848,12533,14708,42818,49778,54333,12430,56157,23337,12430,15453,37053,44392,2820,12350,42262,10185,2820,12350,12732,57212,20705,17355,38035,38035,17355,20705,46612,52667,55677,56797,14270,5850,7920,11260,31500,26560,11755,14270,26560,31500,7920,5850,11260,11755,25915,6458,10220,10185,45503,16925,15175,23395,3201,15175,23395,15230,3201,18973,53773,61873,35790,20290,3200,46135,3200,19025,56582,4393,55092,50843,27583,33425,33425,33350,40830,16375,40830,33350,16375,52453,5511,11065,11065,13145,38705,18745,38260,49588,44262,60485,60535,7518,48385,608,18110,42492,34008,26590,61727,27640,49258,40550,48072,19030,11458,50263,41022,43120,43120,42452,32390,20135,51517,60960,56257,43567,54782,51487,23830,47878,23755,8305,8305,7475,27825,32855,32855,40972,47262,27365,31645,59908,42248,41728,50852,11950,34600,46712,11950,34600,50077,9090,22310,49112,38925,58017,54968,47787,8130,6365,47312,8130,6365,28301,36540,28300,47117,41772,36885,60472,56207,1810,1810,59442,51155,39597,46368,54452,55497,49532,55197,58400,16665,16665,23000,38710,2070,3360,4395,35955,38085,40175,8115,39763,22045,51277,9095,44648,31050,58607,85,1927,3058,8458,12923,745,371,370,18675,16820,20183,12295,745,55987,371,20925,370,18675,26380,59888,13395,520,16132,38800,2580,50937,38295,38295,29238,32068,37443,5055,59523,61677,8317,6950,33085,37525,40228,54282,43058,56403,56618,11878,11523,37358,44903,45133,46028,46738,49828,42023,15193,19293,33703,25613,49652,33090,24255,25025,15840,51958,32940,34227,24775,28075,23225,23680,57112,5510,11065,14350,14350,23440,48927,11065,16745,58132,40490,9280,35298,37838,5511,11065,11065,14615,41857,583,28803,581,581,49782,39587,26628,33123,54348,56107,32248,39063,49983,56607,25288,25095,1535,15025,31825,25095,1535,31825,15025,29045,27645,12488,38993,48903,44097,42292,41827,48642,38410,3775,38410,3775,33988,61492,33890,33890,17550,56777,9253,12018,12033,22793,28118,43763,52708,17360,17360,43882,54198,8713,39817,48455,1265,29278,533,46198,39085,46308,26825,40645,18680,56342,3240,1918,3293,28707,45163,1029,16035,16035,22662,28123,30843,55017,38775,38775,53312,5855,28365,17505,36435,38190,49747,3365,19150,36138,20698,16543,33373,33443,43328,51563,51573,32580,19960,55877,49092,25860,37065,41170,37065,25860,41170,11675,43125,13248,15490,50527,225,18750,10510,37562,4155,53212,4155,44772,57017,44898,20540,83,19728,31523,58320,16750,7265,16750,7265,5515,6705,37803,50617,34432,57842,12665,50963,37465,58963,1545,31393,10995,43253,26650,37350,8640,40770,39925,38040,26650,37350,38040,39925,8640,40770,3160,18498,35250,45057,23033,28472,29937,44713,51287,43290,56952,8550,23085,45482,24360,24360,43290,8550,23085,45940,47442,40590,58520,19688,22703,46225,16500,37058,58483,51573,18133,59993,9568,1173,29728,17593,46225,23960,26930,16500,41015,881,16137,880,16137,13613,32900,54722,14760,10173,22250,16725,16725,25745,21355,60307,48732,22160,22160,22375,39148,25073,11563,19538,36140,311,4227,50,50,53,310,4227,50,50,22855,30805,60570,25458,60883,52052,22315,33,5520,21702,5521,21702,6845,44593,41913,51443,59403,33053,54988,57083,61093,8835,13918,19495,19495,5521,21702,16505,61668,42042,41048,54932,61782,61117,56773,8045,22890,41822,35038,17868,32965,43365,54875,43365,54875,47067,28005,22320,30980,28005,22320,30980,5445,5445,54543,22105,25000,22585,34290,13820,7345,45495,60082,20265,48847,19517,41508,58597,36413,39857,17765,30255,30255,52527,14990,59132,561,22100,61503,25420,55532,54,12643,41833,43903,44493,44618,54803,56243,58613,6088,30788,21303,44998,56888,2538,39437,3165,15778,32455,14113,18420,40468,42758,30490,19335,38930,24580,30940,54113,57713,7090,52847,44197,7925,6405,20425,19035,1560,20870,25640,52637,53283,58060,1855,10943,30113,40673,54498,16930,43970,60457,10145,40288,5943,33933,52768,44222,13900,34003,9285,26550,35605,48585,58887,28010,2501,42890,12893,18025,42437,15650,1385,60803,50710,26420,1618,8555,41223,57123,52433,25233,24780,16610,6735,930,8450,49333,21395,53422,53912,44892,54687,52162,57177,42467,47582,51367,18570,32625,27870,47253,2523,42798,5570,28370,28370,60760,20505,39463,46230,52842,9225,134,35390,49922,22810,22810,4448,17480,38305,38305,30495,30163,55837,29700,51455,61307,43975,41382,24905,24905,30150,16755,30150,16755,51882,13780,48537,38483,51330,30500,43428,22010,10540,34182,9155,29308,61132,9418,11530,4880,33662,1505,24495,75,17573,131,215,131,130,131,215,131,130,32240,39242,76,131,215,131,130,131,215,131,130,8028,9948,9958,18470,56490,76,131,215,131,130,131,215,131,130,21400,17800,11535,230,3337,8877,58962,3336,8876,30505,11885,3336,8876,30505,11885,55312,26065,37585,40530,29815,7965,21323,51033,54313,36788,30065,33645,7480,11540,7480,11540,44087,25425,52182,4780,46497,55157,55562,39245,29145,29500,28175,46637,3598,21000,55817,23510,35475,18630,28418,46378,18635,60575,49982,21978,24788,39930,36815,36815,36910,3430,39155,55253,36965,42087,14725,59437,42627,22380,5640,5640,50907,13150,37092,41305,24785,18795,42177,13760,33650,41305,24785,33650,18795,13760,22143,23050,10685,40840,22015,22015,26678,45902,47677,51578,58342,61602,21835,22635,53772,53902,50507,60067,25410,5180,57947,57102,59747,46192,60072,50512,37347,39295,42133,50442,14300,47177,40837,50517,10065,50638,39690,133,53777,44972,31090,50382,61452,54752,42382,54952,5675,14150,27155,3740,37082,57022,57072,40237,27650,54822,42387,57002,33895,34472,33765,13660,20320,9885,6060,11810,34625,12125,21840,55822,4495,57092,10065,25325,25410,21835,22635,33765,5180,49127,16380,60822,16380,39295,24595,43295,3390,14300,36235,35795,48280,58602,21780,21780,41068,9875,9875,34397,55077,39690,31090,38545,43815,38545,43815,9775,15050,5675,14150,27155,3740,27650,33895,7535,5660,13660,20320,6060,9885,11810,34625,12125,21840,4495,13723,27708,33458,36183,38553,43458,43535,51588,36257,1500,7458,22385,36507,22325,58065,26965,53482,15628,45235,38120,1021,1021,1023,3503,293,11975,11975,29980,37975,61372,48065,46992,24885,10930,28570,43887,58272,59638,59352,28430,28430,11288,12113,14968,19238,42023,44287,45618,53468,55913,56212,58708,50962,45308,19965,46487,21955,42027,50593,50967,50982,46817,19965,21955,2633,43593,19040,2950,8310,52382,51495,30640,21495,21495,39090,43508,33770,38415,15570,20895,51997,52017,48693,58697,14030,19703,37553,44907,42122,56622,52957,31183,55873,7540,37980,58093,41852,42750,18425,10695,26782,18425,22330,7280,9445,10300,10300,18205,33758,5450,5450,28388,44063,20140,4540,231,3337,8877,3336,8876,3336,8876,61843,36343,46040,17095,53528,1975,36328,36440,50237,3805,6418,15265,49657,4503,39215,39095,39095,50277,18430,37857,35238,7768,28015,9015,33908,36445,22516,38995,54617,52877,56087,19340,53822,52192,9730,9730,16668,51802,9670,11405,58832,33308,61777,31023,9365,9370,9370,14148,41497,24310,36493,41488,36545,11890,24945,25331,25330,41377,14155,6053,7833,9783,24910,44283,55708,55918,31390,31390,17155,39307,22655,22655,16527,14730,140,3342,11091,11090,11091,11090,22373,25098,39073,55937,49195,46912,19700,19700,3565,16142,16141,16141,20005,2620,760,760,58852,50572,30840,30840,374,45855,55177,13490,12698,21638,5438,5448,5458,8853,13408,13893,15873,18758,18783,24253,24263,24268,30133,18820,55598,61023,48467,13565,43575,18310,15990,15991,60580,19140,60580,19140,38968,50138,41175,11545,41175,11545,1421,49582,675,1027,4217,5582,35195,1026,1026,35195,1026,1026,36320,30510,39000,61642,13400,9985,30845,30845,33565,47780,15845,3566,16142,16141,16141,21704,5498,23350,17215,40725,39327,13185,21268,45860,48202,7580,4075,22515,33355,40845,61607,38195,38195,40850,48962,40168,50003,51132,50332,2475,12075,39563,30830,8770,49822,9020,60765,47467,27875,4506,33655,4505,13383,45945,14035,27370,16958,5000,30850,27085,36205,21028,40388,27375,32630,32630,11069,44477,25005,33430,26920,15345,26200,2625,15270,8150,60142,60317,18640,24160,15790,56307,3680,34427,52982,53012,59162,41507,35740,10098,10080,24970,24970,34935,19345,28602,12135,21500,16680,26343,48742,35480,42870,4563,13333,23590,26205,20455,35103,23865,18835,18835,4660,21655,55622,24055,11723,35485,28331,52242,30365,30370,33280,32860,11335,61387,27380,7285,13975,32750,43907,21160,21160,25078,13415,49667,55858,45138,9290,12230,23705,23705,32315,3590,11210,59017,55097,595,5770,595,5770,26103,15710,12465,11845,11215,21925,11215,21925,17445,8879,54327,60402,61497,36898,49587,49832,59077,41982,60417,49997,55862,61947,52762,46622,44212,59087,28537,49847,34212,54862,41180,41180,41388,9230,8775,10725,61693,7413,30225,41947,24915,24915,7930,44372,7930,5745,12210,39250,39250,49002,58127,46542,58742,52977,4665,9235,27882,17288,20068,22773,22778,25488,25498,25508,28478,28488,28503,36818,36828,39373,41733,41738,44123,44133,46728,49418,52593,21768,1431,22150,22150,49882,36488,9735,9735,19045,50637,43748,529,23595,45308,8065,285,3317,7172,525,525,43580,52532,32190,10550,32190,10550,13948,41442,61147,52757,26170,8808,12670,43945,25105,33715,44987,47665,9180,25228,51703,5700,14263,5700,1715,31983,5360,8740,8603,40438,193,4268,193,3308,13533,23873,4268,3308,23515,15543,18438,24398,26648,26653,27253,27258,32513,32573,8740,5360,60167,25485,21765,25485,21765,24755,32735,18645,35335,54372,40740,40740,15725,59970,21660,5568,15745,13135,13135,22653,52397,39652,57837,34605,36093,31290,31290,52012,12470,37730,6375,11550,48722,5860,31642,14040,15850,50232,51762,60463,47818,9585,25865,9585,6255,6255,58668,34392,34070,46587,9630,39797,6020,19910,58967,22975,7373,4840,7488,36427,41952,25750,48087,30835,27760,30835,27760,48193,50147,55247,10595,58192,15235,27765,58080,6088,55838,54842,28375,30600,30600,49272,49562,48287,18833,7055,32460,29203,32088,30605,32465,48777,18575,1830,36867,980,18475,21850,36900,22720,55642,9375,9375,9025,19625,19625,53887,29285,31165,26595,31425,16825,58117,45340,23445,52008,12675,26030,26030,58660,30960,12675,9450,60157,57438,60933,6605,36523,60243,41185,41185,2175,3718,58147,41777,45600,59977,15688,26890,37918,59092,11460,11220,56602,30260,42528,59097,32905,38420,10020,61017,41115,41115,38935,42355,23090,38935,42355,23090,40213,7270,48432,8733,12415,56387,6678,12800,26175,54212,50912,50497,61562,44958,37860,36145,28605,28605,31170,7655,7655,58097,13225,43592,61812,1990,55122,5060,51167,55783,55808,57983,12045,12045,29113,8210,8210,23190,39487,41707,52047,39160,14735,39160,14735,34197,26655,45072,45487,478,5043,8288,29208,32003,49638,56678,6543,24188,42398,27295,14740,56022,23205,23205,48390,46657,1615,11198,8500,53187,1615,50202,25455,43035,6370,43035,25455,6370,50672,811,48297,30375,30375,53952,7385,7385,8500,41602,44948,36675,36675,10515,4343,12458,13618,15973,20363,39893,47362,56658,18435,56173,34717,14920,61892,37530,47567,19305,37327,4236,55832,12080,39792,22520,14305,1300,8680,6865,8680,6865,59032,18435,44612,40275,46167,52627,4670,28380,37530,4236,39995,57097,23760,22520,33720,22815,42800,13155,42800,13155,27300,48192,32675,9840,21305,9920,49178,34795,47602,29055,29150,45008,29055,29150,35125,19305,49407,58768,55707,7770,34187,31555,52927,7770,31555,53297,37685,34738,12885,54108,9145,14920,6100,58047,42460,37752,21165,23140,55267,13750,52917,15750,39720,39720,15750,19478,6145,12123,12080,15195,20300,31095,31095,40180,14305,53767,55072,16145,28862,16145,25780,16988,22343,28385,11265,31460,17845,56932,49227,31460,57797,17845,26917,28385,20175,50007,5653,7253,13613,16388,16408,16423,16433,19103,19113,21823,27448,27478,30383,30443,35813,35848,35853,35888,38298,38358,40833,40873,40923,40943,45818,60533,48378,2065,32395,59562,50407,4993,60172,15150,15150,34200,23780,53227,10935,49502,53252,30380,28080,30380,28080,22820,32060,4523,45405,13570,5775,7300,20510,13290,59197,55507,2415,10845,10845,44182,15030,45780,34940,53962,37755,53662,34875,17770,8478,54032,35710,35710,1405,18915,18915,42837,56173,56982,60782,14275,28085,28085,14275,5340,54343,48017,43138,7085,29580,56367,37865,52987,43152,16830,16830,2485,29460,2485,29460,60585,17520,1038,32957,54817,46687,47725,21575,28817,23285,21785,38897,48547,41190,28955,38045,28955,41190,38045,33435,13825,44885,53753,23060,47942,40855,44323,59112,5018,27783,39168,1490,51817,26425,12203,13905,49233,20123,2740,14665,4206,8951,16048,3940,34882,3940,8645,6440,59632,44893,25922,56432,12475,1175,4206,8215,25250,34945,37492,42477,8951,13910,30897,13910,51377,35685,15305,50327,57682,52442,57357,40185,45097,21220,30985,2393,15438,15443,32388,47898,50853,57232,6905,18628,22335,5423,51317,26698,5425,49957,48302,61,28935,48937,22335,7156,6905,8270,44473,55047,17715,14950,15925,50715,56017,20710,3230,3871,43755,5425,54502,42495,54682,49577,58783,39165,14480,57142,43870,39165,43870,14480,50757,18150,18150,43917,52722,57622,39712,35550,44700,10105,10105,44700,22440,12565,47545,47545,47002,54067,23800,23800,15035,58330,57317,28855,28855,58195,265,4222,39188,15670,35403,4221,39255,40767,14160,14160,24790,24790,9380,9380,29105,29105,24500,47697,57292,23520,23520,45950,54485,15670,4221,19535,9635,19535,9635,31203,7545,28640,28640,59577,3870,2258,5130,34828,42755,26730,42755,26730,11270,19155,19155,26440,26440,45042,52417,12900,60930,60930,16585,34500,5455,30900,5455,30900,51,4435,22110,45633,33160,46140,26070,55942,23500,49137,33490,28090,28090,23500,33490,19390,40350,7685,2490,13765,52817,39982,7578,60540,48768,60827,4340,4340,30545,27015,26785,30258,59927,15253,23925,3895,10143,57802,39765,41418,35805,30125,46045,23965,33285,30465,43420,61622,38170,40555,34248,49722,58187,6008,10655,32653,29195,45102,7225,49792,53903,16685,55053,12680,1800,10335,35915,34075,6663,35165,19395,4100,51137,22895,553,42038,45718,57188,5038,16433,35343,13435,29750,1108,1960,6765,58167,7080,55947,9780,9780,11365,11000,34718,53812,34233,34253,59218,61173,33777,14045,14045,21005,49833,43705,21225,51048,4345,13830,4345,13830,57067,10803,12930,5175,30045,49687,9880,9880,47905,41328,61687,28725,27803,49967,49007,59052,5865,33495,59182,46807,825,49322,16760,17028,18265,21855,18265,21855,56417,17515,40245,15055,40255,40245,15055,40255,18210,32830,38198,47282,42068,845,6338,42392,25597,7858,17220,60675,60675,42648,38755,41365,41195,48062,16510,51122,37947,57917,50508,15310,31603,47622,17225,51510,10005,36150,14550,4400,11410,40260,59203,14050,46357,41615,47487,61487,57417,13142,58277,21580,57342,26490,32275,56907,46802,6550,11668,59392,17867,30645,23333,10282,12612,3875,15275,47683,35050,40010,44967,48552,49052,33310,12870,26265,24505,53192,32120,17055,17055,30645,40280,3875,29155,1028,6273,40708,40903,47632,49817,54468,57038,21625,25255,22115,56007,34540,61987,1980,14555,6065,2135,2135,21625,25255,14555,43425,33315,43425,33315,22115,34540,1980,11850,6065,31175,24315,41550,29295,28180,31175,41550,24315,29295,28180,20325,3675,27545,28818,15288,53702,61597,8590,40152,8590,20830,50827,27505,4480,21525,28185,25295,33500,29555,1245,1245,29555,22475,59613,5400,28265,14560,8275,26520,35405,26520,35405,15275,20580,35960,30855,20690,50867,3970,10400,10400,39878,46733,6610,27817,26448,45022,59167,48395,36250,41520,49077,53602,48395,36250,41520,37275,12705,43005,37255,10340,4015,40067,38145,16765,10910,10910,11340,11340,41118,58380,60742,46302,55427,7060,33900,23713,37573,3900,61312,53827,16835,50582,20470,16615,6400,6400,25798,50207,12533,4868,1625,48707,51352,51827,55052,41163,51372,54688,55102,58667,39188,37192,51752,48857,27385,27385,41482,49992,45163,44593,50002,45007,50567,59277,47753,55892,58107,54557,44678,48997,56802,59552,51082,47758,22390,22390,19050,19310,541,28557,31417,36872,39392,50057,55602,30155,21530,26330,5645,26330,30155,21530,5645,57732,50178,61917,50102,650,5587,6558,10368,651,5587,56547,58012,59722,38257,44632,59842,7690,22578,37870,14745,47197,37207,53357,47182,20333,16840,16840,27885,27883,27885,13915,13915,19540,45027,34515,17990,23045,17990,34515,23045,40387,17735,17735,12875,50762,11473,46322,39337,9525,11370,9525,11370,13980,655,38470,38470,60633,55277,31845,27910,24530,20205,18755,18755,31618,16673,59867,3465,5245,34840,3445,5135,24825,38780,5245,3465,5135,34840,3445,24825,38780,37960,3563,26588,46288,32757,58540,58102,5780,19400,43050,5780,19400,38475,43050,19250,33505,60682,25010,25010,2250,51272,45543,4585,11680,42533,60162,17180,10140,24510,10140,24510,24650,36842,16545,30610,24515,16545,30610,24515,59357,37718,36550,42842,7420,7420,11685,9455,20010,55663,25785,59697,14280,5990,32065,38480,8025,53467,29110,20330,42530,44917,49200,20440,18165,44937,2238,41555,2890,26035,45555,5935,17570,47730,15755,19945,10045,57032,32695,10255,4750,7550,11045,42500,17920,14970,31590,20475,43370,19545,31850,23240,6680,6205,23605,23175,37280,3685,42935,12835,31995,47520,54382,20495,46145,2930,28545,32065,19790,14835,49142,22525,22525,46170,38480,8025,47830,8650,29110,42530,43407,26335,49200,11630,25510,8655,25785,14280,49147,5990,45660,51525,45555,11045,42500,14970,31590,20330,39170,47730,15755,10045,32695,12835,31995,47520,14910,18598,60047,3700,4845,20440,58847,17880,26270,2125,34800,8170,42252,6380,2090,6380,2125,34800,8170,2090,18165,41555,2890,30200,26035,5935,11895,35200,17570,28575,45240,19945,21930,14670,28875,21230,6238,13350,5065,8373,16108,60202,34950,21930,10520,5270,895,16082,5270,895,7230,4953,35023,54062,3975,18480,3975,18480,5140,10575,10575,60685,60685,54692,55527,4350,61807,43430,4710,43430,30760,39148,14670,28875,51927,51957,13720,45845,13720,45845,7595,28765,28765,45955,42002,43787,33905,38125,54885,41200,51590,27655,24795,55232,7275,30550,43300,38125,54885,33905,24795,41200,51590,27655,7275,30550,43300,8493,32230,7485,7485,4910,25975,39842,4910,33360,33360,25975,40285,45865,40285,45865,20585,1638,4073,15563,18363,21833,21998,24623,31018,32823,37353,37773,41392,46407,49988,54503,58088,59643,61858,62018,38855,33910,24760,12300,24260,41385,10405,11980,55757,29115,22590,59862,59287,31295,28893,41385,33910,12300,38855,29115,24760,24260,10405,11980,22590,31295,14285,59587,26600,26525,37690,32350,26525,26600,37690,32350,21230,51007,10255,4750,60590,30905,17400,47627,29505,7550,37695,39427,13190,17920,39100,36802,20180,35535,7935,9910,20180,35535,9910,7935,34080,45793,49087,53557,53992,33440,10170,30160,38550,36340,36090,58335,23600,40110,29560,19235,59537,34630,59227,5995,12435,9160,53452,43190,34740,10260,6240,47412,13725,23170,35012,33440,10170,30160,38550,36340,36090,23600,5995,29560,58335,40110,34630,12435,10260,23170,19235,9160,43190,34740,6240,13725,29160,45113,30050,58025,20365,32015,14850,20475,43370,60352,4510,51542,19545,6680,6205,23605,23175,37280,3685,31850,47210,47210,23240,42935,29625,5345,30860,35670,43435,10760,50347,24920,53222,57435,56557,54965,34955,57435,54965,34955,23450,11735,26858,60345,29200,32020,32020,29200,2380,7970,14675,7970,14675,20495,46470,46145,2930,4755,7555,51962,30315,14965,25990,6410,4890,14928,14965,40743,47857,15875,37570,27775,21010,36000,25935,32125,51857,4925,55337,26460,23685,9185,23180,12305,2215,21325,3545,23245,36005,11225,59667,37570,27775,21010,15875,12305,32125,4925,2215,3545,25935,21325,23180,36000,23245,26460,23685,9185,36005,11225,25990,6410,20400,29410,41025,39367,51867,27915,19550,27915,19550,55062,35547,49672,17450,17450,24320,24320,25110,23115,50588,9460,20900,20900,15435,18270,18270,15435,6815,10233,23258,23263,30990,37248,15115,61997,12355,12355,17905,15115,21285,8560,35192,13835,21170,21170,32400,32400,35130,24015,47915,3120,3588,14388,60293,55087,3153,50503,50878,55378,91,3322,1940,80,81,1940,80,81,90,3178,3322,6983,10808,1940,80,81,1940,80,81,500,26733,2428,44652,57763,15730,53933,59593,32543,22848,26763,47958,11448,13253,29440,31868,35178,10273,12538,5410,18580,18580,716,60292,15258,29188,13100,40442,26210,47353,59898,45492,37817,11690,52163,1270,54537,1270,18720,43280,30515,61247,30515,58492,21790,14405,51967,14405,39317,5975,58773,20558,36372,54702,38425,13690,44667,6770,36882,6140,6140,30520,56508,11690,34085,33703,46248,48745,11375,11375,4630,55847,20090,20090,30015,30015,46050,34230,34230,44412,8220,44928,61978,41620,19915,24325,13405,24325,13405,52928,22255,9925,59612,55872,44297,55732,49210,56672,53002,48117,45357,57772,20678,13575,18298,24688,46673,7940,17100,52657,8155,36325,34192,7560,36325,7560,27945,28435,28435,27945,2920,23312,48107,42108,42468,49015,2845,23173,25983,31055,61327,41450,15548,54223,35375,35375,690,16152,12050,4005,4005,8410,60068,61937,51987,35055,29565,35055,29565,21015,37583,43093,41560,41205,41560,15400,41205,42650,36095,14165,50268,50273,26340,41120,13770,60595,57550,26340,60595,57550,41120,13770,31830,31835,23690,12935,23690,12935,33305,33305,10385,46597,22625,22625,40400,42237,22260,19555,22260,19555,31450,31450,49527,16845,25600,16575,20018,52297,61637,11275,49903,42248,42102,2150,12333,57973,25902,15280,45380,68,108,218,748,1048,1428,1448,1943,1958,4243,4263,4268,5598,5633,7203,8988,13083,16103,16288,19013,46707,61697,30823,46283,50487,59892,19450,19450,15735,60322,8435,27802,43642,58057,20650,13873,48270,48270,10310,18919,26910,45402,16590,11255,41400,41400,25205,23610,48227,44697,42277,18195,24520,40290,54002,23870,23870,29385,36385,39510,3905,15655,4545,44112,43133,31178,58872,17405,46307,33000,33165,38137,22480,25322,41210,19383,24655,54710,24655,54710,55367,27950,48902,52135,52135,45317,36555,11330,30765,13410,13410,56120,915,39703,21020,43912,30648,7390,31255,26430,56057,775,18760,2020,18760,2020,51437,53592,56882,50557,47792,50627,27113,47238,48218,50128,51595,58087,17630,46055,8135,31895,17940,34585,51595,17630,34585,46055,8135,31895,17940,56697,41030,41030,59757,58388,27660,27660,21470,21628,34308,13985,4405,38485,22665,32835,13985,32835,4405,38485,22665,37700,4850,22083,61347,14245,14245,32585,56137,42360,42360,12085,12085,56217,10315,13695,60545,39010,24660,31100,2230,26108,2155,37760,27160,6180,27160,6180,8355,761,15155,508,30770,38128,43038,37952,32470,10345,47427,51428,24265,33170,24265,33170,29012,2630,1865,2630,1865,40745,20918,4023,6518,10623,12288,24020,44272,5785,57432,440,16157,2805,56937,23530,59847,46150,17275,59487,17295,21610,42145,43375,59947,47098,55687,8375,25115,20460,8565,35257,11280,58338,33845,36210,38635,36210,38635,33570,13495,21707,60695,2520,2521,2521,38640,3425,43490,58412,21980,13740,36232,9100,42875,58408,3275,51508,8322,42408,12737,43195,6025,8163,8168,20448,53508,61008,42440,40497,35442,7178,12525,12525,28830,27390,2188,2835,4913,4918,6423,10113,42203,50133,10840,10840,29945,17300,4805,48872,13080,13080,3530,26605,44738,44732,5525,51185,61557,27778,2605,9265,33753,24525,22530,34118,25863,34493,1450,16428,31455,15488,29793,36452,44203,48972,54983,61457,62038,61797,61037,22210,22210,19968,51395,53292,53412,54172,55882,60237,31455,17003,19788,25413,14895,14895,47342,53782,1295,15363,29570,22445,19560,17020,19560,17020,57642,59557,44918,1150,33175,15805,39515,39515,27283,29668,32413,24568,34560,11555,23212,22730,22215,14310,16515,27395,21175,16515,27395,39520,54798,38665,48530,23535,48530,23535,21175,38670,26005,7177,10175,7175,34567,25995,7175,25995,2565,58762,60212,5968,5968,19273,13470,30458,534,29827,42808,531,1675,34773,21290,44187,39602,22528,52222,45437,50568,44120,44120,45648,22050,35310,6615,32130,53733,31900,33990,31822,43200,56732,13650,51530,54833,55212,31188,55297,31105,28020,11695,23603,23633,32158,32178,34923,34928,37513,40128,56637,30788,20095,41510,48727,9718,60852,19118,40445,18485,10248,39918,10410,58217,45530,39260,39363,61927,54433,41125,59677,39970,39970,31180,31180,8085,25183,23195,605,605,6885,43620,25923,54432,300,13105,57922,300,48330,43980,59082,43980,20120,25560,20120,25560,39787,43205,43347,57367,45030,15668,50282,30775,59988,6568,12828,41538,42248,23455,3848,8843,53352,54202,3370,45345,57202,24950,21585,5415,42793,5415,46525,11560,24865,11560,24865,11565,7350,16770,55712,22785,22785,52193,60600,10408,52857,30615,1680,30615,1680,6755,581,581,26458,20480,18083,1635,42867,10210,5095,1041,581,3640,47897,10210,581,1635,1041,12575,8605,21751,21751,42325,5095,16620,583,12498,18765,55907,55057,30972,38675,17160,48400,6185,6185,22340,14055,14055,22340,34728,35260,34960,6455,4950,42565,4950,34960,6455,47805,39727,1600,35555,35555,1600,32250,12918,212,260,4232,26353,28940,47735,26445,37590,20465,17605,20795,28995,15315,8160,47735,26445,28940,15315,17605,8160,37590,20465,20795,28995,33725,8884,16938,61902,36512,52207,58508,41405,41405,31043,10818,42057,59408,50038,35540,45535,33365,51400,15883,53403,53853,11815,32475,11673,23208,24925,61967,55567,41517,9385,21709,55037,61002,27400,27400,488,1368,19055,45960,9465,47097,42943,27605,59278,13840,13840,50720,50847,38002,47027,53317,12090,33915,42013,6275,47012,58987,41842,48767,14485,5405,4695,32760,32553,27090,29978,11005,5685,7320,55627,20015,20015,52312,11345,2498,13471,13471,31473,25517,49287,41000,61197,11955,59777,52227,57817,30995,26145,7625,28528,34295,10945,2901,2901,57857,58562,60912,43962,44850,44850,34965,17775,3048,3078,3993,9813,14163,33803,36138,36608,57503,62003,37615,30130,42397,56962,57007,56957,44932,49187,47557,50452,50447,53818,44125,37360,57482,23460,54747,50417,44855,57547,14490,3755,31912,54037,14170,59812,30130,59982,6215,12860,40273,37615,26435,50800,42550,44855,3755,3810,40022,56975,1055,57117,32195,31713,42622,53762,34745,12960,47477,49152,50725,45197,45790,38310,45790,38310,4885,37360,23460,18490,44125,26495,14490,28960,34662,9648,57147,53732,42372,6305,17685,42330,31155,32840,6305,18075,32840,17685,27993,53388,38265,25120,36953,44348,52132,42330,31155,60550,47343,25645,52852,46927,25645,58497,49432,31665,32430,37493,53167,45632,52332,57472,37567,9640,9640,9470,54528,1110,7490,7490,9645,9645,1110,57198,52073,56423,43253,22083,9333,47052,33852,56447,37237,27807,1903,13343,62048,17850,45443,18135,41410,27920,7895,32480,2900,2901,52967,25015,47542,39552,53652,13940,18858,27955,30865,2800,38833,37125,19940,19940,5758,16698,19438,27165,43173,59478,111,308,11185,11186,1945,40712,41860,11185,44138,22765,22765,11186,2618,306,22120,306,1945,36513,16935,16935,30525,50742,26158,2440,8882,35455,26250,23213,31225,34090,110,308,11185,306,11186,1945,11185,306,11186,1945,56847,6498,34310,42192,54152,16850,20405,59953,47838,16850,20125,49927,27213,34443,42183,58933,32000,54465,12805,54465,12805,32000,52837,51862,34135,52362,60683,47525,4440,52772,14468,52567,7775,7975,7775,7975,5460,44042,49203,15620,35343,13585,42820,2095,28095,39940,29755,54057,1091,16172,8890,8890,41215,52102,61022,24073,42007,51732,49452,8030,7795,46252,6703,31380,14598,7678,57717,26830,26830,17653,35938,17825,41908,20715,54622,54602,23695,37470,27503,20775,20775,42073,3040,29248,40113,29205,29205,33510,57972,40142,50687,28808,3105,25210,4785,57223,60688,37537,47753,44978,1898,36565,1310,46792,23615,4410,54757,52427,22860,49572,36972,17805,3780,59692,29017,4140,9740,24165,44037,54117,14890,37133,48670,14890,48670,29060,29060,56987,45363,34970,46222,8250,8790,49133,58857,57662,57237,32572,12965,680,18392,12965,680,14840,48878,19060,6890,40115,23835,40115,23835,3470,9860,33780,43932,33780,46350,33985,33985,3475,8855,8855,44113,19815,6030,19815,6030,52812,21535,40703,21535,55762,24665,24665,38938,41417,59078,4335,25755,32970,20210,20210,32970,51260,30838,11985,58108,18378,53157,7623,59897,44502,48232,34653,38248,21696,21696,2775,49107,24415,14565,36345,4810,15320,44092,56572,44647,12970,2025,2543,44553,51600,25335,25335,53647,26735,45965,45970,38490,49617,39560,21628,60812,31185,11635,28190,30165,54533,39560,31185,28190,11635,17485,21890,25125,25125,32945,25030,54517,58552,22435,22435,30165,11513,60813,31188,57977,34318,39108,56202,48947,38495,21768,145,39220,145,39220,40230,40787,1195,13563,16148,2056,50795,2055,2055,44847,57397,33920,33920,31060,59773,22900,21013,960,16162,48615,13950,48615,13950,12648,40383,39447,35345,33370,40870,33370,40870,5390,33605,34505,40750,35490,41130,26713,52523,54963,486,5503,46367,48292,15855,19565,46425,13270,4180,22865,43877,33840,713,1365,38940,43440,7495,9675,31780,486,46425,19565,22865,39328,15855,47457,54608,37708,27258,35920,14813,27598,13270,36240,4180,44922,33840,1365,38940,43440,7495,28153,17185,17185,485,485,11300,19160,11300,19160,486,1398,486,9990,15890,45013,42335,45062,7135,395,60837,16855,39422,44113,45292,50012,10093,43820,37735,57637,51250,51250,8920,8920,61957,29723,54837,48405,43305,38200,38613,7660,60372,20835,19570,28195,28195,2050,1258,19763,39163,14273,17078,19783,22453,25258,30135,36330,30140,36350,58617,33515,800,16167,801,16167,31163,39193,43893,25268,28200,39452,9065,28460,34177,34402,27170,49497,14945,14945,25605,27510,51077,58232,52372,50427,30090,6260,15910,15608,42747,6620,46672,6750,30248,54805,55207,46783,35363,25233,35388,5968,5968,38603,49228,1901,1901,36268,12088,25293,34458,37193,42423,46963,52717,53998,58157,59713,6388,52768,8733,15383,34818,49843,47693,41345,53787,51237,11990,36832,11990,54307,57498,60272,50568,30265,29415,43777,35265,18395,42722,54652,61428,55487,17198,8570,38785,38785,17538,1010,8887,8886,8886,8886,8886,39175,39175,43255,39265,57057,21590,41397,8889,84,16625,43562,16625,27738,61027,40120,40120,19405,57707,37072,33180,37818,8894,9295,19350,19350,24190,29445,9030,41565,41565,19355,1090,16172,51553,8890,8890,46417,55552,41135,55693,7235,15350,17983,14860,14860,14845,17025,17025,38138,51057,48175,21860,51765,51765,13085,43010,9390,22535,38558,38608,22535,18275,62062,9785,4485,10350,59922,16775,3480,17945,3480,17945,49962,48750,48905,15640,52492,23163,60922,8815,54598,8505,19360,27830,58302,55577,11465,25313,5678,2660,36998,43985,58418,12648,9118,36608,43343,9848,28243,41730,41730,61907,4445,4445,44023,33015,41563,29563,24890,19365,15575,37823,5530,43625,31607,5378,10895,18870,21085,48463,24870,27810,27810,19465,54393,18585,21125,18215,10913,14175,25263,18378,26408,28008,52057,24670,50488,51620,43503,31300,3653,45322,51625,46480,8195,24270,33290,7838,46847,1125,7180,1125,7180,52777,4328,1870,52753,60137,24120,17121,9871,9871,56632,15535,35378,56963,19165,38680,21995,11320,33585,38680,21995,19165,11320,33585,47488,60073,12450,38353,33578,53337,54623,22905,46552,25405,25405,24375,18355,20905,27515,38805,5950,28645,28646,28645,39657,59072,59542,27818,53147,13700,45245,52860,22670,24855,27755,44345,44345,59192,8865,12206,4640,3601,3601,3600,8878,24275,35270,40628,27890,22770,22770,45678,32548,35433,23538,26275,41902,15178,4170,16177,30320,30320,13440,41668,61357,61542,19238,1558,12943,38130,42233,50538,53443,56703,12993,2038,29733,26158,19410,27348,48152,37957,21985,47922,60122,53392,28823,59333,36898,31742,27315,49662,19073,19138,10885,47912,60303,48195,12208,21865,14250,28413,61112,43015,55893,19758,52167,19795,33785,61493,31248,44532,48755,58632,28447,55638,48755,28507,41255,28715,31208,17060,12310,45142,26180,27225,9716,9716,41625,59150,19500,48807,17093,60817,14355,9105,54272,40827,9035,35715,40595,40928,16730,3893,7855,5023,7855,6035,23465,1118,46957,9870,9870,27835,53058,55025,48987,23470,51813,45275,33445,33445,15974,1745,10468,49933,14180,3298,50323,53288,57523,10493,8428,14315,5183,59267,1621,14923,15972,53458,1621,15971,1621,15971,44878,1003,22833,52678,53898,51193,23243,47948,12663,26513,29450,24043,42895,48708,24068,49183,50413,58432,32950,528,8760,50213,3273,5478,3758,17738,47313,47368,59538,60605,48398,25948,4428,48595,1366,1366,243,2128,4728,5608,6253,6268,7953,8003,14738,2563,2563,2563,28703,243,5298,21758,1180,50483,19575,19575,42373,53633,25460,31530,21721,3155,5963,19831,41123,206,206,26833,36010,25035,24675,7963,12273,39603,2408,18993,23918,29630,5946,5946,2313,37303,51887,6105,18583,4380,13928,27888,25430,36755,33928,9475,10590,905,2223,50683,31232,2385,48645,48663,10303,54888,45540,45540,38005,38150,25870,26708,37448,24445,40790,52092,17633,14185,9013,38155,38155,17910,45505,4675,22848,55983,22843,14783,38270,54918,35728,38258,60463,2435,8723,4088,15753,18608,41260,21333,1033,18453,36503,37843,47803,12108,25563,52603,22165,6505,11066,57948,58038,45183,23748,58293,20643,12713,60252,18970,18970,46488,34193,48335,8908,11135,9758,4603,41983,53472,38555,51812,38555,61582,37140,37140,12245,58172,19353,2165,10225,10225,24380,42707,20500,44837,58972,59022,20215,61512,41455,41455,42257,835,40320,12140,28628,59037,30910,30910,20890,57008,45150,18360,5730,45150,18360,5730,57987,34095,3008,34912,17950,34095,2658,57103,25490,46723,17935,17935,3288,60128,32485,2810,32485,2810,21235,291,291,54552,56942,26075,18400,45387,21645,55523,36003,57530,61612,16690,40015,61942,41782,36852,22540,20305,47167,49297,30020,840,47765,47765,46372,35413,60297,44227,46693,54078,26465,9395,24600,31000,6470,29465,17230,26465,9395,6470,43528,50652,24600,31000,29465,17230,40355,34633,58587,27550,54592,29455,28680,28945,56958,53837,56688,57077,50528,40512,41747,28650,44352,7695,7695,28650,53942,37508,1785,2368,16182,57603,51042,60725,7638,9628,11838,36678,36733,53573,17725,41040,58583,59303,57223,60232,37328,41350,41350,2420,48018,48347,54988,52377,5280,52022,48468,13590,14,43608,43533,43613,5506,5506,16013,33623,54972,45875,31793,22581,20953,39582,59142,14518,21795,61972,30978,33758,36673,37433,46478,52503,59783,61353,19688,4993,3848,40313,7988,50298,44377,48593,48593,9890,32135,36673,21960,49837,45312,5508,9573,49122,3605,24358,25813,10733,19415,40875,58692,30378,47157,27740,61838,48153,15218,18458,7118,26040,3860,49622,54632,24075,35733,10010,1885,30308,30983,38233,45753,9253,11380,26740,29790,26740,29790,55012,8540,51697,320,7187,52450,52450,321,7187,49943,16468,8953,20855,33925,38790,38790,33925,27610,35802,54992,28685,61867,50608,53863,54208,57753,56992,37875,55503,1898,51142,57247,51742,59662,28965,21800,6480,6480,39730,39723,34100,25993,31973,54332,6895,22870,29835,28915,2770,14695,14695,41848,55978,50393,19820,19820,22593,22643,28408,2658,2655,58827,15070,15070,2655,41630,31190,2825,25130,25542,9760,17410,9760,17410,56822,43652,13920,13920,22163,43572,2840,35275,2840,35275,60478,42365,13365,19580,27230,59637,23130,42793,56562,40163,42400,35060,47387,23913,20930,36570,40630,26468,43638,50043,54198,13208,51073,53377,30235,8075,60293,60293,34423,42812,4725,5705,4725,5705,34373,52698,32538,31005,7395,31005,7395,12028,52663,23203,50193,53797,27193,35810,4730,19585,19585,35810,4730,4038,44688,49563,1193,6353,6413,4705,4705,61893,59567,20,10123,706,4235,705,7190,101,100,101,706,4235,705,7190,100,101,101,14900,26665,8015,34418,6685,30183,32728,42803,8265,31585,44582,35350,60267,51737,11151,21717,7025,29840,21025,8695,21025,8695,12663,7025,34282,60108,12190,12190,11,870,28770,10055,36422,31535,8233,8663,58812,61007,11198,9480,59748,21,706,4235,705,7190,101,100,101,706,4235,705,7190,100,101,101,21,706,4235,705,7190,101,100,101,706,4235,705,7190,100,101,101,21,706,4235,705,7190,101,100,101,706,4235,705,7190,100,101,101,21,706,4235,705,7190,101,100,101,706,4235,705,7190,100,101,101,42825,41693,50768,59058,36953,34173,3185,29950,2503,40433,709,20720,62012,21665,42995,51460,60333,60288,24578,42383,37332,20443,52577,11074,59248,275,7197,11072,23068,59228,20655,39612,20260,20260,21805,47107,50087,58712,8165,29165,8165,29165,19920,9620,25408,8105,1205,16187,17305,11360,3765,43752,24330,35410,35410,54387,51127,1685,46577,58207,51993,18685,41265,1793,20703,44468,46603,52097,56322,59297,59768,20590,40023,61402,61502,56117,53802,12615,59962,12615,7030,27033,61382,20590,20725,81,47993,15775,31067,15775,25790,16860,60972,12235,11995,53987,56152,57687,21870,21870,30470,30470,48675,38500,9790,12000,36503,49482,2240,45222,50242,45155,31955,37380,38945,2240,14700,3968,44003,50312,57528,20070,51975,20530,28785,47022,32025,36390,42217,45183,35585,26610,48257,57647,19590,19590,49317,25690,25690,59902,15240,5005,208,325,8897,16192,38050,38050,6295,45002,45685,50502,6485,1690,11192,16087,11190,11190,41967,29120,33995,13738,2130,40980,42047,55327,40028,47607,31305,61913,53372,47127,18817,28827,36837,38302,53657,58142,58212,58312,39762,46193,41807,27045,39525,34235,39530,39525,34235,39530,53882,53322,16385,57037,44152,16385,36313,47507,19595,12240,12240,19595,53362,29688,330,5365,330,5365,34040,58992,29168,29178,32023,43825,37895,37895,23153,39770,14875,52992,23423,40190,47047,55887,12880,55957,52617,17350,12055,17350,12055,29510,44232,28523,2585,53127,58677,50973,50972,40405,23215,23215,40405,34722,43488,12060,47132,50457,34357,8070,12618,7131,36795,60073,58103,36015,27555,36015,27555,46060,15405,34805,26215,34805,26215,45250,38760,1318,11638,27235,41220,35725,1790,3030,21030,18515,18315,3030,27235,41220,35725,18515,1790,18315,21030,44192,59823,37158,3298,13618,47647,16978,30240,6985,42017,15160,3291,34041,3291,43445,31110,41178,1650,23875,46530,28580,28580,41225,41225,53278,27665,27665,48340,34033,45880,25775,39945,23475,39945,23475,18553,28193,30193,22875,59592,44572,26010,2265,5010,22875,26010,29678,51312,34435,34435,59672,54457,36673,44032,62037,37900,47248,4980,20100,22521,42588,18168,35065,28517,53842,36155,13168,18030,4743,10355,36100,55682,26470,40620,6183,6188,7873,9848,12173,22883,25693,28643,28658,35538,27343,8899,27405,52013,54257,47160,31630,1235,21445,19065,24800,27670,27670,2830,51980,51980,51012,17190,54703,55242,26150,58747,22545,37043,44933,3917,47702,46312,35070,21240,21240,42843,18520,12810,30325,44938,2238,10660,37768,26868,9995,11173,38860,61377,60418,32140,531,41558,43132,34000,34000,50157,47337,30650,12375,12375,11093,44438,41270,53232,25260,25260,38015,3835,11193,3836,21245,7425,38812,47042,60382,14765,51747,14765,18725,50730,15440,18595,50730,18595,15440,42730,39735,19578,49762,50657,12005,58462,34205,49932,41948,54562,38430,6420,6420,49797,29985,19825,54337,24025,24025,3110,5195,29795,10950,15193,40318,29323,23055,34693,32975,538,536,536,1100,16023,59547,56027,20515,58877,50117,41418,4315,33665,33665,52140,17695,12585,12585,35205,14770,12095,12095,49082,57952,31960,22735,1320,16023,42112,44522,49998,52063,59857,61217,40035,39107,45450,40035,51103,23400,3223,19003,29973,39482,24125,50857,17365,17365,36160,14190,49025,43310,14905,14905,29515,20020,47810,8050,7585,61157,53162,33790,14060,2893,27960,13160,55042,53087,21343,61822,32435,38560,30530,30530,48207,2635,24280,2635,24280,418,1128,1143,1148,2678,2700,4468,4538,5998,14203,16268,16973,17188,19673,22348,22368,22658,25198,416,7183,416,2695,416,418,1528,2063,5968,52248,31488,55227,2670,5870,2670,5870,19170,12438,25938,28798,6998,24605,59312,5118,18228,26533,10563,28306,28305,5875,108,568,31613,29083,34758,33262,7590,24285,30810,16030,16030,61507,43990,43990,49862,5773,36355,40880,49363,26745,7240,7240,12250,61993,10000,42097,13685,13685,9070,44808,54997,53937,5880,46337,43737,59292,61827,52333,28585,36455,36455,13730,26110,53687,53367,11053,7355,24130,10195,19800,19800,13845,13845,55517,58647,14065,17370,55352,14410,25720,44057,14410,22485,531,695,35388,40478,42222,10778,15018,45332,32990,7870,7870,19370,12590,36258,18503,41,557,1902,1420,1901,751,750,751,1901,556,1420,1901,60833,19868,17038,750,751,751,1901,556,1910,2497,2496,2496,1911,2497,2496,2496,1911,2497,2496,2496,25830,34727,31195,8338,41,557,1902,1420,1901,751,750,751,1901,556,1420,1901,750,751,751,1901,556,21895,38275,40,557,1902,13548,1420,1901,7326,751,750,751,1901,556,1420,1901,7326,750,751,751,1901,556,32128,9223,60673,41,557,1902,1420,1901,751,750,751,1901,556,1420,1901,750,751,751,1901,556,48305,13010,2895,13010,2895,22438,60807,51663,9398,11548,19603,33680,23970,42778,26835,26835,33680,31905,38322,27437,38362,31115,7360,33095,30385,54635,57767,12658,44993,60883,24568,27493,16630,24385,22393,51870,51870,41492,61322,31200,31200,38293,9383,15513,22373,38280,9300,55273,60257,29470,33100,18035,21698,25633,44323,3535,16485,59417,58307,47133,43697,59272,45977,24405,15825,51172,51792,11570,33295,37133,48022,25610,25610,11508,14153,22033,28228,29328,36663,41878,42318,48843,48953,57208,57658,57698,43638,57678,59348,55773,32343,25303,45833,38313,38315,59067,51152,40527,51062,32743,45488,25135,17780,40040,17780,40040,51102,23995,15077,5623,2400,2400,42868,58092,53867,36165,21345,3170,40560,49377,4285,14495,14495,27320,18460,38238,60360,26790,15285,6690,15285,6690,28883,42418,59642,56782,35720,27745,37620,19108,21090,463,17678,37118,37725,44687,42425,42425,42848,45358,1911,2497,2496,2496,11071,11071,3090,32363,32145,3045,26385,17925,4040,26385,3045,17925,4040,13110,13118,10740,13110,10740,58782,33943,60793,37682,5473,6683,21253,25598,26038,36073,42833,45038,54188,54903,55478,57903,29738,5943,12113,55918,21823,1258,5163,11498,20613,46813,31143,32448,20668,30693,21153,9853,7843,53248,12228,9953,15818,46633,8303,58378,41803,33233,531,531,613,1948,6208,6863,8983,9048,13128,16368,19598,23738,24103,27158,31673,37753,42853,45058,47078,47873,48113,51568,52273,53153,54018,54048,56663,57458,59853,61033,61213,14113,6543,25293,31248,11838,4038,40318,10778,42778,14428,20618,54088,54463,2713,8798,12183,59838,50563,2798,18093,4083,1768,37263,41913,53933,13453,6723,12768,31843,4903,16903,26045,37533,46457,44737,3980,32973,22595,44897,32785,59792,13090,44683,43597,20840,28532,19953,45558,32375,475,475,28143,26840,40002,50458,59238,60092,1518,54873,35153,23355,35148,32280,2203,46023,23355,32280,3020,3398,51117,31718,62022,32150,26565,8473,22728,32053,39663,42163,51523,55453,60503,10738,45013,8918,2973,14255,3245,15838,33610,11963,43098,9813,6448,36680,44753,59108,538,10043,19113,41330,16390,32223,15580,58007,48042,36655,47102,36656,1904,27823,12010,12010,11983,31733,19705,19705,44567,32680,2121,19010,19010,5938,7610,22125,52150,5023,5273,5355,13522,19333,5355,25128,39180,14620,43180,15930,42965,13445,38090,35590,5363,60452,7615,16093,24975,56577,37290,59307,49692,44202,17310,17310,54132,35245,3485,40195,40195,2121,11178,19010,19010,56352,2120,19010,19010,13850,9190,14070,13850,9190,11575,24930,55022,24930,27965,17600,58437,60730,2121,19010,44427,19010,45885,36820,14680,6603,54810,1813,14195,24680,13665,52172,56767,14805,52912,12195,12195,3665,52937,28950,24335,23250,30095,50072,2270,17490,17490,56537,6960,15328,41063,38505,38505,47122,8000,28702,8000,53967,61932,19420,4223,28633,34383,41238,49873,57898,59337,60038,30915,30915,55668,40828,54717,29845,27520,27520,30870,14570,46947,25565,1538,11978,12043,20053,22783,34178,41788,50513,55713,15515,16040,11580,43797,48328,35380,22536,22536,61702,33707,16720,16720,22395,10985,22395,10985,35815,10668,3175,1775,3175,1775,13460,43552,55322,28762,57128,10360,38510,38510,32528,28970,53693,18273,37420,668,32373,42773,43260,33708,39333,28483,6983,24393,18098,34778,29033,46065,13500,31068,19260,36215,46120,46120,36215,2185,2185,19505,7640,52467,38815,8280,8280,43702,39507,13670,22600,44325,27713,29710,28598,47503,31638,11120,24685,24685,51037,17235,17235,23880,61182,17575,17575,1138,1528,2061,5968,1138,1528,2061,5968,46070,55317,43717,31010,41230,33795,28205,14260,14260,22980,43473,51410,13955,27925,55922,635,16197,21712,42268,33185,50602,56497,3815,2350,21728,10460,4820,21650,3978,13230,60148,23255,39912,23255,21130,56972,50577,23850,26280,21714,22800,44252,46058,1455,25265,9400,25265,9400,29635,29635,61127,6740,3910,6740,17240,49382,17240,3910,34737,56867,22576,8925,14588,28443,50833,12975,37105,56427,12535,4930,12535,4930,49012,12255,26870,26870,35745,11415,18383,29065,31505,45835,24340,15585,40412,31505,26050,9263,26285,40360,26670,15180,8445,35135,26285,40360,26670,37625,15180,31745,19175,51017,24450,4715,47322,50222,46075,2225,27935,27935,17573,41573,60078,131,131,15365,52682,8138,11760,43433,45462,15062,640,640,17555,45255,46432,10843,57938,59753,51335,7120,4450,19740,2499,10286,10286,36651,18930,906,906,37348,27148,30730,57128,46922,50592,4098,25140,47733,816,4158,3280,60610,58997,34663,48003,54623,57028,57198,7963,32658,60228,14428,26970,51,14415,35495,33783,33813,38943,51983,15773,26483,24290,31310,3138,40238,830,44463,57582,1465,20883,21063,42673,57528,61737,4855,33670,20618,21935,31737,2843,21935,43780,37213,58022,13993,7365,7365,57088,1278,11393,18738,22323,26603,40023,40683,42478,42928,44458,44983,46988,47923,50543,52108,53963,60178,51683,53173,34783,60490,5494,4521,2510,5492,19448,19453,41403,43608,46258,48828,51858,60743,23363,5535,53807,13913,30898,8825,10993,60995,27115,38645,60703,26390,61747,7400,55257,31120,31120,35820,35820,9305,16490,7430,18826,13113,13118,13133,40458,5163,50973,5248,26763,26768,26773,29763,32658,60228,47958,50948,57542,59187,19803,28758,50968,57703,24393,24135,55190,18023,20768,23523,37438,53898,2993,8363,18048,20708,26293,32098,34843,47673,50618,15520,58252,19818,49188,60615,37068,29760,47952,29760,15980,480,5562,8308,10448,23260,15207,23260,18220,4455,5888,9503,5886,22605,8958,4150,35563,42933,21670,1623,1023,2408,18993,29820,9413,19563,22433,25163,27818,44703,45983,56692,61552,50217,24765,2538,27780,5420,266,4222,4221,31205,1620,10730,51990,28880,15325,481,5562,21761,6535,39695,19970,10875,36170,6000,7665,43215,38685,46297,24765,1620,27780,28880,15325,6000,10730,6535,39695,5420,266,4221,51990,481,21761,31205,52512,19970,10875,36170,7665,1021,2406,18992,42600,1021,2406,42600,28668,12198,12203,17478,25703,28653,28673,16940,55007,48667,34890,5330,13855,43220,43495,38950,30735,44782,7700,21753,21763,29850,54352,7388,15328,54333,8255,40565,10865,15758,54593,54603,53728,19948,2570,16383,24488,27388,2571,25270,21760,44683,40415,11838,10738,36218,8953,26500,47568,19866,44910,13860,13860,21405,1590,34468,815,1158,1156,1156,20340,20340,18825,10648,10653,13123,27240,32740,32740,3293,36220,4206,4206,9586,9586,48007,19816,371,371,3563,22526,22526,4511,22531,11100,11100,11105,18922,11106,18922,11106,18922,11106,11106,14311,15995,2508,18924,53728,7626,2901,7155,16090,16090,7621,43946,25336,25336,39221,39221,17116,12595,47530,57312,306,416,5886,1021,5671,24530,9310,57803,15210,15210,306,416,5886,5671,23540,14320,1021,27080,47492,1665,35500,45410,47963,17173,56262,52592,46512,13413,34667,37307,58925,11420,30555,4928,10078,11188,22798,23885,25188,28648,31293,33818,41578,58893,59027,5571,4500,305,415,5885,1020,48718,61318,5670,10078,12550,5571,4500,305,415,5885,5670,1020,13015,54182,14785,12550,25653,14325,2556,5497,5496,5496,24875,2640,41420,26675,37770,26675,37770,22550,57672,4515,31750,22551,308,418,5571,4501,306,416,5886,1021,5671,12551,5571,4501,306,416,5886,1021,5671,12551,16865,9040,10048,18293,31798,20310,32285,46892,49892,3205,32285,60705,20310,4246,46422,9333,11038,13988,16713,16803,24353,48293,55283,22170,37843,1031,965,1032,7200,1031,965,7200,45297,40332,5113,20075,9110,61367,5291,8902,5290,5290,10085,40985,5955,31473,1755,29307,30158,57012,38385,11700,41033,41088,43293,45928,7900,43835,15795,6490,61237,30950,29302,16548,52537,43238,46257,13595,13595,33075,51113,13008,29210,35280,910,12440,61647,40517,31125,39298,53028,60057,6403,50172,21488,6510,10545,8788,30913,32963,33683,33693,36368,38158,46228,51385,17115,24840,21180,36693,58792,55557,41425,405,1425,51385,54942,49345,3745,3745,34610,12515,12515,5145,4330,5185,53462,335,1683,16202,23398,31988,57157,53728,29052,6190,15495,14321,18365,51692,58428,36915,21538,40703,58717,45082,15625,32155,32155,15625,46515,46516,26615,6825,27410,42657,52233,29310,37475,18040,26303,45047,59728,5540,16000,49717,52853,5725,58122,9650,56707,31285,31465,15870,9718,49707,34105,55758,6830,13865,13865,9195,9195,39020,37037,29315,9580,48052,23317,9605,48932,55397,1648,31898,12588,23368,23388,26168,2075,50813,37882,2143,11010,50122,13350,495,3347,6798,10623,12993,18288,20903,23803,29390,29390,15448,10121,1375,16207,18935,14375,49248,60843,14075,16635,251,737,4240,4240,1908,6198,2705,785,11498,9795,5913,17263,40600,4516,4290,22055,51415,27458,59282,61052,50778,6170,40500,38955,4390,4460,17885,35925,5465,5465,37595,44157,57773,41937,3190,50632,21573,31543,34688,54443,60043,61628,54598,19873,11,11,15673,35403,21278,49182,23290,6955,19873,10580,32367,10600,41045,36020,41045,36020,58467,13165,13165,56832,2610,36175,36253,24610,36025,53022,14705,14705,12905,11015,43212,24535,21480,51182,17455,37385,24030,12725,20810,45260,3101,20913,20673,49357,57033,41718,39423,46772,52797,8891,58367,1483,25353,3435,36642,16870,52572,6775,48480,9610,9610,53017,43225,24955,58977,39458,56928,3303,32005,52202,29855,1815,8683,14880,14880,34670,40107,10823,21330,21330,45077,56953,1158,1228,2111,29433,40423,42693,47887,47968,57748,28712,57597,3715,54107,59407,14780,38232,1155,49912,54407,1225,37272,47092,56392,47093,56337,56967,2110,14780,3715,1155,1225,2110,36673,49517,18940,27120,34188,36233,38365,12145,1565,12145,1565,61392,36938,61712,593,2593,5708,9133,9143,9178,11343,13773,19288,19308,22078,24903,27763,36198,41183,41193,46018,48673,51643,54893,54898,60678,61293,7218,41275,14470,17955,21615,2480,9800,37012,16695,16695,35415,10108,31722,53692,2675,7290,7290,2675,37630,47843,37328,209,22400,206,48882,40537,5626,15760,55863,5293,20063,5546,8905,8905,12785,2405,18992,54088,11425,44813,6538,20593,20613,40023,58670,48758,11073,48712,16780,37600,39880,39880,46662,22628,60857,51545,49602,1875,8298,22118,27183,41162,59933,6133,7723,20108,39473,46813,54463,51222,29190,780,31470,31470,36685,51830,250,737,4240,16465,4240,16465,251,737,4240,4240,24345,6780,8460,23030,23030,60918,5499,2555,5497,5496,5496,8904,5710,45985,54867,55238,27415,44082,3310,7435,16700,7435,36460,16700,32790,51022,3050,6855,42900,26975,43807,1860,10970,27208,7073,18798,24318,27188,27198,30188,32988,45525,10970,28025,44022,9040,16945,17580,21390,21390,15860,60377,7405,8038,18068,26288,26323,3528,4373,5828,16753,27178,28258,32598,33668,18763,27420,33190,22398,25243,28083,28148,31143,36588,36618,52138,60798,22405,24908,36690,36690,13870,5735,13870,5735,41523,4465,4465,49683,25950,22963,49372,40635,39627,11900,14475,47087,39025,61537,29860,12360,23890,54627,21035,39950,24960,24960,39950,4590,30390,9805,46872,51340,39370,39370,14948,61207,23498,17138,3743,6638,15098,23608,23988,39958,50678,56083,56923,58353,60218,60713,62053,49258,37803,20363,28413,28668,26243,30793,49978,26093,46343,17138,21073,17415,6310,42133,50328,10530,47192,10530,6311,7705,12495,23105,12495,23105,41355,36583,5541,35182,39030,52707,50443,26980,34183,55852,52113,14080,38865,59362,43790,30875,20150,28475,20150,28475,35930,44353,45502,27735,2556,5497,5496,5496,2283,34615,18448,34738,50973,23583,10503,13013,23843,29618,32423,15508,18333,29673,32448,42643,165,5592,12433,59797,26895,26895,28848,58237,2345,4201,4200,138,23393,29043,34533,37833,44128,53488,57163,57478,57518,57588,57688,58883,60013,15683,7743,59883,29243,13068,17730,48620,13933,38827,32698,37635,12840,47272,12840,34980,166,5592,28732,45327,46412,27735,28311,11079,25013,25447,17495,17495,545,11077,11076,11076,52692,46742,61262,28920,28920,2160,36763,17245,17245,46837,8896,8896,4355,22175,29990,27785,23333,43287,2680,52882,49352,28398,27325,28740,34032,22410,20628,23895,9165,48687,14888,34518,32070,26935,15103,42570,6158,2713,12048,37408,13925,22180,13925,22180,21533,22265,24080,7410,7410,4985,28311,49220,9045,9045,40885,39535,17420,58952,14465,14465,40890,43533,28310,24208,34895,56112,52267,49477,30880,4201,36465,47637,7945,8575,5545,8905,5546,8905,8905,8905,8909,103,51773,44072,22145,22145,50462,57042,56317,60980,42472,60117,35560,40295,35560,27050,40295,53562,53748,50597,30400,1605,8285,25810,8285,25810,53587,44882,11020,42132,28030,8750,43343,60598,60620,61798,40755,10258,3205,25623,27022,51787,1700,23433,1868,9513,9270,19745,16875,45978,56008,58682,59113,44727,44547,810,55637,57127,59753,57627,50558,53832,50832,45690,45690,810,54527,49232,56132,56742,52867,22630,20565,25547,32320,57858,55200,57402,60705,2645,51753,54512,59372,27525,1023,2723,4408,4753,7773,12688,13853,14483,17253,26243,33058,39343,48718,52618,61318,61623,34188,28100,4935,32590,15383,40342,24690,24695,18115,29005,17830,30295,17750,37480,24690,24695,18115,30295,17750,29005,17830,37480,5200,42798,33615,40895,61427,28270,3448,7440,45610,50882,22910,22910,18098,37363,43767,57787,40655,57377,9163,9173,38753,42173,31260,56043,38820,31260,36987,39312,18405,18413,54238,47803,32490,27245,6,51,1430,65,566,4245,205,30,1431,51,565,13545,1950,51,1430,65,566,4245,205,30,1431,51,565,13545,1950,56228,9973,47558,12400,12400,38165,2995,32980,19635,43082,51952,38765,12150,1023,28210,9935,54732,59323,41607,34240,34240,2080,47692,25375,25145,21540,30270,18600,35420,51807,16668,18770,57528,37775,10120,10121,30815,14330,14330,47297,4360,4595,20028,19640,60877,31,14331,23120,37905,41353,60690,26680,528,15638,24028,58518,22193,56162,21135,24140,11693,52163,2005,57608,10200,53598,8593,40505,27330,21040,34675,18918,48853,8785,48435,8785,48435,60187,57393,56192,28542,43412,2355,41938,46237,14200,14200,5890,38737,1938,17973,920,36563,30560,29773,32088,23648,26685,18615,7035,21113,20730,12865,35032,14500,16520,43667,36395,46583,47597,42287,37152,1131,16212,1130,16212,9578,36648,4493,14303,22503,55338,1131,16212,12155,10265,44417,58108,11585,11245,40570,10900,55652,57447,60002,1570,44257,56272,37300,25650,21045,900,14750,21050,27530,19975,7670,900,19975,37300,37337,25650,21045,21050,14750,27530,7670,58732,45990,19683,3115,48012,33528,11470,11470,11765,45390,30743,12818,56872,44607,12600,42682,23930,6573,52487,25858,37098,44663,10103,50973,60925,1603,3288,6323,23128,16950,34218,21048,27218,58073,59233,44062,19375,25965,25970,25970,1705,53512,20445,20445,22415,47287,9738,12938,39008,39277,39873,46268,47688,53128,55963,57193,60468,26888,10673,35178,20678,12713,5113,96,29002,4645,54073,62043,133,4778,26637,96,46897,948,1098,3013,3033,5478,12378,13053,13213,19293,22008,30793,32688,42098,47153,48688,54253,57053,10743,32723,5963,19830,19180,21958,27638,7710,7710,30405,27128,45642,55432,57827,43380,50468,27560,6135,17348,33073,52283,52703,46888,13248,593,7218,4128,7110,41543,7110,51128,28807,53332,45635,31261,31261,29498,30323,31403,34888,36403,37083,40243,49698,50048,51243,51878,56918,57023,57073,58263,59048,60313,61168,8193,37103,15453,55783,2258,6663,8373,15548,54223,42013,29978,53058,60108,60288,23423,60148,27148,26483,40238,57088,3103,10823,22963,25623,33058,40643,6393,54568,45518,39493,59883,103,17648,42083,49773,60413,61078,4658,57728,32748,49313,31788,56898,57468,57483,22428,4998,41418,36645,36645,2615,28655,2615,28655,26900,32228,10415,2275,8798,11820,1043,4158,5418,10578,11323,13098,13758,18258,18428,20783,25973,27813,32368,32563,35258,35323,35343,37048,37858,37938,40393,40413,40443,40453,42673,42723,45268,45418,45463,47328,47892,47927,47953,47958,47983,50902,50908,50948,54353,54368,57667,57778,57878,43162,30802,15097,6675,12455,15973,5016,51047,6335,47682,26107,37822,37767,32362,13115,4223,42267,57607,4825,54402,31657,54667,2548,3725,10150,5335,8040,47137,35438,60227,60217,54222,44962,47827,26722,40267,5016,6675,12455,6335,13115,4825,3725,10150,5335,8040,4968,45432,57678,57792,6871,6871,13170,12808,1043,1655,26463,44408,47618,49063,53053,54578,22183,526,526,45287,56477,49057,378,558,743,1583,2553,2813,3333,6373,10208,14863,21033,25978,42617,45458,2198,8553,28888,34543,37198,22555,20415,22556,39035,333,9545,60625,53672,43388,53092,9200,55132,45802,52747,41722,19645,29800,6040,28752,20420,53132,15830,35108,48485,60897,685,2503,3785,5550,8910,8910,5551,8910,8910,12843,18118,18133,26388,29393,40203,50062,23678,18320,18320,15500,5551,8910,8910,48097,20520,61303,17788,8510,4238,36666,34708,42637,3625,50952,47962,36665,52322,9328,41468,47347,12160,25275,25275,29585,59348,16005,16048,16568,19878,28338,1315,1315,7500,36030,36030,7563,12083,25023,25518,27653,29468,31048,37113,39668,44208,45423,49468,52733,54823,55448,56378,58103,58458,61088,37713,36123,45223,47073,28338,32248,43763,4563,57983,39893,35888,3588,14388,39918,25313,52753,32538,47248,41578,6158,35108,48243,56648,19878,15378,58138,9918,50423,32043,54323,11718,55898,56233,18808,30038,44818,15258,17433,5090,35315,32595,32595,56312,42880,42760,30170,15410,12315,4110,37397,28105,23405,29215,33478,8473,8398,23405,29215,35285,46205,31663,59252,52587,33105,48892,19510,6965,2430,29640,5453,46210,46210,60197,14505,30275,7800,7715,7715,7800,56542,25570,58772,23035,56362,33743,27675,23035,19425,15858,44117,16595,47268,850,4828,5568,56502,57617,29395,10090,35730,34372,34417,8035,2280,10205,17785,15225,29395,15225,10090,35730,2360,38523,18800,35647,8035,2280,10205,17785,47178,12100,36897,42433,3720,43020,60495,39617,27095,54157,47642,55137,17938,28790,34733,58795,50408,23332,58440,37648,51757,33320,33320,60445,32865,8090,30313,350,42612,57282,6563,29118,34778,40038,42598,16395,42457,6785,59517,35140,31362,55363,38325,12910,59877,60482,40542,41293,48418,7253,19148,37168,40168,26858,34928,29688,27218,47153,8063,41688,3388,6868,48002,1330,1330,5895,20545,20545,6940,13210,29865,29865,18610,16400,57887,41635,57233,33730,33730,57253,26985,35825,35825,26985,41652,52343,52582,5798,3250,11705,34285,7905,56072,4760,5790,61707,2561,22295,17105,12275,20105,20105,30025,8940,61732,41847,25575,25575,61342,21875,20147,44162,13198,13208,15683,40838,25615,42178,30655,8055,22060,39357,23008,4415,8515,43085,56722,56187,5230,40523,60957,35355,60437,15630,6990,21595,43103,10605,26290,1720,8610,1720,8610,26290,26220,5853,7553,19623,19658,31078,45895,33735,26570,59147,28315,3490,52437,1495,61882,43840,51685,8580,44018,7130,6925,3820,4210,4211,12065,11148,16038,806,16217,16216,51630,16216,805,16217,16216,16216,5395,24935,42207,47187,56292,35667,28745,28745,34440,34440,23507,26347,3950,12365,61192,3950,12365,30410,6665,35293,22915,22915,5601,34460,59458,27275,24035,13505,32382,20155,41203,30175,16705,60892,3095,49462,27930,27840,16785,9965,42028,13355,4008,26463,23688,37593,47977,125,2532,5595,5595,126,2532,5595,5595,425,757,7805,10420,10640,42227,6308,28748,61398,61752,8643,18840,36695,33930,39108,43025,41525,33930,43025,41525,52067,22675,22675,27790,6228,61988,28110,28390,39682,46987,52972,19568,36417,49642,48817,35830,29408,58728,14360,44507,21185,24983,44442,52000,11825,30535,40660,20110,12742,35965,45695,21468,30118,57693,28858,27398,28298,33448,42388,47173,48558,48628,53948,54573,56408,58903,59918,19928,58708,21343,48328,24733,44433,49458,12948,23568,6128,41918,58862,59715,52383,18280,15355,47037,39672,39812,44527,37825,23855,39993,39397,16600,20625,20625,60397,6,51,1430,65,566,4245,205,30,1431,51,565,13545,1950,51,1430,65,566,4245,205,30,1431,51,565,13545,1950,6,51,1430,65,2656,566,4245,205,30,1431,51,565,13545,1950,51,1430,65,45777,1518,2038,2638,3498,3513,4178,9323,11488,2656,566,3483,4245,205,30,1431,5,51,1430,65,2656,566,4245,205,30,1580,1431,51,565,13545,2658,1950,51,1430,65,2656,566,4245,205,30,1580,1431,51,565,13545,51,1950,565,13545,1950,6,51,1430,65,566,4245,205,30,1431,51,565,13545,1950,51,1430,65,566,4245,205,30,1431,51,565,13545,1950,2410,3327,21310,13370,60262,26883,10723,24213,30070,6923,32700,10805,10805,32700,558,41472,19295,35465,25155,47837,4578,22498,49463,15765,14420,9940,18285,8860,18285,8860,2863,12488,59638,3308,16718,9193,59358,5070,17543,3840,25940,42788,41335,49192,1550,55657,10465,15770,40083,10465,15770,37027,60392,30660,26505,30660,26505,54737,17030,17030,5508,35565,2785,2745,43658,12583,53698,26662,35425,52328,55747,7075,19600,54547,7075,19600,34803,59872,53453,10715,3125,15915,10955,42630,1345,15675,9715,52497,41140,20313,22065,21745,160,4252,7973,7983,161,4252,4733,1355,54403,14795,58075,1780,28316,4530,43060,46917,25655,25655,11770,52197,14855,2735,2735,42970,18715,38853,17960,23298,40077,53577,31652,28610,37910,52005,26350,37910,52005,26350,48490,55112,3055,3055,20668,21965,31705,57122,50532,935,13308,18838,27808,49207,51593,53957,45170,22593,49247,45170,29170,4765,57302,25152,48763,28348,61682,45983,51362,38690,38690,54558,61593,49332,54957,61722,61297,44692,38565,61872,38565,38078,40313,40643,42948,57535,18325,60555,376,561,1936,376,561,23975,1936,28316,18775,5750,55723,9615,51605,48495,25815,30620,38435,61632,9198,33520,43230,43230,33520,21940,36407,39778,21880,38330,42340,51635,56328,61403,42575,730,1916,3292,1916,33450,21140,40452,24283,33455,43235,30565,33455,43235,30565,48317,58557,60630,31015,30570,60630,31015,30570,17315,17315,15935,16663,1060,19240,60505,48560,41050,34315,34315,52367,27485,43672,36105,36105,30205,17620,3130,6300,54523,44438,3405,11298,24728,24733,38413,38443,41103,2935,19315,36035,59397,2765,1983,7308,16563,24823,27633,27658,27663,27673,27693,27718,27728,27738,30603,30613,30633,30663,30693,30708,33523,33553,38473,38508,41168,41173,41188,41228,43463,43468,43483,61028,50453,26218,40118,24700,54367,21250,24700,21250,28510,33460,17585,38175,54890,54890,11141,57872,40520,40520,61447,18730,29715,22560,22560,24965,41433,43093,41797,22345,22345,38570,39040,940,16222,1805,11053,36960,47248,40775,40775,14865,14865,20370,4680,4135,28863,54612,3730,3730,2523,13710,45995,46080,33465,32325,31413,35198,28320,19470,19470,7810,53517,29870,28320,61362,42445,17710,40337,48237,53137,24040,10645,24040,10645,1200,46085,36180,38440,36040,36110,35835,36180,38440,36040,36110,35835,8120,34367,59507,33195,24060,50197,41325,10230,45363,19070,61292,23125,33935,4030,41325,23125,10230,19070,33935,4030,38652,28321,8923,28321,41597,31398,13600,27175,27175,49522,36045,14768,41437,59832,26355,13930,26355,13930,57307,30300,24170,61832,44860,29765,35075,6393,9403,11048,16628,24973,31008,35233,41208,42503,45128,46217,54548,54568,55388,25648,52853,10493,2875,19018,52453,44957,550,49987,28890,56505,39700,13343,62047,6495,22450,2436,38235,16903,47502,31635,25160,20628,20025,54072,27125,39992,23075,10270,6625,45755,20375,26080,7002,6730,12640,29325,47077,6540,37260,10040,31785,47617,37110,24425,8005,10160,12405,29153,11040,23413,43170,59477,38245,56752,2875,28115,35035,13120,60940,11905,28115,35035,13120,60940,11905,2100,47307,51725,34635,12747,23065,18045,41530,23065,18045,37202,41530,550,17700,25835,10035,10305,46090,28890,15010,1610,25980,1610,25980,56505,34347,17195,17195,28925,53502,53538,59597,7950,2720,14445,7950,2720,14445,643,37297,53477,39700,3143,57262,38575,30625,38575,30625,7910,59422,29520,6495,32995,23620,37663,8380,6695,8380,6695,12420,22450,33040,34375,40047,20025,42165,6625,29915,2436,20735,8200,45740,29525,29175,45740,29175,29525,17665,23070,60030,6460,35015,25895,27210,27210,25895,23010,31920,9655,40125,8360,40125,9655,8360,33080,31805,23545,32075,45303,31810,20030,25465,39750,38235,46095,26690,13420,45748,7105,49368,35655,31635,27845,27845,21945,58425,21945,58425,7815,7815,15415,25160,12380,26120,60945,47572,24113,31123,55262,59863,45750,28930,35170,60300,31855,39885,45750,35170,39885,28930,60300,31855,13175,40962,15065,10470,7763,11993,14498,19605,44238,50518,45280,38240,41055,6350,41055,6350,17670,18495,61397,18495,30630,30630,51550,51550,20740,8080,31658,27125,46100,41817,18240,48770,39820,15245,29645,42580,39755,4165,32405,41870,12890,47535,42940,12890,37605,47535,42940,5703,23720,56247,54012,15590,40422,23795,59367,57407,58177,23075,10270,6325,630,44767,59472,17848,56612,26000,23660,15810,15810,12320,52472,3760,45755,20375,24175,26080,10180,6795,10180,6795,17810,13552,48053,54397,21350,27250,41060,1095,1095,21350,27250,41060,29558,1660,48977,28885,28885,24420,56912,10437,12640,29325,6540,37260,10040,37110,12815,23805,57382,23805,12815,24425,8005,10160,31785,6730,12405,6595,47852,8545,43845,45700,25985,13340,13340,20315,46435,1290,57502,43587,6355,33200,27565,33200,11040,27565,21295,2865,24295,37425,54102,37195,37195,22740,51768,43170,38245,53717,48505,11140,7938,24085,47227,45307,28720,59647,17313,47742,53792,34902,53142,59787,16955,46602,14685,36575,34322,16955,14685,36575,27523,38162,24705,18780,7675,46692,54522,18780,7675,24705,2685,11093,28870,31770,30083,27630,27630,31662,8110,14205,24845,22455,24895,51782,28895,17835,8140,17835,8140,22185,31422,42585,26125,10525,10525,42585,26125,3930,59452,26327,20035,20035,35735,43000,8930,28120,28120,24940,365,8843,16227,8841,8841,14290,1113,59502,51932,12325,25341,25341,17578,15540,27680,15540,27680,43400,43400,36940,41718,16640,49078,5760,43450,20910,13335,20910,13335,15185,21735,14775,39658,48273,49888,57762,22270,26940,40780,16530,34300,17320,21153,24850,38095,7630,22790,22790,40778,23320,40130,30965,29400,35840,35840,723,21723,10275,21055,43818,13875,7398,36185,60787,36580,19610,19610,36580,55842,20595,22423,59118,61948,24710,9110,32080,32080,47223,25840,18140,44865,25840,18140,17923,57143,40300,40300,44865,8095,56518,21425,21425,36190,4475,14625,55417,60975,57733,43028,50942,56127,57178,19993,22920,36635,61107,29220,8420,8420,20815,21278,24643,46757,25340,25340,42767,28660,11953,61152,58532,43042,43048,51242,14538,58592,37948,41712,54847,59318,37920,34005,37915,35935,7720,37660,6970,13125,37830,35648,9315,34005,37915,37920,35935,7720,32495,30100,37660,13125,37830,6970,9315,22490,25307,5150,2436,2966,2436,2966,23725,14085,10068,50052,9240,11855,49333,9405,8914,3294,44433,34480,54412,19856,46507,28346,1916,3292,34058,8133,47273,6200,58563,3255,53612,15250,2285,15250,2285,47293,19856,46507,28346,13320,59262,23135,11068,48243,41972,55812,1916,3292,1915,3292,34058,36525,49673,3635,15940,36050,55717,33375,5138,8863,36260,56047,27685,23185,15445,15505,15445,15505,37985,60312,44217,45067,22350,30330,581,581,46787,55773,583,51162,6110,6110,42138,59482,33685,9680,55972,28468,8685,38407,55408,57462,17948,29908,40702,22925,22925,40665,34,60293,61288,9873,22610,22610,25345,25346,58837,20040,46683,64,26,377,1435,561,5565,11195,60,105,106,5600,560,106,376,1435,561,5565,11195,60,105,106,5600,560,106,376,26,377,1435,561,5565,11195,60,105,106,5600,560,106,376,1435,561,5565,11195,60,105,106,5600,560,106,376,54287,26,377,1435,561,5565,11195,60,105,106,5600,560,106,376,1435,561,5565,11195,60,105,106,5600,560,106,376,25,377,903,1248,1723,2288,17993,1435,561,5565,11195,60,105,106,5600,560,106,376,1435,561,5565,11195,60,105,106,5600,560,106,376,27055,21675,42308,14883,2370,33020,3790,31817,10765,19185,51705,18530,54083,47972,12183,25673,23303,36133,34053,14335,14336,34053,19836,19836,51247,45518,7565,54437,49262,48792,42510,2023,3518,11493,14233,41568,12633,2403,19835,52563,49913,19835,31925,34813,52948,38393,46248,1399,22070,7938,26408,26,377,1435,561,5565,11195,60,105,106,5600,560,106,376,1435,561,5565,11195,60,105,106,5600,560,106,376,24615,51382,4550,4550,46448,52647,43742,42588,29393,33635,45813,19190,41067,5830,26130,29650,38100,47777,8205,44833,47213,5015,15330,56727,61227,26135,12015,12015,7325,4420,48633,52872,50385,30920,15898,35610,1220,14316,24868,3913,15455,17510,17510,43320,13708,54917,25165,54777,56667,60907,35970,18785,5118,8597,23178,50268,39883,725,1395,1395,21258,1065,50933,44963,45513,54263,60008,35678,29743,37443,30248,17973,3883,35628,46128,6153,25728,37993,38888,51323,53118,61638,24203,44138,38293,32238,10810,43850,5300,13375,28356,43325,33380,43325,33380,8128,46377,43193,22930,29733,15648,3145,21315,63,44357,726,1395,1395,726,36598,39153,1395,7305,18535,1395,18535,7305,4650,54725,37818,41432,46428,45365,59512,26450,32108,40032,50653,1275,42737,3000,15595,12540,1275,3000,15595,12540,6220,49978,3985,23810,28853,35215,9660,55647,36833,25380,49702,9853,19980,31430,19980,31430,37677,3060,2290,23503,29218,11230,22020,45795,31315,39493,4735,9050,38205,40248,48080,32870,14995,41718,51138,59738,1433,11188,17890,4013,49067,38900,25053,50683,12855,1360,54408,58418,5103,29038,29638,59883,11175,25350,4175,17120,13035,32442,58757,10975,46397,11175,34110,40910,25350,4175,17120,385,16232,33318,29875,29875,386,16232,7268,19143,24603,30508,30533,45848,48322,13035,24980,3495,24980,3495,14450,59057,19430,30977,103,17175,6230,33385,7820,12070,9685,12070,7820,9685,43657,2590,7980,23625,7980,16790,21750,2590,23625,46702,10610,47758,57832,43330,37990,42975,37990,42975,53447,29955,21360,17635,45477,1850,298,578,2243,17648,39643,42083,42358,42438,47578,51353,52333,58043,59528,61038,61508,61503,47838,44678,48998,56803,59553,51083,14098,16853,18323,26093,29428,29668,30018,37848,42493,44423,47973,50638,54873,54958,55288,56853,56933,27060,35750,33110,24455,60477,48157,48145,27335,19265,18050,16960,14210,30335,28673,14340,51842,18735,21475,18735,21475,6175,30665,34985,61413,41235,48565,41235,48565,3610,25170,42515,25845,11740,14870,16965,38210,16645,16645,10960,27425,23630,23630,3543,11658,14278,17008,22468,28063,39198,25083,19896,714,61463,510,2537,16237,710,2536,710,2536,35940,11358,48410,5665,24620,24620,36585,12605,12820,36585,12605,12820,5755,13305,5740,5755,13305,5740,10965,61252,10890,51432,40333,14693,55270,40425,55270,31003,26875,57508,33478,50317,18080,32960,42640,18080,32960,42640,48625,48625,58390,32875,55482,32795,54935,30898,18655,34010,31218,34173,44658,50603,41485,60670,41485,60670,5733,5743,7368,9188,9213,9338,13883,24933,44282,33800,33800,55145,55145,22190,22190,59247,35515,44783,19650,5430,15338,29330,59957,16918,45520,34620,60635,34167,38960,61063,14688,38020,35520,41767,33860,21623,50768,52763,36470,33860,48650,19148,13510,5800,45175,25713,7645,46623,18330,15635,18330,15635,17125,13863,21410,29530,24793,24798,24813,2575,4920,19015,44787,19015,42927,6428,6433,23183,59618,44602,39800,39800,33620,33620,23790,44717,38725,17873,58547,20045,18690,5190,32200,9205,36335,35845,27180,51,27970,51,27970,35845,27180,23900,17815,17815,52237,2460,6908,27570,17325,15920,21630,55150,18143,56683,13280,26990,32160,24460,17330,26378,43455,20875,43455,20875,49727,22195,6793,18170,61098,34123,32500,5673,2940,5100,3395,35755,2940,5100,3395,5671,10235,16242,37252,23815,38250,1840,37215,37215,1135,50887,3035,40200,40200,27770,26395,32800,1841,24145,855,16247,28933,39897,42345,56062,50167,5900,22355,30415,33205,47497,21365,51145,41340,38847,55792,21370,2170,38025,14090,5835,14090,5835,22153,51797,15865,20220,19280,36700,39402,49302,51282,26295,12105,27185,26295,12105,27185,47462,56327,46725,46725,5905,32985,32985,36705,13265,28035,52107,55217,43118,16795,48822,60640,12340,41408,58502,58507,47202,61692,59767,44807,34382,39642,47577,59527,53617,1226,2238,3830,1226,3830,1226,19750,1226,3356,11775,12410,20380,20380,23088,950,16252,1796,1795,12968,26055,24150,40135,42887,2955,38580,7678,31130,39565,4303,19075,4328,10123,4326,4326,5680,25660,47643,30670,32205,29995,48605,51668,30420,8745,60973,6265,27690,46972,6265,27690,27940,54008,54008,37178,753,21680,39693,13195,6875,13195,32210,4105,34590,50553,16970,16970,52407,48570,39412,52687,18790,1115,16975,41787,28215,18790,1115,16975,28215,42117,50017,61467,49392,151,1442,150,1442,7803,7823,7853,22838,40575,52942,26960,151,1442,15290,57757,50288,39872,17965,39647,19195,3615,54028,57473,1740,3943,40108,34098,2325,34977,20468,50227,56995,56995,25040,50047,32705,57297,31697,45202,48262,45107,18175,14630,55767,38445,45650,26300,23480,26300,23480,46733,52157,52110,52110,25175,6558,1416,16880,46003,23015,10585,5155,5315,14930,31570,30168,54533,29535,56267,3210,13527,16885,37178,42272,26845,35850,53597,50468,56717,17065,15510,26845,35850,45472,8735,3540,20225,30475,8735,20225,3540,30475,17065,15510,31725,31725,32290,46,1932,1445,291,290,1445,291,290,32600,45,1932,1445,291,290,1445,291,290,373,3825,25215,10320,49097,50492,3945,23980,45417,21163,33005,8830,19023,10992,33045,33625,33828,50067,40498,50367,61723,54302,56648,5040,3140,5040,3140,14635,29590,30075,30075,54668,4045,53305,35080,3990,10283,3990,57028,40327,6500,6500,35085,18085,11590,58002,31405,58777,55500,61417,55500,32505,49583,22935,45905,7988,7993,12288,14753,24540,33893,46440,36710,28343,42078,52508,8483,9530,45093,45008,47930,61413,56592,12545,53567,133,47142,28343,48267,26225,37665,56142,54318,57963,60223,44822,50408,57557,57628,59772,5285,11082,59172,11475,10111,10110,10110,5250,16257,47148,32093,26230,9363,10568,10883,14218,21393,28998,43938,59838,47883,14118,20698,54343,12918,34468,30638,18247,4963,40717,50372,49742,37785,1028,28590,44312,48612,2650,8520,13273,11350,34743,16980,40732,35188,19840,27868,54092,60077,34687,57252,34053,57567,35187,43602,40915,23905,8961,8290,38585,33025,8946,58247,21498,12620,8945,45063,60385,53638,235,4257,8917,25768,8916,8916,236,4257,8917,8916,8916,14718,34328,56183,36522,46488,41163,36195,36195,48510,40085,25220,36782,39900,22275,8625,16033,59582,2395,19841,24625,43720,37412,28903,8063,56558,58108,7875,7875,10915,10915,39050,3301,3301,55348,35293,50252,49567,51537,19873,19878,25343,43385,43385,20823,35653,18628,15000,15000,38912,9485,19873,19878,25343,53282,40082,44622,5985,39747,5985,39542,34712,40937,29070,57217,50552,51112,533,20630,19985,49278,55107,30675,27130,20058,12693,45448,1350,20980,32510,32510,23550,18003,57267,61577,50563,20600,27313,53178,21375,6915,21263,42303,29595,58642,48160,16053,22940,40795,40795,24195,7445,29180,7008,33210,28088,33938,36578,39113,43813,790,14248,16262,12165,12165,791,16262,50977,31892,50468,16405,19655,16405,19655,4740,4740,40460,47253,12613,5783,14935,61442,16410,30680,30680,16410,61717,50918,42697,42862,54192,42857,6975,24430,17280,27797,36772,36805,49383,39018,52557,9745,52352,60750,57013,37790,11595,3299,37075,51835,9550,53082,46827,25045,25385,10115,10508,32313,45273,32288,33325,21147,45403,52457,34325,14123,34325,39477,8385,13628,33258,38308,48827,36715,43995,41145,17997,34833,52288,42377,59602,29420,31670,34595,21565,47820,34595,42555,31670,29420,6715,48047,15378,29308,26750,51822,12308,56268,46268,58842,61298,29475,44130,44130,28325,28326,50430,44332,26995,30340,29335,48212,37540,706,24090,12518,56747,3580,3580,12385,51107,37208,59993,37518,33590,34905,42698,35640,45910,58345,41280,35977,19223,45682,17375,7450,49437,54977,56718,16463,19080,40920,19080,40920,256,3297,7207,3296,3296,3296,3296,3296,3296,35855,50598,50593,54883,2798,13333,19755,19755,41867,45840,52902,39055,39060,39055,39060,23838,40363,58152,7843,57652,543,40145,4348,35860,255,3297,7207,3296,3296,3296,3296,3296,3296,49327,4868,25963,445,11202,44603,53248,17705,2218,4555,345,3302,3301,4260,3301,4260,28220,28220,26400,27135,48723,30055,5105,57638,3500,1145,16267,3500,1145,3735,50362,18120,45563,26235,32215,38055,12985,26620,57172,48135,26095,26235,42540,29075,31487,55587,52432,16518,7455,7455,39190,39190,38340,45787,18200,583,8820,8820,32165,61837,21190,21195,21190,21195,25553,31860,32330,31860,32330,26468,23080,53213,50772,37227,25875,24435,32605,23935,10710,48057,50622,47670,47670,30540,30105,29880,42945,42945,32220,32220,28595,28595,13715,33663,57227,49447,49487,30480,40162,28040,32372,46893,45915,45915,22541,34061,22571,19713,57453,9883,12228,14678,22998,435,7212,31495,31495,17090,17090,56452,56522,29340,16985,58428,47292,44828,54962,56617,39832,49897,6693,13180,46197,60242,36265,54078,23410,40947,54022,36265,13180,23410,61887,16985,17740,14240,25820,8173,45737,53257,57512,29720,45747,47222,29720,10535,56757,50022,51043,53622,56462,33690,22985,42142,33690,22985,22460,57722,4295,25470,58892,24715,53328,43712,39687,57287,50392,27975,6115,26247,26513,53667,7923,9953,13298,14058,14973,27883,32117,39698,43563,43598,44693,46278,49773,50558,53833,57443,58487,60717,57487,54242,42182,37132,53277,40477,42797,45982,39777,54317,6650,45483,48692,59377,51052,6650,47747,40083,23940,4770,26085,30955,5032,45207,33805,19200,22220,43030,25892,1558,6113,7713,7718,7743,9733,9753,12073,14523,17353,25538,41783,44168,49458,53778,46762,19632,25102,43317,61102,61532,4065,31020,36487,29322,108,12630,45092,753,34822,23145,12625,34832,23145,4065,31020,12625,820,820,12630,54077,43725,56762,32057,7830,7830,47652,60770,61042,32255,34788,53627,2548,42703,48568,59128,4818,17683,23093,25883,22473,43873,1168,23108,40773,12828,34993,13020,53737,31965,20605,62002,46722,62007,38515,54490,45052,18605,6560,12655,44992,18605,6560,12655,30280,39742,17790,45132,7293,11263,13643,19158,21828,23648,24518,30448,26673,1630,25703,57878,21258,31210,50337,61172,42198,36947,6363,37053,56658,21263,37173,19278,52212,31483,39133,55833,34457,33940,9130,33525,38060,41310,47770,29540,50815,51297,23555,33940,60050,32515,53642,60413,18335,60168,9130,26015,33525,15165,23785,49217,24428,42545,32520,35220,10790,53397,60645,40050,39705,2180,3728,29225,20635,47717,20660,583,5843,8008,8998,13288,27028,32858,33588,33863,37458,39323,43368,48838,48858,51423,53043,53583,55118,55413,57003,57243,57563,60263,42678,29778,42958,44713,28488,44473,6008,32653,6273,34308,10818,14518,14588,18383,34783,18293,18413,19993,24643,28468,25673,61463,18003,54143,37283,54148,29358,3688,59413,27458,58943,58033,6763,20168,44558,46853,10213,31398,36892,42033,46193,48948,61067,33945,61162,28415,17285,21768,25225,12330,49132,25263,4425,30180,23150,12040,60842,22075,61592,8125,31215,22420,52997,28225,20450,6070,30780,39270,44742,28775,58627,24410,33945,8125,59492,25225,12040,28415,17285,12330,6070,30780,46392,31215,4425,30180,23150,22075,56177,23020,22420,28225,20450,39270,28775,24410,59693,15120,31693,33595,17068,23360,12685,23360,12685,1966,13025,38770,48780,9120,42297,58280,56147,53122,49767,55467,52087,33115,12770,31622,28125,28125,19085,35823,40927,31510,14353,49193,1965,16443,60518,12148,43952,52938,5080,37273,40618,53748,18888,47418,50448,51610,42848,61317,9055,22148,37087,51610,9055,4208,56512,30030,30030,5980,40213,8881,7738,25825,30575,16415,36057,30575,16415,51465,8881,2030,2190,3332,7835,3331,7835,3331,39497,53067,40482,31675,56837,3375,38520,38520,3645,9818,3645,9690,9690,24833,51652,39570,33390,50927,18540,11180,11181,18093,115,537,10153,1045,536,536,16270,1045,536,34693,55952,22813,46883,35980,39803,536,16270,19090,38285,12752,53818,23635,43107,116,537,1045,536,536,16270,1045,536,536,16270,47112,50872,9490,37310,5235,60112,625,6348,28813,44663,44802,8888,10103,61587,48682,8180,34547,59827,26333,52952,18650,54143,28275,34362,24985,58527,30425,36590,41987,11745,60443,10980,21773,39208,56313,32295,58138,59912,52517,18125,54292,48140,34773,33030,32635,48602,436,7212,7620,48592,60702,7620,35532,56032,51388,37795,21303,35463,26755,18440,39230,55187,36360,61787,15785,38715,8919,294,298,578,11084,9568,9838,9978,17023,24513,24573,25278,27668,27683,28073,28128,28243,28288,30473,31153,31503,33203,36033,39128,41538,49138,55233,60823,50262,38917,19205,22945,25925,7890,53917,52523,44973,17915,45667,51682,51683,55827,12980,2210,61667,26100,8805,31865,50412,54987,50393,20880,12580,53697,23295,23300,34990,40617,8010,50747,11780,39955,37095,47215,38065,56097,15885,47838,8805,26100,31865,59685,35090,20880,39818,3920,12580,23295,23300,34990,12757,29805,8010,29575,11780,39955,37095,38065,47215,15885,24990,46277,9320,9320,36365,36365,27980,27535,55667,39342,46667,41697,7245,17250,17250,8966,18927,22360,56092,21430,53213,17425,7863,14603,22853,22878,25628,28583,39508,52187,56182,20285,20285,23325,35690,8823,45137,5240,945,945,28695,50350,8615,18500,18500,15295,53877,27750,6655,6655,12425,51502,23640,21200,32428,27100,23730,98,34193,34338,46968,47583,20558,50133,12273,42598,14523,30580,22365,22365,31478,10860,10860,20160,17640,61222,43923,12480,33215,40862,18345,43460,22615,43460,13683,24630,61337,865,1725,1725,270,16277,271,16277,36245,271,16277,271,16277,271,271,271,16277,271,16277,16990,28280,47093,51205,14220,28218,51892,18740,17123,48785,61472,4895,22825,48368,61842,16420,16565,54927,28783,28842,3750,54993,51655,16420,22338,23485,53913,59263,61488,9720,31477,56567,52357,59432,59462,56877,41727,59887,53527,10095,43747,55662,44738,25182,47367,25947,60462,31792,50607,34692,52245,16710,5910,556,46682,36595,25050,56852,14690,56682,42302,9750,39827,56297,41997,56922,39007,53947,6150,5840,28737,50112,39577,13868,47447,22225,44487,28615,10095,5503,3005,3005,25625,25625,51555,6545,16550,22000,556,14690,2855,5910,9750,52245,44517,22225,16710,23490,49907,29125,17380,56332,9720,36595,25050,42393,12215,51407,11600,44827,23158,59107,6150,5840,61652,27695,55342,54642,9495,36225,38590,22495,37017,6632,53072,56827,54328,44757,19615,6520,36270,14095,14095,22495,11645,44877,53723,10060,11125,16565,6525,50097,30305,43465,31930,6075,30305,43465,31930,6075,33530,35633,15340,15340,12500,39828,51777,26060,10070,46767,5380,1370,10918,10923,16282,8960,13935,38695,54912,31617,22950,49802,34407,59802,11433,566,13548,5566,298,578,571,24770,5566,566,28130,571,33220,28425,28425,32687,1250,10365,61187,37055,10365,37055,32640,59652,49857,36298,10263,15208,21548,32047,44828,56783,51357,17720,19380,505,4020,2543,44552,5295,21757,2220,37042,31612,4490,6136,22423,18885,25882,18660,6315,1845,8613,3270,5470,17345,10880,21393,2880,7865,3215,8977,22130,4690,17720,36845,23765,19380,505,4020,5295,2220,2850,11157,220,7218,2750,12058,6280,4490,6136,14825,18625,18625,14656,18885,18660,6315,18525,7161,1845,7160,60283,5470,10880,17345,3270,2880,15945,7865,3215,22130,1995,4690,32910,48957,23078,10273,24155,39717,55167,21740,12762,39345,180,11162,25520,57612,17568,39960,31970,31970,28330,38870,26360,39417,16095,38370,16096,955,20968,42158,16285,4815,25883,16285,4815,40153,56373,26193,29233,20050,20050,14510,11860,11860,12260,31367,14640,36992,7635,7635,44870,44870,49072,28230,28230,55742,44677,4090,11167,53347,59137,41803,23158,24180,57167,54447,54662,11480,53507,1813,50833,11480,43470,19660,22745,43470,5738,49102,13735,13735,24095,17385,660,7147,50257,12170,9325,12170,9325,19846,14100,20230,19846,46617,58537,52727,48515,56118,35865,39216,4501,4501,13050,13050,2330,19665,48350,24545,24225,14530,39462,48355,38375,30430,41240,35870,61122,56787,42520,19475,46282,45013,10920,20745,29130,62032,19475,42520,10920,20745,53523,18593,37212,29130,29135,58472,39607,61992,40930,44402,35633,200,7878,46928,47007,49703,34250,61173,8985,25923,59952,44977,59727,57052,13705,37517,24635,19845,19845,34250,8985,59288,10505,18055,10505,18055,37487,53427,58567,59732,13705,57782,24635,12510,12510,21435,24230,54825,61802,33575,41717,40073,14448,28620,37240,16808,11830,12370,14365,39235,25055,3693,24805,4615,11485,11485,39098,41315,61857,58477,24300,17460,38215,43662,11378,40760,37060,31025,27280,27280,47548,49730,60867,50662,36920,33575,28045,29140,14105,8535,8535,55927,45683,19553,22680,58787,35095,39236,42507,11650,34995,28418,61517,41070,56237,34920,17560,34920,17560,27140,58828,14385,14385,7423,9528,46213,59177,21053,731,20748,731,753,3878,57568,24720,36060,31093,6995,6995,8238,50612,6578,59127,45103,28527,6530,15660,39905,2295,6628,18997,42783,45162,47752,47757,34153,20337,56842,55000,41907,33695,12293,49808,56278,31940,48832,57852,9500,33865,9500,33865,49166,8913,11133,49165,60327,46402,49362,60060,57807,41075,573,539,3304,56817,10078,19670,19670,48737,1778,2488,3073,7118,20878,26523,26543,29553,35153,35173,32030,8383,50667,53907,18235,42917,44387,3235,4128,8965,18927,44482,34255,8465,27985,4083,2870,37047,291,7790,2870,13275,291,7790,24102,44147,56862,30925,19858,37995,3065,54042,18929,5504,44102,26305,37610,29292,57513,57527,45805,2960,56052,51615,49852,47402,27110,27110,47028,30685,48275,45705,48275,45705,16470,2815,16570,41008,49937,6058,48222,48887,1730,49752,9765,44457,9765,1000,7020,1000,61232,43245,27700,6235,43067,47302,47332,56712,59807,6235,13057,54357,10863,23158,59342,50152,41752,9135,33225,61282,26310,31235,34015,7725,43265,11910,7725,43265,11910,52077,11655,11655,50383,20388,33923,35668,46698,53388,6428,18703,15703,11785,59532,41528,31320,44002,43957,8525,10770,7295,32710,17130,4915,4915,21335,31760,34570,18663,43802,6930,40948,19118,3286,3286,18620,18958,37218,20235,60872,985,5338,8881,4095,8881,4095,986,8881,8881,23665,23688,37593,44213,34028,293,50702,34147,8700,43133,53618,44362,61177,55992,49492,55807,58912,61057,48122,33675,33675,30885,8705,51948,6243,53018,11605,31030,41320,61453,27305,770,16292,32413,18978,32300,44778,14955,14955,18340,35225,55993,19851,19851,32263,60560,42242,31602,19850,55437,19850,46290,17131,40627,6935,28248,12280,41880,490,245,2542,8043,8992,2540,2540,246,2542,8992,2540,2540,41885,43143,36752,48133,32010,56042,38220,39108,25283,43855,1973,54713,15695,34272,14645,14645,27430,44868,10370,3705,6318,7330,33330,11915,11915,53182,33950,54217,20263,52932,31240,27615,25525,3309,10795,4860,6555,6555,191,4266,190,3305,13530,4265,3306,240,5605,2561,2560,2561,241,60133,3305,13530,4265,3306,191,4266,241,190,4266,5605,2561,2560,2561,7955,240,13303,30947,47512,55307,4183,32035,37925,12175,19675,39067,52122,52147,18845,8013,34412,2375,28428,58823,60863,2138,6258,8023,44503,49893,49902,12338,9595,56102,36961,34423,7730,5805,34260,55402,46318,59433,59682,46930,51828,26905,51267,28135,45087,54753,16535,41612,38337,36115,36115,22795,22795,54787,49267,46240,5915,43510,51848,33640,58415,51660,58415,51660,61848,43508,1120,2658,2656,2656,26795,47982,37022,38720,8225,23415,4060,39867,60510,15900,38595,45872,15370,1005,16297,9153,46977,19330,19330,28235,15818,32170,8898,59967,43967,50837,7735,7735,6945,1210,31266,31265,33395,7193,2436,2436,54297,10125,8230,26530,8230,26530,10125,59657,41890,52523,11150,21717,40472,61767,56587,61772,58285,360,3352,5507,5506,5506,5506,5506,35638,57882,45758,46338,9918,20435,31593,53457,47327,19855,12265,44592,52732,19855,37315,53107,59258,27065,27065,12345,12345,37005,2000,58242,32845,6835,6835,32845,12265,44708,53097,38892,50788,39198,23157,18180,59497,56857,42590,29655,56687,20860,34020,19760,41570,34020,19760,41570,56347,28835,18180,17690,44623,47207,37115,37115,15125,2823,5320,56037,43942,12678,53542,20478,58355,9596,8673,43242,52827,16425,1140,19285,9975,36475,61617,1140,9975,36475,55902,30435,19285,58867,27705,3380,27705,3380,39375,39375,14265,14265,16425,21810,53037,51722,52962,5650,22500,25280,5650,25280,22500,43475,27440,59212,21557,40990,22955,22955,20935,12220,2673,19628,21693,22913,35713,46358,1896,1896,57708,12185,12185,40205,31870,58327,1070,25435,25435,9535,9535,49682,44797,19973,19403,10700,58767,56298,5423,51318,21719,5509,44537,17255,46688,61267,58360,60650,21845,54797,48472,43390,19095,48867,13310,11710,13990,13990,11490,22465,39110,22465,39110,11490,39467,41150,20378,26803,21900,41080,19983,21283,33470,34750,27580,54968,37550,42525,27445,53750,35402,44925,54830,60303,20640,60790,27710,21060,42672,59322,34730,29405,15895,4960,57450,31480,8235,25795,37430,23735,40240,34680,37265,49030,23560,21600,20280,27575,27445,53750,37545,54830,33470,34750,10485,27580,60790,20640,37550,42525,44925,29405,15895,4960,51085,25905,42770,54895,24725,42770,54895,24725,26555,14225,50435,29345,15105,27710,21060,34575,18545,35570,34730,29830,17930,26475,35040,29660,39965,24000,57450,8390,31480,54762,8235,10440,5075,37390,25795,37430,23735,40240,34680,32305,10325,37367,31945,31945,42950,37265,36065,29480,8185,49030,53547,32715,41155,36280,19210,37640,50752,57932,13158,13130,37930,13130,37930,42717,57867,43373,51560,51702,42420,51640,48630,58042,46000,26535,27620,36305,35575,35575,51560,36305,42420,51640,48630,46000,26535,27620,9693,56473,34528,36433,45853,49263,55618,59013,61333,57418,21548,51392,13995,27585,43335,46937,52522,33400,31271,31270,9505,9505,30930,18225,26880,54362,18225,14295,26880,33872,49412,16995,27568,30593,36043,16995,29350,21505,10665,10665,46492,32645,13060,29748,39115,16890,38875,1951,35637,51922,34273,37320,50748,57442,60950,60950,33580,14648,54643,24550,17525,1,530,211,10,11,3355,8995,55,380,5610,13555,0,823,2898,8213,10228,15073,23358,34823,42363,530,211,6506,10,57028,11,3355,8995,55,380,5610,13555,530,211,6506,10,4163,12353,13338,17608,23043,61188,44027,45125,16495,45125,16495,36600,11,55572,40580,50363,19765,6483,12608,15028,15058,15083,15093,17818,20548,20563,26083,26128,29008,31888,31933,34603,37283,39973,47373,57063,61203,11457,19100,4600,28798,3525,19100,4600,3525,55372,59207,17475,17475,3355,8995,55,380,5610,13555,15780,15905,530,211,1,530,211,10,11,3355,8995,55,380,5610,13555,47138,53197,530,211,10,11,31325,13675,3355,8995,55,380,5610,13200,32722,13555,10,47357,38752,11,53417,3355,8995,55,380,5610,13555,11443,46262,17200,41998,6080,7570,52642,49972,55292,52802,56397,41682,31135,22620,22620,18860,49428,51947,55932,49637,1907,6195,44005,6195,25665,44005,10240,43772,48862,11865,30110,21635,56172,45815,13785,11865,43730,30110,21635,45815,44397,9555,20350,47147,36480,48922,55632,56197,46567,13785,58408,60735,24555,38380,47277,34115,34115,44010,35615,16045,16045,48360,41037,6045,14013,21442,34438,35028,47847,18255,18255,56642,50892,5255,39120,14000,60965,20213,18155,44587,37495,18370,46652,42263,7003,50805,3025,26695,32355,26695,3025,32355,56597,39862,2195,27715,14927,2195,27715,32703,12130,4115,25850,10878,51470,33405,683,32577,13077,9695,9695,48473,60722,19320,54963,16273,13605,46588,32525,33810,57137,33810,32525,36977,34510,32335,20940,23860,18060,1768,1848,44722,46452,49547,40953,6210,39350,35875,43077,59042,33300,48697,4470,38730,31567,6698,9245,11430,11430,59007,9560,22685,55612,28395,25440,28395,28440,13295,28440,13295,12398,1530,16302,37002,25440,22288,33955,20798,23673,59998,16895,46343,31935,5556,1160,16307,22868,5555,21065,14575,6556,6556,52547,1510,19548,4685,58227,28198,21815,4798,20358,4720,60253,20240,11660,35880,8530,45920,44015,44015,10130,39938,29363,60097,32618,37287,38105,61922,273,16278,36720,46253,20945,39818,11783,6290,51083,49592,3995,37500,26185,35230,3070,35230,3070,1,530,211,10,11,3355,8995,55,380,5610,13555,530,211,10,11,3355,8995,55,380,5610,13555,16010,16010,54363,18018,2910,3798,33868,61762,1568,17000,17000,46522,17110,7793,47413,59088,61078,55997,6473,6503,17833,17838,28958,31878,31883,37263,39928,44873,57277,31858,39948,39953,44853,47538,53268,53688,53708,56998,42383,46382,3648,9818,42480,14580,52672,60887,4145,55692,12635,35760,54480,7778,30115,30115,25695,52325,52325,9508,19270,43500,8950,30740,1041,721,21720,46125,51665,16050,19275,18975,43505,1920,5690,46462,4658,29252,42092,55802,14710,43057,40670,9945,38830,6700,43480,14710,40670,9945,38830,6700,43480,20985,29810,31515,48420,24560,38345,34155,40305,16555,41085,19680,51565,41085,19680,8630,8503,8483,10618,12948,18268,23808,1028,26365,26563,40940,24350,40940,24350,341,1052,1937,5500,5501,5500,5501,50897,340,1052,1937,5500,5501,5500,5501,51565,44512,44302,44307,46737,12020,58295,51067,10615,19708,43832,10615,12268,30585,52998,46633,50642,28158,35438,49878,51027,41688,47397,40457,50792,46642,42350,4186,11087,59257,45122,58295,17205,24840,47795,38450,2690,19860,19860,44593,3670,3670,53242,31863,19385,4321,21560,16475,19861,19861,27105,39472,4320,19163,54672,53068,34342,11528,12523,33633,53343,32728,16563,17978,41757,15460,31220,40155,3963,8613,45268,37435,60515,60515,37435,6120,4186,11087,4185,11087,44407,4365,15950,30345,57812,15612,17593,36862,47317,28810,13240,13240,28810,23742,34695,60655,46777,18960,21723,52897,12920,12920,37885,19480,27450,41640,33410,57942,21455,13143,44953,55697,34448,43878,32850,38883,53437,53857,54953,8710,40465,9955,5020,26705,24355,43485,6600,41467,6920,26540,20345,2975,28543,37032,21910,42062,44247,47437,9358,47985,29885,36610,29930,54082,52807,34755,13620,6010,2980,6973,42305,38633,27948,29423,29868,32403,46747,48252,48992,26765,49777,54542,54312,40707,29245,27340,29080,50947,55387,53537,34772,1038,5098,6733,8423,29323,31853,45193,46842,47662,50027,23425,21265,50272,17980,37445,37505,40027,29675,10445,47840,60917,7070,18065,36615,29905,45560,9815,28780,15080,37450,17625,42417,8888,28433,36857,53032,55067,57337,57892,60277,22690,24465,48502,54603,59117,36213,60407,2300,7125,13465,51477,16445,5313,19807,25893,26538,34917,36173,43647,45583,45892,47062,48967,53298,55127,56282,3925,54137,29970,50812,50423,26160,46902,54097,13030,50302,40060,6580,23650,57492,59907,42248,59522,56402,56618,11523,37357,44902,45133,46028,46738,49827,42022,15190,19290,33700,35295,37838,583,33120,54347,25285,31520,37058,58482,51570,18130,59990,9565,1170,29725,17590,13610,41913,51442,59402,33050,54988,61092,12643,41832,43902,44492,44617,54802,56242,58612,6085,30785,21300,44995,56887,54110,57712,3595,33757,28388,35237,55597,38965,50137,13383,35100,18830,4520,12200,42037,45718,57187,5037,16430,35342,25798,12530,4865,3560,26585,46287,50587,3150,50503,50877,55377,53933,59593,32540,22845,26760,47957,11445,13250,42468,20915,6515,10620,12285,51507,29665,32410,5966,5966,19270,15665,59987,6565,12825,41535,42247,42792,50037,15880,53402,53852,57197,52072,56422,43250,22080,9330,24070,48877,12645,40380,54607,37705,27255,14810,27598,46782,35360,25230,35385,5966,5965,38600,49228,12088,46962,53997,59712,6385,52767,8730,15380,34815,49842,47693,5678,36997,9115,36605,43340,9845,28240,48462,18375,26405,43500,38350,33578,45677,32545,35430,23538,1555,12940,42232,50537,53442,56702,12990,2035,29730,26155,28822,59332,36898,12205,49933,3298,50322,53287,57522,10490,8425,1003,22830,52677,53897,51190,23243,47947,12660,26510,24065,49183,3273,5475,53632,48662,1033,18450,36502,37842,47800,52602,58037,45180,23745,58292,8908,53572,58582,59302,43607,43532,43612,20950,30978,33758,36673,37433,46477,52502,61352,19685,4990,3845,40310,7985,50297,36673,15217,18455,7115,30983,9250,41848,55977,23910,50043,54197,13205,51072,12025,52662,23200,50192,27190,8660,41692,59058,36950,34172,40430,60332,59822,37157,3298,13615,18550,44437,16020,16021,52062,11050,15015,60832,19865,17035,8335,51663,12658,44993,60882,24565,27490,9383,15513,22370,11508,14153,22033,28228,29328,36662,41877,42317,48842,48952,57207,57657,57697,43635,57677,59347,55772,32340,25300,45830,19105,460,17675,37118,5473,6683,21253,25598,36073,42832,45037,54187,54902,55477,57902,29735,5940,12110,55917,21820,1255,5160,11495,20610,46812,31140,32445,20665,30690,21150,9850,7840,53247,12225,9950,15815,46632,8300,58375,41802,33230,613,1948,6208,6863,8983,9048,13128,16368,19598,23738,24103,27158,31673,37753,42852,45058,47078,47873,48112,51568,52272,53152,54017,54048,56662,57457,59853,61032,61212,14110,6543,25290,31245,11835,4035,40315,10775,42775,14425,20615,54085,54462,2710,8795,12180,59837,50562,2795,18090,4080,1765,37263,41912,53932,13450,6720,12767,31843,4900,28140,50458,59237,1515,54872,35150,35145,2200,46022,3398,8473,22728,32052,39662,42163,51522,55452,60502,10735,45012,2970,15835,11960,43097,9810,6445,44752,538,10043,19110,31730,33708,39332,28480,6980,24390,18095,34775,29030,7960,32655,60228,28755,50968,57702,44682,36218,8950,3561,2140,21570,31540,54442,60043,61627,54597,19870,21277,19871,20670,39457,56927,23495,17136,3743,6637,15098,23608,23985,39958,50677,56082,56923,58352,60218,60712,62052,49257,37800,20360,28410,28665,26240,30790,49977,26090,46342,17135,21070,18445,34738,50973,28845,138,23393,29042,34532,37833,44128,53487,57162,57477,57517,57587,57688,58882,60013,15680,7740,59882,29240,13065,37405,103,51772,37363,58517,22193,29770,32085,23645,30740,6570,25855,37098,44662,10100,9738,12938,39008,39873,46268,47687,53128,55962,57192,60467,26885,10670,35175,20675,12710,5110,17348,33072,52282,52703,46887,13245,590,7215,4125,41540,29498,31403,34887,36403,37083,40243,49697,50048,51243,51877,56917,57023,57073,58262,59047,61167,8190,37102,15450,55782,2255,6660,8370,15545,54223,42012,29975,53057,60107,60287,23420,60147,27145,26480,40238,57087,3100,10820,22960,25622,33055,40640,6390,54567,45517,39492,59883,101,17645,42082,49772,60412,61077,4655,57727,32747,49312,31788,56897,57467,57483,22425,4995,1041,20780,35435,4965,1040,47618,49063,53052,54577,61302,16568,19876,28336,7563,12083,25023,25518,27653,29468,31048,37113,39667,44207,45422,49467,52733,54823,55447,56378,58457,61087,37710,36120,45223,47072,28335,32247,43762,4560,57982,39892,35885,3585,14388,39917,25310,52752,32535,47247,41575,6155,35105,48242,56647,19875,15375,58137,9915,50422,32040,54322,11715,55897,56232,18805,30035,44817,15255,17430,33475,8470,8395,37645,55362,41292,48417,7250,19145,37167,40165,26855,34925,29685,27215,47152,8060,41685,3385,27398,28297,33448,42388,47172,48557,48628,53948,54572,56407,58902,59917,19925,58707,21340,48327,24730,44432,49457,12945,23565,6125,41917,2860,12487,43092,720,21720,52562,34810,52947,38390,46245,5115,23178,50267,50932,44963,45512,54262,60007,35675,29740,37440,30245,17970,3880,35628,46125,6153,25727,37993,38887,51322,53117,61638,24200,44135,38290,32237,15645,11355,15335,16915,21620,50767,17870,61097,34120,51665,37177,57027,28340,42077,52507,8480,61412,28341,57962,60222,47148,32090,9363,10567,10883,14215,21393,28998,43937,47880,14115,20695,54342,12915,34465,30635,27313,53177,16050,14120,581,25700,57877,21255,42197,6363,37052,56657,21260,37172,19275,24428,583,5843,8008,8998,13288,27028,32858,33588,33863,37457,39322,43368,48837,48858,51422,53042,53582,55117,55412,57003,57242,57562,60263,42675,29775,42955,44712,28485,44472,6005,32650,6270,34305,10815,14515,14585,18380,34780,18290,18410,19990,24640,28465,25670,61462,18002,54142,37283,54147,29355,3688,59412,27455,58942,58032,6760,20165,44557,46852,40210,34337,46967,47583,20555,50132,12270,42595,14520,48365,17565,40153,56372,26190,29230,6575,42780,12290,49807,56277,20388,33923,35668,46697,53387,6425,18700,40948,19115,18975,61847,43505,26800,56472,34527,36433,45852,49263,55617,59012,61332,21545,47372,61202,28795,16273,39937,29360,54363,53267,11528,12523,33632,53342,32725,16560,17975,3960,45267,10163,51302,53607,11642,38605,24570,8340,43398,47472,14715,16440,50472,59737,24365,3953,29670,6320,1305,55392,53302,5796,27900,33898,5796,17610,23915,29235,32610,57777,26700,11055,13763,50822,2883,16648,20453,29098,34683,39913,42667,61952,32660,30825,16540,36787,22775,15685,42067,27195,9170,22005,15700,30590,29745,60935,26315,14005,55302,6130,8488,15170,45112,2450,29890,61862,47482,46202,35047,3220,19002,8670,39380,61938,43167,51043,1920,1136,1136,1136,12013,25585,52257,36932,26455,55407,8400,44452,59327,23230,7745,28522,60282,57322,10825,24210,47218,38638,5961,5961,36517,5960,10288,5690,12460,41977,42938,26710,56652,23670,59997,25578,56807,49872,12775,11758,12408,18875,44172,47828,49632,49867,51937,57553,25495,2390,47237,15360,28625,26770,17260,46582,4010,20560,5385,31545,43632,55592,23365,9335,41942,42978,21915,30310,49947,32958,49292,49307,31410,14230,22727,60777,9755,16800,39125,54168,29600,19290,15190,33700,35295,33120,25285,31520,51570,18130,1170,59990,9565,29725,17590,13610,33050,30785,6085,21300,44995,54110,3595,35100,18830,4520,12200,16430,12530,4865,3560,26585,3150,6515,10620,12285,29665,32410,15665,6565,12825,41535,15880,9330,43250,22080,24070,40380,37705,27255,14810,38600,32083,14306,36605,9115,43340,9845,28240,18375,26405,53382,38350,24235,14306,49557,12940,1555,12990,29730,2035,26155,12205,41677,9700,59128,541,541,20950,4990,3845,19685,40310,7985,18455,7115,9250,23910,13205,12025,27190,36950,40430,15183,13615,18550,19215,21905,16021,16435,11050,15015,19865,17035,8335,24565,27490,22370,32340,25300,43635,45830,27855,19105,460,17675,32530,57747,1255,29735,20610,5940,21820,15815,7840,8300,31140,9850,9950,12110,5160,20665,32445,30690,21150,12225,58375,11495,33230,12180,18090,14110,31245,11835,42775,10775,14425,20615,25290,4035,40315,8795,2795,4080,54085,2710,1765,13450,6720,4900,35145,35150,1515,2200,10735,2970,6445,19110,31730,29030,6980,24390,18095,34775,28480,12838,20853,23748,60943,60953,17210,721,21720,2140,21570,31540,19870,20670,23495,23985,30790,37800,21070,17135,28410,20360,28665,26240,26090,18445,13065,37405,11060,29770,23645,32085,6570,25855,10100,10670,26885,20675,12710,5110,35175,1040,36120,30035,4560,35885,37710,25310,41575,3585,32535,6155,17430,28335,19875,15375,9915,18805,32040,11715,35105,15255,8470,33475,8395,37645,7250,19145,26855,34925,41685,29685,40165,27215,8060,3385,19925,6125,21340,23565,24730,12945,2860,34810,11720,11720,38390,46245,8455,8455,5115,12995,29740,37440,30245,35675,3880,17970,24200,44135,38290,8303,20673,29528,34818,35148,35558,37658,38043,38048,38053,40303,17943,23463,26238,29133,29463,32043,38068,51193,17928,26193,26508,32848,28340,8480,14215,47880,20695,14115,12915,34465,30635,14120,25700,21255,21260,25670,29355,18410,29775,42955,10815,28485,32650,14515,19990,42675,6005,6270,34305,34780,14585,18380,18290,24640,28465,27455,6760,20165,40210,20555,12270,14520,42595,48365,17565,26190,29230,6575,42780,12290,6425,18700,19115,400,16312,26800,21545,28795,29360,32725,16560,17975,3960,8340,38605,24570,16440,14715,4905,29670,6320,1305,13580,5796,27900,5796,29235,32610,26700,11055,6130,38965,32540,26760,22845,11445,13250,20915,35360,25230,35385,5965,8730,34815,15380,6385,18880,32545,35430,24065,23200,8660,32850,9955,6600,40465,26705,6920,26540,24355,43485,8710,5020,20345,28140,15835,11960,9810,2975,21910,36610,47985,29885,29930,28845,15680,7740,29240,13245,4125,41540,590,7215,15450,6390,4995,2255,29975,8190,15545,22425,40640,8370,3100,10820,4655,27145,26480,6660,23420,22960,33055,101,17645,20780,35435,4965,13620,6010,34755,15170,2980,42305,49507,26765,29080,29245,27340,17980,37505,37445,37450,23425,18065,45560,21265,9815,10445,28780,17625,29675,47840,7070,36615,29905,15080,15645,24465,22690,2300,7125,16445,3925,29970,32090,26160,13030,4160,4160,40060,6580,23650,24365,17610,23915,8670,3220,10825,21915,30310,32225,8425,10490,22830,51190,26510,12660,5475,32225,7255,2450,29890,3075,3075,20348,49952,47800,18450,23745,45180,9075,12645,32655,7960,25688,61242,28755,11355,39380,42485,15335,16915,21620,50107,31975,17870,11920,34120,22005,16540,30825,26315,22775,15685,9170,29745,60935,32660,27195,15700,30590,14005,24205,48657,24205,25585,26455,8400,23230,7745,24210,5961,5960,12460,26710,23670,12775,18875,5385,31545,15360,4010,25495,28625,17260,2390,20560,26770,23365,9335,23655,34125,31410,14230,16800,39125,9755,3288,7845,2438,18555,45457,31560,42788,12830,16317,18385,12368,53755,44998,14455,58817,32415,49237,18890,26928,41245,3203,18678,26988,27068,11925,11790,30695,5920,20270,48888,20115,58922,25582,20390,11610,2335,8398,36725,11791,1485,13745,61853,15800,17615,45377,14960,28145,28145,30000,3440,45427,45167,47758,50357,15300,355,16322,24880,42210,40055,28738,31998,45693,62008,37715,15328,4775,49887,14815,14815,37715,30215,10025,53552,29033,4775,1575,12898,21095,23840,23840,3770,20573,50543,26528,44335,51425,4300,51425,4300,5165,42072,56287,2365,2366,2366,33010,2143,5045,3410,30573,32095,7990,4795,32095,7990,4795,47082,19325,10163,51303,53608,28538,44562,56393,55333,33875,33875,29895,41895,28670,28670,7113,20343,27483,32420,32420,765,1417,16327,766,1417,16327,40867,51177,52892,47093,18160,1280,51580,6003,29365,37453,32550,13235,32550,13235,33960,54323,8585,19120,60102,24045,24045,18393,29053,31818,32443,34568,34883,35033,37253,37343,39843,39898,42738,44788,44793,44838,45388,53698,54228,56793,57107,57383,59633,59958,60113,47877,53862,54207,57752,59707,46832,27998,34838,8327,32100,21605,2780,1185,49542,28245,39195,28245,39195,20535,39187,26410,36492,30080,30080,14985,10650,10650,7505,21938,61873,38070,36113,58378,45352,54377,44317,47707,17755,44792,35890,24735,60132,6360,6360,55222,51002,273,16278,271,16277,271,19880,42537,20845,19838,28900,28900,42310,19881,13848,35110,35110,48118,22750,26723,32343,42428,43113,36375,54587,31035,1540,31250,11796,9593,19823,25361,31276,11098,1820,24005,43547,50568,19838,58722,3180,35365,32555,9593,19823,8620,40485,27460,12780,35188,21178,42815,42815,59157,39833,14558,35472,46752,40215,43270,5275,43275,59752,20800,56467,5325,60133,13000,44497,3630,42398,11313,11318,13728,13788,33493,43418,46108,49843,53803,23675,23675,31330,38525,30222,11643,38608,24573,8343,17138,46155,57897,7978,17563,48247,45185,26575,8332,43398,47473,14718,16443,27200,55672,17465,58622,53747,7680,27070,32770,60337,5810,22280,308,21733,18945,18945,44635,49282,55182,33125,10705,13138,34580,55702,25303,8240,55542,28400,2040,24963,25530,15288,9591,9591,9591,3571,3571,2455,53207,29022,34640,31797,30350,38992,6870,19950,19950,31800,28050,42740,13095,13095,40333,45232,41735,1526,28345,44237,34150,1525,28345,41735,34150,1525,1526,47377,59673,3650,3650,57347,62042,25060,39993,58052,57965,49035,21155,54158,51907,39877,11373,31775,11836,3505,36670,31275,36670,27075,34850,28055,1595,31728,42985,10630,11836,19435,27205,19435,27205,54470,10870,15955,26515,61672,13813,27035,6340,23148,24470,55492,1880,22780,22780,13923,17070,2665,25065,33843,10475,23568,29243,53,7493,11628,19588,19613,27973,19690,51483,9570,9570,8260,12030,12030,41460,54850,61877,40093,18058,46013,54582,57632,59572,42685,17650,57692,50917,9150,34445,13380,20385,18230,42685,17650,13255,40408,41090,38610,41090,38610,8870,9930,47710,40250,47862,34485,20700,20700,9150,13380,20385,34445,21100,35370,4328,44542,50113,55472,34490,4325,45925,6345,28285,11315,13655,28285,4325,34490,45925,6345,11315,13655,18100,44777,15960,40800,20620,47693,61567,15600,24440,61547,13658,16498,21858,24638,38393,3885,32175,3885,32175,46005,60938,38075,38075,27820,27820,28865,25355,31603,7370,24185,43892,1190,44462,13300,610,19770,13300,7370,24185,19770,1190,23025,610,1903,1480,1460,54748,1461,1480,4130,9340,37370,55457,11965,31917,59242,38530,40377,44077,57728,3510,40950,13285,1075,27465,3510,40950,13285,1075,27465,21105,58255,33130,35765,46907,50473,59738,24368,3953,29673,6323,1308,3260,5468,25356,30700,2915,37342,48027,26852,42322,42152,46535,25705,23370,35595,38110,8405,40397,45595,13045,15558,26873,11718,17043,20785,20785,8698,13243,18518,18538,21173,21328,26863,29878,40198,18483,26898,29913,15705,21243,26838,29888,35408,23703,40805,5260,37162,170,5617,10193,171,5617,171,5617,57352,37173,23220,55393,3748,4870,36853,15553,11795,50913,27000,6068,7750,12798,42982,35505,18895,33135,53062,57422,31715,31715,30198,38395,24810,39130,24810,39130,18965,56077,53303,5085,54027,31,31,45585,24215,35695,29783,15605,54252,15605,29003,24050,6435,55867,27005,40258,42990,37268,39227,41095,7010,55898,5370,18318,26805,16015,56947,280,9002,13537,13038,32443,20750,51210,410,7183,5798,27903,33898,5798,17655,24305,52402,60747,21510,41927,9900,9900,14655,36957,20698,16016,27345,27345,3573,9591,9590,9590,58637,11725,27540,138,25360,58802,7216,713,1368,45760,101,21724,60528,11870,46502,6642,46732,34265,50307,53922,28673,34557,60355,15985,17613,23918,18295,20355,20355,18295,54855,25185,25185,31003,49848,25475,51202,60177,57822,47032,10850,5815,19717,36088,14790,33857,34025,34025,24220,43617,16650,13945,13880,16650,13945,13880,30638,14345,33600,15985,12358,26318,45728,27350,27720,9820,15465,53638,59427,22505,57927,4745,25760,44422,6073,7698,6670,54772,51645,17985,36478,27990,27990,14928,25085,55082,18810,43350,15228,4370,2305,4565,4370,11285,19220,11285,19220,10780,2305,31145,4570,9540,16735,3450,38970,31070,10290,7483,7933,9373,14093,17358,22263,34238,39068,39283,41553,42253,45548,48278,49253,49513,55438,58553,58753,60893,7278,16758,49172,21193,36018,54507,2925,36730,36730,14720,17760,36982,57183,37835,40090,41938,6225,6225,37835,40090,32915,21550,7600,19995,30005,16605,33035,24395,10245,24395,10245,30935,38918,35985,7510,38835,45590,121,2547,2546,121,2547,2546,2546,2546,120,2547,6653,2546,2546,5350,10855,19775,20080,58968,17265,29238,38140,32613,57778,26703,21198,27558,57763,5838,6383,9913,11543,19558,22678,34523,39533,44373,45553,45708,46918,52123,52253,52263,52663,55443,55538,62033,16900,52117,16900,4635,49712,36735,10690,45397,14125,21110,29780,21110,29780,44140,8175,11025,25958,9710,28671,28671,28490,33335,53047,15690,53712,38180,12628,16071,12626,12626,10375,33235,19593,48037,29298,47657,15470,54148,61253,4940,58807,11058,37940,3850,18070,45443,39135,405,1412,19333,1425,60087,55588,10675,42702,15550,10675,15550,37568,50082,57372,31335,25957,30705,20570,50542,30705,20570,6245,7040,30250,50418,54277,56338,56892,28250,13425,2755,39200,52652,37208,24363,32345,46105,10050,46105,27637,46647,52043,56233,11750,11750,24828,33815,33815,29680,11615,13763,50823,16070,61248,1641,1640,34588,39888,3955,61318,18300,12403,31340,36740,43658,16580,57047,6090,60755,50553,26698,21115,47967,5205,44672,898,16083,5796,5795,5796,5795,5798,61437,23095,41543,39847,28255,28255,50990,23945,36762,56552,61082,17390,13465,9865,37417,35333,5170,13078,34473,37368,37563,44768,47193,47623,52448,57043,57428,59468,50342,55053,57602,36312,378,558,743,2553,47267,45362,56517,50287,53637,50467,61982,21970,20410,38840,5966,5966,24400,2883,16648,20453,29098,34683,39913,42668,55238,61953,32663,30828,16543,36788,22778,15688,42068,27198,9173,22008,15703,30593,29748,60938,26318,14008,55303,10432,19300,20228,32748,37122,61693,37510,37510,36285,49313,19848,31280,31345,12628,9581,23820,60058,11806,36951,5845,16020,12513,39837,44783,59062,56302,37137,56792,20185,15525,44277,32665,31281,19848,23990,23305,6133,4120,34930,53112,3548,3561,19871,17136,19876,28336,720,21720,15390,15395,14370,28341,581,9770,31397,3883,17453,18808,44627,50177,42202,51368,5948,9588,19863,19888,25338,28323,31263,39223,43068,47303,47333,56713,59808,54433,5930,49117,48370,11235,23375,56012,60318,3293,48982,44340,41645,700,16332,49552,3308,39782,24815,10450,46557,21423,54423,50983,57862,32920,15020,13360,30485,60660,33820,45337,1136,1136,1136,21913,30553,40818,20755,5961,39140,28768,54928,12505,34958,8245,10380,54163,58110,33140,30145,13453,1034,50503,16905,18850,14346,3015,25190,11385,44267,29255,10993,32895,21885,54122,3003,7318,9218,21478,22768,26328,26783,28373,37693,40513,40688,43613,45398,48378,50958,51073,51683,52973,55023,55218,57823,59998,60123,61013,61473,61803,15475,15130,29605,5210,45372,43678,573,11240,16448,21783,33233,35828,52317,8488,11241,6095,49033,22510,29920,12570,31550,20430,3550,281,9002,13537,281,9002,13537,11089,55357,45647,56158,29153,43070,54475,4933,13475,39502,5695,12845,40907,5388,6128,21428,28608,30033,30038,41803,17437,9835,9835,27725,27725,61897,25500,25500,16655,46547,39545,22563,35660,13960,14980,35525,32548,56553,38975,31755,17470,53682,39442,42912,44513,28495,15173,29358,27623,33383,36023,38488,45868,54417,58072,44382,195,5620,13211,5620,13211,196,31558,21729,28975,45270,45270,24740,185,9007,13542,21725,21725,7880,57387,186,9007,13542,21725,186,9007,13542,21725,21725,21725,52462,9888,12243,39578,46973,4955,56968,55422,26715,51895,14651,14650,14525,13475,38615,44047,14308,46508,34056,34056,34056,34056,53263,29260,23570,5265,6800,4043,4700,35895,6368,25962,34537,13325,13325,37650,23950,37782,58162,48132,52337,39852,37232,42127,46717,11435,25070,25070,31075,31075,6805,35620,18153,49627,45483,34450,10015,40370,6585,18183,18193,6723,32283,31952,45113,30783,34553,12768,10495,13965,22805,22805,47422,12720,12720,17978,23478,14130,13795,26950,25390,39280,39280,57392,34978,7005,7005,4058,4058,33880,28562,30298,34130,51363,25395,52217,2453,29893,61863,9825,12188,46942,29265,1285,41010,42410,28351,28350,34248,47483,31575,46203,35048,3223,19003,8673,40585,15598,52412,17141,17140,3080,968,1033,1613,2118,2203,3418,3673,3688,3733,4448,7178,7818,9613,10403,11918,12338,12348,12528,12723,14123,14268,14908,14958,15343,16918,17033,17363,17368,19708,19943,20398,20778,20918,22308,22623,22888,24013,26443,27603,31088,31638,34123,34323,34408,36458,39253,43833,43993,44573,47393,61998,7203,6403,3771,12358,10755,3771,19885,19885,10755,56,53872,3135,3135,2340,16337,19007,22135,48185,470,16342,9410,9410,44747,13560,13560,56988,12358,1695,49647,55967,36745,8780,35650,32425,42785,15555,15555,35650,32425,42785,6415,6415,47232,6900,22835,22835,35300,54532,44898,22695,303,19955,8020,12395,19955,8020,12395,61142,54267,14940,60432,46627,33535,18695,56098,5050,33540,33768,20245,20245,39285,48635,19930,22563,49162,25365,31298,39273,43983,47515,98,46857,59702,51717,20553,51710,40605,45812,48522,18900,23248,28923,31828,34598,59708,6590,44107,52307,6050,6050,10120,10121,2725,21380,16068,4330,28338,42905,49252,55537,31788,34703,381,54052,57272,41580,27730,7278,13663,14008,16758,19498,27533,28093,38798,9878,20278,22988,34213,34046,32333,20920,38740,27625,31080,16055,33853,36008,45938,51215,47760,17165,47760,17165,41918,3455,16347,19493,34045,23708,18415,18948,22566,22565,10753,1273,8145,40653,25366,24105,10635,3306,3306,645,23338,35292,25765,25765,39793,17530,50092,5951,23710,29185,29185,23710,10988,38225,2885,26013,53847,34645,22025,51988,59382,3710,15085,7868,24240,18185,7885,59198,16061,20955,39383,61938,20093,22918,53217,55607,46862,9830,43168,31350,55513,46562,5986,27010,33480,50568,43403,61817,40902,39360,39360,51032,48032,44743,15102,15098,20552,15078,44942,44858,47523,34785,34785,53677,56532,15560,29425,15560,29425,55172,4535,22613,11665,4536,11665,4536,39290,56812,26370,15420,40102,38852,50247,50787,32238,26320,37655,26320,37655,34847,23038,45103,12555,41295,28778,1078,3388,5643,5648,7243,9058,11228,13598,16378,16413,16418,27403,33173,35838,35843,35903,36058,36108,35,3383,13623,43233,540,5625,296,295,570,571,20850,540,20850,5625,296,295,570,571,8403,10570,41585,41585,58897,35990,26485,41590,55032,20805,9255,34330,29545,21415,32180,35510,28150,48852,21825,28150,21825,51225,8883,16458,31548,48453,52893,53497,53603,57548,1735,33965,39145,9415,51585,25075,31980,38355,8475,34827,52928,45442,52697,665,22430,10076,10075,13005,56227,36562,43102,41100,14535,46445,32105,26375,6790,40108,33825,20820,13625,22470,22285,32615,36070,47872,36400,27310,8485,54162,1735,25675,11930,39145,9415,51585,35115,31980,38355,8475,20680,33965,25075,665,10076,10075,6790,46445,20820,22470,22285,14535,32615,36400,22430,12115,10745,13005,32105,5120,60127,41100,47452,18565,26375,33825,13625,54882,3218,8978,36070,27310,8485,49607,60665,18505,40722,51013,34837,34848,19710,18190,19710,18190,56653,22700,6055,31880,15888,60422,49022,53373,15135,18250,32310,39205,31875,23700,36620,39205,31875,32310,23700,36620,22700,6055,22085,31880,9895,41007,40095,10190,34700,10190,34700,52887,38568,8755,27362,2595,54878,13070,32562,40170,8430,29432,13215,17862,39987,20250,17753,34387,9510,9510,50142,29435,20323,16060,55787,38880,22030,38880,22030,2504,8665,4375,58182,44947,34833,35600,31355,28438,19886,19886,18105,45545,45550,45545,45550,20960,16450,1390,41672,22230,970,7152,2500,2501,2500,2501,21205,35443,53102,45710,45710,51307,12850,22965,53237,12553,15003,17798,54645,2905,5613,35770,61757,17040,17040,5925,58973,16660,16660,28808,45820,7915,40955,27040,25730,43168,56772,9716,57497,50488,47992,53722,39108,20553,31385,6160,59418,17493,61072,39632,59222,10680,9903,41932,8345,8715,10030,3400,23845,38907,20190,9716,31625,30978,43157,50162,29485,14430,44733,8100,39748,36075,61662,4085,4085,4385,1105,46877,42603,25195,25195,22523,316,4272,50922,316,4272,29370,315,4272,17168,59413,3890,3890,14235,41837,6143,59217,28630,36935,28630,36935,5215,31765,55547,13868,25930,58932,23527,7515,19780,7515,19780,51902,34422,9980,24995,32880,56618,47448,42282,33713,22705,10215,12618,12616,26165,34855,12616,2045,7755,15090,15090,31385,48575,26165,7520,13843,616,1037,1036,5630,1036,1036,5630,1036,615,1037,7728,17318,1036,39070,5630,1036,1036,39070,5630,1036,49757,5308,3515,14010,14010,3515,5820,45935,48795,5820,45935,17395,19520,38745,43738,13040,5220,35945,9855,39387,32805,316,4272,156,1907,2552,1955,1906,2551,1955,155,1907,2552,1955,1906,2551,1955,1906,2551,1906,2551,57572,3085,46327,44818,35058,38038,28260,40063,24745,48077,26945,51043,26945,5480,46123,9080,38693,43515,35445,47997,38620,9705,60192,11030,7438,15385,35632,29085,41812,28635,28635,37720,37338,25235,544,6658,34050,34050,34477,7260,53407,10555,8690,17045,5873,45672,7780,30285,1173,14868,15318,17688,25888,31688,48715,16480,48715,16480,1015,1923,50032,33970,1909,156,1907,2552,1955,1906,2551,1955,1906,2551,11500,34051,34051,60207,48168,22528,31256,1039,27364,34055,39302,57132,35155,42560,18010,34860,50522,15480,35775,29960,33148,54707,17795,17795,55252,50395,30185,30185,7415,9345,13238,14308,22928,6745,36,540,5625,296,295,570,571,540,5625,296,295,570,571,36,540,5625,296,295,570,571,540,5625,296,295,570,571,45770,22970,37575,15530,21270,54383,10250,31843,12823,13558,37672,52027,31040,31040,7375,35450,431,7222,430,7222,12168,25658,28638,4033,6810,47252,15485,45302,15485,11440,33712,11440,37153,61,61,40650,30010,40650,59627,47392,29728,42793,1138,1138,1138,19891,19890,20748,29233,13515,13516,45223,17413,4945,14493,21233,61973,3778,12543,3298,17783,26033,35680,23238,49398,16723,17038,17058,19773,25268,25283,28223,28233,30918,36671,36671,17005,17005,11043,21460,25590,12390,12013,25588,59893,36290,1586,1585,23110,7525,21385,54247,58253,30903,1136,23770,32810,60342,22090,38115,41378,18665,8845,8845,18905,43185,40610,51445,51450,44640,32690,10905,49157,14898,12445,43303,45918,53598,52792,32565,54392,32565,50182,48477,49442,50400,29490,37187,34060,17628,41992,46183,30822,9140,9140,47902,16075,16503,58222,34520,14915,59963,26625,46010,26625,46010,34520,34142,17146,8810,17075,17075,27470,17080,55303,12690,12690,30040,17498,8143,31738,14145,10808,47352,33703,46248,23173,25983,8163,30455,42943,26158,3758,47313,29168,29178,32023,1528,2060,5968,8955,27458,20060,33740,39150,6430,25768,4868,25963,51845,33868,17593,9888,16065,9878,20278,22988,16455,5873,22570,50782,20085,35638,6063,33830,14145,16910,14460,36300,22200,34243,52258,52918,34657,15813,33270,33678,38778,38783,61522,2730,31375,19895,52262,2843,4903,12518,44753,56748,54677,31435,58943,16455,37933,24245,6880,30455,16740,33415,7050,32730,39150,8955,19485,22570,20085,61618,4620,6430,47242,24585,49045,4575,4575,20525,2468,21773,36933,61257,26458,55408,8403,3420,30683,4000,42187,30190,30190,57997,48693,716,716,20485,21950,41655,34495,29568,32358,40298,11448,22235,27850,2060,5968,46607,33240,38980,36080,21515,51670,10800,10800,43687,39432,41740,41740,56222,51230,52277,31370,20760,12208,31285,38788,45123,56888,56898,57468,58033,58652,58917,59668,31465,34790,50690,11800,57082,25505,43135,22575,35020,62017,15258,58387,38943,51983,19448,19453,25240,23430,34707,43047,6693,23673,59998,28155,44952,46027,54047,35625,55053,4055,45918,46182,34790,11800,30795,43135,35020,23380,11325,62027,4055,50690,25505,22575,23430,18510,18670,26775,4800,36277,60152,14390,50498,25240,40735,18590,18590,34760,60027,47585,23265,27355,29090,29270,28155,35625,55237,36767,42143,15870,58575,4056,4056,46822,20055,61583,20055,52822,47590,31085,20060,31085,1333,21073,58267,26303,10500,44830,35900,10500,44830,56487,46867,58370,35900,33545,46032,7065,32353,61792,22213,49472,22788,33740,4970,22205,39590,61983,52030,38655,19125,4553,6013,19978,60525,60525,52542,51845,58907,2145,52782,43053,51253,51675,23048,11253,29690,27895,49387,33060,3583,11813,44008,16728,19473,22228,33733,13953,41448,41458,16065,28905,46345,7310,22133,27848,30848,55142,29375,40690,18705,18705,10830,52125,57152,58452,45467,19900,58752,52252,45088,14015,7460,45715,45715,28183,9350,33340,9350,33340,33653,36308,39407,9085,13680,13680,10553,56457,57483,22140,23005,22140,23005,26810,5715,50682,53705,53705,60133,7095,52422,1380,9012,9010,9010,600,16352,38793,24900,24900,13833,16703,49677,13775,58407,35905,20255,17145,31580,19720,27285,59002,17820,30568,52607,60182,43520,1760,40268,38080,581,580,581,580,583,581,581,5428,581,581,41663,52387,27475,48377,27475,35700,12035,11094,99,37418,51368,53007,53198,58628,47643,6395,28852,10973,37853,46023,61193,61873,11035,9210,11035,9210,22148,61047,4625,52035,56252,18855,18855,28692,14590,35278,5225,40675,23483,23270,49242,45732,8848,21730,21730,21730,21730,48800,60795,60795,23628,50647,15278,34628,42333,47683,1230,19725,19725,52552,58957,22755,36775,22755,36775,22580,54237,7045,56527,44453,59328,23233,1970,1970,25910,55752,27590,33245,16053,7748,28523,59202,43540,61742,16,742,11170,95,741,755,135,136,741,96,1036,11170,95,741,755,135,136,741,96,1036,16,742,11170,95,741,755,135,136,741,96,1036,11170,95,741,755,135,136,741,96,1036,44242,11390,9215,11390,9215,60283,53972,57323,10828,9643,12098,14543,31508,18560,37937,16,742,11170,95,741,755,135,136,741,96,1036,11170,95,741,755,135,136,741,96,1036,2093,2108,2738,6078,7028,9698,12128,17343,22808,36793,16,742,11170,95,741,755,135,136,741,96,1036,11170,95,741,755,135,136,741,96,1036,15,742,2113,11170,2111,95,741,426,757,821,135,136,741,96,1036,11170,2111,95,741,426,821,135,136,741,96,1036,44447,17433,19440,16,742,11170,2111,95,741,755,821,135,136,741,96,1036,11170,2111,95,741,755,821,135,136,741,96,1036,16,742,11170,95,741,755,135,136,741,96,1036,11170,95,741,755,135,136,741,96,1036,49898,6840,14333,22538,17545,23575,1470,16357,26860,26860,59762,41957,40005,23167,44488,25680,34065,8850,8850,2470,19020,19020,33053,21075,8935,36380,33745,1081,16483,27493,30463,30478,43268,45828,45833,58298,1080,21843,21520,31913,42383,48173,55823,47838,9420,9425,13315,40682,40687,8918,31158,44633,38455,22018,51257,15078,44943,9960,37143,25800,7380,45607,43148,24413,52302,14020,14020,25400,23413,25998,56902,61058,30595,22990,19525,2010,13345,10625,6763,24213,9515,17010,13630,3865,70,2088,576,575,716,715,576,575,716,715,71,576,575,716,715,14435,576,575,9638,11863,14408,14413,22668,25438,25443,36778,716,715,30745,21990,43860,32925,31150,27480,31150,27480,22428,41533,16715,16715,14135,8800,30213,13688,48442,51910,60847,36623,34275,27220,11290,53532,28565,17085,43443,38535,24645,708,46160,22710,35910,26408,17015,61432,2966,2966,2308,2973,8338,2965,8343,2966,2258,20383,37483,40123,36877,6465,52712,25770,40043,24750,28060,24750,28060,46572,17535,9175,9175,17535,36295,36295,18248,57222,53027,53727,44812,49277,59852,28703,3555,46362,33835,10835,48540,48380,36613,20295,620,16362,33485,28893,2465,21770,20790,2465,21770,8428,37375,37182,21210,18007,10135,421,4277,6018,7668,9688,12193,46953,6033,7658,7673,11888,11908,11913,17233,20038,31433,44118,46713,420,4277,17248,47218,50187,4998,23218,57257,61962,60532,2310,10560,23385,10560,2310,44367,19225,45225,35995,46467,24918,23385,10155,17875,38638,48897,24323,40697,29965,53077,11730,25258,43173,59478,38248,17335,40965,11099,4190,11097,11096,11096,4191,11097,11096,11096,1770,3010,20965,20965,3010,58657,35648,62057,27150,51942,31045,31045,9970,42032,9970,46677,7650,46982,60367,795,20970,20975,45713,13885,33762,39047,55982,5963,5963,36518,5963,36125,36412,10940,10940,36125,10758,51097,47867,56167,33550,44707,33550,15040,7465,2790,26948,58512,55520,55520,39243,21975,44657,21975,21920,33065,10188,52292,28500,9625,52342,58822,55512,6165,28500,9625,14383,38985,59232,41662,17500,13635,7785,27032,49512,3655,49042,19255,27862,9580,10288,45932,46387,46418,51258,51917,52598,52623,53927,58737,60522,61272,14140,52832,10285,52392,35212,11620,54427,44177,4391,50842,11875,28800,60800,51577,45615,55912,12695,47817,56677,49177,7575,1106,8490,42107,37580,33750,42807,31710,14595,11510,22840,43525,59782,44467,61912,42418,60037,9260,53172,17170,31985,50777,8295,59932,17540,55722,59317,42137,61287,25080,57507,61062,25712,55347,39017,31692,43922,42157,32262,43142,60862,50788,35027,49877,45190,25893,45580,53298,50042,6860,8982,16367,31840,42162,60042,23390,60010,29495,56377,27025,43395,29095,25685,55332,11625,19490,48170,30212,12193,46952,52597,52622,60022,60017,10285,11875,28800,28355,4050,52482,60800,49397,52873,7575,1106,8490,37580,11110,28065,5485,11111,31710,11510,14140,11620,41250,4391,45615,14595,12695,33750,11625,19490,25080,57907,14610,48702,13385,22840,19230,43525,55582,718,46177,19245,14885,7850,13640,29910,10750,2085,19245,2085,14885,7850,13640,29910,10750,21215,25480,49342,5368,14698,51292,55857,57937,49367,42847,46317,45727,53262,53982,56442,60427,21420,21420,9260,44292,41287,17170,40220,31985,26117,29925,35120,8295,59102,28693,33555,23750,34865,21685,31525,18910,17540,46110,50697,52347,25371,25370,17857,39637,42052,42918,44597,45217,45722,47057,49737,52907,53202,56412,22035,25735,36625,11305,29275,54495,12120,30440,25630,44322,34215,11295,24820,24110,52702,30195,36085,54422,48165,33145,54495,30440,22035,36625,11305,29275,25630,30195,12120,40810,30355,34215,11295,24820,24110,36085,25735,48165,33145,19730,58572,11670,11670,56002,35780,15565,42692,49427,54227,46272,57912,15965,19135,24575,33255,16460,27595,58947,55777,19130,40995,19135,33250,24575,2315,13253,38625,15740,47017,33255,16460,27595,33150,6860,31840,27025,43395,7100,23390,60010,29495,45190,45580,25685,29095,29902,1890,37967,13455,24475,48917,13645,52177,27495,28552,30085,35000,48170,11935,13328,31388,58633,59607,14395,22640,61852,14395,22640,54922,11145,11145,30750,28675,40225,40225,51345,25315,22546,22546,9430,3620,48102,55162,27995,27995,55462,3265,41588,20168,4430,38460,5693,12463,41978,42938,83,26713,2501,56653,23673,59998,2501,20865,38540,13,4875,44558,5948,9588,19863,19888,25338,28323,31263,39223,5655,22538,1471,16357,19901,38400,43355,36530,54742,11805,50568,4498,30445,30445,4693,25200,20498,30450,15220,36925,39518,9318,27938,33323,57992,49537,36958,55727,30710,41858,31680,28160,40975,26815,25578,56808,49873,12778,861,860,45015,50862,29027,11758,12408,18878,44173,47828,49633,49868,51938,57553,38030,25498,2393,47238,15363,28628,26773,17263,46583,4013,20563,5388,31548,38030,53432,15045,48438,27468,43633,55593,23368,9338,990,35433,41943,42978,59817,21918,30313,46148,2105,2105,35005,7470,20685,12700,33265,32825,57060,57060,30120,59617,22573,13260,38795,38795,16805,16805,20170,49337,9520,41360,54765,57093,36825,36825,19821,19821,34066,1520,17595,59378,30290,19935,46592,16998,2985,39210,7760,7760,58685,8743,30715,54905,4305,7498,44058,19821,19821,15118,31948,46853,9575,36200,58982,34160,34160,9575,39677,2205,43895,42605,20765,42605,20765,26545,2933,29108,32838,32843,35578,9060,10528,35013,45208,50783,60023,6647,34066,41105,58447,719,6910,6838,52246,36673,35332,5948,9588,19863,19888,25338,28323,31263,39223,22561,22561,25351,31286,4191,11097,11096,11096,4503,21733,11108,18923,373,1526,1526,1526,1526,1526,21733,11108,18923,7738,16903,38185,49948,60018,18980,8720,8720,15979,8971,15977,29785,4975,8970,15977,44052,27260,55998,24048,22290,11940,9435,58702,20885,18981,47128,33975,28165,32885,32633,31492,51850,14023,13330,43677,13330,19518,33980,52787,41545,32958,49293,49308,31413,14233,22728,60778,9758,16803,39128,25535,25535,44842,60900,52082,43865,28170,32890,31700,52632,2515,31440,7765,7765,4580,25706,28405,22995,28405,22995,20288,49812,55282,11505,11505,41370,14440,45620,19735,55287,9718,56067,22095,14755,17238,43147,7530,3690,3690,20088,44153,49422,26580,40367,52232,54007,59433,33885,39448,49415,49415,10925,45657,36810,2509,32930,46185,38363,61137,1400,2507,2506,2506,16025,11945,34247,39555,16026,60058,32935,23920,32110,27265,29102,31068,1400,2507,2506,2506,1401,2507,2506,2506]`,
+"rowCount": 12413
 };
 export const AREA_INDEX = {
 "keys": `abruzzen
@@ -22663,9 +23026,12 @@ abruzzo
 adige
 adige
 ag
+agrigent
+agrigente
 agrigento
 al
 alessandria
+alexandrie
 allemagne
 alta badia
 altabadia
@@ -22677,6 +23043,7 @@ amalficoast
 amalfitana
 an
 ancona
+ancone
 andria trani
 ao
 aosta
@@ -22718,7 +23085,9 @@ basilikata
 bat
 bavaria
 belluno
+benevent
 benevento
+bergame
 bergamo
 bg
 bi
@@ -22727,6 +23096,8 @@ bl
 bn
 bo
 bologna
+bologne
+bolonia
 bolzano
 bozen
 br
@@ -22752,6 +23123,8 @@ carbonia iglesias
 carboniaiglesias
 carrara
 caserta
+caserte
+catane
 catania
 catanzaro
 cb
@@ -22770,12 +23143,14 @@ cl
 cn
 co
 coast
+come
 comer see
 comer see
 comersee
 comersee
 como
 como
+coni
 cosenza
 costa azzurra
 costa smeralda
@@ -22787,6 +23162,7 @@ cote azur
 cotedazur
 cr
 cremona
+cremone
 croatia
 croatie
 croazia
@@ -22808,6 +23184,7 @@ elba
 emilia
 emilia romagna
 emiliaromagna
+emilie
 emilie romagne
 emilieromagne
 en
@@ -22819,9 +23196,11 @@ fc
 fe
 fermo
 ferrara
+ferrare
 fg
 fi
 firenze
+florenca
 florence
 florencia
 florenz
@@ -22853,12 +23232,18 @@ gardasee
 gardena
 gargano
 ge
+genes
+genoa
 genova
+genua
 germania
 germany
 giulia
 go
+goerz
+gorica
 gorizia
+gorz
 gr
 grosseto
 haut adige
@@ -22935,6 +23320,7 @@ lc
 le
 lecce
 lecco
+leghorn
 li
 li
 liechtenstein
@@ -22942,6 +23328,7 @@ liguria
 ligurie
 ligurien
 livorno
+livourne
 lo
 lodi
 lombardei
@@ -22952,12 +23339,15 @@ lt
 lu
 lucania
 lucca
+lucques
 macerata
 maggiore
 maggiore
 maggiore
 mailand
+mantoue
 mantova
+mantua
 marche
 marches
 maremma
@@ -22973,12 +23363,16 @@ me
 medio campidano
 mediocampidano
 messina
+messine
 mi
+milaan
 milan
 milano
+milao
 mn
 mo
 modena
+modene
 molise
 monaco
 monza brianza
@@ -22987,12 +23381,14 @@ monzaedellabrianza
 ms
 mt
 na
+napels
 naples
 napoles
 napoli
 neapel
 no
 novara
+novare
 nu
 nuoro
 og
@@ -23008,15 +23404,21 @@ ossola
 osterreich
 ot
 pa
+padoue
 padova
+padua
+palerme
 palermo
 parma
+parme
 pavia
+pavie
 pc
 pd
 pe
 penisola sorrentina
 penisolasorrentina
+perouse
 perugia
 pesaro urbino
 pesaroeurbino
@@ -23029,7 +23431,9 @@ piedmont
 piemont
 piemonte
 pisa
+pise
 pistoia
+plaisance
 pn
 po
 pordenone
@@ -23050,12 +23454,16 @@ pv
 pz
 ra
 ragusa
+raguse
 ravenna
+ravenne
 rc
 re
 reggio calabria
 reggio emilia
+reggio emilie
 reggiocalabria
+reggiodemilie
 reggiodicalabria
 reggionellemilia
 repubblica san marino
@@ -23076,9 +23484,11 @@ romagne
 rome
 rovigo
 rsm
+rzym
 sa
 salento
 salento
+salerne
 salerno
 san marino
 sanmarino
@@ -23090,6 +23500,7 @@ sardinia
 sardinien
 sassari
 savona
+savone
 schweiz
 see
 see
@@ -23099,6 +23510,8 @@ sicile
 sicilia
 sicily
 siena
+sienna
+sienne
 siracusa
 sizilien
 slovenia
@@ -23130,8 +23543,12 @@ suisse
 sv
 svizzera
 switzerland
+syracuse
+syrakus
 ta
 taranto
+tarent
+tarente
 te
 tempio
 teramo
@@ -23149,6 +23566,8 @@ tp
 tr
 trani
 trapani
+trent
+trente
 trentin haut adige
 trentinhautadige
 trentino
@@ -23161,14 +23580,21 @@ trentinosouthtyrol
 trentinosudtirol
 trentinosuedtirol
 trento
+trevise
 treviso
+trient
+triest
 trieste
+trst
 ts
+turijn
+turin
 tuscany
 tv
 tyrol
 tyrol
 ud
+udin
 udine
 umbria
 umbrien
@@ -23213,8 +23639,10 @@ venecia
 venedig
 venetia
 venetie
+venetie
 venetien
 veneto
+veneza
 venezia
 venezia giulia
 venice
@@ -23222,17 +23650,21 @@ venise
 verbania
 verbano cusio ossola
 verbanocusioossola
+verceil
 vercelli
 verona
+verone
 versilia
 vi
 vibo valentia
 vibovalentia
+vicence
 vicenza
+viterbe
 viterbo
 vr
 vt
 vv`,
-"postings": `[0,0,0,0,66,138,83,80,87,84,516,136,136,66,136,136,408,408,410,91,88,114,475,74,472,72,472,72,72,472,74,474,99,48,48,247,244,95,92,232,96,96,100,103,511,508,508,107,104,522,522,111,138,108,112,112,4,4,4,112,516,116,120,124,127,131,128,119,123,135,132,136,136,147,140,306,144,143,115,139,151,116,148,8,8,386,152,12,12,434,156,308,432,432,286,160,164,168,159,163,218,175,515,208,420,172,408,248,248,546,155,195,179,410,176,260,176,260,176,262,180,520,412,520,412,408,408,520,520,187,184,524,524,524,188,183,167,192,486,171,519,516,116,136,456,116,136,456,264,390,16,16,16,16,199,512,512,196,458,219,207,200,204,215,211,208,208,208,208,203,212,216,216,223,523,520,520,140,520,520,520,20,20,20,20,220,20,412,142,458,494,140,456,492,138,212,227,224,516,516,22,231,228,235,232,66,527,524,434,239,236,243,308,126,142,240,524,28,28,110,146,8,12,191,524,176,260,140,456,492,124,140,312,476,484,312,176,260,140,456,492,124,140,312,312,476,484,176,260,140,456,492,124,140,312,476,484,312,176,260,140,456,492,124,140,312,476,484,312,192,244,248,252,24,24,263,259,256,260,267,531,528,28,28,28,264,271,268,32,32,32,32,255,275,4,272,276,314,478,486,296,280,36,36,232,542,36,284,284,288,307,279,535,295,432,432,292,299,296,296,283,303,300,40,532,304,304,304,287,291,311,308,308,308,308,315,312,319,316,316,316,412,412,68,323,422,320,314,486,508,412,331,324,328,332,336,355,327,351,308,308,340,344,344,348,343,359,352,98,44,44,44,356,360,367,375,364,368,48,335,372,532,532,532,532,344,363,347,48,48,339,371,383,376,380,387,391,384,388,384,384,388,540,540,379,395,392,396,30,522,403,399,407,400,400,18,18,400,404,540,411,144,256,408,540,540,52,52,434,52,434,52,412,416,512,178,262,423,539,56,56,56,420,424,56,536,536,536,536,543,414,431,428,310,432,66,136,432,136,251,248,427,415,435,432,432,64,136,64,136,512,419,512,512,439,436,443,414,440,444,250,512,512,459,451,448,60,60,60,455,447,114,452,64,64,456,64,64,64,64,64,64,64,64,456,460,464,467,60,463,66,138,471,468,68,68,346,479,547,72,456,136,420,72,456,420,498,136,72,472,108,144,72,472,108,144,72,472,72,472,74,474,492,428,476,544,544,544,544,487,491,484,483,480,480,76,76,76,76,480,22,480,480,484,484,484,488,492,272,503,496,496,500,504,495,507,499]`,
+"postings": `[1,1,1,0,83,173,104,101,101,100,109,105,106,646,171,171,83,171,171,511,511,513,114,110,111,143,594,93,591,91,591,91,91,591,93,593,124,61,61,309,305,119,115,291,120,120,125,129,639,635,636,134,130,653,653,139,173,135,140,140,5,6,6,141,646,145,151,150,156,155,159,164,160,149,154,169,165,166,166,170,171,184,175,383,180,179,144,174,189,146,185,11,10,483,190,15,16,543,195,386,541,541,358,200,201,206,205,210,199,204,273,219,644,261,526,215,511,311,311,683,194,244,224,513,221,221,326,221,326,220,328,241,225,651,516,651,516,511,511,651,651,234,230,231,655,656,656,235,229,209,240,608,214,649,646,146,171,571,146,171,571,331,488,20,20,488,21,21,249,641,641,245,573,274,259,250,255,256,269,264,260,261,261,261,261,254,265,270,270,279,654,650,651,176,651,651,651,26,26,25,25,275,26,516,178,573,618,176,571,616,173,266,284,281,281,280,281,646,645,28,289,286,286,285,286,294,290,83,659,656,543,299,295,304,386,158,178,300,656,36,36,138,183,11,16,239,656,221,326,176,571,616,156,176,391,596,606,391,221,326,176,571,616,156,176,391,391,596,606,221,326,176,571,616,156,176,391,596,606,391,221,326,176,571,616,156,176,391,596,606,391,241,305,310,315,31,30,329,324,320,325,331,334,664,660,35,36,36,330,331,339,335,41,40,41,41,319,344,6,340,341,345,393,598,608,371,351,350,351,45,46,291,678,46,355,355,360,384,349,669,369,541,541,365,366,374,371,371,370,371,354,379,375,376,50,665,380,381,380,359,364,389,386,386,386,385,386,394,390,391,399,395,396,396,516,516,86,404,528,400,393,608,636,516,414,406,405,406,411,410,415,416,420,421,444,409,439,386,386,426,425,430,430,435,429,449,440,123,56,56,55,445,446,450,441,459,469,455,460,61,419,465,666,666,666,666,431,454,434,60,61,424,464,479,470,471,475,476,484,489,480,485,486,480,486,481,485,676,676,474,494,490,495,38,653,504,499,509,501,500,23,23,501,505,676,501,514,181,321,511,510,675,675,66,65,543,66,543,66,515,520,521,641,223,328,529,674,71,70,71,525,526,526,530,71,670,671,671,671,679,518,539,535,388,541,83,171,541,171,314,310,534,519,544,540,540,81,171,81,171,641,524,641,640,531,531,549,545,546,546,554,518,550,555,313,641,641,574,564,560,75,76,76,569,559,143,565,571,571,81,81,571,80,81,81,81,80,81,81,81,570,576,575,571,581,580,581,584,561,561,76,579,83,173,589,586,585,85,86,433,599,684,91,571,171,526,91,571,526,623,171,90,590,136,181,90,590,136,181,91,591,91,591,93,593,616,536,595,681,680,680,681,609,614,606,604,601,601,96,96,601,96,95,601,600,28,601,601,606,605,605,611,610,615,616,341,629,620,620,626,625,631,630,619,634,624]`,
 "rowCount": 137
 };

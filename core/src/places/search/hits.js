@@ -4,7 +4,7 @@ import { PART } from './query.js';
 
 const MAX_NAME_WORDS = 8;
 const MAX_MISSPELT_WORDS = 4;
-const MAX_MISSPELT_RUNS = 8;
+const MAX_MISSPELT_RUNS = 6;
 const MIN_LETTERS_FOR_EDITS = [0, 4, 7];
 const MIN_LETTERS_FOR_UNFINISHED_TYPO = 5;
 
@@ -23,10 +23,20 @@ function collector(hits, words, from, to, unfinished) {
   };
 }
 
-const canStartName = ({ part }) =>
-  part !== PART.street && part !== PART.number && part !== PART.postcode;
-
+const isInLabel = (word) => word?.part === PART.street || word?.part === PART.label;
+const isNumeric = ({ part }) => part === PART.number || part === PART.postcode;
 const joinKeys = (key, next) => (key && next ? `${key} ${next}` : key || next);
+
+// "Villa" and "San" begin hundreds of names, and name nothing when other words follow. Nor can a
+// name that begins with "Villa" or "Piazza" stop short of the street line's end.
+function isTooShort(words, from, to, key) {
+  if (to === words.length) return false;
+  const first = words[from];
+  // SS is also the province of Sassari.
+  if (first.part !== PART.opener) return key === 'san' && first.text !== 'ss';
+  const next = words.find((word, i) => i >= to && word.key && word.clause === first.clause);
+  return key === first.key || isInLabel(next);
+}
 
 /**
  * The hits of every run of words. A run is looked up as a key ("san margherita") and with its words
@@ -35,54 +45,63 @@ const joinKeys = (key, next) => (key && next ? `${key} ${next}` : key || next);
 export function findHits(index, words) {
   const hits = [];
   words.forEach((first, from) => {
-    if (!canStartName(first)) return;
+    if (first.part === PART.street || isNumeric(first)) return;
     let key = '';
     let joined = '';
     const end = Math.min(words.length, from + MAX_NAME_WORDS);
     for (let to = from + 1; to <= end && words[to - 1].clause === first.clause; to += 1) {
       const word = words[to - 1];
-      const isLast = to === words.length;
       key = joinKeys(key, word.key);
       joined += word.text;
-      // A lone letter after other words is more likely the start of their next word than a name.
-      const unfinished = from === 0 || joined.length > 1;
-      const options = collector(hits, words, from, to, unfinished);
-      const saysLittle = key === 'san' && !(isLast && joined === 'san');
-      if (saysLittle && !isLast) continue;
-      const keyFound = saysLittle || !word.key || lookUp(index, key, options);
-      const joinedFound = (joined !== key || saysLittle) && lookUp(index, joined, options);
+      if (isTooShort(words, from, to, key)) continue;
+      // A lone letter after other words is the start of their next word, not of a name.
+      const options = collector(hits, words, from, to, from === 0 || joined.length > 1);
+      const isTypedOnly = !word.key || (key === 'san' && joined !== key);
+      const keyFound = isTypedOnly || lookUp(index, key, options);
+      // "Via Reggio, Parma" is not Viareggio.
+      const mayJoin = first.part !== PART.opener || to === words.length || !word.key;
+      const joinedFound = mayJoin && joined !== key && lookUp(index, joined, options);
       if (!keyFound && !joinedFound) break;
     }
   });
   return hits;
 }
 
-const canBeMisspelt = ({ part }) => part === PART.plain || part === PART.opener;
-
-/** The hits, `edits` letters away, of the runs of words that `wanted(mask)` accepts. */
-export function findMisspeltHits(index, words, edits, wanted) {
+/** The hits, one letter away, of the runs of words that `wanted(mask)` accepts. */
+export function findMisspeltHits(index, words, wanted) {
   const hits = [];
   let runs = 0;
   // An address ends with its town, so the last runs are tried first.
   for (let to = words.length; to > 0; to -= 1) {
     const last = words[to - 1];
-    if (last.part === PART.number || last.part === PART.postcode) continue;
     let key = '';
     let keyWords = 0;
     for (let from = to - 1; from >= 0 && words[from].clause === last.clause; from -= 1) {
       const word = words[from];
-      // A slip can turn a connective into a word, or a word into a connective.
-      key = joinKeys(from === to - 1 ? word.key || word.text : word.key, key);
       if (word.key) keyWords += 1;
-      if (keyWords > MAX_MISSPELT_WORDS) break;
-      if (key.length < MIN_LETTERS_FOR_EDITS[edits]) continue;
-      if (!(canBeMisspelt(word) || from === 0) || word.part === PART.street) continue;
+      if (isNumeric(word) || keyWords > MAX_MISSPELT_WORDS) break;
+      // A slip can turn a last word into a connective.
+      key = joinKeys(word === last ? word.key || word.text : word.key, key);
+      if (key.length < MIN_LETTERS_FOR_EDITS[1] || isInLabel(word)) continue;
+      if (!(word.key || from === 0) || isTooShort(words, from, to, key)) continue;
       if (!wanted(maskOf(from, to))) continue;
-      const unfinished = edits === 1 && key.length >= MIN_LETTERS_FOR_UNFINISHED_TYPO;
-      lookUpMisspelt(index, key, edits, collector(hits, words, from, to, unfinished));
+      const unfinished = key.length >= MIN_LETTERS_FOR_UNFINISHED_TYPO;
+      lookUpMisspelt(index, key, 1, collector(hits, words, from, to, unfinished));
       runs += 1;
       if (runs === MAX_MISSPELT_RUNS) return hits;
     }
   }
+  return hits;
+}
+
+/** A last resort for a query that is one name: two wrong letters, or one and a misplaced space. */
+export function findGarbledHits(index, words) {
+  const hits = [];
+  const joined = words.map((word) => word.text).join('');
+  const isOneName = words.every(
+    (word) => word.clause === 1 && !isInLabel(word) && !isNumeric(word),
+  );
+  if (!isOneName || joined.length < MIN_LETTERS_FOR_EDITS[2]) return hits;
+  lookUpMisspelt(index, joined, 2, collector(hits, words, 0, words.length, false));
   return hits;
 }

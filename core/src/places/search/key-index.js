@@ -2,8 +2,8 @@
 // range of it, found by bisection.
 
 /** What a key is to its place. A posting is `row * ROLE_COUNT + role`. */
-export const ROLE = { name: 0, minorName: 1, laterWords: 2, code: 3 };
-export const ROLE_COUNT = 4;
+export const ROLE = { name: 0, otherName: 1, minorName: 2, laterWords: 3, code: 4 };
+export const ROLE_COUNT = 5;
 
 /** How much of a key the text covers. */
 export const COVER = { all: 0, words: 1, letters: 2 };

@@ -9,8 +9,11 @@ const CONNECTIVES = wordSet(
 );
 const SAINTS = wordSet('s saint sainte san sankt sant santa santi santo ss st sta ste');
 
-// Latin letters, their combining accents and digits. A house number keeps its "/A".
-const WORD = /\d+\/[a-z\d]{1,2}\b|[a-z\d\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u024f\u0300-\u036f]+/gi;
+const SHORT_FORM = /\b(?:v\.le|p\.(?:zz?a|le)|c\.(?:so|da)|l\.go|b ?& ?b)\b/;
+const HOUSE_NUMBER = /\d+\/[a-z\d]{1,2}\b/;
+// Latin letters, their combining accents, and digits.
+const LETTERS = /[a-z\d\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u024f\u0300-\u036f]+/;
+const WORD = new RegExp(`${SHORT_FORM.source}|${HOUSE_NUMBER.source}|${LETTERS.source}`, 'gi');
 const NOT_ASCII = /[^ -~]/;
 
 /** Lower case with no accents. */
@@ -27,11 +30,17 @@ export function fold(text) {
 export function splitWords(text) {
   const words = [];
   for (let match = WORD.exec(text); match; match = WORD.exec(text)) {
-    const folded = fold(match[0]);
+    const folded = fold(match[0]).replace(/ /g, '');
     if (folded) words.push({ text: folded, start: match.index, end: WORD.lastIndex });
   }
   return words;
 }
+
+/** A name as it stands in an id: "Sant'Agata sui Due Golfi" gives "sant-agata-sui-due-golfi". */
+export const slug = (name) =>
+  fold(name)
+    .match(/[a-z\d]+/g)
+    .join('-');
 
 export const isSaint = (word) => SAINTS.has(word);
 

@@ -5,6 +5,7 @@ const MAX_LENGTH = 300;
 const MAX_WORDS = 30;
 const SEPARATOR = /[,;()[\]\n|·]/;
 const POSTCODE = /^\d{5}$/;
+const FOREIGN_POSTCODE = /^\d{4}$/;
 const NUMBER = /^(\d|t\d$|snc$)/;
 
 /** The part that a word seems to play, judged before any place is looked up. */
@@ -40,9 +41,16 @@ function mark(words, part) {
 const isNameWord = ({ part, text }) =>
   (part === PART.plain || part === PART.filler) && !isSaint(text);
 
+const isStreetWithoutNumber = (clause) =>
+  clause.some(({ text }) => STREET_WORDS.has(text)) &&
+  clause[clause.length - 1].part !== PART.number;
+
 // Marks the street or hotel in one comma-separated clause.
 function markStreetLine(clause, isLast) {
-  const opener = clause.findIndex((word) => word.part === PART.opener);
+  // After a postcode, "Piazza" and "Villa" begin the name of a town.
+  const opener = clause.findIndex(
+    (word, i) => word.part === PART.opener && clause[i - 1]?.part !== PART.postcode,
+  );
   const name = clause.findIndex((word, i) => i > opener && isNameWord(word));
   if (name === -1) return;
   const number = clause.findIndex((word, i) => i > name && word.part === PART.number);
@@ -61,7 +69,11 @@ function markStreetLine(clause, isLast) {
   } else {
     mark(clause.slice(opener + 1, name + 1), PART.street);
     const rest = isLast ? [] : clause.slice(name + 1);
-    mark(rest.filter(isNameWord), PART.label);
+    // Two letters are rather a province, as in "Piazza Armerina EN, Italy".
+    mark(
+      rest.filter((word) => isNameWord(word) && word.text.length > 2),
+      PART.label,
+    );
   }
 }
 
@@ -74,14 +86,22 @@ export function readQuery(text) {
   const clauses = [];
   const found = splitWords(text).slice(-MAX_WORDS);
   const words = found.map(({ text: word, start, end }, i) => {
-    if (i === 0 || SEPARATOR.test(text.slice(found[i - 1].end, start))) clauses.push([]);
+    const isSeparated = i === 0 || SEPARATOR.test(text.slice(found[i - 1].end, start));
+    const part =
+      isSeparated && FOREIGN_POSTCODE.test(word) && found[i + 1] ? PART.postcode : partOf(word);
+    // The house number in "Via Toledo, 156" belongs to its street.
+    if (
+      i === 0 ||
+      (isSeparated && !(part === PART.number && isStreetWithoutNumber(clauses[clauses.length - 1])))
+    )
+      clauses.push([]);
     const read = {
       text: word,
       key: keyWord(word),
       start,
       end,
       clause: clauses.length,
-      part: partOf(word),
+      part,
       kind: kindNamedBy(word),
       begunKind: i === found.length - 1 ? kindBegunBy(word) : undefined,
       capitals: text.slice(start, end) === word.toUpperCase(),

@@ -10,113 +10,136 @@ import { PART } from './query.js';
 // By role, then by cover: the whole key, its first words, its first letters.
 const MATCH_POINTS = {
   [ROLE.name]: [14, -12, -20],
+  [ROLE.otherName]: [14, -20, -27],
   [ROLE.minorName]: [0, -14, -20],
   [ROLE.laterWords]: [-18, -24, -32],
-  [ROLE.code]: [-6],
+  [ROLE.code]: [-16],
 };
+const EDIT_POINTS = [0, -36, -52];
 const POINTS = {
-  edit: -32,
-  codeInCapitals: 30,
+  codeInCapitals: 40,
   qualifier: -3,
-  unfinishedQualifier: -14,
+  partialQualifier: -12,
+  // What comes before a name is seldom a shortened name of its surroundings.
+  partialQualifierBefore: -30,
   afterPostcode: 15,
   postcodeAgrees: 25,
   terminalNotAskedFor: -8,
-  terminalInAddress: -25,
+  terminalInAddress: -45,
   nameInLabel: -48,
   // Above the gap between a village and a city, so that "Vallepietra, Roma" is the village.
   wordLeftBefore: -48,
   wordLeftAfter: -58,
-  // "Centro" is worth a little to a name that has it.
-  fillerLeft: -10,
+  // Enough for "Isola d'Asti" to beat Asti.
+  fillerLeft: -22,
+  letterLeft: -10,
 };
 
 /** How well a hit matches its name, whichever place that is. */
-export const matchPoints = ({ role, cover, edits }) =>
-  MATCH_POINTS[role][cover] + edits * POINTS.edit;
-
-function addTo(groups, key, hit) {
-  const group = groups.get(key);
-  if (group) group.push(hit);
-  else groups.set(key, [hit]);
+export function matchPoints({ role, cover, edits }) {
+  const points = MATCH_POINTS[role][cover];
+  return edits === 0 ? points : Math.min(0, points) + EDIT_POINTS[edits];
 }
 
-// The hits that can say where a place lies, under the id, code or name that its record carries.
+/** Whether a hit is all of a name that the place is known by, rightly spelt. */
+export const isWholeName = ({ role, cover, edits }) =>
+  role <= ROLE.otherName && cover === COVER.all && edits === 0;
+
+const isWholeQualifier = ({ role, cover }) => cover === COVER.all && role !== ROLE.laterWords;
+
+function qualifierPoints(qualifier, name) {
+  const partial =
+    qualifier.from < name.from ? POINTS.partialQualifierBefore : POINTS.partialQualifier;
+  return (isWholeQualifier(qualifier) ? POINTS.qualifier : partial) + EDIT_POINTS[qualifier.edits];
+}
+
+// The hits that can say where a place lies, under the id, code or name that a place carries.
 function groupQualifiers(words, hits, areaHits) {
-  const qualifiers = new Map();
-  if (words.length === 1) return qualifiers;
-  for (const hit of hits) addTo(qualifiers, recordAt(hit.row).place.id, hit);
+  const groups = new Map();
+  function add(key, hit) {
+    if (words[hit.from].part === PART.label) return;
+    if (groups.has(key)) groups.get(key).push(hit);
+    else groups.set(key, [hit]);
+  }
+  if (words.length === 1) return groups;
+  for (const hit of hits) add(recordAt(hit.row).place.id, hit);
   for (const hit of areaHits) {
     const { level, code, name } = AREAS[hit.row];
-    addTo(qualifiers, level === 'country' ? name : code, hit);
+    add(level === 'country' ? name : code, hit);
   }
-  return qualifiers;
+  return groups;
 }
 
-function qualify(reading, hits, words) {
-  if (!hits) return;
-  // Hits come shortest first, and "Reggio Calabria" must win over its "Reggio".
-  for (let i = hits.length - 1; i >= 0; i -= 1) {
-    const { mask, cover, edits, from } = hits[i];
-    if ((mask & ~reading.used) === 0 || words[from].part === PART.label) continue;
-    if (mask & reading.hit.mask && (edits > 0 || cover === COVER.letters)) continue;
-    reading.used |= mask;
-    reading.points += cover === COVER.letters ? POINTS.unfinishedQualifier : POINTS.qualifier;
-    reading.points += edits * POINTS.edit;
+// Longest first, so that "Reggio Calabria" is one province and not a Reggio in Calabria.
+const byLengthAndFit = (a, b) =>
+  b.to - b.from - (a.to - a.from) || a.edits - b.edits || isWholeQualifier(b) - isWholeQualifier(a);
+
+function takeQualifiers(reading, groups) {
+  const { id, municipality, province, region, country } = reading.place;
+  const found = [];
+  for (const key of [id, municipality !== id && municipality, country ?? province, region]) {
+    for (const hit of groups.get(key) ?? []) if (!(hit.mask & reading.used)) found.push(hit);
+  }
+  for (const hit of found.sort(byLengthAndFit)) {
+    if (hit.mask & reading.used) continue;
+    reading.used |= hit.mask;
+    reading.points += qualifierPoints(hit, reading.hit);
   }
 }
 
-function accountForWords(reading, words) {
-  const { hit, place } = reading;
-  let askedFor = false;
-  let inAddress = false;
+function takeKindWords(reading, words) {
+  let isAskedFor = false;
   for (let i = 0; i < words.length; i += 1) {
-    const { part, kind, begunKind, text } = words[i];
-    const bit = 1 << i;
-    if (kind === place.kind) {
-      askedFor = true;
-      reading.used |= bit;
-    }
-    if (reading.used & bit) continue;
-    if (begunKind === place.kind) {
-      reading.used |= bit;
-      reading.points += POINTS.unfinishedQualifier;
-    } else if (part === PART.postcode) {
-      inAddress = true;
-      if (i === hit.from - 1) reading.points += POINTS.afterPostcode;
-      if (REGIONS_BY_POSTCODE[text.slice(0, 2)]?.includes(place.region)) {
-        reading.points += POINTS.postcodeAgrees;
-      }
-    } else if (part === PART.plain || part === PART.opener) {
-      if (part === PART.plain) reading.unexplained |= bit;
-      else inAddress = true;
-      reading.points += i < hit.from ? POINTS.wordLeftBefore : POINTS.wordLeftAfter;
-    } else if (part === PART.filler || (part === PART.connective && i === words.length - 1)) {
-      reading.points += POINTS.fillerLeft;
-    } else if (part === PART.street) {
-      inAddress = true;
-    }
+    const isUnfinished = words[i].begunKind === reading.place.kind && !(reading.used & (1 << i));
+    if (words[i].kind !== reading.place.kind && !isUnfinished) continue;
+    if (words[i].kind !== reading.place.kind) reading.points += POINTS.letterLeft;
+    reading.used |= 1 << i;
+    isAskedFor = true;
   }
-  if (isTerminal(place) && !askedFor) {
-    reading.points += inAddress ? POINTS.terminalInAddress : POINTS.terminalNotAskedFor;
+  return isAskedFor;
+}
+
+function postcodePoints({ hit, place }, postcode, i) {
+  const regions = postcode.length === 5 && REGIONS_BY_POSTCODE[postcode.slice(0, 2)];
+  const agrees = regions && regions.includes(place.region);
+  return (agrees ? POINTS.postcodeAgrees : 0) + (i === hit.from - 1 ? POINTS.afterPostcode : 0);
+}
+
+function chargeForWordsLeft(reading, words) {
+  for (let i = 0; i < words.length; i += 1) {
+    if (reading.used & (1 << i)) continue;
+    const { part, text } = words[i];
+    if (part === PART.postcode) {
+      reading.points += postcodePoints(reading, text, i);
+    } else if (part === PART.filler) {
+      reading.points += POINTS.fillerLeft;
+    } else if (part === PART.connective || (part === PART.plain && text.length === 1)) {
+      if (part === PART.plain || i === words.length - 1) reading.points += POINTS.letterLeft;
+    } else if (part === PART.plain || part === PART.opener) {
+      if (part === PART.plain) reading.unexplained |= 1 << i;
+      const isBefore = i < reading.hit.from || part === PART.opener;
+      reading.points += isBefore ? POINTS.wordLeftBefore : POINTS.wordLeftAfter;
+    }
   }
 }
 
-function read(hit, words, qualifiers) {
+const isAddressWord = ({ part }) =>
+  part === PART.street || part === PART.label || part === PART.postcode;
+
+function read(hit, words, qualifiers, isAddress) {
   const { place, weight } = recordAt(hit.row);
   const reading = { hit, place, points: weight + matchPoints(hit), used: hit.mask, unexplained: 0 };
   const first = words[hit.from];
   if (hit.role === ROLE.code && first.capitals) reading.points += POINTS.codeInCapitals;
   if (first.part === PART.label) reading.points += POINTS.nameInLabel;
-  if (hit.to - hit.from < words.length) {
-    qualify(reading, qualifiers.get(place.country ?? place.province), words);
-    qualify(reading, qualifiers.get(place.region), words);
-    qualify(reading, qualifiers.get(place.id), words);
-    if (place.municipality !== place.id) {
-      qualify(reading, qualifiers.get(place.municipality), words);
-    }
+  if (isTerminal(place) && !takeKindWords(reading, words)) {
+    if (isAddress) reading.points += POINTS.terminalInAddress;
+    else if (!isWholeName(hit)) reading.points += POINTS.terminalNotAskedFor;
   }
-  accountForWords(reading, words);
+  if (hit.to - hit.from < words.length) {
+    takeQualifiers(reading, qualifiers);
+    chargeForWordsLeft(reading, words);
+  }
   return reading;
 }
 
@@ -126,10 +149,12 @@ function read(hit, words, qualifiers) {
  */
 export function rank(words, hits, areaHits) {
   const qualifiers = groupQualifiers(words, hits, areaHits);
+  const isAddress = words.some(isAddressWord);
   const best = new Map();
   for (const hit of hits) {
-    const reading = read(hit, words, qualifiers);
-    if (!(best.get(hit.row)?.points >= reading.points)) best.set(hit.row, reading);
+    const reading = read(hit, words, qualifiers, isAddress);
+    const rival = best.get(hit.row);
+    if (!rival || reading.points > rival.points) best.set(hit.row, reading);
   }
   return [...best.values()].sort((a, b) => b.points - a.points || a.hit.row - b.hit.row);
 }

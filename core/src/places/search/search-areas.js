@@ -2,15 +2,15 @@ import { findArea, listAreas, municipalityArea } from '../areas.js';
 import { AREAS } from '../data/areas.js';
 import { placeCount, recordAt } from '../directory.js';
 import { once } from '../once.js';
-import { findHits, findMisspeltHits } from './hits.js';
+import { findGarbledHits, findHits, findMisspeltHits } from './hits.js';
 import { areaIndex } from './indexes.js';
 import { ROLE } from './key-index.js';
 import { readQuery } from './query.js';
 import { matchPoints } from './ranking.js';
-import { readingsOf } from './search-places.js';
+import { readingsOf } from './readings.js';
 
 const MAX_MUNICIPALITIES = 20;
-const POINTS_FOR_ABBREVIATION = 20;
+const POINTS_FOR_ABBREVIATION = 25;
 
 const largestMunicipalities = once(() =>
   Array.from({ length: placeCount() }, (_, row) => recordAt(row))
@@ -33,9 +33,8 @@ const areaPoints = (hit) =>
 function regionOrProvinceCodes(level, words) {
   const ofLevel = (hits) => hits.filter((hit) => AREAS[hit.row].level === level);
   let hits = ofLevel(findHits(areaIndex(), words));
-  for (let edits = 1; edits <= 2 && hits.length === 0; edits += 1) {
-    hits = ofLevel(findMisspeltHits(areaIndex(), words, edits, () => true));
-  }
+  if (hits.length === 0) hits = ofLevel(findMisspeltHits(areaIndex(), words, () => true));
+  if (hits.length === 0) hits = ofLevel(findGarbledHits(areaIndex(), words));
   const longest = Math.max(...hits.map((hit) => hit.to - hit.from));
   return hits
     .filter((hit) => hit.to - hit.from === longest)

@@ -40,7 +40,7 @@ export const STREET_WORDS = new Set(
   list(
     'via viale vicolo vico corso cso piazza pza pzza piazzale piazzetta largo strada stradone ' +
       'salita discesa traversa calle fondamenta lungarno lungotevere circonvallazione ' +
-      'rue avenue boulevard quai',
+      'v.le p.za p.zza p.le c.so l.go rue avenue boulevard quai',
   ),
 );
 
@@ -49,7 +49,7 @@ export const VENUE_WORDS = new Set(
   list(
     'hotel grand albergo resort residence relais agriturismo masseria tenuta locanda pensione ' +
       'hostel ostello camping villa palazzo ristorante restaurant trattoria osteria ospedale ' +
-      'hospital museo museum teatro lungomare lungolago contrada',
+      'hospital museo museum teatro lungomare lungolago contrada c.da b&b',
   ),
 );
 
