@@ -1,2 +1,1 @@
-export { eraseMessagesOf } from './messages.js';
 export { registerChat } from './routes.js';

@@ -1,7 +1,7 @@
 import { messageBody, messageReply, pageOf, pageQuery, threadReply } from '#core';
 import { parseInput } from '../platform/errors.js';
 import { route } from '../platform/http.js';
-import { listMessages, markRead, sendMessage } from './messages.js';
+import { eraseMessagesOf, listMessages, markRead, sendMessage } from './messages.js';
 import { openThread } from './threads.js';
 
 const roles = ['passenger', 'driver'];
@@ -23,4 +23,5 @@ export function registerChat(app, context) {
   realtime.on('message:send', (user, payload) =>
     sendMessage(context, user, parseInput(messageBody, payload)),
   );
+  context.hooks.deleted.push((trx, { id }) => eraseMessagesOf(trx, id));
 }

@@ -1,4 +1,4 @@
 export { sendPage } from './page.js';
-export { erasePaymentsOf, openPayment, paymentOf } from './records.js';
+export { openPayment, paymentOf } from './records.js';
 export { registerPayments } from './routes.js';
 export { readBackSoon } from './watch.js';

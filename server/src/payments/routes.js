@@ -3,6 +3,7 @@ import { route } from '../platform/http.js';
 import { createOrder } from './createOrder.js';
 import { finishOrder } from './finishOrder.js';
 import { createPaypalClient } from './paypalClient.js';
+import { erasePaymentsOf } from './records.js';
 import { reportOutage } from './refusals.js';
 import { registerReturnPages } from './returnPages.js';
 import { readBackEverything } from './watch.js';
@@ -34,4 +35,5 @@ export function registerPayments(app, context) {
     );
   }
   registerReturnPages(app, context);
+  context.hooks.deleted.push((trx, { id }) => erasePaymentsOf(trx, id));
 }

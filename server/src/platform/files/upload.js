@@ -1,4 +1,6 @@
-import { readFile } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import multipart from '@fastify/multipart';
 import { LIMITS } from '#core';
 import { isStorageTrouble } from '../database/index.js';
@@ -14,38 +16,49 @@ const overTheLimit = () => tooLarge(`${LIMITS.fileBytes / 1024 ** 2} MB`);
 export const acceptUploads = (scope) =>
   scope.register(multipart, { limits: FORM, throwFileSizeLimit: false });
 
-async function receive(request) {
-  if (!request.isMultipart()) {
-    throw new ApiError(415, 'wrong_type', 'Send the file as multipart/form-data');
-  }
-  if (request.headers['content-length'] > LIMITS.fileBytes + FORM_OVERHEAD) throw overTheLimit();
+/** Writes the form's file to `path` and gives its other fields, which may come in any order. */
+async function receive(request, path) {
+  const typed = {};
+  let upload;
   try {
-    return await request.saveRequestFiles();
+    for await (const part of request.parts()) {
+      if (part.file) await writeFile(path, (upload = part).file);
+      else typed[part.fieldname] = part.value;
+    }
   } catch (error) {
     if (isStorageTrouble(error)) throw error;
     throw badInput('The upload could not be read. Send one file at a time, and try again');
   }
+  if (upload?.fieldname !== 'file') throw badField('file', 'Choose a file');
+  if (upload.file.truncated) throw overTheLimit();
+  return typed;
 }
 
-// Uploads wait in temporary files, which go with the reply, and are decoded one at a time. Memory
-// so stays flat however many arrive together.
+// Uploads wait on disk and are decoded one at a time, so memory does not grow with their number.
 let lastInLine = Promise.resolve();
+function inTurn(work) {
+  const result = lastInLine.then(work);
+  lastInLine = Promise.allSettled([result]).then(() => {});
+  return result;
+}
 
 /**
  * A form's `{file, fields}`: its `file` ready to store, and the rest as the contract `fields`
  * reads them. With `pdf`, the file may be a PDF as well as a picture.
  */
 export async function readUpload(request, { fields: contract, pdf } = {}) {
-  const { files, values } = await receive(request);
-  const received = files.find(({ fieldname }) => fieldname === 'file');
-  if (!received) throw badField('file', 'Choose a file');
-  if (received.file.truncated) throw overTheLimit();
+  if (!request.isMultipart()) {
+    throw new ApiError(415, 'wrong_type', 'Send the file as multipart/form-data');
+  }
+  if (request.headers['content-length'] > LIMITS.fileBytes + FORM_OVERHEAD) throw overTheLimit();
 
-  const typed = Object.entries(values).map(([name, part]) => [name, part.value ?? false]);
-  const fields = contract && parseInput(contract, Object.fromEntries(typed));
-  const prepared = lastInLine.then(async () =>
-    prepareFile(await readFile(received.filepath), { pdf }),
-  );
-  lastInLine = Promise.allSettled([prepared]).then(() => {});
-  return { file: await prepared, fields };
+  const folder = await mkdtemp(join(tmpdir(), 'private-driver-upload-'));
+  try {
+    const path = join(folder, 'file');
+    const typed = await receive(request, path);
+    const fields = contract && parseInput(contract, typed);
+    return { fields, file: await inTurn(async () => prepareFile(await readFile(path), { pdf })) };
+  } finally {
+    await rm(folder, { recursive: true, force: true });
+  }
 }
