@@ -18,6 +18,8 @@ const NOISE = await sharp(randomBytes(300 * 300 * 3), {
 })
   .png()
   .toBuffer();
+const NOISY_JPEG = await sharp(NOISE).jpeg().toBuffer();
+const VAST = await picture(7100, 7100).png().toBuffer();
 const firstHalf = (bytes) => bytes.subarray(0, bytes.length / 2);
 const pdfOf = (size) => Buffer.concat([PDF, Buffer.alloc(size - PDF.length, '\n')]);
 
@@ -77,13 +79,13 @@ const REFUSED = {
   'HTML named .pdf': ['<html><body>%PDF-1.4 %%EOF</body></html>', 415, /not accepted/],
   SVG: ['<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>', 415, /not accepted/],
   'an empty file': ['', 415, /empty/],
-  'half a JPEG': [firstHalf(await sharp(NOISE).jpeg().toBuffer()), 415, /damaged/],
+  'half a JPEG': [firstHalf(NOISY_JPEG), 415, /damaged/],
   'half a PNG': [firstHalf(NOISE), 415, /damaged/],
   'half a PDF': [firstHalf(PDF), 415, /damaged/],
   'a PDF cut after an early end mark': [`${PDF}6 0 obj\n<< /Length 9`, 415, /damaged/],
   'one byte over 10 MB': [pdfOf(LIMITS.fileBytes + 1), 413, /10 MB/],
   '14 MB': [pdfOf(14 * 1024 * 1024), 413, /10 MB/],
-  'over 50 megapixels': [await picture(7100, 7100).png().toBuffer(), 413, /50 megapixels/],
+  'over 50 megapixels': [VAST, 413, /50 megapixels/],
 };
 for (const [name, [bytes, status, message]] of Object.entries(REFUSED)) {
   test(`refuses ${name}, and keeps what was there`, async () => {
