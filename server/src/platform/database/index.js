@@ -7,6 +7,7 @@ import { ConnectionError, openPool, postgresDialect } from './postgres.js';
 import { isPostgres } from './prepared.js';
 import { sqliteDialect } from './sqlite.js';
 
+export { jsonTable, nestedRows } from './json.js';
 export { isPostgres, prepared } from './prepared.js';
 
 const MIGRATIONS = { '001-initial': initial };

@@ -1,0 +1,32 @@
+import { sql } from 'kysely';
+import { isPostgres } from './prepared.js';
+
+// JSON lets one statement of a fixed shape take or give any number of rows.
+
+/** A JSON array, passed as text, as a table with one column named `value`. */
+export const jsonTable = (db, array) =>
+  isPostgres(db) ? sql`json_array_elements_text(${array})` : sql`json_each(${array})`;
+
+/**
+ * Rows to nest in another select. `columns` maps each name to a column or an expression. Select
+ * `aggregate(db)` in a subquery, and pass what comes back to `read`, which gives plain objects.
+ */
+export function nestedRows(columns) {
+  const names = Object.keys(columns);
+  const values = sql.join(
+    Object.values(columns).map((column) => (typeof column === 'string' ? sql.ref(column) : column)),
+  );
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  return {
+    aggregate: (db) =>
+      isPostgres(db)
+        ? sql`cast(json_agg(json_build_array(${values})) as text)`
+        : sql`json_group_array(json_array(${values}))`,
+    read: (text) =>
+      JSON.parse(text ?? '[]').map((cells) => {
+        const row = { ...blank };
+        for (let index = 0; index < names.length; index++) row[names[index]] = cells[index];
+        return row;
+      }),
+  };
+}

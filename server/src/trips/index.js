@@ -1,0 +1,2 @@
+export { closeTripsOf, eraseTripTextOf, isVehicleInUse } from './leaving.js';
+export { registerTrips } from './routes.js';

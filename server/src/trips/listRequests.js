@@ -1,0 +1,49 @@
+import { REQUEST_MOVES } from '#core';
+import { nestedRows } from '../platform/database/index.js';
+import { readPage } from '../platform/paging.js';
+import { literals, statusAt, unreadOnRequest } from './fragments.js';
+import { containsWords } from './search.js';
+import { showRequest } from './views.js';
+
+const UPCOMING = literals(['open', 'booked']);
+const BY_DEPARTURE = { 'requests.departAt': 'number', 'requests.seq': 'number' };
+const prices = nestedRows({ status: 'quotes.status', priceCents: 'quotes.priceCents' });
+
+const requestsOf = (db, passenger) =>
+  db
+    .selectFrom('requests')
+    .selectAll()
+    .select((eb) => [
+      unreadOnRequest(passenger.id).as('unreadMessages'),
+      eb
+        .selectFrom('quotes')
+        .select(prices.aggregate(db).as('rows'))
+        .whereRef('quotes.requestId', '=', 'requests.id')
+        .as('quotes'),
+    ])
+    .where('passengerId', '=', passenger.id);
+
+const show = (row, now) => showRequest(row, prices.read(row.quotes), now);
+
+/** The `requestReply` of a request that is known to be the passenger's. */
+export const readRequest = async (executor, passenger, id, now) =>
+  show(await requestsOf(executor, passenger).where('id', '=', id).executeTakeFirstOrThrow(), now);
+
+export async function listRequests({ db, clock }, passenger, { when, q, cursor }) {
+  const now = clock.now();
+  const query = requestsOf(db, passenger)
+    .$if(when === 'past', (all) => all.where(statusAt(now), 'not in', UPCOMING))
+    .$if(when === 'upcoming', (all) =>
+      all
+        .where('departAt', '>', now - REQUEST_MOVES.complete.afterDeparture)
+        .where(statusAt(now), 'in', UPCOMING),
+    )
+    .$if(q !== '', (all) => all.where(containsWords(q)));
+
+  const { rows, nextCursor } = await readPage(query, {
+    cursor,
+    keys: when ? BY_DEPARTURE : { 'requests.seq': 'number' },
+    direction: when === 'upcoming' ? 'asc' : 'desc',
+  });
+  return { items: rows.map((row) => show(row, now)), nextCursor };
+}

@@ -1,0 +1,66 @@
+import { isLiveQuote, QUOTE_MOVES, quoteRefusal, quoteStatusUnder, requestStatusAt } from '#core';
+import { lockRows, prepared, transact } from '../platform/database/index.js';
+import { conflict, notFound, refuseIf } from '../platform/errors.js';
+import { announceQuote } from './events.js';
+import { driverName, vehiclePhoto } from './fragments.js';
+import { showQuote } from './views.js';
+
+const lockRequestOfQuote = prepared((db, $) =>
+  db
+    .selectFrom('requests')
+    .selectAll()
+    .where('id', '=', db.selectFrom('quotes').select('requestId').where('id', '=', $('id')))
+    .$call(lockRows(db)),
+);
+const lockQuote = prepared((db, $) =>
+  db
+    .selectFrom('quotes')
+    .selectAll()
+    .select([driverName, vehiclePhoto.as('vehiclePhotoId')])
+    .where('id', '=', $('id'))
+    .$call(lockRows(db)),
+);
+
+/**
+ * Runs `work(trx, {request, quote, now})` for a party to a quote, and replies with the quote that it
+ * returns. The request's row is held first, so moves on one request happen one after another.
+ */
+export const withQuote = ({ db, clock }, user, id, work) =>
+  transact(db, async (trx) => {
+    const [request] = await lockRequestOfQuote(trx, { id });
+    const [quote] = await lockQuote(trx, { id });
+    if (![request?.passengerId, quote?.driverId].includes(user.id)) throw notFound('quote');
+
+    const now = clock.now();
+    request.status = requestStatusAt(request, now);
+    quote.status = quoteStatusUnder(request.status, quote.status);
+    return showQuote(await work(trx, { request, quote, now }), request.id, request.status);
+  });
+
+export function refuseMove(moveName, { request, quote }) {
+  refuseIf(quoteRefusal(moveName, { requestStatus: request.status, quoteStatus: quote.status }));
+}
+
+/** Makes a move if the lifecycle allows it, tells both parties, and gives the changed quote. */
+export async function applyMove(context, trx, moveName, { request, quote }, fields) {
+  refuseMove(moveName, { request, quote });
+  const changes = { status: QUOTE_MOVES[moveName].to, ...fields };
+  await trx.updateTable('quotes').set(changes).where('seq', '=', quote.seq).execute();
+  const moved = { ...quote, ...changes };
+  announceQuote(context, trx, request, moved);
+  return moved;
+}
+
+/** Withdraws or declines. */
+export const takeBackQuote = (context, driver, id, moveName) =>
+  withQuote(context, driver, id, (trx, held) => applyMove(context, trx, moveName, held));
+
+export const acceptQuote = (context, passenger, id, { version }) =>
+  withQuote(context, passenger, id, (trx, held) => {
+    const { quote, now } = held;
+    if (quote.version !== version && isLiveQuote(quote.status)) {
+      throw conflict('quote_changed', 'The driver has changed this quote. Check the new terms');
+    }
+    const repeated = quote.version === version && ['accepted', 'booked'].includes(quote.status);
+    return repeated ? quote : applyMove(context, trx, 'accept', held, { acceptedAt: now });
+  });

@@ -1,0 +1,89 @@
+import { sql } from 'kysely';
+import { DOCUMENT_TYPES, PUBLIC_DOCUMENTS } from '#core';
+import { paymentOf } from '../payments/index.js';
+import { isoTime } from '../platform/clock.js';
+import { nestedRows, prepared } from '../platform/database/index.js';
+import { notFound } from '../platform/errors.js';
+import { QUOTE_COLUMNS } from './fragments.js';
+import { showComparedQuote, showRequest } from './views.js';
+
+const verifiedExpiry = (type) =>
+  sql`(select coalesce("expiresOn", '') from documents
+    where documents."driverId" = quotes."driverId" and documents.type = ${sql.lit(type)}
+    ${DOCUMENT_TYPES[type].of === 'vehicle' ? sql`and documents."vehicleId" = quotes."vehicleId"` : sql``}
+    and verified = 1 limit 1)`;
+
+const comparedQuotes = nestedRows({
+  ...QUOTE_COLUMNS,
+  driverName: 'users.displayName',
+  photoFileId: 'driverProfiles.photoFileId',
+  ratingSum: 'driverProfiles.ratingSum',
+  ratingCount: 'driverProfiles.ratingCount',
+  recommendations: 'driverProfiles.recommendations',
+  available: sql`case when "driverProfiles".status = 'approved' and users."suspendedAt" is null
+    then 1 else 0 end`,
+  favourite: sql`(select 1 from favourites where favourites."passengerId" = requests."passengerId"
+    and favourites."driverId" = quotes."driverId")`,
+  unreadMessages: sql`(select count(*) from messages
+    where messages."recipientId" = requests."passengerId" and messages."requestId" = requests.id
+    and messages."driverId" = quotes."driverId" and messages."readAt" is null)`,
+  ...Object.fromEntries(PUBLIC_DOCUMENTS.map((type) => [type, verifiedExpiry(type)])),
+});
+
+// One statement, so that the request and its quotes are from the same moment.
+const selectDetail = prepared((db, $) =>
+  db
+    .selectFrom('requests')
+    .selectAll()
+    .select((eb) =>
+      eb
+        .selectFrom('quotes')
+        .innerJoin('users', 'users.id', 'quotes.driverId')
+        .leftJoin('driverProfiles', 'driverProfiles.userId', 'quotes.driverId')
+        .select(comparedQuotes.aggregate(db).as('rows'))
+        .whereRef('quotes.requestId', '=', 'requests.id')
+        .as('quotes'),
+    )
+    .where('id', '=', $('id'))
+    .where('passengerId', '=', $('passengerId')),
+);
+
+/** Adds what a booking brings to a detail: the driver's contacts, the payment and the review. */
+async function addBooking(db, detail, passenger) {
+  const quote = detail.quotes.find(({ id }) => id === detail.bookedQuoteId);
+  const [contacts, payment, review] = await Promise.all([
+    db
+      .selectFrom('users')
+      .select(['phone', 'email'])
+      .where('id', '=', quote.driverId)
+      .executeTakeFirst(),
+    paymentOf(db, quote.id),
+    db
+      .selectFrom('reviews')
+      .select(['id', 'quoteId', 'passengerId', 'driverId', 'stars', 'text', 'createdAt'])
+      .where('quoteId', '=', quote.id)
+      .executeTakeFirst(),
+  ]);
+  Object.assign(quote.driver, contacts);
+  detail.payment = payment;
+  if (review) {
+    const createdAt = isoTime(review.createdAt);
+    detail.review = { ...review, passengerName: passenger.displayName, createdAt };
+  }
+}
+
+export async function readRequestDetail({ db, clock }, passenger, id) {
+  const [request] = await selectDetail(db, { id, passengerId: passenger.id });
+  if (!request) throw notFound('request');
+  const quotes = comparedQuotes.read(request.quotes).sort((a, b) => a.seq - b.seq);
+
+  const detail = showRequest(request, quotes, clock.now());
+  detail.unreadMessages = quotes.reduce((sum, quote) => sum + quote.unreadMessages, 0);
+  // A driver can quote straight from the event, without opening the request.
+  detail.seenCount = Math.max(request.seenCount, quotes.length);
+  detail.quotes = quotes.map((quote) => showComparedQuote(quote, request, detail.status));
+  detail.payment = null;
+  detail.review = null;
+  if (request.bookedQuoteId) await addBooking(db, detail, passenger);
+  return detail;
+}

@@ -1,0 +1,149 @@
+import {
+  isLiveQuote,
+  offerStanding,
+  paperState,
+  PUBLIC_DOCUMENTS,
+  quoteStatusUnder,
+  requestStatusAt,
+} from '#core';
+import { isActive } from '../accounts/index.js';
+import { isoTime } from '../platform/clock.js';
+
+// What each role may see of a trip. Rows never leave the module except through these.
+
+const filePath = (fileId) => fileId && `/files/${fileId}`;
+export const address = (detail, name) => (detail ? `${detail}, ${name}` : name);
+
+/** What no driver but the booked one sees, and what the others also lose once a request closes. */
+export const GUEST_DETAILS = { guestName: null, guestPhone: null };
+export const PRIVATE_LINES = { fromDetail: null, toDetail: null, note: '', travelNumber: null };
+
+const showTrip = (request, status) => ({
+  id: request.id,
+  passengerId: request.passengerId,
+  type: request.type,
+  fromPlaceId: request.fromPlaceId,
+  fromName: request.fromName,
+  fromDetail: request.fromDetail,
+  fromAddress: address(request.fromDetail, request.fromName),
+  fromLat: request.fromLat,
+  fromLng: request.fromLng,
+  fromRegion: request.fromRegion,
+  fromProvince: request.fromProvince,
+  fromMunicipality: request.fromMunicipality,
+  toPlaceId: request.toPlaceId,
+  toName: request.toName,
+  toDetail: request.toDetail,
+  toAddress: address(request.toDetail, request.toName),
+  toLat: request.toLat,
+  toLng: request.toLng,
+  durationHours: request.durationHours,
+  passengers: request.passengers,
+  luggage: request.luggage,
+  childSeats: request.childSeats,
+  departAt: isoTime(request.departAt),
+  note: request.note,
+  travelNumber: request.travelNumber,
+  guestName: request.guestName,
+  guestPhone: request.guestPhone,
+  target: request.target,
+  targetCode: request.targetCode,
+  status,
+  bookedQuoteId: request.bookedQuoteId,
+  createdAt: isoTime(request.createdAt),
+});
+
+/** A `quoteReply`, for the quote's driver or its passenger. */
+export const showQuote = (quote, requestId, requestStatus) => ({
+  id: quote.id,
+  requestId,
+  driverId: quote.driverId,
+  vehicleId: quote.vehicleId,
+  vehicle: {
+    id: quote.vehicleId,
+    make: quote.vehicleMake,
+    model: quote.vehicleModel,
+    seats: quote.vehicleSeats,
+    luggage: quote.vehicleLuggage,
+    photoUrl: filePath(quote.vehiclePhotoId),
+  },
+  priceCents: quote.priceCents,
+  previousPriceCents: quote.previousPriceCents,
+  currency: 'EUR',
+  message: quote.message,
+  tollsIncluded: quote.tollsIncluded === 1,
+  waitingMinutes: quote.waitingMinutes,
+  childSeats: quote.childSeats,
+  kmIncluded: quote.kmIncluded,
+  status: quoteStatusUnder(requestStatus, quote.status),
+  version: quote.version,
+  paymentMode: quote.paymentMode,
+  sentAt: isoTime(quote.sentAt),
+  acceptedAt: isoTime(quote.acceptedAt),
+  confirmedAt: isoTime(quote.confirmedAt),
+});
+
+/** A `requestReply`. Of `quotes` it needs the status and the price. */
+export function showRequest(request, quotes, now) {
+  const status = requestStatusAt(request, now);
+  const reply = showTrip(request, status);
+  const prices = quotes
+    .filter((quote) => quote.status === 'booked' || (status === 'open' && isLiveQuote(quote.status)))
+    .map((quote) => quote.priceCents);
+  reply.recipientCount = request.recipientCount;
+  reply.quoteCount = quotes.filter((quote) => quote.status !== 'withdrawn').length;
+  reply.priceCents = prices.length ? Math.min(...prices) : null;
+  reply.unreadMessages = request.unreadMessages;
+  return reply;
+}
+
+/**
+ * A `comparedQuoteReply`. Under each public document type the row holds the expiry of the driver's
+ * verified document: empty when none was given, and null when there is no verified one.
+ */
+export function showComparedQuote(quote, request, requestStatus) {
+  const reply = showQuote(quote, request.id, requestStatus);
+  reply.driver = {
+    id: quote.driverId,
+    displayName: quote.driverName,
+    photoUrl: filePath(quote.photoFileId),
+    ratingAvg: quote.ratingCount ? quote.ratingSum / quote.ratingCount : 0,
+    ratingCount: quote.ratingCount ?? 0,
+    recommendations: quote.recommendations ?? 0,
+    available: quote.available === 1,
+    favourite: quote.favourite === 1,
+  };
+  reply.papers = {};
+  for (const type of PUBLIC_DOCUMENTS) {
+    const document = { verified: quote[type] !== null, expiresOn: quote[type] };
+    reply.papers[type] = paperState(document, request.departDay);
+  }
+  reply.unreadMessages = quote.unreadMessages;
+  return reply;
+}
+
+/** An `offerReply`: the request as the driver of `quote`, or one with no quote, may see it. */
+export function showOffer({ request, passenger, quote = null, payment = null }, now) {
+  const requestStatus = requestStatusAt(request, now);
+  const booked = quote?.status === 'booked';
+  const hidden = !booked && {
+    bookedQuoteId: null,
+    ...GUEST_DETAILS,
+    ...(requestStatus !== 'open' && PRIVATE_LINES),
+  };
+  return {
+    ...showTrip({ ...request, ...hidden }, requestStatus),
+    passenger: {
+      displayName: passenger.displayName,
+      kind: passenger.kind,
+      phone: booked ? passenger.phone : null,
+      email: booked ? passenger.email : null,
+      available: isActive(passenger),
+    },
+    ...offerStanding({ requestStatus, quoteStatus: quote?.status ?? null }),
+    seenAt: isoTime(request.seenAt ?? null),
+    quote: quote && showQuote(quote, request.id, requestStatus),
+    payment,
+    unreadMessages: request.unreadMessages ?? 0,
+  };
+}
