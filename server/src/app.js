@@ -13,12 +13,14 @@ import { createOutbox } from './platform/mail/outbox.js';
 import { createRealtime } from './platform/realtime.js';
 import { serveWebApp } from './platform/webApp.js';
 import { registerReviews } from './reviews/index.js';
+import { registerTrips } from './trips/index.js';
 
 /** Each is `(app, context)`, and adds its routes, socket events, jobs and hooks. */
 const MODULES = [
   registerAccounts,
   registerDrivers,
   registerFavourites,
+  registerTrips,
   registerChat,
   registerReviews,
   registerPayments,

@@ -1,2 +1,1 @@
-export { closeTripsOf, eraseTripTextOf, isVehicleInUse } from './leaving.js';
 export { registerTrips } from './routes.js';

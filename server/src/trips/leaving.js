@@ -1,17 +1,18 @@
 import { sql } from 'kysely';
 import { LIVE_QUOTE_STATUSES, REQUEST_MOVES, requestStatusAt } from '#core';
 import { userById } from '../accounts/index.js';
+import { conflict } from '../platform/errors.js';
 import { moveRequests, rejectLiveQuotes } from './closeRequests.js';
 import { announceQuote, announceRequest } from './events.js';
 import { literals, upcomingBookingsOf } from './fragments.js';
 import { strandedMail } from './mails.js';
 import { GUEST_DETAILS, PRIVATE_LINES } from './views.js';
 
-// What trips do when a user or a vehicle goes. Each runs in the caller's transaction, after the
-// user's or vehicle's own row has been changed: a quote sent at that moment contends on that row.
+// What becomes of trips when a user or a vehicle goes. Each runs in that change's transaction.
 
-async function rejectQuotesOf(context, trx, driver, now) {
-  for (const quote of await rejectLiveQuotes(trx, 'driverId', driver.id)) {
+async function rejectQuotesOf(context, trx, driverId) {
+  const now = context.clock.now();
+  for (const quote of await rejectLiveQuotes(trx, 'driverId', driverId)) {
     const request = await trx
       .selectFrom('requests')
       .selectAll()
@@ -39,17 +40,17 @@ async function warnOtherParties(context, trx, user, now) {
  * For suspension and deletion: cancels a user's open requests, rejects their live quotes, and gives
  * the other party to each upcoming booking a notice and an e-mail. `user` has `id` and `role`.
  */
-export async function closeTripsOf(context, trx, user) {
+async function closeTripsOf(context, trx, user) {
   const now = context.clock.now();
   await moveRequests(context, trx, REQUEST_MOVES.cancel, (update) =>
     update.where('passengerId', '=', user.id).where('departAt', '>', now),
   );
-  await rejectQuotesOf(context, trx, user, now);
+  await rejectQuotesOf(context, trx, user.id);
   await warnOtherParties(context, trx, user, now);
 }
 
 /** For deletion: erases what a user wrote in requests and quotes. */
-export async function eraseTripTextOf(trx, userId) {
+async function eraseTripTextOf(trx, userId) {
   await trx
     .updateTable('requests')
     .set({ ...PRIVATE_LINES, ...GUEST_DETAILS, searchText: '' })
@@ -58,17 +59,27 @@ export async function eraseTripTextOf(trx, userId) {
   await trx.updateTable('quotes').set({ message: '' }).where('driverId', '=', userId).execute();
 }
 
-/** Whether a vehicle, as `{id, driverId}`, is on a live quote or an upcoming booking. */
-export async function isVehicleInUse({ clock }, executor, vehicle) {
+async function keepVehicleInUse({ clock }, executor, driverId, vehicleId) {
   const use = await executor
     .selectFrom('quotes')
     .innerJoin('requests', 'requests.id', 'quotes.requestId')
     .select(sql`1`.as('found'))
-    .where('quotes.driverId', '=', vehicle.driverId)
+    .where('quotes.driverId', '=', driverId)
     .where('quotes.status', 'in', literals([...LIVE_QUOTE_STATUSES, 'booked']))
-    .where('quotes.vehicleId', '=', vehicle.id)
+    .where('quotes.vehicleId', '=', vehicleId)
     .where('requests.departAt', '>', clock.now())
     .limit(1)
     .executeTakeFirst();
-  return Boolean(use);
+  if (use) {
+    throw conflict('vehicle_in_use', 'This vehicle is on a live quote or an upcoming booking');
+  }
+}
+
+export function followLeavers(context) {
+  const { hooks } = context;
+  const closeTrips = (trx, user) => closeTripsOf(context, trx, user);
+  hooks.suspended.push(closeTrips);
+  hooks.deleted.push(closeTrips, (trx, user) => eraseTripTextOf(trx, user.id));
+  hooks.driverRejected.push((trx, driverId) => rejectQuotesOf(context, trx, driverId));
+  hooks.removingVehicle.push((trx, ...vehicle) => keepVehicleInUse(context, trx, ...vehicle));
 }

@@ -38,8 +38,7 @@ const approvedAmong = (candidates, column) =>
       .innerJoin('users', 'users.id', 'driverProfiles.userId')
       .select(['users.id', column($)])
       .where('driverProfiles.userId', 'in', candidates(db, $))
-      .where('driverProfiles.status', '=', sql.lit('approved'))
-      .where('users.suspendedAt', 'is', null),
+      .where('driverProfiles.status', '=', sql.lit('approved')),
   );
 
 /** Makes a lookup of the approved drivers that a body addresses, each with `id` and `column`. */

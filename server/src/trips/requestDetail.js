@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { DOCUMENT_TYPES, PUBLIC_DOCUMENTS } from '#core';
-import { paymentOf } from '../payments/index.js';
-import { isoTime } from '../platform/clock.js';
+import { paymentOf, readBackSoon } from '../payments/index.js';
 import { nestedRows, prepared } from '../platform/database/index.js';
 import { notFound } from '../platform/errors.js';
+import { reviewOf } from '../reviews/index.js';
 import { QUOTE_COLUMNS } from './fragments.js';
 import { showComparedQuote, showRequest } from './views.js';
 
@@ -20,8 +20,7 @@ const comparedQuotes = nestedRows({
   ratingSum: 'driverProfiles.ratingSum',
   ratingCount: 'driverProfiles.ratingCount',
   recommendations: 'driverProfiles.recommendations',
-  available: sql`case when "driverProfiles".status = 'approved' and users."suspendedAt" is null
-    then 1 else 0 end`,
+  driverStatus: 'driverProfiles.status',
   favourite: sql`(select 1 from favourites where favourites."passengerId" = requests."passengerId"
     and favourites."driverId" = quotes."driverId")`,
   unreadMessages: sql`(select count(*) from messages
@@ -39,7 +38,7 @@ const selectDetail = prepared((db, $) =>
       eb
         .selectFrom('quotes')
         .innerJoin('users', 'users.id', 'quotes.driverId')
-        .leftJoin('driverProfiles', 'driverProfiles.userId', 'quotes.driverId')
+        .innerJoin('driverProfiles', 'driverProfiles.userId', 'quotes.driverId')
         .select(comparedQuotes.aggregate(db).as('rows'))
         .whereRef('quotes.requestId', '=', 'requests.id')
         .as('quotes'),
@@ -49,30 +48,21 @@ const selectDetail = prepared((db, $) =>
 );
 
 /** Adds what a booking brings to a detail: the driver's contacts, the payment and the review. */
-async function addBooking(db, detail, passenger) {
+async function addBooking(context, detail) {
+  const { db } = context;
   const quote = detail.quotes.find(({ id }) => id === detail.bookedQuoteId);
-  const [contacts, payment, review] = await Promise.all([
-    db
-      .selectFrom('users')
-      .select(['phone', 'email'])
-      .where('id', '=', quote.driverId)
-      .executeTakeFirst(),
-    paymentOf(db, quote.id),
-    db
-      .selectFrom('reviews')
-      .select(['id', 'quoteId', 'passengerId', 'driverId', 'stars', 'text', 'createdAt'])
-      .where('quoteId', '=', quote.id)
-      .executeTakeFirst(),
-  ]);
-  Object.assign(quote.driver, contacts);
-  detail.payment = payment;
-  if (review) {
-    const createdAt = isoTime(review.createdAt);
-    detail.review = { ...review, passengerName: passenger.displayName, createdAt };
-  }
+  const contacts = db
+    .selectFrom('users')
+    .select(['phone', 'email'])
+    .where('id', '=', quote.driverId);
+  Object.assign(quote.driver, await contacts.executeTakeFirst());
+  if (quote.paymentMode === 'pay_now') detail.payment = await paymentOf(db, quote.id);
+  if (detail.status === 'completed') detail.review = await reviewOf(db, quote.id);
+  readBackSoon(context, detail.payment);
 }
 
-export async function readRequestDetail({ db, clock }, passenger, id) {
+export async function readRequestDetail(context, passenger, id) {
+  const { db, clock } = context;
   const [request] = await selectDetail(db, { id, passengerId: passenger.id });
   if (!request) throw notFound('request');
   const quotes = comparedQuotes.read(request.quotes).sort((a, b) => a.seq - b.seq);
@@ -84,6 +74,6 @@ export async function readRequestDetail({ db, clock }, passenger, id) {
   detail.quotes = quotes.map((quote) => showComparedQuote(quote, request, detail.status));
   detail.payment = null;
   detail.review = null;
-  if (request.bookedQuoteId) await addBooking(db, detail, passenger);
+  if (request.bookedQuoteId) await addBooking(context, detail);
   return detail;
 }

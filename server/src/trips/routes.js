@@ -18,6 +18,7 @@ import { route } from '../platform/http.js';
 import { readActivity } from './activity.js';
 import { cancelRequest, settleOverdue } from './closeRequests.js';
 import { confirmQuote } from './confirmQuote.js';
+import { followLeavers } from './leaving.js';
 import { listRequests } from './listRequests.js';
 import { acceptQuote, takeBackQuote } from './moveQuote.js';
 import { listOffers, openOffer } from './offers.js';
@@ -84,5 +85,6 @@ export function registerTrips(app, context) {
     ({ user }) => readActivity(context, user),
   );
 
+  followLeavers(context);
   context.jobs.hourly('expire and complete requests', (job) => settleOverdue(context, job));
 }

@@ -32,7 +32,6 @@ const permitted = (db, $) =>
   db
     .selectFrom(['users', 'driverProfiles', 'requests', 'recipients', 'vehicles'])
     .where('users.seq', '=', $('driverSeq'))
-    .where('users.suspendedAt', 'is', null)
     .whereRef('driverProfiles.userId', '=', 'users.id')
     .where('driverProfiles.status', '=', sql.lit('approved'))
     .where('requests.id', '=', $('requestId'))
@@ -42,7 +41,9 @@ const permitted = (db, $) =>
     .where('vehicles.id', '=', $('vehicleId'))
     .whereRef('vehicles.driverId', '=', 'users.id')
     // A suspension, a booking or the vehicle's deletion then comes wholly before or after.
-    .$if(isPostgres(db), (query) => query.forShare(['users', 'requests', 'vehicles']));
+    .$if(isPostgres(db), (query) =>
+      query.forShare(['users', 'driverProfiles', 'requests', 'vehicles']),
+    );
 
 const unlessEdit = (resent, kept) =>
   sql`case when quotes.status in ${literals(edit.from)} then ${kept} else ${resent} end`;
@@ -58,7 +59,9 @@ const upsertQuote = prepared((db, $) => {
   };
   const replaced = Object.keys(terms($)).map((name) => [name, sql.ref(`excluded.${name}`)]);
   const ofRequest = (column) =>
-    sql`(select ${sql.ref(column)} from requests where requests.id = quotes."requestId")`.as(column);
+    sql`(select ${sql.ref(column)} from requests where requests.id = quotes."requestId")`.as(
+      column,
+    );
 
   return db
     .insertInto('quotes')
@@ -124,7 +127,15 @@ export async function sendQuote(context, driver, requestId, body) {
   if (!quote) return explainRefusal(db, driver, values);
 
   const { passengerId, type, fromName, toName, durationHours } = quote;
-  const request = { id: requestId, status: 'open', passengerId, type, fromName, toName, durationHours };
+  const request = {
+    id: requestId,
+    status: 'open',
+    passengerId,
+    type,
+    fromName,
+    toName,
+    durationHours,
+  };
   quote.driverName = driver.displayName;
   const announce = quote.version === quote.sentVersion ? announceNewQuote : announceQuote;
   announce(context, db, request, quote);

@@ -7,11 +7,12 @@ import {
   requestStatusAt,
 } from '#core';
 import { isActive } from '../accounts/index.js';
+import { showCard } from '../drivers/index.js';
 import { isoTime } from '../platform/clock.js';
+import { fileUrl } from '../platform/files/index.js';
 
 // What each role may see of a trip. Rows never leave the module except through these.
 
-const filePath = (fileId) => fileId && `/files/${fileId}`;
 export const address = (detail, name) => (detail ? `${detail}, ${name}` : name);
 
 /** What no driver but the booked one sees, and what the others also lose once a request closes. */
@@ -65,7 +66,7 @@ export const showQuote = (quote, requestId, requestStatus) => ({
     model: quote.vehicleModel,
     seats: quote.vehicleSeats,
     luggage: quote.vehicleLuggage,
-    photoUrl: filePath(quote.vehiclePhotoId),
+    photoUrl: fileUrl(quote.vehiclePhotoId),
   },
   priceCents: quote.priceCents,
   previousPriceCents: quote.previousPriceCents,
@@ -88,7 +89,9 @@ export function showRequest(request, quotes, now) {
   const status = requestStatusAt(request, now);
   const reply = showTrip(request, status);
   const prices = quotes
-    .filter((quote) => quote.status === 'booked' || (status === 'open' && isLiveQuote(quote.status)))
+    .filter(
+      (quote) => quote.status === 'booked' || (status === 'open' && isLiveQuote(quote.status)),
+    )
     .map((quote) => quote.priceCents);
   reply.recipientCount = request.recipientCount;
   reply.quoteCount = quotes.filter((quote) => quote.status !== 'withdrawn').length;
@@ -103,16 +106,16 @@ export function showRequest(request, quotes, now) {
  */
 export function showComparedQuote(quote, request, requestStatus) {
   const reply = showQuote(quote, request.id, requestStatus);
-  reply.driver = {
-    id: quote.driverId,
+  reply.driver = showCard({
+    userId: quote.driverId,
     displayName: quote.driverName,
-    photoUrl: filePath(quote.photoFileId),
-    ratingAvg: quote.ratingCount ? quote.ratingSum / quote.ratingCount : 0,
-    ratingCount: quote.ratingCount ?? 0,
-    recommendations: quote.recommendations ?? 0,
-    available: quote.available === 1,
-    favourite: quote.favourite === 1,
-  };
+    photoFileId: quote.photoFileId,
+    ratingSum: quote.ratingSum,
+    ratingCount: quote.ratingCount,
+    recommendations: quote.recommendations,
+    status: quote.driverStatus,
+  });
+  reply.driver.favourite = quote.favourite === 1;
   reply.papers = {};
   for (const type of PUBLIC_DOCUMENTS) {
     const document = { verified: quote[type] !== null, expiresOn: quote[type] };
