@@ -3,4 +3,5 @@ import { once } from '../once.js';
 import { openIndex } from './key-index.js';
 
 export const placeIndex = once(() => openIndex(PLACE_INDEX));
-export const areaIndex = once(() => openIndex(AREA_INDEX));
+// Areas are few and in alphabetical order, so their ranges are never thinned.
+export const areaIndex = once(() => openIndex({ ...AREA_INDEX, rowCount: Infinity }));

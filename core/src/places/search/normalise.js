@@ -9,7 +9,7 @@ const CONNECTIVES = wordSet(
 );
 const SAINTS = wordSet('s saint sainte san sankt sant santa santi santo ss st sta ste');
 
-const SHORT_FORM = /\b(?:v\.le|p\.(?:zz?a|le)|c\.(?:so|da)|l\.go|b ?& ?b)\b/;
+const SHORT_FORM = /\b(?:v\.le|p\.(?:zz?a|le)|c\.(?:so|da|le)|l\.go|b ?& ?b)\b/;
 const HOUSE_NUMBER = /\d+\/[a-z\d]{1,2}\b/;
 // Latin letters, their combining accents, and digits.
 const LETTERS = /[a-z\d\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u024f\u0300-\u036f]+/;

@@ -47,6 +47,8 @@ const isStreetWithoutNumber = (clause) =>
 
 // Marks the street or hotel in one comma-separated clause.
 function markStreetLine(clause, isLast) {
+  // Alone, Viale and Contrada are municipalities.
+  if (clause.length === 1 && clause[0].part === PART.opener) clause[0].part = PART.plain;
   // After a postcode, "Piazza" and "Villa" begin the name of a town.
   const opener = clause.findIndex(
     (word, i) => word.part === PART.opener && clause[i - 1]?.part !== PART.postcode,

@@ -28,8 +28,8 @@ const POINTS = {
   terminalInAddress: -45,
   nameInLabel: -48,
   // Above the gap between a village and a city, so that "Vallepietra, Roma" is the village.
-  wordLeftBefore: -48,
-  wordLeftAfter: -58,
+  wordLeftBefore: -54,
+  wordLeftAfter: -62,
   // Enough for "Isola d'Asti" to beat Asti.
   fillerLeft: -22,
   letterLeft: -10,
@@ -108,13 +108,16 @@ function postcodePoints({ hit, place }, postcode, i) {
 function chargeForWordsLeft(reading, words) {
   for (let i = 0; i < words.length; i += 1) {
     if (reading.used & (1 << i)) continue;
-    const { part, text } = words[i];
+    const { part, text, clause } = words[i];
     if (part === PART.postcode) {
       reading.points += postcodePoints(reading, text, i);
     } else if (part === PART.filler) {
       reading.points += POINTS.fillerLeft;
-    } else if (part === PART.connective || (part === PART.plain && text.length === 1)) {
-      if (part === PART.plain || i === words.length - 1) reading.points += POINTS.letterLeft;
+    } else if (part === PART.connective) {
+      // At the end of a clause, LE and TO are provinces.
+      if (words[i + 1]?.clause !== clause) reading.points += POINTS.fillerLeft;
+    } else if (part === PART.plain && text.length === 1) {
+      reading.points += POINTS.letterLeft;
     } else if (part === PART.plain || part === PART.opener) {
       if (part === PART.plain) reading.unexplained |= 1 << i;
       const isBefore = i < reading.hit.from || part === PART.opener;

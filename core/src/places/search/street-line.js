@@ -1,29 +1,26 @@
 import { PART } from './query.js';
 
-// The name in "Grand Hotel Tremezzo" tells the town, but is still part of the hotel's.
-function isInStreetLine({ part, text }, i, { used, hit }, words) {
+function isInStreetLine(words, i, { used, hit }) {
+  const { part, text } = words[i];
+  // The name in "Grand Hotel Tremezzo" tells the town, but is still part of the hotel's.
   if (part === PART.label && words[hit.from].part === PART.label) return true;
   if (used & (1 << i)) return false;
   if (text === 'terminal') return words[i + 1]?.part === PART.number;
-  return part !== PART.postcode && part !== PART.filler && part !== PART.connective;
+  // The article in "Le Sirenuse, Positano".
+  if (part === PART.connective)
+    return i === 0 && words.length > 1 && isInStreetLine(words, 1, { used, hit });
+  return part !== PART.postcode && part !== PART.filler;
 }
 
 /** What a reading leaves of the typed text, as it was typed: the street, hotel or terminal. */
 export function streetLine(text, words, reading) {
-  const pieces = [];
-  let piece = null;
-  words.forEach((word, i) => {
-    if (isInStreetLine(word, i, reading, words)) {
-      if (!piece) {
-        const before = words[i - 1];
-        const hasArticle = i === 1 && before.part === PART.connective && !(reading.used & 1);
-        piece = { start: hasArticle ? before.start : word.start };
-        pieces.push(piece);
-      }
-      piece.end = word.end;
-    } else if (reading.used & (1 << i) || word.part === PART.postcode) {
-      piece = null;
-    }
-  });
-  return pieces.map(({ start, end }) => text.slice(start, end).replace(/\s+/g, ' ')).join(', ');
+  const kept = words.filter((_, i) => isInStreetLine(words, i, reading));
+  // Initials alone, as in "Torino P. Nuova", are part of the place's name.
+  if (kept.every((word) => word.part === PART.plain && word.text.length === 1)) return '';
+  // Each clause is cut from its first kept word to its last, so "Hilton Sorrento Palace" stays whole.
+  const clauses = new Map();
+  for (const { clause, start, end } of kept) {
+    clauses.set(clause, [clauses.get(clause)?.[0] ?? start, end]);
+  }
+  return [...clauses.values()].map((cut) => text.slice(...cut).replace(/\s+/g, ' ')).join(', ');
 }

@@ -9,7 +9,7 @@ const KIND_WORDS = {
   ),
   station: list(
     'stazione stazzione stazone station staion bahnhof hauptbahnhof hbf gare estacion train ' +
-      'treno treni railway rail ferroviaria fs centrale central main',
+      'treno treni railway rail ferroviaria fs centrale c.le central main',
   ),
   port: list(
     'porto port puerto hafen harbour harbor cruise cruises crociere crociera ferry traghetti ' +
