@@ -1,0 +1,1 @@
+// Browsers know every time zone, so they load no polyfills.

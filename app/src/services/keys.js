@@ -1,0 +1,13 @@
+import { getRandomValues } from 'expo-crypto';
+
+/**
+ * A version 4 UUID that makes a write safe to repeat. `randomUUID` would not do: a browser offers
+ * it only over https or on localhost, and the demo also runs on a LAN address.
+ */
+export function newClientKey() {
+  const bytes = getRandomValues(new Uint8Array(16));
+  bytes[6] = (bytes[6] & 0x0f) | 0x40;
+  bytes[8] = (bytes[8] & 0x3f) | 0x80;
+  const hex = Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
+  return hex.replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+}

@@ -1,0 +1,56 @@
+import { api, dispatchReply } from './api';
+import { signedIn, signedOut, userLoaded } from './session';
+
+const startsSession = (build, url, method = 'post') =>
+  build.mutation({
+    query: (data) => ({ url, method, data, repeatable: false }),
+    onQueryStarted: dispatchReply(signedIn),
+  });
+
+export const accountApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    serverInfo: build.query({ query: () => '/info', providesTags: ['Me'] }),
+    signUp: startsSession(build, '/auth/signup'),
+    logIn: startsSession(build, '/auth/login'),
+    requestCode: build.mutation({
+      query: (data) => ({ url: '/auth/code/request', method: 'post', data }),
+    }),
+    verifyCode: startsSession(build, '/auth/code/verify'),
+    changePassword: startsSession(build, '/me/password', 'put'),
+    logOut: build.mutation({ query: () => ({ url: '/auth/logout', method: 'post' }) }),
+    me: build.query({
+      query: () => '/me',
+      providesTags: ['Me'],
+      onQueryStarted: dispatchReply(userLoaded),
+    }),
+    updateMe: build.mutation({
+      query: (data) => ({ url: '/me', method: 'patch', data }),
+      invalidatesTags: ['OwnDriver'],
+      onQueryStarted: dispatchReply(userLoaded),
+    }),
+    deleteMe: build.mutation({
+      query: () => ({ url: '/me', method: 'delete', repeatable: false }),
+      onQueryStarted: dispatchReply(() => signedOut('Your account has been deleted')),
+    }),
+    activity: build.query({ query: () => '/me/activity', providesTags: ['Activity'] }),
+  }),
+});
+
+/** Ends the token when the server can be reached, and clears this device either way. */
+export const signOut = () => async (dispatch) => {
+  await dispatch(accountApi.endpoints.logOut.initiate());
+  dispatch(signedOut());
+};
+
+export const {
+  useServerInfoQuery,
+  useSignUpMutation,
+  useLogInMutation,
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  useChangePasswordMutation,
+  useMeQuery,
+  useUpdateMeMutation,
+  useDeleteMeMutation,
+  useActivityQuery,
+} = accountApi;

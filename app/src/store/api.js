@@ -1,0 +1,79 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+import { callServer } from '../services/http';
+import { restored, selectOnline, serverAnswered } from './device';
+import { selectToken, signedOut } from './session';
+
+export const OFFLINE = { code: 'offline', message: 'You are offline' };
+
+// The old token ends before the reply that carries the new one arrives.
+const isChangingPassword = (state) =>
+  Object.values(state.api.mutations).some(
+    ({ endpointName, status }) => endpointName === 'changePassword' && status === 'pending',
+  );
+
+async function baseQuery(call, { dispatch, getState }) {
+  const token = selectToken(getState());
+  const result = await callServer({ ...(typeof call === 'string' ? { url: call } : call), token });
+  const { error } = result;
+  const answered = !error || Boolean(error.status);
+  if (answered !== getState().device.answered) dispatch(serverAnswered(answered));
+  if (!error) return result;
+  if (!selectOnline(getState())) return { error: OFFLINE };
+
+  const tokenEnded = token && (error.status === 401 || error.code === 'suspended');
+  if (tokenEnded && token === selectToken(getState()) && !isChangingPassword(getState())) {
+    dispatch(signedOut(error.message));
+  }
+  return result;
+}
+
+/** `Trip` has a request's id, and marks both its passenger's and its drivers' view of it. */
+export const TAGS = [
+  'Me',
+  'Activity',
+  'TripList',
+  'Trip',
+  'Reach',
+  'Driver',
+  'OwnDriver',
+  'Favourites',
+  'Messages',
+  'Admin',
+];
+
+export const api = createApi({
+  baseQuery,
+  tagTypes: TAGS,
+  refetchOnMountOrArgChange: true,
+  extractRehydrationInfo: (action) =>
+    restored.match(action) && action.payload.cache
+      ? { queries: action.payload.cache, mutations: {}, provided: { tags: {}, keys: {} } }
+      : undefined,
+  endpoints: () => ({}),
+});
+
+/** Everything that can change when something happens to one request. */
+export const tripTags = (requestId) => ['Activity', 'TripList', { type: 'Trip', id: requestId }];
+
+/** The endpoint for a list route. `callFor` turns the hook's argument into `{url, params?}`. */
+export const pagedList = (build, callFor, options) =>
+  build.infiniteQuery({
+    infiniteQueryOptions: {
+      initialPageParam: '',
+      getNextPageParam: (page) => page.nextCursor ?? undefined,
+    },
+    query({ queryArg, pageParam }) {
+      const { url, params } = callFor(queryArg);
+      return { url, params: { ...params, cursor: pageParam || undefined } };
+    },
+    ...options,
+  });
+
+/** An `onQueryStarted` that dispatches a successful reply through an action creator. */
+export const dispatchReply =
+  (actionFor) =>
+  (_arg, { dispatch, queryFulfilled }) =>
+    queryFulfilled.then(
+      ({ data }) => dispatch(actionFor(data)),
+      () => {}, // The hook that made the call has the failure.
+    );

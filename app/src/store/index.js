@@ -1,0 +1,73 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { forgetPictures } from '../services/pictures';
+import { api } from './api';
+import { keepLatestReplies } from './cache';
+import { device, restored } from './device';
+import { followConnection, followServer } from './live';
+import { persist } from './persistence';
+import { selectToken, selectUser, session, signedOut } from './session';
+
+/** These survive closing the app, and are emptied on signing out. */
+const REMEMBERED = [
+  session, //
+];
+
+/** Each runs as `(store, token)` while a user is signed in, and returns its stop functions. */
+const WHILE_SIGNED_IN = [
+  followServer, //
+];
+
+const slices = combineSlices(api, device, ...REMEMBERED);
+
+function reducer(state, action) {
+  if (signedOut.match(action)) return slices({ api: state.api, device: state.device }, action);
+  if (!restored.match(action)) return slices(state, action);
+  // Laid over the initial state, so that a slice can gain fields between releases.
+  const stored = Object.entries(action.payload.slices).map(([name, value]) => [
+    name,
+    { ...state[name], ...value },
+  ]);
+  return slices({ ...state, ...Object.fromEntries(stored) }, action);
+}
+
+const clearOnSignOut = (store) => (next) => (action) => {
+  const result = next(action);
+  if (signedOut.match(action)) {
+    store.dispatch(api.util.resetApiState());
+    forgetPictures();
+  }
+  return result;
+};
+
+export const createStore = () =>
+  configureStore({
+    reducer,
+    middleware: (defaults) =>
+      defaults({ immutableCheck: false, serializableCheck: false })
+        .prepend(keepLatestReplies, clearOnSignOut)
+        .concat(api.middleware),
+  });
+
+const stopAll = (stops) => stops.forEach((stop) => stop());
+
+/** Connects the store to the device and the server, and returns a function that undoes it. */
+export function startStore(store) {
+  let liveToken = null;
+  let liveStops = [];
+
+  function followSession() {
+    const state = store.getState();
+    const token = selectUser(state)?.role ? selectToken(state) : null;
+    if (token === liveToken) return;
+    liveToken = token;
+    stopAll(liveStops);
+    liveStops = token ? WHILE_SIGNED_IN.flatMap((start) => start(store, token)) : [];
+  }
+
+  const names = REMEMBERED.map(({ name }) => name);
+  const stops = [persist(store, names), store.subscribe(followSession), followConnection(store)];
+  return () => {
+    stopAll([...stops, ...liveStops]);
+    store.dispatch(api.util.resetApiState());
+  };
+}

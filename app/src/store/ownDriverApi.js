@@ -1,0 +1,10 @@
+import { api } from './api';
+
+/** The signed-in driver's own profile and fleet. */
+export const ownDriverApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    ownDriver: build.query({ query: () => '/driver', providesTags: ['OwnDriver'] }),
+  }),
+});
+
+export const { useOwnDriverQuery } = ownDriverApi;
