@@ -1,0 +1,22 @@
+import { counted } from '@private-driver/core/trip';
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** "★ 4.9 (31)", or "New" for a driver without reviews. */
+export function Rating({ driver: { ratingAvg, ratingCount } }) {
+  if (ratingCount === 0) return <Text tone="info">New</Text>;
+  const average = ratingAvg.toFixed(1);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Rated ${average} from ${counted(ratingCount, 'review')}`}
+      className="flex-row items-center gap-1"
+    >
+      <Icon name="star" size={14} tone="accent" />
+      <Text>{average}</Text>
+      <Text tone="muted">({ratingCount})</Text>
+    </View>
+  );
+}
