@@ -1,0 +1,27 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { ConnectionFrame } from './src/components/ConnectionFrame';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { createStore, startStore } from './src/store';
+import { colors } from './src/styles/tokens';
+
+export default function App() {
+  const [store] = useState(createStore);
+  useEffect(() => startStore(store), [store]);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+      <Provider store={store}>
+        <SafeAreaProvider>
+          <StatusBar style="light" />
+          <ConnectionFrame>
+            <RootNavigator />
+          </ConnectionFrame>
+        </SafeAreaProvider>
+      </Provider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Chip } from '../../components/Chip';
+import { ConfirmDialog } from '../../components/Dialog';
+import { MenuRow } from '../../components/MenuRow';
+import { Avatar } from '../../components/Picture';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { signOut } from '../../store/accountApi';
+import { useOwnDriverQuery } from '../../store/ownDriverApi';
+import { selectUser } from '../../store/session';
+import { DeleteAccountDialog } from './DeleteAccountDialog';
+
+const ROLE_NAMES = { passenger: 'Passenger', driver: 'Driver', admin: 'Administrator' };
+
+export function AccountScreen({ navigation }) {
+  const dispatch = useDispatch();
+  const user = useSelector(selectUser);
+  const isDriver = user.role === 'driver';
+  const { data: driver } = useOwnDriverQuery(undefined, { skip: !isDriver });
+  const [dialog, setDialog] = useState(null);
+  const open = (screen) => () => navigation.navigate(screen);
+
+  return (
+    <Screen title="Account">
+      <View className="items-center gap-1">
+        <Avatar size={96} name={user.displayName} path={driver?.photoUrl} />
+        <Text variant="heading" className="mt-2 max-w-full text-center">
+          {user.displayName}
+        </Text>
+        <Text tone="muted" className="max-w-full text-center">
+          {user.email}
+        </Text>
+        <View className="mt-1 flex-row flex-wrap justify-center gap-2">
+          <Chip label={ROLE_NAMES[user.role]} />
+          {user.kind === 'professional' && <Chip tone="info" label="Professional" />}
+        </View>
+      </View>
+      <View>
+        <MenuRow
+          icon="person-outline"
+          title="Edit profile"
+          detail={user.phone}
+          onPress={open('EditProfile')}
+        />
+        <MenuRow
+          icon="key-outline"
+          title={user.hasPassword ? 'Change password' : 'Set a password'}
+          onPress={open('Password')}
+        />
+        {isDriver && (
+          <MenuRow icon="share-social-outline" title="Invite contacts" onPress={open('Invite')} />
+        )}
+        <MenuRow icon="map-outline" title="Data credits" onPress={open('Credits')} />
+        <MenuRow
+          icon="log-out-outline"
+          tone="danger"
+          title="Sign out"
+          onPress={() => setDialog('signOut')}
+        />
+        <MenuRow
+          icon="trash-outline"
+          tone="muted"
+          title="Delete account"
+          onPress={() => setDialog('delete')}
+        />
+      </View>
+      {dialog === 'signOut' && (
+        <ConfirmDialog
+          danger
+          title="Sign out?"
+          message="Drafts, unsent messages and saved lists are removed from this device."
+          confirmLabel="Yes, sign out"
+          onConfirm={() => dispatch(signOut())}
+          onClose={() => setDialog(null)}
+        />
+      )}
+      {dialog === 'delete' && <DeleteAccountDialog user={user} onClose={() => setDialog(null)} />}
+    </Screen>
+  );
+}

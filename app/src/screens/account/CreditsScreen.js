@@ -1,0 +1,28 @@
+import { DATA_CREDITS } from '@private-driver/core/places/credits';
+import { Linking, View } from 'react-native';
+import { MenuRow } from '../../components/MenuRow';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+
+export function CreditsScreen() {
+  return (
+    <Screen title="Data credits">
+      <Text tone="muted">
+        Places and the map are built into the app from these open sources, so searching needs no
+        connection and tells nobody what you type.
+      </Text>
+      <View>
+        {DATA_CREDITS.map(({ name, gives, licence, url }) => (
+          <MenuRow
+            key={name}
+            role="link"
+            icon="library-outline"
+            title={name}
+            detail={`${gives} · ${licence}`}
+            onPress={() => Linking.openURL(url)}
+          />
+        ))}
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { passwordBody } from '@private-driver/core/contracts';
+import { useSelector } from 'react-redux';
+import { FormField, SubmitButton } from '../../components/Form';
+import { PasswordField } from '../../components/PasswordField';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useChangePasswordMutation } from '../../store/accountApi';
+import { selectUser } from '../../store/session';
+
+export function PasswordScreen({ navigation }) {
+  const { hasPassword } = useSelector(selectUser);
+  const [changePassword] = useChangePasswordMutation();
+  const form = useSchemaForm({
+    schema: passwordBody,
+    defaultValues: { currentPassword: '', password: '' },
+    async onSubmit(body) {
+      await changePassword(body).unwrap();
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <Screen
+      title={hasPassword ? 'Change password' : 'Set a password'}
+      footer={<SubmitButton form={form} label="Save password" />}
+    >
+      {hasPassword && (
+        <FormField
+          form={form}
+          name="currentPassword"
+          label="Current password"
+          hint="Forgot it? Sign in with an e-mailed code, then leave this empty"
+          as={PasswordField}
+        />
+      )}
+      <FormField
+        form={form}
+        name="password"
+        label="New password"
+        as={PasswordField}
+        isNew
+        onSubmitEditing={form.submit}
+      />
+      <Text tone="muted">Saving signs you out on every other device.</Text>
+    </Screen>
+  );
+}

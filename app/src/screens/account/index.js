@@ -1,0 +1,4 @@
+export { AccountScreen } from './AccountScreen';
+export { CreditsScreen } from './CreditsScreen';
+export { EditProfileScreen } from './EditProfileScreen';
+export { PasswordScreen } from './PasswordScreen';

@@ -1,0 +1,37 @@
+import { signUpBody } from '@private-driver/core/contracts';
+import { FormField, SubmitButton } from '../../components/Form';
+import { PasswordField } from '../../components/PasswordField';
+import { EMAIL_INPUT } from '../../components/TextField';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSignUpMutation } from '../../store/accountApi';
+import { CodeInsteadButton } from './CodeInsteadButton';
+import { EntranceFrame } from './EntranceFrame';
+
+export function SignUpScreen() {
+  const [signUp] = useSignUpMutation();
+  const form = useSchemaForm({
+    schema: signUpBody,
+    defaultValues: { displayName: '', email: '', password: '' },
+    onSubmit: (body) => signUp(body).unwrap(),
+  });
+
+  return (
+    <EntranceFrame
+      title="Create account"
+      lead="Free for passengers, hotels and drivers."
+      footer={<SubmitButton form={form} label="Create account" />}
+    >
+      <FormField form={form} name="displayName" label="Name" autoComplete="name" />
+      <FormField form={form} name="email" label="E-mail" {...EMAIL_INPUT} />
+      <FormField
+        form={form}
+        name="password"
+        label="Password"
+        as={PasswordField}
+        isNew
+        onSubmitEditing={form.submit}
+      />
+      <CodeInsteadButton form={form} label="Use an e-mailed code instead" />
+    </EntranceFrame>
+  );
+}
