@@ -100,5 +100,6 @@ export default [
     files: ['app/src/services/**'],
     rules: { 'no-restricted-imports': ['error', { paths: [wholeCore] }] },
   },
+  { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
   { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
 ];

@@ -1,0 +1,42 @@
+// Stand-ins for the native modules that every screen touches.
+import 'react-native-gesture-handler/jestSetup';
+import axios from 'axios';
+
+axios.defaults.httpAgent = global.world.line.agent;
+jest.mock('socket.io-client', () => ({ io: global.world.line.io }));
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('@react-native-community/netinfo', () => {
+  const listeners = new Set();
+  let state = { isConnected: true, isInternetReachable: null };
+  return {
+    configure() {},
+    addEventListener(listener) {
+      listeners.add(listener);
+      listener(state);
+      return () => listeners.delete(listener);
+    },
+    report(isConnected) {
+      global.world.line.setUp(isConnected);
+      state = { isConnected, isInternetReachable: isConnected };
+      listeners.forEach((listener) => listener(state));
+    },
+  };
+});
+
+// React Navigation's stack reads a deprecated export of React Native as it loads.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ __esModule: true, default() {} }));
+
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
+}));
+
+jest.mock('expo-linking', () => ({ createURL: (path) => `privatedriver:/${path}` }));
