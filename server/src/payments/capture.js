@@ -64,13 +64,13 @@ export async function readBack(context, payment, order, { payerReturned = false 
   let finding = findingIn(remote, payment.amountCents);
 
   if (!remote || remote.status === 'VOIDED') {
-    finding ??= { kind: 'expired' };
+    finding ??= { kind: 'gone' };
   } else if (!finding && (approved || order.status === 'capturing')) {
     const captureKey = await claimCapture(context, order, { approved, payerReturned });
     if (captureKey) finding = await capture(context, payment, order, captureKey);
   }
   const isOld = context.clock.now() - order.createdAt > ORDER_LIFETIME;
-  if (!finding && isOld && !approved) finding = { kind: 'expired' };
+  if (!finding && isOld) finding = { kind: 'outdated' };
 
   if (finding) await recordFinding(context, order, finding);
   return approved || remote?.status === 'COMPLETED';

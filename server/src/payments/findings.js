@@ -8,7 +8,8 @@ import { holdsMoney, isSettled } from './records.js';
 //   declined        its capture failed for good
 //   refused         PayPal would not capture it under `captureKey`
 //   abandoned       the payer came back without approving it
-//   expired         it can no longer be paid
+//   gone            PayPal no longer has it
+//   outdated        its time to be paid has run out
 
 /** Whose problem one of PayPal's refusals is. */
 export function problemOf({ issue }) {
@@ -61,7 +62,8 @@ function effectOf({ kind, problem, captureKey }, payment, order) {
   if (kind === 'held')
     return ['captured', { status: 'pending', providerRef, problem, processing: 1 }];
   if (kind === 'declined') return ['closed', failed('declined')];
-  if (kind === 'expired') return order.status === 'captured' ? [] : ['closed'];
+  if (kind === 'gone') return order.status === 'captured' ? [] : ['closed'];
+  if (kind === 'outdated') return holdsMoney(order) ? [] : ['closed'];
 
   const isOurTry = order.status === 'capturing' && order.captureKey === captureKey;
   return isOurTry ? [problem === 'cancelled' ? 'open' : 'refused', failed(problem)] : [];

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { requestStatusAt } from '#core';
-import { paymentOf } from '../payments/index.js';
+import { paymentOf, readBackSoon } from '../payments/index.js';
 import { nestedRows, prepared, transact } from '../platform/database/index.js';
 import { notFound } from '../platform/errors.js';
 import { readPage } from '../platform/paging.js';
@@ -102,5 +102,7 @@ export async function openOffer(context, driver, id) {
   const now = context.clock.now();
   const row = await findOffer(context.db, driver, id);
   if (row.seenAt === null) await markSeen(context, driver, row, now);
-  return show(context.db, { ...row, seenAt: row.seenAt ?? now }, now);
+  const offer = await show(context.db, { ...row, seenAt: row.seenAt ?? now }, now);
+  readBackSoon(context, offer.payment);
+  return offer;
 }
