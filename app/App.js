@@ -1,6 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ConnectionFrame } from './src/components/ConnectionFrame';
@@ -13,15 +12,13 @@ export default function App() {
   useEffect(() => startStore(store), [store]);
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
-      <Provider store={store}>
-        <SafeAreaProvider>
-          <StatusBar style="light" />
-          <ConnectionFrame>
-            <RootNavigator />
-          </ConnectionFrame>
-        </SafeAreaProvider>
-      </Provider>
-    </GestureHandlerRootView>
+    <Provider store={store}>
+      <SafeAreaProvider style={{ backgroundColor: colors.page }}>
+        <StatusBar style="light" />
+        <ConnectionFrame>
+          <RootNavigator />
+        </ConnectionFrame>
+      </SafeAreaProvider>
+    </Provider>
   );
 }

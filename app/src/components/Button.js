@@ -1,9 +1,10 @@
+import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { colors } from '../styles/tokens';
 import { classes } from '../utils/classes';
 import { Gradient } from './Gradient';
 import { Icon } from './Icon';
+import { PressSpring } from './Motion';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -26,8 +27,7 @@ export function Button({
   disabled = false,
   ...props
 }) {
-  const scale = useSharedValue(1);
-  const pressed = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const [pressed, setPressed] = useState(false);
   const { tone, box } = disabled ? DISABLED : VARIANTS[variant];
 
   return (
@@ -36,11 +36,11 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
-      onPressIn={() => scale.set(withSpring(0.96))}
-      onPressOut={() => scale.set(withSpring(1))}
+      onPressIn={() => setPressed(true)}
+      onPressOut={() => setPressed(false)}
       {...props}
     >
-      <Animated.View style={pressed}>
+      <PressSpring pressed={pressed}>
         <View
           className={classes(
             'flex-row items-center justify-center gap-2 overflow-hidden rounded-pill border py-2',
@@ -63,7 +63,7 @@ export function Button({
             {label}
           </Text>
         </View>
-      </Animated.View>
+      </PressSpring>
     </Tappable>
   );
 }

@@ -1,29 +1,19 @@
-import { useEffect } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { Pulse } from './Motion';
 import { Text } from './Text';
 
 /** Pulsing blocks where cards are about to be. */
 export function Waiting({ blocks = 3 }) {
-  const opacity = useSharedValue(1);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(() => opacity.set(withRepeat(withTiming(0.4, { duration: 800 }), -1, true)), [opacity]);
-
   return (
-    <Animated.View role="progressbar" aria-label="Loading" style={pulse}>
+    <Pulse role="progressbar" aria-label="Loading">
       <View className="gap-3">
         {Array.from({ length: blocks }, (_, index) => (
           <View key={index} className="h-28 rounded-card bg-card" />
         ))}
       </View>
-    </Animated.View>
+    </Pulse>
   );
 }
 
