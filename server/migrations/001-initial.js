@@ -30,6 +30,8 @@ const TABLES = {
     tries: 'integer',
     expiresAt: 'bigint',
   },
+  // Has a row when the database belongs to the demo.
+  demoMark: { marked: 'integer' },
   attempts: { key: 'text primary key', count: 'integer', expiresAt: 'bigint' },
   outbox: {
     id: 'text primary key',

@@ -6,6 +6,7 @@ import { registerDrivers } from './drivers/index.js';
 import { registerFavourites } from './favourites/index.js';
 import { systemClock } from './platform/clock.js';
 import { openDatabase } from './platform/database/index.js';
+import { claimDatabase } from './platform/database/purpose.js';
 import { ANYONE, createHttpServer, guardRoutes, route } from './platform/http.js';
 import { createJobs } from './platform/jobs.js';
 import { createLimits } from './platform/limits.js';
@@ -36,6 +37,10 @@ export async function buildApp(settings, options = {}) {
   const app = createHttpServer(settings);
   const { log } = app;
   const db = await openDatabase(settings, log);
+  await claimDatabase(db, { demo }).catch(async (error) => {
+    await db.destroy();
+    throw error;
+  });
 
   const context = {
     settings,

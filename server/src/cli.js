@@ -6,6 +6,10 @@ const COMMANDS = {
     about: 'Serve the API and the web app',
     load: () => import('./commands/serve.js'),
   },
+  demo: {
+    about: 'The same, with demo data and simulated drivers, in a data folder of its own',
+    load: () => import('./commands/demo.js'),
+  },
   'create-admin': {
     operands: ['EMAIL'],
     about: 'Make an administrator, with the password in ADMIN_PASSWORD or typed in',

@@ -9,12 +9,14 @@ const EVERY_ADDRESS = ['0.0.0.0', '::'];
 
 /**
  * Builds the server with `buildApp`'s options and listens. Gives `{url, context, stop}`, where
- * `url` reaches it from this machine and `stop` lets the calls under way finish.
+ * `url` reaches it from this machine and `stop` lets the calls under way finish. One more option,
+ * `beforeListening(context)`, can fill the database first.
  */
 export async function start(settings, options) {
   const { app, context } = await buildApp(settings, options);
   const { host, port } = settings;
   try {
+    await options?.beforeListening?.(context);
     await app.listen({ host, port });
   } catch (error) {
     await app.close();

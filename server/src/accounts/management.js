@@ -43,7 +43,7 @@ function suspend(context, caller, userId, { reason }) {
   });
 }
 
-const restore = (context, userId) =>
+export const restoreAccount = (context, userId) =>
   manage(context, userId, async (trx, before) => {
     if (isActive(before)) return before;
     const user = await markRestored(context, trx, userId);
@@ -51,7 +51,7 @@ const restore = (context, userId) =>
     return user;
   });
 
-const deleteAccount = (context, userId) =>
+export const deleteAccount = (context, userId) =>
   transact(context.db, async (trx) => {
     const before = await lockUser(trx, userId);
     const user = await markDeleted(context, trx, before);
@@ -75,6 +75,6 @@ export function registerManagement(app, context) {
   app.post(
     '/admin/users/:userId/restore',
     route({ roles, reply: managedUserReply }),
-    ({ params }) => restore(context, params.userId),
+    ({ params }) => restoreAccount(context, params.userId),
   );
 }

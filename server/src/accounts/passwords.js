@@ -3,7 +3,7 @@ import { MINUTE } from '#core';
 import { transact } from '../platform/database/index.js';
 import { ApiError, badField, conflict, notSignedIn } from '../platform/errors.js';
 import { digest, endSessions, startSession } from './sessions.js';
-import { insertUser, lockUser, updateUser, userByEmail, userById } from './users.js';
+import { insertUser, lockUser, openAccount, updateUser, userByEmail, userById } from './users.js';
 
 const WRONG_PASSWORDS = {
   max: 20,
@@ -16,7 +16,7 @@ const wrongLogIn = () => new ApiError(401, 'wrong_password', 'Wrong e-mail addre
 export const wrongPasswordsKey = (email) => `password:${digest(email)}`;
 
 // The library's default is argon2id. Keyboards encode accents in two ways, hence the normalising.
-const hashPassword = (password) => hash(password.normalize('NFKC'));
+export const hashPassword = (password) => hash(password.normalize('NFKC'));
 
 /** Each try is counted before it is checked, so that parallel guesses cannot pass the limit. */
 async function passwordMatches({ db, limits }, { email, passwordHash }, password) {
@@ -29,9 +29,8 @@ async function passwordMatches({ db, limits }, { email, passwordHash }, password
 export async function signUp(context, { password, inviteCode, ...fields }) {
   const passwordHash = await hashPassword(password);
   return transact(context.db, async (trx) => {
-    const user = await insertUser(context, trx, { ...fields, passwordHash });
+    const user = await openAccount(context, trx, { ...fields, passwordHash }, inviteCode);
     if (!user) throw conflict('email_taken', TAKEN, { email: TAKEN });
-    for (const hook of user.role ? context.hooks.roleChosen : []) await hook(trx, user, inviteCode);
     return startSession(context, trx, user);
   });
 }

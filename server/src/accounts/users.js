@@ -49,6 +49,13 @@ export async function insertUser({ clock }, executor, fields) {
   return user;
 }
 
+/** `insertUser`, and then what the other modules keep for a user of that role. */
+export async function openAccount(context, trx, fields, inviteCode) {
+  const user = await insertUser(context, trx, fields);
+  for (const hook of user?.role ? context.hooks.roleChosen : []) await hook(trx, user, inviteCode);
+  return user;
+}
+
 export async function updateUser(executor, id, changes) {
   const user = await executor
     .updateTable('users')

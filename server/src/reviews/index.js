@@ -1,2 +1,3 @@
+export { addReview } from './addReview.js';
 export { listReviews, ratingSpreadOf, reviewOf } from './reviews.js';
 export { registerReviews } from './routes.js';
