@@ -1,4 +1,5 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { forgetDocuments } from '../services/documents';
 import { forgetPictures } from '../services/pictures';
 import { api } from './api';
 import { keepLatestReplies } from './cache';
@@ -35,6 +36,7 @@ const clearOnSignOut = (store) => (next) => (action) => {
   if (signedOut.match(action)) {
     store.dispatch(api.util.resetApiState());
     forgetPictures();
+    forgetDocuments();
   }
   return result;
 };

@@ -40,3 +40,5 @@ jest.mock('expo-crypto', () => ({
 }));
 
 jest.mock('expo-linking', () => ({ createURL: (path) => `privatedriver:/${path}` }));
+
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));

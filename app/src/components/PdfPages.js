@@ -1,0 +1,2 @@
+// Android's WebView draws no PDF.
+export { PdfReady as PdfPages } from './PdfReady';
