@@ -22,6 +22,7 @@ const TABLES = {
   sessions: {
     tokenHash: 'text primary key',
     userId: 'text references users (id)',
+    byCode: 'integer',
     createdAt: 'bigint',
   },
   signInCodes: {

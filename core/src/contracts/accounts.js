@@ -47,7 +47,7 @@ export const profileBody = z.object({
 });
 /** What the role screen asks for. */
 export const roleChoiceBody = z.object({ role, displayName, phone, kind: userKind });
-/** `currentPassword` is needed when the account has one. */
+/** `currentPassword` is needed when the account has one, unless it has just signed in by code. */
 export const passwordBody = z.object({ currentPassword: orElse(typedPassword, null), password });
 export const reasonBody = z.object({ reason: requiredText(LIMITS.reason, 'Give a reason') });
 export const userSearchQuery = z.object({

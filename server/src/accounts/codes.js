@@ -62,15 +62,16 @@ export async function verifyCode(context, body) {
     if (!(await redeem(trx, context.clock.now(), body))) return null;
     await context.limits.forget(trx, wrongPasswordsKey(email));
 
+    const signIn = (user) => startSession(context, trx, user, { byCode: true });
     const user =
       (await insertUser(context, trx, { email, emailProved: 1, displayName: '' })) ??
       (await userByEmail(trx, email).$call(lockRows(trx)).executeTakeFirstOrThrow());
-    if (user.emailProved) return startSession(context, trx, user);
+    if (user.emailProved) return signIn(user);
 
     // Anyone could have signed up with this address, so what they set up must stop working.
     await endSessions(context, trx, user.id);
     const proved = await updateUser(trx, user.id, { emailProved: 1, passwordHash: null });
-    return { ...(await startSession(context, trx, proved)), passwordCleared: true };
+    return { ...(await signIn(proved)), passwordCleared: true };
   });
   if (!session) throw new ApiError(401, 'wrong_code', WRONG_CODE, { code: WRONG_CODE });
   return session;

@@ -2,7 +2,7 @@ import { hash, verify } from '@node-rs/argon2';
 import { MINUTE } from '#core';
 import { transact } from '../platform/database/index.js';
 import { ApiError, badField, conflict, notSignedIn } from '../platform/errors.js';
-import { digest, endSessions, startSession } from './sessions.js';
+import { cameFromRecentCode, digest, endSessions, startSession } from './sessions.js';
 import { insertUser, lockUser, openAccount, updateUser, userByEmail, userById } from './users.js';
 
 const WRONG_PASSWORDS = {
@@ -10,7 +10,11 @@ const WRONG_PASSWORDS = {
   window: 15 * MINUTE,
   message: 'Too many wrong passwords. Try again in 15 minutes, or sign in with an e-mail code',
 };
+/** For this long after signing in by code, a forgotten password can be replaced. */
+const RESET_TIME = 30 * MINUTE;
 const TAKEN = 'An account with this e-mail address already exists. Sign in instead';
+const NEED_CURRENT =
+  'Enter your current password. If you forgot it, sign in again with an e-mail code';
 const wrongLogIn = () => new ApiError(401, 'wrong_password', 'Wrong e-mail address or password');
 
 export const wrongPasswordsKey = (email) => `password:${digest(email)}`;
@@ -49,8 +53,8 @@ export async function logIn(context, { email, password }) {
 /** Sets a password, ends every token and gives a new one. */
 export async function changePassword(context, caller, { currentPassword, password }) {
   const found = await userById(context.db, caller.id).executeTakeFirstOrThrow(notSignedIn);
-  if (found.passwordHash) {
-    if (!currentPassword) throw badField('currentPassword', 'Enter your current password');
+  if (found.passwordHash && !(await cameFromRecentCode(context, caller, RESET_TIME))) {
+    if (!currentPassword) throw badField('currentPassword', NEED_CURRENT);
     if (!(await passwordMatches(context, found, currentPassword))) {
       throw badField('currentPassword', 'This is not your current password');
     }

@@ -28,14 +28,29 @@ export async function authenticate(db, token) {
 }
 
 /** Signs a user in, and gives the `sessionReply`. */
-export async function startSession({ clock }, executor, user) {
+export async function startSession({ clock }, executor, user, { byCode = false } = {}) {
   refuseSuspended(user);
   const token = randomBytes(32).toString('base64url');
   await executor
     .insertInto('sessions')
-    .values({ tokenHash: digest(token), userId: user.id, createdAt: clock.now() })
+    .values({
+      tokenHash: digest(token),
+      userId: user.id,
+      byCode: Number(byCode),
+      createdAt: clock.now(),
+    })
     .execute();
   return { token, user: showUser(user) };
+}
+
+/** Whether a token was given for an e-mailed code within the last `ms`. */
+export async function cameFromRecentCode({ db, clock }, { tokenHash }, ms) {
+  const session = await db
+    .selectFrom('sessions')
+    .select(['byCode', 'createdAt'])
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirstOrThrow(notSignedIn);
+  return session.byCode === 1 && session.createdAt > clock.now() - ms;
 }
 
 export async function endSession({ db, realtime }, { tokenHash }) {

@@ -32,6 +32,8 @@ export function createHttpServer(settings) {
   const app = Fastify({
     logger: { level: settings.logLevel, serializers: { err } },
     logController: new LogController({ disableRequestLogging: true }),
+    // An id that is too long is then simply not found.
+    routerOptions: { maxParamLength: 2000 },
     trustProxy: settings.trustProxy,
     bodyLimit: LIMITS.jsonBytes,
     requestTimeout: 300_000,
