@@ -1,5 +1,5 @@
 import {
-  counted,
+  inclusionsOf,
   formatHours,
   formatItalianTime,
   formatPrice,
@@ -38,15 +38,7 @@ const bookingFacts = (request, quote) => [
   ['Note', request.note],
   ['Vehicle', `${quote.vehicleMake} ${quote.vehicleModel}`],
   ['Price', `${formatPrice(quote.priceCents)} in total, VAT included`],
-  [
-    'Included',
-    joined(
-      quote.tollsIncluded && 'tolls',
-      quote.waitingMinutes && `${counted(quote.waitingMinutes, 'minute')} of waiting`,
-      quote.childSeats && counted(quote.childSeats, 'child seat'),
-      quote.kmIncluded && `${quote.kmIncluded} km`,
-    ),
-  ],
+  ['Included', joined(...inclusionsOf(quote))],
   ["Driver's message", quote.message],
 ];
 

@@ -1,0 +1,204 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import {
+  comparisonTable,
+  isLiveQuote,
+  PAPER_STATES,
+  paperFaultsOf,
+  priceRangeLine,
+  QUOTE_SORTS,
+  QUOTE_STATUSES,
+  quoteBadges,
+  quoteFits,
+  rankQuotes,
+  shortfallsOf,
+  shortlistText,
+  unitPrice,
+} from '../src/index.js';
+import { forAll } from './support.js';
+
+const TRIP = {
+  type: 'transfer',
+  fromName: 'Roma (RM)',
+  toName: 'Positano (SA)',
+  departAt: '2027-07-10T08:00:00.000Z',
+  passengers: 4,
+  luggage: 5,
+  childSeats: 0,
+};
+
+function quote(id, euros, parts = {}) {
+  const { stars = 0, reviews = 0, seats = 7, bags = 7, favourite = false, ...rest } = parts;
+  const { insurance = 'valid', minute = 0, ...fields } = rest;
+  return {
+    id,
+    priceCents: euros * 100,
+    status: 'sent',
+    sentAt: new Date(minute * 60_000).toISOString(),
+    tollsIncluded: false,
+    waitingMinutes: 0,
+    childSeats: 0,
+    kmIncluded: null,
+    vehicle: { make: 'Mercedes-Benz', model: 'V-Class', seats, luggage: bags },
+    driver: {
+      displayName: `Driver ${id}`,
+      ratingAvg: stars,
+      ratingCount: reviews,
+      recommendations: 0,
+      favourite,
+    },
+    papers: { professional_licence: 'valid', ncc_licence: 'valid', insurance },
+    ...fields,
+  };
+}
+
+const order = (quotes, view) => rankQuotes(quotes, TRIP, view).map(({ id }) => id);
+
+const FIELD = [
+  quote('small', 300, { seats: 3, stars: 5, reviews: 90, minute: 1 }),
+  quote('uninsured', 350, { insurance: 'expires', minute: 2 }),
+  quote('lucky', 480, { stars: 5, reviews: 1, minute: 3, favourite: true }),
+  quote('proven', 500, { stars: 4.9, reviews: 40, minute: 4 }),
+  quote('gone', 100, { status: 'withdrawn', stars: 5, reviews: 99, minute: 5 }),
+];
+
+test('each sort has its order, and a withdrawn quote is always last', () => {
+  assert.deepEqual(order(FIELD), ['proven', 'lucky', 'uninsured', 'small', 'gone']);
+  const sorted = (sort) => order(FIELD, { sort }).join(' ');
+  assert.equal(sorted('price'), 'small uninsured lucky proven gone');
+  assert.equal(sorted('rating'), 'small proven lucky uninsured gone');
+  assert.equal(sorted('newest'), 'proven lucky uninsured small gone');
+});
+
+test('a better rating is worth some money, but not any money', () => {
+  const plain = quote('plain', 400, { stars: 4.3, reviews: 40 });
+  const star = (euros) => quote('star', euros, { stars: 4.9, reviews: 40 });
+  assert.deepEqual(order([plain, star(420)]), ['star', 'plain']);
+  assert.deepEqual(order([plain, star(520)]), ['plain', 'star']);
+});
+
+test('the filters keep quotes that fit, and favourites', () => {
+  assert.deepEqual(order(FIELD, { fitting: true }), ['proven', 'lucky', 'uninsured', 'gone']);
+  assert.deepEqual(order(FIELD, { favourites: true }), ['lucky']);
+});
+
+test('badges pass over quotes that are too small or gone, and a lone quote has none', () => {
+  assert.deepEqual(quoteBadges(FIELD, TRIP), { lowestPrice: ['uninsured'], bestRated: ['proven'] });
+  assert.deepEqual(quoteBadges([FIELD[3]], TRIP), { lowestPrice: [], bestRated: [] });
+  assert.deepEqual(quoteBadges([quote('a', 1), quote('b', 2)], TRIP).bestRated, []);
+});
+
+test('a quote names what it lacks', () => {
+  const lacking = quote('a', 100, { seats: 3, bags: 3, insurance: 'no_expiry' });
+  assert.deepEqual(shortfallsOf(lacking, { ...TRIP, childSeats: 1 }), [
+    '1 seat short',
+    '2 bag spaces short',
+    '1 child seat short',
+  ]);
+  assert.deepEqual(paperFaultsOf(lacking), ['Insurance: Expiry not given']);
+});
+
+test('the unit price is for a person, or for an hour', () => {
+  assert.equal(unitPrice(quote('a', 481), TRIP), '€120.25 a person');
+  assert.equal(unitPrice(quote('a', 481), { ...TRIP, passengers: 1 }), null);
+  assert.equal(unitPrice(quote('a', 270), { type: 'time', durationHours: 4.5 }), '€60 an hour');
+});
+
+test('the table marks the best and the faults of each row, and nothing when all are equal', () => {
+  const quotes = [FIELD[0], FIELD[1], { ...FIELD[3], waitingMinutes: 60 }];
+  const mark = ({ text, best, fault }) => `${text}${best ? '+' : ''}${fault ? '!' : ''}`;
+  const rows = Object.fromEntries(
+    comparisonTable(quotes, TRIP).map(({ label, cells }) => [label, cells.map(mark)]),
+  );
+  assert.deepEqual(rows['Total price'], ['€300', '€350+', '€500']);
+  assert.deepEqual(rows.Rating, ['★ 5.0 (90)', 'New', '★ 4.9 (40)+']);
+  assert.deepEqual(rows['Seats (4 needed)'], ['3!', '7+', '7+']);
+  assert.deepEqual(rows['Bags (5 needed)'], ['7', '7', '7']);
+  assert.deepEqual(rows['Free waiting'], ['None', 'None', '60 min+']);
+  assert.deepEqual(rows['Papers on the day'], [
+    'Valid+',
+    'Insurance: Expires before your trip!',
+    'Valid+',
+  ]);
+});
+
+test('several accepted quotes give a range of prices', () => {
+  const line = (...prices) => priceRangeLine(prices.map((euros) => quote('a', euros)));
+  assert.equal(line(480), null);
+  assert.equal(line(540, 480, 500), 'You will pay one of these: €480 to €540');
+  assert.equal(line(480, 480), 'You will pay one of these: €480');
+});
+
+test('the shortlist is plain text that keeps the warnings', () => {
+  const quotes = [{ ...FIELD[3], tollsIncluded: true, waitingMinutes: 60 }, FIELD[1]];
+  assert.equal(
+    shortlistText(quotes, TRIP),
+    `Roma (RM) → Positano (SA)
+Sat 10 Jul 2027, 10:00 (Italy time)
+4 people · 5 bags
+
+1. €500: Driver proven, ★ 4.9 (40)
+   Mercedes-Benz V-Class · 7 seats · 7 bags
+   Included: Tolls and parking, 60 min free waiting
+   Licences and insurance verified, valid on 10 Jul
+
+2. €350: Driver uninsured, New
+   Mercedes-Benz V-Class · 7 seats · 7 bags
+   Tolls and parking not included
+   Insurance: Expires before your trip
+
+Prices are totals for the trip, VAT included, and can change until accepted.`,
+  );
+});
+
+const between = (min, max) => fc.integer({ min, max });
+const anyQuotes = fc
+  .array(
+    fc.record({
+      euros: between(1, 12),
+      stars: between(1, 5),
+      reviews: between(0, 50),
+      seats: between(2, 6),
+      bags: between(3, 7),
+      minute: between(0, 3),
+      insurance: fc.constantFrom(...PAPER_STATES),
+      status: fc.constantFrom('sent', ...QUOTE_STATUSES),
+    }),
+    { minLength: 1, maxLength: 12 },
+  )
+  .map((all) => all.map(({ euros, ...parts }, index) => quote(`q${index}`, euros * 50, parts)));
+const anyView = fc.record({ sort: fc.constantFrom(...Object.keys(QUOTE_SORTS)) });
+
+test('the ranking keeps every quote, whatever order they came in', () => {
+  forAll(anyQuotes, anyView, (quotes, view) => {
+    assert.deepEqual(order(quotes, view).sort(), quotes.map(({ id }) => id).sort());
+    assert.deepEqual(order([...quotes].reverse(), view), order(quotes, view));
+  });
+});
+
+test('one more quote never changes the order of the others', () => {
+  forAll(anyQuotes, anyView, ([extra, ...others], view) => {
+    const withExtra = order([extra, ...others], view).filter((id) => id !== extra.id);
+    assert.deepEqual(withExtra, order(others, view));
+  });
+});
+
+test('a lower price never lowers a quote', () => {
+  forAll(anyQuotes, anyView, ([first, ...others], view) => {
+    const place = (own) => order([own, ...others], view).indexOf(first.id);
+    assert.ok(place({ ...first, priceCents: first.priceCents - 2500 }) <= place(first));
+  });
+});
+
+test('badges go only to live quotes that fit, and none of those is cheaper than the lowest', () => {
+  forAll(anyQuotes, (quotes) => {
+    const eligible = quotes.filter((one) => isLiveQuote(one.status) && quoteFits(one, TRIP));
+    const { lowestPrice, bestRated } = quoteBadges(quotes, TRIP);
+    const find = (id) => eligible.find((one) => one.id === id);
+    assert.ok([...lowestPrice, ...bestRated].every(find));
+    for (const id of lowestPrice) {
+      assert.ok(eligible.every(({ priceCents }) => priceCents >= find(id).priceCents));
+    }
+  });
+});
