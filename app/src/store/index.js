@@ -4,12 +4,14 @@ import { forgetPictures } from '../services/pictures';
 import { api } from './api';
 import { keepLatestReplies } from './cache';
 import { device, restored } from './device';
+import { draft } from './draft';
 import { followConnection, followServer } from './live';
 import { persist } from './persistence';
 import { selectToken, selectUser, session, signedOut } from './session';
 
 /** These survive closing the app, and are emptied on signing out. */
 const REMEMBERED = [
+  draft,
   session, //
 ];
 

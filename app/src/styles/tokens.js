@@ -24,6 +24,17 @@ export const colors = {
   scrim: 'rgba(0,0,0,0.8)',
 };
 
+export const mapColors = {
+  sea: '#0B111C',
+  shallows: '#101A2A',
+  abroad: '#161820',
+  land: '#22232E',
+  border: '#34353F',
+  lifted: '#3A3527',
+  liftedBorder: '#7D6B39',
+  town: '#B4B2BA',
+};
+
 export const gradients = {
   accent: [colors.accent, colors.accentBright],
   card: [colors.card, colors.sheet],

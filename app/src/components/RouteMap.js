@@ -1,0 +1,73 @@
+import { distanceKm } from '@private-driver/core/places/distance';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { lazyModuleHook } from '../hooks/lazyModuleHook';
+import { mapColors } from '../styles/tokens';
+import { loadGoogleMap } from './map/loadGoogleMap';
+import { Text } from './Text';
+
+const useOutline = lazyModuleHook(() => import('./map/OutlineMap'));
+const useBestMap = loadGoogleMap ? lazyModuleHook(loadGoogleMap) : useOutline;
+
+// The distance, and on Step 1 the way back, lie over this much of the top.
+const TOP_STRIP = 40;
+
+function pinsOf(trip) {
+  const pin = (end, tone) => ({
+    tone,
+    name: trip[`${end}Name`],
+    lat: trip[`${end}Lat`],
+    lng: trip[`${end}Lng`],
+    province: trip[`${end}Province`],
+  });
+  const pins = [pin('from', 'accent'), pin('to', 'info')].filter(({ name }) => name);
+  return pins.length === 2 && trip.fromPlaceId === trip.toPlaceId ? [pins[0]] : pins;
+}
+
+function straightLine([from, to]) {
+  const km = distanceKm(from, to);
+  return `${km < 1 ? 'Under 1' : Math.round(km)} km in a straight line`;
+}
+
+/** Fills its parent with a map once both its size and its code are there. */
+function Canvas({ module, ...props }) {
+  const [size, setSize] = useState(null);
+  return (
+    <View
+      aria-hidden
+      className="pointer-events-none absolute inset-0 overflow-hidden"
+      style={{ backgroundColor: mapColors.sea }}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
+    >
+      {module && size && <module.TripMap width={size.width} height={size.height} {...props} />}
+    </View>
+  );
+}
+
+/**
+ * The ends of a request or offer on a map, with the distance between them. `covered` is how much
+ * of its bottom edge lies under a sheet; without that it is a card of its own.
+ */
+export function RouteMap({ trip, height, covered = 0 }) {
+  const pins = pinsOf(trip);
+  return (
+    <View
+      className={covered ? undefined : 'overflow-hidden rounded-card border border-hairline'}
+      style={{ height }}
+    >
+      <Canvas module={useBestMap()} pins={pins} inset={{ top: TOP_STRIP, bottom: covered }} />
+      {pins.length === 2 && (
+        <View className="ml-16 mr-3 mt-3 self-end rounded-pill border border-hairline bg-sheet px-3 py-1">
+          <Text variant="small" tone="ink">
+            {straightLine(pins)}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** All of Italy in gold, as the ground of a card whose text takes the left. */
+export function ItalyBackdrop() {
+  return <Canvas module={useOutline()} pins={[]} backdrop />;
+}

@@ -1,0 +1,94 @@
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { IconTile } from '../../../components/Icon';
+import { ItalyBackdrop } from '../../../components/RouteMap';
+import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { EmptyState, Unloaded } from '../../../components/States';
+import { Text } from '../../../components/Text';
+import { selectUser } from '../../../store/session';
+import { DraftCard } from './DraftCard';
+import { RequestCard } from './RequestCard';
+import { useRequestList } from './useRequestList';
+
+const SHOWN_REQUESTS = 3;
+
+function Shortcut({ icon, title, onPress }) {
+  return (
+    <Card className="grow basis-32" aria-label={title} onPress={onPress}>
+      <View className="-m-1 flex-row items-center gap-2.5">
+        <IconTile name={icon} size={32} />
+        <Text className="flex-1">{title}</Text>
+      </View>
+    </Card>
+  );
+}
+
+function NextRequests() {
+  const { query, items, otherQuery, others } = useRequestList('upcoming');
+  if (!items) return <Unloaded query={query} />;
+  if (items.length > 0) {
+    return (
+      <Section title="Coming up">
+        {items.slice(0, SHOWN_REQUESTS).map((request) => (
+          <RequestCard key={request.id} request={request} />
+        ))}
+      </Section>
+    );
+  }
+  if (!others) return <Unloaded query={otherQuery} />;
+  if (others.length > 0) {
+    return (
+      <Section title="Go again">
+        <RequestCard copyable request={others[0]} />
+      </Section>
+    );
+  }
+  return (
+    <EmptyState
+      icon="receipt-outline"
+      title="No requests yet"
+      message="Say where and when. Drivers reply with their prices, and you choose."
+    />
+  );
+}
+
+export function HomeScreen({ navigation }) {
+  const { displayName } = useSelector(selectUser);
+  const open = (screen) => () => navigation.navigate(screen);
+
+  return (
+    <Screen>
+      <View>
+        <Text variant="label" tone="accent">
+          Private Driver
+        </Text>
+        <Text variant="title" role="heading" aria-level={1} numberOfLines={1}>
+          Hello, {displayName}
+        </Text>
+      </View>
+      <View className="overflow-hidden rounded-dialog border border-edge">
+        <View className="min-h-48 justify-center p-5">
+          <ItalyBackdrop />
+          <View className="w-3/5 gap-2">
+            <Text variant="hero">{'Where\nto?'}</Text>
+            <Text tone="muted" className="max-w-40">
+              Quotes from licensed drivers across Italy
+            </Text>
+          </View>
+        </View>
+        <View className="bg-sheet p-3">
+          <Button icon="add" label="New request" onPress={open('RouteStep')} />
+        </View>
+      </View>
+      <DraftCard />
+      <View className="flex-row flex-wrap gap-3">
+        <Shortcut icon="receipt-outline" title="My Requests" onPress={open('Requests')} />
+        <Shortcut icon="heart-outline" title="Favourites" onPress={open('Favourites')} />
+      </View>
+      <NextRequests />
+    </Screen>
+  );
+}
