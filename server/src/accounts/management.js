@@ -1,6 +1,6 @@
 import { managedUserReply, pageOf, reasonBody, userSearchQuery } from '#core';
 import { isoTime } from '../platform/clock.js';
-import { transact } from '../platform/database/index.js';
+import { dropDeletedCopies, transact } from '../platform/database/index.js';
 import { conflict, notFound } from '../platform/errors.js';
 import { route, SIGNED_IN } from '../platform/http.js';
 import { readPage } from '../platform/paging.js';
@@ -51,12 +51,16 @@ export const restoreAccount = (context, userId) =>
     return user;
   });
 
-export const deleteAccount = (context, userId) =>
-  transact(context.db, async (trx) => {
+export async function deleteAccount(context, userId) {
+  const { db, log } = context;
+  await transact(db, async (trx) => {
     const before = await lockUser(trx, userId);
     const user = await markDeleted(context, trx, before);
     for (const hook of context.hooks.deleted) await hook(trx, user, before);
   });
+  // The account is gone whether or not this works.
+  await dropDeletedCopies(db).catch((err) => log.warn({ err }, 'Could not empty the write log'));
+}
 
 export function registerManagement(app, context) {
   app.delete('/me', route({ roles: SIGNED_IN }), ({ user }) => deleteAccount(context, user.id));

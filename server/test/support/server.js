@@ -45,7 +45,15 @@ export async function startServer({ settings = {}, paypal = false } = {}) {
   let offset = 0;
   const clock = { now: () => Date.now() + offset, advance: (ms) => void (offset += ms) };
   const breaches = [];
-  const options = { clock, ...contractChecks((error) => breaches.push(error)) };
+  const { onEvent, extend: checkReplies } = contractChecks((error) => breaches.push(error));
+  const routes = new Set();
+  const extend = (app) => {
+    app.addHook('onRoute', ({ method, url }) => {
+      for (const verb of [method].flat()) if (verb !== 'HEAD') routes.add(`${verb} ${url}`);
+    });
+    checkReplies(app);
+  };
+  const options = { clock, onEvent, extend };
   const cleanUps = [];
   let running = await start(readSettings(environment), options);
   environment.PORT = new URL(running.url).port;
@@ -56,6 +64,8 @@ export async function startServer({ settings = {}, paypal = false } = {}) {
     environment,
     paypal: standIn,
     clock,
+    /** Every registered route, as "GET /requests/:id". */
+    routes,
     get context() {
       return running.context;
     },

@@ -1,11 +1,11 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { Kysely, Migrator } from 'kysely';
+import { Kysely, Migrator, sql } from 'kysely';
 import * as initial from '../../../migrations/001-initial.js';
 import { SetupError } from '../settings.js';
 import { ConnectionError, openPool, postgresDialect } from './postgres.js';
 import { isPostgres } from './prepared.js';
-import { sqliteDialect } from './sqlite.js';
+import { EMPTY_LOG, sqliteDialect } from './sqlite.js';
 
 export { jsonTable, nestedRows } from './json.js';
 export { isPostgres, prepared } from './prepared.js';
@@ -70,6 +70,11 @@ export function afterCommit(executor, action) {
 
 /** For `.$call(lockRows(trx))`: FOR UPDATE on PostgreSQL. SQLite's writers already take turns. */
 export const lockRows = (trx) => (query) => (isPostgres(trx) ? query.forNoKeyUpdate() : query);
+
+/** SQLite overwrites deleted rows in its file, but its log keeps copies until this empties it. */
+export async function dropDeletedCopies(db) {
+  if (!isPostgres(db)) await sql.raw(EMPTY_LOG).execute(db);
+}
 
 const SQLITE_TROUBLE = /^SQLITE_(BUSY|FULL|IOERR|CANTOPEN|READONLY|NOMEM)/;
 // PostgreSQL's classes for lost connections, rollbacks, exhausted resources, shutdown and I/O.

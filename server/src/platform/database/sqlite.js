@@ -2,10 +2,13 @@ import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteDialect } from 'kysely';
 
 const MAX_CACHED_STATEMENTS = 1000;
+const BUSY_TIMEOUT = 5000;
+/** A statement that cannot run inside a transaction, so the driver gives it a turn of its own. */
+export const EMPTY_LOG = 'pragma wal_checkpoint(truncate)';
 
 /** One handle on the file, which prepares each statement once. */
 function openHandle(path) {
-  const handle = new Database(path);
+  const handle = new Database(path, { timeout: BUSY_TIMEOUT });
   handle.pragma('journal_mode = WAL');
   // A reopened WAL file falls back to NORMAL, which can lose the last commits in a power cut.
   handle.pragma('synchronous = FULL');
@@ -56,6 +59,7 @@ class GroupCommitDriver {
       endTurn: null,
       executeQuery: async (query) => {
         if (connection.endTurn) return this.#write(query);
+        if (query.sql === EMPTY_LOG) return this.#emptyLog();
         if (this.#reader.prepare(query.sql).readonly) return this.#reader.run(query);
         return this.#writeAlone(connection, query);
       },
@@ -115,6 +119,19 @@ class GroupCommitDriver {
     } finally {
       // A statement that fails has undone its own changes.
       await this.commitTransaction(connection);
+    }
+  }
+
+  async #emptyLog() {
+    const endTurn = await this.#takeTurn();
+    try {
+      if (this.#group) this.#commit(this.#group);
+      // Waiting for another process's read, such as a backup, would stall every call.
+      this.#writer.handle.pragma('busy_timeout = 0');
+      return this.#writer.run({ sql: EMPTY_LOG });
+    } finally {
+      this.#writer.handle.pragma(`busy_timeout = ${BUSY_TIMEOUT}`);
+      endTurn();
     }
   }
 

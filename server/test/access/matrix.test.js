@@ -1,0 +1,61 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { hasWebApp } from '../../src/platform/webApp.js';
+import { logIn } from '../support/people.js';
+import { startServer } from '../support/server.js';
+import { createCallers, createScene, SECRETS } from './scene.js';
+import { ACCESS, CALLERS, OK } from './table.js';
+
+const server = await startServer({ paypal: true });
+after(() => server.stop());
+const callers = await createCallers(server);
+
+/** Who may ever find each secret in a reply. */
+const READERS = {
+  passengerPhone: ['passenger', 'driver', 'admin'],
+  passengerEmail: ['passenger', 'driver', 'admin'],
+  guestName: ['passenger', 'driver'],
+  quoteMessage: ['passenger', 'driver'],
+  paypalId: ['driver', 'admin'],
+};
+
+async function pathOf(pattern, names, scene) {
+  let path = pattern.replace('*', '');
+  for (const name of names.split(' ').filter(Boolean)) {
+    const { id } = await scene[name]();
+    path = path.includes(':') ? path.replace(/:\w+/, id) : `${path}?token=${id}`;
+  }
+  return path;
+}
+
+test('the table lists every route of the server, and no other', () => {
+  assert.deepEqual(new Set(ACCESS.map(([route]) => route)), server.routes);
+});
+
+for (const [route, statuses, names = '', makeBody] of ACCESS) {
+  test(`${route} ${names}`, async () => {
+    const [method, pattern] = route.split(' ');
+    const scene = createScene(server, callers);
+    const path = await pathOf(pattern, names, scene);
+    const noPageToServe = ['/', '/app', '/app/*'].includes(pattern) && !hasWebApp();
+    const expected = Object.fromEntries(
+      CALLERS.map((name, column) => [name, noPageToServe ? 404 : statuses[column]]),
+    );
+
+    // The refused go first, so that an owner's success also shows that they changed nothing.
+    const actual = {};
+    for (const name of CALLERS.toSorted((a, b) => (expected[a] === OK) - (expected[b] === OK))) {
+      const caller = callers[name];
+      const { status, body } = await caller.call(method, path, await makeBody?.(scene, caller));
+      actual[name] = status < 400 ? OK : status;
+      for (const [secret, value] of Object.entries(SECRETS)) {
+        const shown = String(Buffer.isBuffer(body) ? body : JSON.stringify(body)).includes(value);
+        assert.ok(!shown || READERS[secret].includes(name), `${name} was shown the ${secret}`);
+      }
+      if (status < 400 && ['/auth/logout', '/me/password'].includes(path)) {
+        callers[name] = await logIn(server, caller);
+      }
+    }
+    assert.deepEqual(actual, expected);
+  });
+}
