@@ -11,7 +11,7 @@ const WRONG_PASSWORDS = {
   message: 'Too many wrong passwords. Try again in 15 minutes, or sign in with an e-mail code',
 };
 /** For this long after signing in by code, a forgotten password can be replaced. */
-const RESET_TIME = 30 * MINUTE;
+const RESET_TIME = 15 * MINUTE;
 const TAKEN = 'An account with this e-mail address already exists. Sign in instead';
 const NEED_CURRENT =
   'Enter your current password. If you forgot it, sign in again with an e-mail code';

@@ -70,16 +70,22 @@ test('the first code clears the password and tokens of whoever signed up', async
   assert.equal((await createClient(server, token).get('/me')).id, claimant.id);
 });
 
-test('after a code, a forgotten password can be replaced for a short while', async (t) => {
+test('after a code, a forgotten password can be replaced for 15 minutes', async (t) => {
   const server = await serverFor(t);
   const setPassword = ({ token }, password) =>
     createClient(server, token).put('/me/password', { password });
   await setPassword(await signInByCode(server, EMAIL), 'a forgotten password');
 
   const stale = await signInByCode(server, EMAIL);
-  server.clock.advance(HOUR);
+  server.clock.advance(15 * MINUTE);
   await refused(setPassword(stale, PASSWORD), 400);
-  await setPassword(await signInByCode(server, EMAIL), PASSWORD);
+  const byPassword = await logIn(server, { email: EMAIL, password: 'a forgotten password' });
+  await refused(setPassword(byPassword, PASSWORD), 400);
+
+  const fresh = await signInByCode(server, EMAIL);
+  server.clock.advance(14 * MINUTE);
+  const renewed = await setPassword(fresh, PASSWORD);
+  await refused(setPassword(renewed, 'yet another password'), 400);
   assert.equal((await logIn(server, { email: EMAIL, password: PASSWORD })).email, EMAIL);
 });
 

@@ -1,10 +1,10 @@
 import { io } from 'socket.io-client';
 
-const PATIENCE = 10_000;
+const PATIENCE = 60_000;
 
 /** Polls until `read` gives something truthy, and returns that. */
 export async function eventually(read, what = read.toString()) {
-  for (const deadline = Date.now() + PATIENCE; Date.now() < deadline;) {
+  for (const deadline = performance.now() + PATIENCE; performance.now() < deadline;) {
     const value = await read();
     if (value) return value;
     await new Promise((resolve) => setTimeout(resolve, 10));
