@@ -6,9 +6,9 @@ import { Screen } from '../components/Screen';
 import { EmptyState } from '../components/States';
 import { useMeQuery } from '../store/accountApi';
 import { selectOnline, selectReady } from '../store/device';
-import { selectUser } from '../store/session';
+import { selectSession, selectUser } from '../store/session';
 import { colors } from '../styles/tokens';
-import { linkingFor, takeKeptLink } from './links';
+import { linkingFor, openingState } from './links';
 import { PasswordOffer } from './PasswordOffer';
 import { AUDIENCES, audienceOf } from './routes';
 import { TabsNavigator } from './TabsNavigator';
@@ -40,16 +40,17 @@ export function RootNavigator() {
 function AudienceNavigator({ audience }) {
   const { load, tabs, stack } = AUDIENCES[audience];
   const online = useSelector(selectOnline);
+  const { inviteCode } = useSelector(selectSession);
   const linking = useMemo(() => linkingFor(audience), [audience]);
   const [{ screens, initialState, failed }, setLoaded] = useState({});
 
   useEffect(() => {
     if (screens) return;
     load().then(
-      (loaded) => setLoaded({ screens: loaded, initialState: takeKeptLink(audience) }),
+      (loaded) => setLoaded({ screens: loaded, initialState: openingState(audience, inviteCode) }),
       () => setLoaded({ failed: true }),
     );
-  }, [audience, load, online, screens]);
+  }, [audience, inviteCode, load, online, screens]);
 
   if (failed) {
     return (

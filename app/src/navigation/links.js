@@ -32,10 +32,20 @@ export const linkingFor = (audience) => ({
   },
 });
 
-/** The navigation state for the kept link, once someone with a role has signed in. */
-export function takeKeptLink(audience) {
-  if (!keptLink || !ROLES.includes(audience)) return undefined;
-  const state = stateFor(audience, keptLink);
+let lastAudience = null;
+
+/**
+ * Where the screens of an audience open, when not at their first: a new driver at the profile, and
+ * whoever has just signed in at the kept link or else the invitation, which outlasts a restart.
+ */
+export function openingState(audience, inviteCode) {
+  const before = lastAudience;
+  lastAudience = audience;
+  if (!ROLES.includes(audience)) return undefined;
+
+  const invitation = before && inviteCode && `app/invite/${encodeURIComponent(inviteCode)}`;
+  const isNewDriver = audience === 'driver' && before === 'newcomer';
+  const path = isNewDriver ? 'app/profile' : (keptLink ?? invitation);
   keptLink = null;
-  return state;
+  return path ? stateFor(audience, path) : undefined;
 }

@@ -74,6 +74,8 @@ export const AUDIENCES = {
       { name: 'Offer', screen: 'OfferScreen', path: 'offers/:requestId' },
       chat,
       { name: 'Vehicle', screen: 'VehicleScreen', path: 'vehicle/:vehicleId?' },
+      { name: 'Paypal', screen: 'PaypalScreen', path: 'profile/paypal' },
+      { name: 'Notes', screen: 'NotesScreen', path: 'profile/notes' },
       { name: 'Invite', screen: 'InviteScreen', path: 'share' },
       invite,
       ...account,

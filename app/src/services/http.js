@@ -43,11 +43,11 @@ export async function callServer(call) {
       method,
       // Without a body axios would still name a form content type, which the server refuses.
       headers: { ...bearer(token), ...(options.data ? {} : { 'Content-Type': false }) },
-      signal: attempt.signal,
+      signal: options.signal ?? attempt.signal,
     });
     return { data: data === '' ? null : data };
   } catch (error) {
-    if (axios.isCancel(error)) return callServer(call);
+    if (attempt.signal.aborted) return callServer(call);
     return { error: failureOf(error.response?.status, error.response?.data) };
   } finally {
     clearTimeout(timer);

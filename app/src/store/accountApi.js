@@ -32,6 +32,7 @@ export const accountApi = api.injectEndpoints({
       query: () => ({ url: '/me', method: 'delete', repeatable: false }),
       onQueryStarted: dispatchReply(() => signedOut('Your account has been deleted')),
     }),
+    invite: build.query({ query: (code) => `/invites/${encodeURIComponent(code)}` }),
     activity: build.query({ query: () => '/me/activity', providesTags: ['Activity'] }),
   }),
 });
@@ -52,5 +53,6 @@ export const {
   useMeQuery,
   useUpdateMeMutation,
   useDeleteMeMutation,
+  useInviteQuery,
   useActivityQuery,
 } = accountApi;

@@ -11,9 +11,11 @@ const isChangingPassword = (state) =>
     ({ endpointName, status }) => endpointName === 'changePassword' && status === 'pending',
   );
 
+/** A call is a path, or the options of `callServer`, or of the function that it names in `send`. */
 async function baseQuery(call, { dispatch, getState }) {
   const token = selectToken(getState());
-  const result = await callServer({ ...(typeof call === 'string' ? { url: call } : call), token });
+  const { send = callServer, ...options } = typeof call === 'string' ? { url: call } : call;
+  const result = await send({ ...options, token });
   const { error } = result;
   const answered = !error || Boolean(error.status);
   if (answered !== getState().device.answered) dispatch(serverAnswered(answered));

@@ -1,18 +1,16 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Chip } from '../../components/Chip';
 import { ConfirmDialog } from '../../components/Dialog';
 import { MenuRow } from '../../components/MenuRow';
 import { Avatar } from '../../components/Picture';
+import { RoleChips } from '../../components/RoleChips';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { signOut } from '../../store/accountApi';
 import { useOwnDriverQuery } from '../../store/ownDriverApi';
 import { selectUser } from '../../store/session';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
-
-const ROLE_NAMES = { passenger: 'Passenger', driver: 'Driver', admin: 'Administrator' };
 
 export function AccountScreen({ navigation }) {
   const dispatch = useDispatch();
@@ -33,8 +31,7 @@ export function AccountScreen({ navigation }) {
           {user.email}
         </Text>
         <View className="mt-1 flex-row flex-wrap justify-center gap-2">
-          <Chip label={ROLE_NAMES[user.role]} />
-          {user.kind === 'professional' && <Chip tone="info" label="Professional" />}
+          <RoleChips user={user} />
         </View>
       </View>
       <View>

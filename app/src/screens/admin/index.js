@@ -1,1 +1,4 @@
 export * from '../account';
+export { DriverReviewScreen } from './DriverReviewScreen';
+export { ReviewQueueScreen } from './ReviewQueueScreen';
+export { UsersScreen } from './UsersScreen';

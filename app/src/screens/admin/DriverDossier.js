@@ -1,0 +1,119 @@
+import { counted } from '@private-driver/core/trip';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Callout, Failure } from '../../components/Callout';
+import { StatusChip } from '../../components/Chip';
+import { DocumentRow } from '../../components/DocumentRow';
+import { Fact } from '../../components/Fact';
+import { Gallery } from '../../components/Gallery';
+import { PhotoGrid } from '../../components/PhotoGrid';
+import { Avatar } from '../../components/Picture';
+import { Section } from '../../components/Section';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { useVerifyDocumentMutation } from '../../store/adminApi';
+
+function Identity({ driver: { displayName, photoUrl, status, email, phone, paypalId } }) {
+  const [enlarged, setEnlarged] = useState(false);
+  return (
+    <View className="gap-3">
+      <View className="flex-row items-center gap-4">
+        <Tappable
+          aria-label="Enlarge the photo"
+          disabled={!photoUrl}
+          onPress={() => setEnlarged(true)}
+        >
+          <Avatar size={80} name={displayName} path={photoUrl} />
+        </Tappable>
+        <View className="flex-1 items-start gap-1.5">
+          <Text variant="heading" className="max-w-full">
+            {displayName}
+          </Text>
+          <StatusChip status={status} />
+        </View>
+      </View>
+      <View className="gap-1.5">
+        <Fact icon="mail-outline">{email}</Fact>
+        {phone && <Fact icon="call-outline">{phone}</Fact>}
+        {paypalId && <Fact icon="logo-paypal">{paypalId}</Fact>}
+      </View>
+      {enlarged && (
+        <Gallery
+          photos={[photoUrl]}
+          index={0}
+          title={displayName}
+          onClose={() => setEnlarged(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Approval verifies every document, so only an approved driver's are verified one by one. */
+function Documents({ driver, vehicleId = null }) {
+  const [verify, { error, isLoading, originalArgs }] = useVerifyDocumentMutation();
+  const documents = driver.documents.filter((document) => document.vehicleId === vehicleId);
+  if (documents.length === 0) return <Text tone="muted">No documents</Text>;
+
+  return (
+    <>
+      <View>
+        {documents.map((document) => (
+          <DocumentRow key={document.id} document={document}>
+            {driver.status === 'approved' && !document.verified && (
+              <Button
+                compact
+                variant="secondary"
+                label="Verify"
+                busy={isLoading && originalArgs.id === document.id}
+                onPress={() => verify({ id: document.id })}
+              />
+            )}
+          </DocumentRow>
+        ))}
+      </View>
+      <Failure error={error} />
+    </>
+  );
+}
+
+/** Everything that a driver has handed in. */
+export function DriverDossier({ driver }) {
+  const { statusReason, missing, vehicles, areas, notes } = driver;
+  return (
+    <>
+      <Identity driver={driver} />
+      {statusReason && <Callout tone="muted" title="Reason given" message={statusReason} />}
+      {missing.length > 0 && (
+        <Callout
+          tone="accent"
+          title="Missing"
+          message={missing.map(({ label }) => label).join(', ')}
+        />
+      )}
+      <Section title="Documents">
+        <Documents driver={driver} />
+      </Section>
+      {vehicles.map(({ id, make, model, seats, luggage, photos }) => (
+        <Section key={id} title={`${make} ${model}`}>
+          <Fact icon="people-outline">
+            {counted(seats, 'seat')} · {counted(luggage, 'bag')}
+          </Fact>
+          <Documents driver={driver} vehicleId={id} />
+          <PhotoGrid photos={photos} title={`${make} ${model}`} />
+        </Section>
+      ))}
+      {areas.length > 0 && (
+        <Section title="Service areas">
+          <Text>{areas.map(({ name, level }) => `${name} (${level})`).join(', ')}</Text>
+        </Section>
+      )}
+      {Boolean(notes) && (
+        <Section title="Notes">
+          <Text>{notes}</Text>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { reasonBody } from '@private-driver/core/contracts';
+import { LIMITS } from '@private-driver/core/limits';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { FormField, SubmitButton } from '../../components/Form';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+
+/** Asks why, and closes once `onConfirm({reason})` has succeeded. */
+export function ReasonDialog({ confirmLabel, onConfirm, onClose, ...props }) {
+  const form = useSchemaForm({
+    schema: reasonBody,
+    defaultValues: { reason: '' },
+    async onSubmit(body) {
+      await onConfirm(body);
+      onClose();
+    },
+  });
+
+  return (
+    <Dialog
+      // A stray tap beside the dialog must not cost what was typed.
+      onClose={() => form.unsaved || onClose()}
+      actions={
+        <>
+          <SubmitButton form={form} variant="danger" label={confirmLabel} />
+          <Button compact variant="quiet" label="Cancel" onPress={onClose} />
+        </>
+      }
+      {...props}
+    >
+      <FormField form={form} name="reason" label="Reason" multiline limit={LIMITS.reason} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,66 @@
+import { formatItalianTime } from '@private-driver/core/time';
+import { counted } from '@private-driver/core/trip';
+import { useIsFocused } from '@react-navigation/native';
+import { View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { Icon } from '../../components/Icon';
+import { PagedList } from '../../components/PagedList';
+import { Avatar } from '../../components/Picture';
+import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/States';
+import { Text } from '../../components/Text';
+import { useNow } from '../../hooks/useNow';
+import { useReviewQueueInfiniteQuery } from '../../store/adminApi';
+
+// No event tells administrators about a new submission.
+const POLL_MS = 10_000;
+
+function WaitingDriver({ driver, onPress }) {
+  const now = useNow();
+  return (
+    <Card onPress={onPress}>
+      <View className="flex-row items-center gap-3">
+        <Avatar size={52} name={driver.displayName} path={driver.photoUrl} />
+        <View className="flex-1 items-start gap-1">
+          <Text variant="strong" className="max-w-full">
+            {driver.displayName}
+          </Text>
+          {driver.status === 'pending' ? (
+            <Chip label="Awaits approval" />
+          ) : (
+            <Chip tone="info" label={counted(driver.uncheckedDocuments, 'new document')} />
+          )}
+          <Text variant="small">Since {formatItalianTime(driver.waitingSince, now)}</Text>
+        </View>
+        <Icon name="chevron-forward" size={18} tone="hint" />
+      </View>
+    </Card>
+  );
+}
+
+export function ReviewQueueScreen({ navigation }) {
+  const pollingInterval = useIsFocused() ? POLL_MS : 0;
+  const query = useReviewQueueInfiniteQuery(undefined, { pollingInterval });
+
+  return (
+    <Screen title="Review" subtitle="Longest waiting first" scroll={false}>
+      <PagedList
+        query={query}
+        renderItem={(driver) => (
+          <WaitingDriver
+            driver={driver}
+            onPress={() => navigation.navigate('DriverReview', { driverId: driver.id })}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="shield-checkmark-outline"
+            title="Nothing to review"
+            message="New drivers and new documents appear here."
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { ConfirmDialog } from '../../components/Dialog';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/States';
+import { TextField } from '../../components/TextField';
+import {
+  useRestoreUserMutation,
+  useSuspendUserMutation,
+  useUsersInfiniteQuery,
+} from '../../store/adminApi';
+import { selectUser } from '../../store/session';
+import { ReasonDialog } from './ReasonDialog';
+import { UserCard } from './UserCard';
+
+const TYPING_PAUSE_MS = 250;
+
+function StandingDialog({ user: { id, displayName, email, suspendedAt }, onClose }) {
+  const [suspend] = useSuspendUserMutation();
+  const [restore] = useRestoreUserMutation();
+  const name = displayName || email;
+
+  return suspendedAt ? (
+    <ConfirmDialog
+      title={`Restore ${name}?`}
+      message="They can sign in again. Cancelled requests and quotes stay closed."
+      confirmLabel="Restore account"
+      onConfirm={() => restore({ id }).unwrap()}
+      onClose={onClose}
+    />
+  ) : (
+    <ReasonDialog
+      title={`Suspend ${name}?`}
+      message="They are signed out and read your reason. Open requests and quotes are closed. Bookings stay, and the other party is told."
+      confirmLabel="Suspend account"
+      onConfirm={(body) => suspend({ id, ...body }).unwrap()}
+      onClose={onClose}
+    />
+  );
+}
+
+export function UsersScreen({ navigation }) {
+  const self = useSelector(selectUser);
+  const [typed, setTyped] = useState('');
+  const [search, setSearch] = useState('');
+  const [changing, setChanging] = useState(null);
+  const query = useUsersInfiniteQuery(search);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSearch(typed.trim()), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
+
+  return (
+    <Screen title="Accounts" scroll={false}>
+      <View className="px-4 pt-4">
+        <TextField
+          labelHidden
+          label="Search accounts"
+          placeholder="Name, e-mail or phone"
+          icon="search"
+          inputMode="search"
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={typed}
+          onChangeText={setTyped}
+        />
+      </View>
+      <PagedList
+        query={query}
+        renderItem={(user) => (
+          <UserCard
+            user={user}
+            isSelf={user.id === self.id}
+            onOpen={() => navigation.navigate('DriverReview', { driverId: user.id })}
+            onChangeStanding={() => setChanging(user)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="search-outline"
+            title="No account found"
+            message="Try the start of a name, an e-mail address or a phone number."
+          />
+        }
+      />
+      {changing && <StandingDialog user={changing} onClose={() => setChanging(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { DOCUMENT_TYPES } from '@private-driver/core/papers';
+import { italianDay } from '@private-driver/core/time';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { DateField } from '../../../components/DateField';
+import { IconTile } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { FieldNote } from '../../../components/TextField';
+import { useNow } from '../../../hooks/useNow';
+import { useUpload } from '../../../hooks/useUpload';
+import { SourceRows, UploadSheet } from './UploadSheet';
+
+/** First the file, then its expiry date, which is sent with it. */
+export function DocumentSheet({ type, vehicleId, replacing, onClose }) {
+  const { label, public: isPublic } = DOCUMENT_TYPES[type];
+  const today = italianDay(useNow());
+  const [expiresOn, setExpiresOn] = useState(null);
+  const upload = useUpload({
+    kind: 'document',
+    fields: { type, vehicleId, expiresOn },
+    onDone: onClose,
+  });
+  const [chosen] = upload.files;
+
+  return (
+    <UploadSheet title={label} upload={upload} onClose={onClose}>
+      <Text tone="muted">
+        {isPublic ? 'Passengers can open this document.' : 'Only you and our staff can open it.'}
+        {replacing && ' The new one has no badge until we have checked it.'}
+      </Text>
+      {chosen ? (
+        <>
+          <View className="flex-row items-center gap-3">
+            <IconTile name="document-attach-outline" />
+            <Text variant="strong" numberOfLines={2} className="flex-1">
+              {chosen.name}
+            </Text>
+            {!upload.sending && (
+              <Button compact variant="quiet" label="Change" onPress={upload.clear} />
+            )}
+          </View>
+          <View className="gap-1.5">
+            <DateField label="Expiry date" value={expiresOn} min={today} onChange={setExpiresOn} />
+            <FieldNote
+              hint={
+                isPublic
+                  ? 'Without it, your quotes cannot say that your papers are valid'
+                  : 'Leave it empty if there is none'
+              }
+            />
+          </View>
+        </>
+      ) : (
+        <SourceRows upload={upload} />
+      )}
+    </UploadSheet>
+  );
+}

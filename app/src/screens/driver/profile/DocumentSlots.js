@@ -1,0 +1,40 @@
+import { DOCUMENT_TYPES } from '@private-driver/core/papers';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '../../../components/Button';
+import { DocumentRow } from '../../../components/DocumentRow';
+import { MenuRow } from '../../../components/MenuRow';
+import { DocumentSheet } from './DocumentSheet';
+
+/** A row for each of `types`, of the driver or of one vehicle: the document, or a way to add it. */
+export function DocumentSlots({ documents, types, vehicleId = null }) {
+  const [uploading, setUploading] = useState(null);
+  const held = (type) =>
+    documents.find((document) => document.type === type && document.vehicleId === vehicleId);
+
+  return (
+    <View>
+      {types.map((type) => {
+        const { label } = DOCUMENT_TYPES[type];
+        const open = () => setUploading({ type, replacing: Boolean(held(type)) });
+        return held(type) ? (
+          <DocumentRow key={type} document={held(type)}>
+            <IconButton filled icon="cloud-upload-outline" label={`Replace ${label}`} onPress={open} />
+          </DocumentRow>
+        ) : (
+          <MenuRow
+            key={type}
+            aria-label={`Add ${label}`}
+            icon="add"
+            title={label}
+            detail="Add a photo or a PDF"
+            onPress={open}
+          />
+        );
+      })}
+      {uploading && (
+        <DocumentSheet {...uploading} vehicleId={vehicleId} onClose={() => setUploading(null)} />
+      )}
+    </View>
+  );
+}

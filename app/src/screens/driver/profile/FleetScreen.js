@@ -1,0 +1,30 @@
+import { Button } from '../../../components/Button';
+import { QueryList } from '../../../components/PagedList';
+import { Screen } from '../../../components/Screen';
+import { EmptyState } from '../../../components/States';
+import { useOwnDriverQuery } from '../../../store/ownDriverApi';
+import { VehicleCard } from './VehicleCard';
+
+export function FleetScreen({ navigation }) {
+  const query = useOwnDriverQuery();
+  const { vehicles, documents } = query.currentData ?? {};
+  const add = { label: 'Add vehicle', icon: 'add', onPress: () => navigation.navigate('Vehicle') };
+
+  return (
+    <Screen title="Fleet" scroll={false} footer={vehicles?.length > 0 && <Button {...add} />}>
+      <QueryList
+        query={query}
+        items={vehicles}
+        renderItem={(vehicle) => <VehicleCard vehicle={vehicle} documents={documents} />}
+        empty={
+          <EmptyState
+            icon="car-sport-outline"
+            title="No vehicles yet"
+            message="Each quote names one of your vehicles, and passengers see its photos."
+            action={add}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Callout } from '../../../components/Callout';
+import { Card } from '../../../components/Card';
+import { Fact } from '../../../components/Fact';
+import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { useShare } from '../../../hooks/useShare';
+import { WithOwnDriver } from './WithOwnDriver';
+
+const TITLE = 'Invite contacts';
+
+function Invitation({ driver: { displayName, inviteUrl, status } }) {
+  const { share, copied } = useShare();
+  const approved = status === 'approved';
+  const message = `${displayName} invites you to Private Driver. Add me to your favourites and ask me for a quote: ${inviteUrl}`;
+
+  return (
+    <Screen
+      title={TITLE}
+      footer={
+        <>
+          {copied && <Callout tone="success" message="Copied. Paste it into a message" />}
+          <Button
+            icon="share-social-outline"
+            label="Share your link"
+            disabled={!approved}
+            onPress={() => share(message)}
+          />
+        </>
+      }
+    >
+      <Text variant="title">Bring your clients with you</Text>
+      <View className="gap-3">
+        <Fact icon="heart" tone="accent">
+          Your link opens your profile, where they add you to their favourites
+        </Fact>
+        <Fact icon="ribbon" tone="accent">
+          Each hotel, agency or company that does so is a recommendation
+        </Fact>
+        <Fact icon="car-sport" tone="accent">
+          Other drivers can join with it too, for free
+        </Fact>
+      </View>
+      {approved ? (
+        <Card>
+          <Text variant="label">Your link</Text>
+          <Text selectable tone="accent">
+            {inviteUrl}
+          </Text>
+        </Card>
+      ) : (
+        <Callout message="Your link starts working once you are approved." />
+      )}
+    </Screen>
+  );
+}
+
+export function InviteScreen() {
+  return <WithOwnDriver title={TITLE}>{(driver) => <Invitation driver={driver} />}</WithOwnDriver>;
+}

@@ -1,0 +1,46 @@
+import { counted } from '@private-driver/core/trip';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { StatusChip } from '../../../components/Chip';
+import { Icon } from '../../../components/Icon';
+import { Avatar } from '../../../components/Picture';
+import { Rating } from '../../../components/Rating';
+import { Tappable } from '../../../components/Tappable';
+import { Text } from '../../../components/Text';
+import { PhotoSheet } from './UploadSheet';
+
+export function ProfileHead({ driver }) {
+  const [choosing, setChoosing] = useState(false);
+  const approved = driver.status === 'approved';
+
+  return (
+    <View className="flex-row items-center gap-4">
+      <Tappable
+        aria-label={driver.photoUrl ? 'Change your photo' : 'Add your photo'}
+        onPress={() => setChoosing(true)}
+      >
+        <Avatar size={96} name={driver.displayName} path={driver.photoUrl} />
+        <View className="absolute bottom-0 right-0 rounded-full border-2 border-page bg-accent p-1.5">
+          <Icon name="camera" size={16} tone="onAccent" />
+        </View>
+      </Tappable>
+      <View className="flex-1 gap-1.5">
+        <Text variant="heading">{driver.displayName}</Text>
+        <View className="flex-row flex-wrap items-center gap-2">
+          <StatusChip status={driver.status} />
+          {approved && <Rating driver={driver} />}
+        </View>
+        {approved && <Text variant="small">{counted(driver.recommendations, 'recommendation')}</Text>}
+        {!driver.photoUrl && <Text variant="small">Tap the circle to add your photo</Text>}
+      </View>
+      {choosing && (
+        <PhotoSheet
+          kind="photo"
+          title="Your photo"
+          hint="Passengers see it on every quote. Face the camera in good light."
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { DOCUMENT_TYPES, VEHICLE_DOCUMENTS } from '@private-driver/core/papers';
+import { counted } from '@private-driver/core/trip';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Fact } from '../../../components/Fact';
+import { Icon } from '../../../components/Icon';
+import { VehiclePicture } from '../../../components/Picture';
+import { Text } from '../../../components/Text';
+
+/** Opens a vehicle of the driver's own fleet, and names the documents that it lacks. */
+export function VehicleCard({ vehicle, documents }) {
+  const navigation = useNavigation();
+  const { id, make, model, seats, luggage, photos } = vehicle;
+  const lacking = VEHICLE_DOCUMENTS.filter(
+    (type) => !documents.some((document) => document.vehicleId === id && document.type === type),
+  );
+
+  return (
+    <Card onPress={() => navigation.navigate('Vehicle', { vehicleId: id })}>
+      <View className="flex-row items-center gap-3">
+        <VehiclePicture path={photos[0]} />
+        <View className="flex-1">
+          <Text variant="strong">
+            {make} {model}
+          </Text>
+          <Text variant="small">
+            {counted(seats, 'seat')} · {counted(luggage, 'bag')} · {counted(photos.length, 'photo')}
+          </Text>
+        </View>
+        <Icon name="chevron-forward" size={18} tone="hint" />
+      </View>
+      {lacking.length > 0 && (
+        <Fact icon="alert-circle" tone="accent">
+          To add: {lacking.map((type) => DOCUMENT_TYPES[type].label).join(', ')}
+        </Fact>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,1 @@
+export { InvitedScreen } from './InvitedScreen';
