@@ -19,7 +19,7 @@ function badgeOf(document, today) {
     : { label: 'Not checked', tone: 'muted' };
 }
 
-/** A document with its badge and expiry, which opens on a tap. Children, such as buttons, go under it. */
+/** A document with its badge and expiry, which opens on a tap. A button as its child goes beside it. */
 export function DocumentRow({ document, label = DOCUMENT_TYPES[document.type].label, children }) {
   const [open, setOpen] = useState(false);
   const badge = badgeOf(document, italianDay(useNow()));
@@ -28,10 +28,10 @@ export function DocumentRow({ document, label = DOCUMENT_TYPES[document.type].la
   const viewer = { title: label, onClose: () => setOpen(false) };
 
   return (
-    <View className="gap-2 border-b border-hairline py-2.5">
+    <View className="flex-row items-center gap-2 border-b border-hairline py-2.5">
       <Tappable
         aria-label={`Open ${label}, ${badge.label}, ${expiry}`}
-        className="flex-row items-center gap-3"
+        className="flex-1 flex-row items-center gap-3"
         onPress={() => setOpen(true)}
       >
         <IconTile name={isPdf ? 'document-text-outline' : 'image-outline'} tone="muted" />
@@ -42,7 +42,7 @@ export function DocumentRow({ document, label = DOCUMENT_TYPES[document.type].la
             <Text variant="small">{expiry}</Text>
           </View>
         </View>
-        <Icon name="chevron-forward" size={18} tone="hint" />
+        {!children && <Icon name="chevron-forward" size={18} tone="hint" />}
       </Tappable>
       {children}
       {open && isPdf && <PdfViewer document={document} {...viewer} />}

@@ -1,6 +1,7 @@
 import PhoneEnvironment from '@react-native/jest-preset/jest/react-native-env.js';
 import * as people from '../../../server/test/support/people.js';
 import { startServer } from '../../../server/test/support/server.js';
+import * as uploads from '../../../server/test/support/uploads.js';
 import { createLine } from './line.mjs';
 
 /** Starts a server for each test file, outside jest's sandbox, and points the app at it. */
@@ -14,6 +15,7 @@ export default class extends PhoneEnvironment {
     this.global.world = {
       server: this.server,
       people,
+      uploads,
       line: createLine(),
       setDeviceZone: (zone) => void (process.env.TZ = zone),
     };

@@ -35,7 +35,12 @@ export function DriverReviewScreen({ navigation, route }) {
   const footer = pending && (
     <View className="flex-row flex-wrap gap-2">
       <Button {...askWhy} className="grow" label="Reject" />
-      <Button className="grow" label="Approve" busy={approval.isLoading} onPress={approveAndLeave} />
+      <Button
+        className="grow"
+        label="Approve"
+        busy={approval.isLoading}
+        onPress={approveAndLeave}
+      />
     </View>
   );
 

@@ -1,2 +1,4 @@
 export * from '../account';
 export * from './offers';
+export * from '../invited';
+export * from './profile';

@@ -3,3 +3,4 @@ export { RoleChoiceScreen } from './RoleChoiceScreen';
 export { SignInScreen } from './SignInScreen';
 export { SignUpScreen } from './SignUpScreen';
 export { WelcomeScreen } from './WelcomeScreen';
+export * from '../invited';

@@ -19,7 +19,12 @@ export function DocumentSlots({ documents, types, vehicleId = null }) {
         const open = () => setUploading({ type, replacing: Boolean(held(type)) });
         return held(type) ? (
           <DocumentRow key={type} document={held(type)}>
-            <IconButton filled icon="cloud-upload-outline" label={`Replace ${label}`} onPress={open} />
+            <IconButton
+              filled
+              icon="cloud-upload-outline"
+              label={`Replace ${label}`}
+              onPress={open}
+            />
           </DocumentRow>
         ) : (
           <MenuRow

@@ -30,7 +30,9 @@ export function ProfileHead({ driver }) {
           <StatusChip status={driver.status} />
           {approved && <Rating driver={driver} />}
         </View>
-        {approved && <Text variant="small">{counted(driver.recommendations, 'recommendation')}</Text>}
+        {approved && (
+          <Text variant="small">{counted(driver.recommendations, 'recommendation')}</Text>
+        )}
         {!driver.photoUrl && <Text variant="small">Tap the circle to add your photo</Text>}
       </View>
       {choosing && (

@@ -13,7 +13,11 @@ import { useUpload } from '../../../hooks/useUpload';
 const SOURCES = {
   camera: { icon: 'camera-outline', title: 'Take a photo' },
   library: { icon: 'images-outline', title: 'Choose from your photos' },
-  files: { icon: 'document-outline', title: 'Choose a file', detail: 'PDF or picture, up to 10 MB' },
+  files: {
+    icon: 'document-outline',
+    title: 'Choose a file',
+    detail: 'PDF or picture, up to 10 MB',
+  },
 };
 
 export function SourceRows({ upload, sources = Object.keys(SOURCES), onChoose = upload.choose }) {

@@ -111,7 +111,8 @@ export function VehicleScreen({ route }) {
     <WithOwnDriver title="Vehicle">
       {({ vehicles, documents }, query) => {
         const vehicle = vehicles.find(({ id }) => id === vehicleId);
-        if (vehicle) return <SavedVehicle key={vehicleId} vehicle={vehicle} documents={documents} />;
+        if (vehicle)
+          return <SavedVehicle key={vehicleId} vehicle={vehicle} documents={documents} />;
         return (
           <Screen title="Vehicle">
             {query.isFetching || query.error ? (
