@@ -6,7 +6,6 @@ import { Button } from '../../../components/Button';
 import { DateField } from '../../../components/DateField';
 import { IconTile } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { FieldNote } from '../../../components/TextField';
 import { useNow } from '../../../hooks/useNow';
 import { useUpload } from '../../../hooks/useUpload';
 import { SourceRows, UploadSheet } from './UploadSheet';
@@ -40,16 +39,13 @@ export function DocumentSheet({ type, vehicleId, replacing, onClose }) {
               <Button compact variant="quiet" label="Change" onPress={upload.clear} />
             )}
           </View>
-          <View className="gap-1.5">
-            <DateField label="Expiry date" value={expiresOn} min={today} onChange={setExpiresOn} />
-            <FieldNote
+          <DateField label="Expiry date" value={expiresOn} min={today} onChange={setExpiresOn} 
               hint={
                 isPublic
                   ? 'Without it, your quotes cannot say that your papers are valid'
                   : 'Leave it empty if there is none'
               }
             />
-          </View>
         </>
       ) : (
         <SourceRows upload={upload} />

@@ -15,11 +15,7 @@ export function ServiceAreas({ areas }) {
   // Each save sends the whole list, so one must end before the next starts.
   const [setAreas, { error, isLoading: saving }] = useSetAreasMutation();
   const save = (list) => setAreas(list.map(({ level, placeCode }) => ({ level, placeCode })));
-
-  function add({ level, code }) {
-    setPicking(null);
-    save([...areas, { level, placeCode: code }]);
-  }
+  const add = ({ level, code }) => save([...areas, { level, placeCode: code }]);
 
   return (
     <View className="gap-3">
