@@ -4,8 +4,8 @@ import { useSelector } from 'react-redux';
 import { ConfirmDialog } from '../../components/Dialog';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchList';
 import { EmptyState } from '../../components/States';
-import { TextField } from '../../components/TextField';
 import {
   useRestoreUserMutation,
   useSuspendUserMutation,
@@ -56,14 +56,10 @@ export function UsersScreen({ navigation }) {
   return (
     <Screen title="Accounts" scroll={false}>
       <View className="px-4 pt-4">
-        <TextField
-          labelHidden
+        <SearchField
           label="Search accounts"
           placeholder="Name, e-mail or phone"
-          icon="search"
-          inputMode="search"
           autoCapitalize="none"
-          autoCorrect={false}
           value={typed}
           onChangeText={setTyped}
         />

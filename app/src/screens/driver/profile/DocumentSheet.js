@@ -21,9 +21,11 @@ export function DocumentSheet({ type, vehicleId, replacing, onClose }) {
     onDone: onClose,
   });
   const [chosen] = upload.files;
+  // A browser lets a date before `min` be typed.
+  const expired = Boolean(chosen && expiresOn) && expiresOn < today;
 
   return (
-    <UploadSheet title={label} upload={upload} onClose={onClose}>
+    <UploadSheet title={label} upload={upload} blocked={expired} onClose={onClose}>
       <Text tone="muted">
         {isPublic ? 'Passengers can open this document.' : 'Only you and our staff can open it.'}
         {replacing && ' The new one has no badge until we have checked it.'}
@@ -39,7 +41,7 @@ export function DocumentSheet({ type, vehicleId, replacing, onClose }) {
               <Button compact variant="quiet" label="Change" onPress={upload.clear} />
             )}
           </View>
-          <DateField label="Expiry date" value={expiresOn} min={today} onChange={setExpiresOn} 
+          <DateField label="Expiry date" value={expiresOn} min={today} onChange={setExpiresOn} error={expired && 'This date has passed'} 
               hint={
                 isPublic
                   ? 'Without it, your quotes cannot say that your papers are valid'

@@ -36,7 +36,7 @@ export function SourceRows({ upload, sources = Object.keys(SOURCES), onChoose = 
   );
 }
 
-function UploadFooter({ upload: { files, error, sending, progress, send }, onCancel }) {
+function UploadFooter({ upload: { files, error, sending, progress, send }, blocked, onCancel }) {
   if (sending) {
     return (
       <Footer>
@@ -61,19 +61,19 @@ function UploadFooter({ upload: { files, error, sending, progress, send }, onCan
           )}
         </Callout>
       )}
-      {files.length > 0 && <Button label={error ? 'Try again' : 'Upload'} onPress={() => send()} />}
+      {files.length > 0 && <Button label={error ? 'Try again' : 'Upload'} disabled={blocked} onPress={() => send()} />}
     </Footer>
   );
 }
 
 /** The frame of a `useUpload`: its content over the progress, any failure, and the button. */
-export function UploadSheet({ title, upload, onClose, children }) {
+export function UploadSheet({ title, upload, blocked, onClose, children }) {
   return (
     <Sheet title={title} onClose={onClose}>
       <ScrollView className="grow-0" contentContainerClassName="gap-4 px-5 pb-5">
         {children}
       </ScrollView>
-      <UploadFooter upload={upload} onCancel={onClose} />
+      <UploadFooter upload={upload} blocked={blocked} onCancel={onClose} />
     </Sheet>
   );
 }
