@@ -1,46 +1,20 @@
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
 import { request } from 'node:http';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import test from 'node:test';
-import { fileURLToPath } from 'node:url';
 import { readSettings } from '../../src/platform/settings.js';
 import { createClient, eventually } from '../support/client.js';
-import { freshPostgresDatabase } from '../support/database.js';
+import { addressOf, CLI, createInstallation } from '../support/command.js';
 import { logIn, PASSWORD } from '../support/people.js';
 
-const CLI = fileURLToPath(new URL('../../src/cli.js', import.meta.url));
 const ADMIN = { email: 'admin@example.com', password: PASSWORD };
 
 /** Gives a function that runs the command on one empty installation. */
 async function installation(t) {
-  const DATA_DIR = await mkdtemp(join(tmpdir(), 'private-driver-'));
-  const database = await freshPostgresDatabase();
-  const children = [];
-  t.after(async () => {
-    for (const child of children) child.kill('SIGKILL');
-    await database?.drop();
-    await rm(DATA_DIR, { recursive: true, force: true });
-  });
-
-  return (words, settings) => {
-    const env = { DATA_DIR, DATABASE_URL: database?.url, PORT: 0, LOG_LEVEL: 'info', ...settings };
-    const child = Object.assign(spawn(process.execPath, [CLI, ...words], { env }), { output: '' });
-    for (const stream of [child.stdout, child.stderr]) {
-      stream.on('data', (chunk) => (child.output += chunk));
-    }
-    child.status = once(child, 'close').then(([status]) => status);
-    children.push(child);
-    return child;
-  };
+  const { run, remove } = await createInstallation();
+  t.after(remove);
+  return run;
 }
-
-const addressOf = async (child) => ({
-  url: await eventually(() => /running at (http:\/\/[\d.:]+)/.exec(child.output)?.[1]),
-});
 
 test('create-admin works on an empty folder, and serve logs no secret', async (t) => {
   const run = await installation(t);
