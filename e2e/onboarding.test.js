@@ -22,7 +22,9 @@ async function upload(page, button, file) {
 async function addArea(page, level, name) {
   await tap(page, `Add a ${level}`);
   await fill(page, `Search for a ${level}`, name);
-  await control(page.getByRole('dialog'), new RegExp(`^${name}`)).first().click();
+  await control(page.getByRole('dialog'), new RegExp(`^${name}`))
+    .first()
+    .click();
   await control(page, `Remove the ${level} of ${name}`).waitFor();
 }
 
@@ -169,38 +171,41 @@ journey('a refused upload says why, and a failed one is retried', async ({ serve
   await gone(page, 'Not checked');
 });
 
-journey('a driver edits the fleet, but cannot delete a quoted vehicle', async ({ server, open }) => {
-  const driver = await createDriver(server);
-  await sendQuote(driver, await sendRequest(await createPassenger(server)));
-  const page = await open(driver, { path: 'fleet' });
-  await tap(page, 'Add vehicle');
-  await fill(page, 'Make', 'Ford');
-  await fill(page, 'Model', 'Tourneo');
-  await tap(page, 'Back');
-  await tap(page, 'Keep editing');
-  await tap(page, 'Save and continue');
-  await tap(page, 'Add photos');
-  const photos = await Promise.all(['#39424e', '#6a7f96', '#8a7a5a'].map(photoFile));
-  await pick(page, 'Choose from your photos', ...photos);
-  await tap(page, 'Delete photo 3');
-  await tap(page, 'Delete');
-  await control(page, 'Delete photo 3').waitFor({ state: 'detached' });
-  await inspect(page, 'vehicle');
-  await fill(page, 'Seats', '8');
-  await tap(page, 'Save');
-  await see(page, '8 seats · 3 bags · 2 photos');
-  await inspect(page, 'fleet');
+journey(
+  'a driver edits the fleet, but cannot delete a quoted vehicle',
+  async ({ server, open }) => {
+    const driver = await createDriver(server);
+    await sendQuote(driver, await sendRequest(await createPassenger(server)));
+    const page = await open(driver, { path: 'fleet' });
+    await tap(page, 'Add vehicle');
+    await fill(page, 'Make', 'Ford');
+    await fill(page, 'Model', 'Tourneo');
+    await tap(page, 'Back');
+    await tap(page, 'Keep editing');
+    await tap(page, 'Save and continue');
+    await tap(page, 'Add photos');
+    const photos = await Promise.all(['#39424e', '#6a7f96', '#8a7a5a'].map(photoFile));
+    await pick(page, 'Choose from your photos', ...photos);
+    await tap(page, 'Delete photo 3');
+    await tap(page, 'Delete');
+    await control(page, 'Delete photo 3').waitFor({ state: 'detached' });
+    await inspect(page, 'vehicle');
+    await fill(page, 'Seats', '8');
+    await tap(page, 'Save');
+    await see(page, '8 seats · 3 bags · 2 photos');
+    await inspect(page, 'fleet');
 
-  await tap(page, /E-Class/);
-  await tap(page, 'Delete vehicle');
-  await tap(page, 'Delete');
-  await page.getByRole('alert').getByText(/quote/).waitFor();
-  await tap(page, 'Not now');
-  await tap(page, 'Back');
-  await tap(page, /Tourneo/);
-  await tap(page, 'Delete vehicle');
-  await tap(page, 'Delete');
-  await control(page, 'Add vehicle').waitFor();
-  await gone(page, 'Tourneo');
-  assert.equal((await driver.get('/driver')).vehicles.length, 1);
-});
+    await tap(page, /E-Class/);
+    await tap(page, 'Delete vehicle');
+    await tap(page, 'Delete');
+    await page.getByRole('alert').getByText(/quote/).waitFor();
+    await tap(page, 'Not now');
+    await tap(page, 'Back');
+    await tap(page, /Tourneo/);
+    await tap(page, 'Delete vehicle');
+    await tap(page, 'Delete');
+    await control(page, 'Add vehicle').waitFor();
+    await gone(page, 'Tourneo');
+    assert.equal((await driver.get('/driver')).vehicles.length, 1);
+  },
+);

@@ -41,13 +41,18 @@ export function DocumentSheet({ type, vehicleId, replacing, onClose }) {
               <Button compact variant="quiet" label="Change" onPress={upload.clear} />
             )}
           </View>
-          <DateField label="Expiry date" value={expiresOn} min={today} onChange={setExpiresOn} error={expired && 'This date has passed'} 
-              hint={
-                isPublic
-                  ? 'Without it, your quotes cannot say that your papers are valid'
-                  : 'Leave it empty if there is none'
-              }
-            />
+          <DateField
+            label="Expiry date"
+            value={expiresOn}
+            min={today}
+            onChange={setExpiresOn}
+            error={expired && 'This date has passed'}
+            hint={
+              isPublic
+                ? 'Without it, your quotes cannot say that your papers are valid'
+                : 'Leave it empty if there is none'
+            }
+          />
         </>
       ) : (
         <SourceRows upload={upload} />

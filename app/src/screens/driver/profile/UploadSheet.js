@@ -61,7 +61,9 @@ function UploadFooter({ upload: { files, error, sending, progress, send }, block
           )}
         </Callout>
       )}
-      {files.length > 0 && <Button label={error ? 'Try again' : 'Upload'} disabled={blocked} onPress={() => send()} />}
+      {files.length > 0 && (
+        <Button label={error ? 'Try again' : 'Upload'} disabled={blocked} onPress={() => send()} />
+      )}
     </Footer>
   );
 }
