@@ -43,9 +43,9 @@ async function completeProfile(page) {
   await tap(page, 'Add your photo');
   await inspect(page, 'photo-sheet');
   await pick(page, 'Choose from your photos', await photoFile('#6a7f96'));
-  await upload(page, 'Add Professional licence', await photoFile('#d8d2c0'));
-  await upload(page, 'Add Hire-with-driver licence', pdfFile());
-  await upload(page, 'Add ID card', await photoFile('#c0d2d8'));
+  await upload(page, /^Professional licence/, await photoFile('#d8d2c0'));
+  await upload(page, /^Hire-with-driver licence/, pdfFile());
+  await upload(page, /^ID card/, await photoFile('#c0d2d8'));
   await addArea(page, 'region', 'Umbria');
   await addArea(page, 'province', 'Roma');
   await addArea(page, 'municipality', 'Positano');
@@ -58,8 +58,8 @@ async function completeProfile(page) {
   await fill(page, 'Model', 'E-Class');
   await inspect(page, 'vehicle-new');
   await tap(page, 'Save and continue');
-  await upload(page, 'Add Insurance', pdfFile());
-  await upload(page, 'Add Vehicle registration', pdfFile());
+  await upload(page, /^Insurance/, pdfFile());
+  await upload(page, /^Vehicle registration/, pdfFile());
   await tap(page, 'Add photos');
   await pick(page, 'Choose from your photos', await photoFile('#39424e'));
   await control(page, 'Delete photo 1').waitFor();

@@ -53,7 +53,7 @@ test('a denied camera leads to Settings, and a large HEIC is sent as a smaller J
 test('a document that is too large or no PDF is refused, and one sent offline is retried', async () => {
   const person = await newDriver();
   await openApp({ person, path: 'profile' });
-  await tap('Add ID card');
+  await tap(/^ID card/);
   willPick(pdf(Buffer.alloc(10 * 1024 ** 2 + 1)));
   await tap(/^Choose a file/);
   await see('This file is too large. The limit is 10 MB');

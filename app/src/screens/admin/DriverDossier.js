@@ -1,6 +1,7 @@
 import { counted } from '@private-driver/core/trip';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { AvatarButton } from '../../components/AvatarButton';
 import { Button } from '../../components/Button';
 import { Callout, Failure } from '../../components/Callout';
 import { StatusChip } from '../../components/Chip';
@@ -8,24 +9,17 @@ import { DocumentRow } from '../../components/DocumentRow';
 import { Fact } from '../../components/Fact';
 import { Gallery } from '../../components/Gallery';
 import { PhotoGrid } from '../../components/PhotoGrid';
-import { Avatar } from '../../components/Picture';
 import { Section } from '../../components/Section';
-import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
 import { useVerifyDocumentMutation } from '../../store/adminApi';
 
-function Identity({ driver: { displayName, photoUrl, status, email, phone, paypalId } }) {
+function Identity({ driver }) {
+  const { displayName, photoUrl, status, email, phone, paypalId } = driver;
   const [enlarged, setEnlarged] = useState(false);
   return (
     <View className="gap-3">
       <View className="flex-row items-center gap-4">
-        <Tappable
-          aria-label="Enlarge the photo"
-          disabled={!photoUrl}
-          onPress={() => setEnlarged(true)}
-        >
-          <Avatar size={80} name={displayName} path={photoUrl} />
-        </Tappable>
+        {photoUrl && <AvatarButton driver={driver} icon="expand" label="Enlarge the photo" onPress={() => setEnlarged(true)} />}
         <View className="flex-1 items-start gap-1.5">
           <Text variant="heading" className="max-w-full">
             {displayName}

@@ -29,7 +29,6 @@ export function DocumentSlots({ documents, types, vehicleId = null }) {
         ) : (
           <MenuRow
             key={type}
-            aria-label={`Add ${label}`}
             icon="add"
             title={label}
             detail="Add a photo or a PDF"

@@ -1,11 +1,9 @@
 import { counted } from '@private-driver/core/trip';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { AvatarButton } from '../../../components/AvatarButton';
 import { StatusChip } from '../../../components/Chip';
-import { Icon } from '../../../components/Icon';
-import { Avatar } from '../../../components/Picture';
 import { Rating } from '../../../components/Rating';
-import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { PhotoSheet } from './UploadSheet';
 
@@ -15,15 +13,7 @@ export function ProfileHead({ driver }) {
 
   return (
     <View className="flex-row items-center gap-4">
-      <Tappable
-        aria-label={driver.photoUrl ? 'Change your photo' : 'Add your photo'}
-        onPress={() => setChoosing(true)}
-      >
-        <Avatar size={96} name={driver.displayName} path={driver.photoUrl} />
-        <View className="absolute bottom-0 right-0 rounded-full border-2 border-page bg-accent p-1.5">
-          <Icon name="camera" size={16} tone="onAccent" />
-        </View>
-      </Tappable>
+      <AvatarButton driver={driver} icon="camera" label={driver.photoUrl ? 'Change your photo' : 'Add your photo'} onPress={() => setChoosing(true)} />
       <View className="flex-1 gap-1.5">
         <Text variant="heading">{driver.displayName}</Text>
         <View className="flex-row flex-wrap items-center gap-2">
