@@ -1,12 +1,10 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
-import { fold } from '#core';
+import { wordsIn } from '../platform/words.js';
 
 // Accounts are found by the beginnings of words in `userWords`, so a search reads only its matches.
 
 const MAX_TERMS = 6;
 const PAST_EVERY_LETTER = '\u{10FFFF}';
-
-const wordsIn = (text) => fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 
 function wordsOf({ displayName, email, phone }) {
   const number = phone && parsePhoneNumberFromString(phone);

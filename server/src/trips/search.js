@@ -1,11 +1,9 @@
 import { sql } from 'kysely';
-import { fold } from '#core';
-
-const wordsOf = (text) => fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+import { wordsIn } from '../platform/words.js';
 
 /** What My Requests can be searched by, without case, accents or punctuation. */
 export const searchTextOf = (request) =>
-  wordsOf(
+  wordsIn(
     ['fromName', 'fromDetail', 'toName', 'toDetail', 'guestName', 'travelNumber']
       .map((field) => request[field] ?? '')
       .join(' '),
@@ -13,4 +11,4 @@ export const searchTextOf = (request) =>
 
 /** A condition that holds for the requests that contain every word typed. */
 export const containsWords = (typed) => (eb) =>
-  eb.and(wordsOf(typed).map((word) => sql`requests."searchText" like ${`%${word}%`}`));
+  eb.and(wordsIn(typed).map((word) => sql`requests."searchText" like ${`%${word}%`}`));
