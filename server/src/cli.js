@@ -15,6 +15,11 @@ const COMMANDS = {
     about: 'Make an administrator, with the password in ADMIN_PASSWORD or typed in',
     load: () => import('./commands/createAdmin.js'),
   },
+  backup: {
+    operands: ['FOLDER'],
+    about: 'Copy the SQLite database, uploads included, while the server runs',
+    load: () => import('./commands/backup.js'),
+  },
 };
 
 const USAGE = [

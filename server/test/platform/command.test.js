@@ -4,27 +4,18 @@ import { request } from 'node:http';
 import test from 'node:test';
 import { readSettings } from '../../src/platform/settings.js';
 import { createClient, eventually } from '../support/client.js';
-import { addressOf, CLI, createInstallation } from '../support/command.js';
+import { ADMIN, CLI, installation } from '../support/installation.js';
 import { logIn, PASSWORD } from '../support/people.js';
 
-const ADMIN = { email: 'admin@example.com', password: PASSWORD };
-
-/** Gives a function that runs the command on one empty installation. */
-async function installation(t) {
-  const { run, remove } = await createInstallation();
-  t.after(remove);
-  return run;
-}
-
 test('create-admin works on an empty folder, and serve logs no secret', async (t) => {
-  const run = await installation(t);
+  const { run, serve } = await installation(t);
   assert.equal(await run(['create-admin', ADMIN.email], { ADMIN_PASSWORD: 'short' }).status, 1);
   const asked = run(['create-admin', ' Admin@Example.com']);
   asked.stdin.end(`${PASSWORD}\n`);
   assert.equal(await asked.status, 0);
 
-  const serving = run(['serve']);
-  const server = await addressOf(serving);
+  const server = await serve();
+  const serving = server.process;
   const admin = await logIn(server, ADMIN);
   assert.equal((await admin.get('/me')).role, 'admin');
   await createClient(server).post('/auth/code/request', ADMIN);
@@ -38,8 +29,8 @@ test('create-admin works on an empty folder, and serve logs no secret', async (t
 });
 
 test('SIGTERM lets a call under way finish', async (t) => {
-  const serving = (await installation(t))(['serve']);
-  const server = await addressOf(serving);
+  const server = await (await installation(t)).serve();
+  const serving = server.process;
   const headers = { 'content-type': 'application/json', expect: '100-continue' };
   const call = request(`${server.url}/auth/signup`, { method: 'POST', headers });
   await once(call, 'continue');
@@ -53,16 +44,18 @@ test('SIGTERM lets a call under way finish', async (t) => {
 });
 
 test('a start that cannot work ends with a message that names the setting', async (t) => {
-  const run = await installation(t);
-  const { port } = new URL((await addressOf(run(['serve']))).url);
+  const { run, serve } = await installation(t);
+  const { port } = new URL((await serve()).url);
   for (const [settings, message] of [
     [{ PORT: 'eighty' }, /^PORT must be/],
     [{ PORT: port }, /PORT \d+: another program is using it/],
     [{ DATA_DIR: CLI }, /^Cannot use DATA_DIR/],
+    [{ DATABASE_URL: `postgres://trips:secret@127.0.0.1:${port}/trips` }, /at DATABASE_URL/],
   ]) {
     const child = run(['serve'], settings);
     assert.equal(await child.status, 1);
     assert.match(child.output, message);
+    assert.doesNotMatch(child.output, /secret|\n +at /);
   }
 });
 
@@ -74,7 +67,10 @@ test('each wrong setting is named, without its value', () => {
     ['PUBLIC_URL', 'secret.example.com'],
     ['TRUST_PROXY', 'secret'],
     ['PAYPAL_CLIENT_ID', 'secret'],
+    ['PAYPAL_BASE_URL', 'secret'],
+    ['PAYPAL_TIMEOUT_MS', 'secret'],
     ['RATE_LIMIT_SCALE', '0'],
+    ['LOG_LEVEL', 'secret'],
   ]) {
     assert.throws(
       () => readSettings({ [name]: value }),

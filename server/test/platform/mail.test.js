@@ -1,54 +1,32 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
-import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
 import { MINUTE } from '#core';
 import { createJobs } from '../../src/platform/jobs.js';
 import { createOutbox } from '../../src/platform/mail/outbox.js';
 import { book } from '../support/people.js';
+import { mailServer } from '../support/smtp.js';
 import { serverFor } from '../support/suite.js';
 import { quotedRequest } from '../trips/scene.js';
 
-/** A local SMTP server that refuses every connection until `up` is set. */
-async function mailServer(t) {
-  const inbox = { up: false, mails: [] };
-  const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    onConnect: (_session, done) => done(inbox.up ? null : new Error('Down for now')),
-    onData: async (stream, _session, done) => {
-      inbox.mails.push(await simpleParser(stream));
-      done();
-    },
-  });
-  await new Promise((resolve) => smtp.listen(0, '127.0.0.1', resolve));
-  t.after(() => smtp.close());
-  inbox.settings = {
-    SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
-    MAIL_FROM: 'Trips <trips@example.com>',
-  };
-  return inbox;
-}
-
 test('a mail server that is down delays the e-mails and never the booking', async (t) => {
-  const inbox = await mailServer(t);
+  const inbox = await mailServer(t, 'refusing');
   const { server, passenger, a, quoteA } = await quotedRequest(t, { settings: inbox.settings });
   assert.equal((await book(passenger, a, quoteA)).status, 'booked');
   await server.context.outbox.sendDue();
   assert.deepEqual(inbox.mails, []);
 
-  await server.restart(() => (inbox.up = true));
+  await server.restart(() => (inbox.fault = null));
   for (const minutes of [5, 60]) {
     server.clock.advance(minutes * MINUTE);
     await server.context.outbox.sendDue();
   }
-  assert.deepEqual(inbox.mails.map(({ to }) => to.text).sort(), [passenger.email, a.email].sort());
+  assert.deepEqual(inbox.recipients(), [passenger.email, a.email].sort());
   assert.equal(inbox.mails[0].from.value[0].address, 'trips@example.com');
   assert.ok(inbox.mails.every(({ text, html }) => text && html));
 });
 
 test('two senders on one outbox send each mail once', async (t) => {
-  const inbox = Object.assign(await mailServer(t), { up: true });
+  const inbox = await mailServer(t);
   const { context } = await serverFor(t, { settings: inbox.settings });
   const outboxes = [context.outbox, createOutbox({ ...context, jobs: createJobs(context.log) })];
   const readers = Array.from({ length: 20 }, (_, n) => `reader${n}@example.com`);
@@ -57,5 +35,5 @@ test('two senders on one outbox send each mail once', async (t) => {
     readers.map((to, n) => outboxes[n % 2].queue(context.db, { to, subject: 'Hi', intro: 'Hi' })),
   );
   await Promise.all(outboxes.map((outbox) => outbox.sendDue()));
-  assert.deepEqual(inbox.mails.map(({ to }) => to.text).sort(), readers.sort());
+  assert.deepEqual(inbox.recipients(), readers.sort());
 });
