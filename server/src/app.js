@@ -11,6 +11,7 @@ import { ANYONE, createHttpServer, guardRoutes, route } from './platform/http.js
 import { createJobs } from './platform/jobs.js';
 import { createLimits } from './platform/limits.js';
 import { createOutbox } from './platform/mail/outbox.js';
+import { serveOpenApi } from './platform/openApi.js';
 import { createRealtime } from './platform/realtime.js';
 import { serveWebApp } from './platform/webApp.js';
 import { registerReviews } from './reviews/index.js';
@@ -79,6 +80,7 @@ export async function buildApp(settings, options = {}) {
 
   await guardRoutes(app, context);
   await extend?.(app, context);
+  serveOpenApi(app, settings);
   app.get('/health', route({ roles: ANYONE }), () => {});
   app.get('/info', route({ roles: ANYONE, reply: serverInfoReply }), async () => ({
     payNow: Boolean(settings.paypal),

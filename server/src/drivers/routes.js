@@ -17,7 +17,7 @@ import {
   vehicleBody,
   vehicleReply,
 } from '#core';
-import { acceptUploads, readUpload } from '../platform/files/index.js';
+import { acceptUploads, readUpload, STORED_TYPES } from '../platform/files/index.js';
 import { ANYONE, route } from '../platform/http.js';
 import { listReviews } from '../reviews/index.js';
 import { approveDriver, rejectDriver, submitForReview, verifyDocument } from './approval.js';
@@ -52,7 +52,7 @@ function publicRoutes(app, context) {
       return listReviews(context.db, params.userId, query.cursor);
     },
   );
-  app.get('/files/:id', route({ query: fileQuery }), (request, reply) =>
+  app.get('/files/:id', route({ query: fileQuery, produces: STORED_TYPES }), (request, reply) =>
     serveFile(context, request, reply),
   );
   app.get(
@@ -93,7 +93,8 @@ function ownRoutes(app, context) {
 
 async function uploadRoutes(app, context) {
   await acceptUploads(app);
-  const upload = (reply) => forDriver(reply, { limit: { max: 300, window: HOUR } });
+  const upload = (reply, form = {}) =>
+    forDriver(reply, { upload: form, limit: { max: 300, window: HOUR } });
 
   app.post('/driver/photo', upload(ownDriverReply), async (request) => {
     const { file } = await readUpload(request);
@@ -103,8 +104,9 @@ async function uploadRoutes(app, context) {
     const { file } = await readUpload(request);
     return addVehiclePhoto(context, request.user.id, request.params.id, file);
   });
-  app.post('/driver/documents', upload(documentReply), async (request) => {
-    const { file, fields } = await readUpload(request, { fields: documentFields, pdf: true });
+  const documentForm = { fields: documentFields, pdf: true };
+  app.post('/driver/documents', upload(documentReply, documentForm), async (request) => {
+    const { file, fields } = await readUpload(request);
     return addDocument(context, request.user.id, fields, file);
   });
 }

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { formatPrice, id, MINUTE, PAYPAL_CANCEL_PATH, PAYPAL_RETURN_PATH } from '#core';
 import { describeError, notFound } from '../platform/errors.js';
 import { ANYONE, route } from '../platform/http.js';
@@ -5,6 +6,8 @@ import { finishOrder } from './finishOrder.js';
 import { sendPage } from './page.js';
 import { reportOutage } from './refusals.js';
 
+/** PayPal adds the order's id as `token`. */
+const pageAddress = z.object({ token: id.optional().catch(undefined) });
 const brand = 'Private Driver';
 const GO_BACK = 'You can close this page and go back to the app.';
 
@@ -32,9 +35,13 @@ export function registerReturnPages(app, context) {
   };
 
   for (const path of [PAYPAL_RETURN_PATH, PAYPAL_CANCEL_PATH]) {
-    const options = route({ roles: ANYONE, limit: { max: 120, window: MINUTE } });
-    app.get(path, { ...options, errorHandler }, async ({ query }, reply) => {
-      const token = id.safeParse(query.token).data;
+    const options = route({
+      roles: ANYONE,
+      query: pageAddress,
+      produces: ['text/html'],
+      limit: { max: 120, window: MINUTE },
+    });
+    app.get(path, { ...options, errorHandler }, async ({ query: { token } }, reply) => {
       if (!token) throw notFound('payment');
       const cancelled = path === PAYPAL_CANCEL_PATH;
       const payment = await finishOrder(context, null, token, { cancelled }).catch(

@@ -8,21 +8,22 @@ import { scaled } from './limits.js';
 /** Values for a route's `roles`, besides a list of roles. SIGNED_IN admits a user with no role. */
 export const ANYONE = 'anyone';
 export const SIGNED_IN = 'signed-in';
-const EVERY_ROLE = ['passenger', 'driver', 'admin'];
+export const EVERY_ROLE = ['passenger', 'driver', 'admin'];
 
 /**
  * A route's options. `body` and `query` are parsed by their contracts. `reply` is the contract of
  * its JSON reply; with none, a handler that returns nothing answers 204. `limit` is
- * `{max, window}` for each user, or for each address on an open route.
+ * `{max, window}` for each user, or for each address on an open route. `upload` describes
+ * a form for `readUpload`, and `produces` lists the types of a reply that has no contract.
  */
-export function route({ roles, body, query, reply, limit }) {
+export function route({ roles, body, query, reply, limit, upload, produces }) {
   return {
     schema: {
       ...(body && { body }),
       ...(query && { querystring: query }),
       ...(reply && { response: { 200: reply } }),
     },
-    config: { roles, limit },
+    config: { roles, limit, upload, produces },
   };
 }
 

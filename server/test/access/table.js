@@ -44,6 +44,7 @@ export const ACCESS = [
   ['GET /app/*', ANYONE],
   ['GET /health', ANYONE],
   ['GET /info', ANYONE],
+  ['GET /openapi.json', ANYONE],
   [
     'POST /auth/signup',
     ANYONE,

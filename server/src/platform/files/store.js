@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { notFound } from '../errors.js';
 
 const EXTENSIONS = { 'image/jpeg': 'jpg', 'application/pdf': 'pdf' };
+export const STORED_TYPES = Object.keys(EXTENSIONS);
 
 /** The path at which a stored file is served, or null for no file. */
 export const fileUrl = (id) => (id ? `/files/${id}` : null);

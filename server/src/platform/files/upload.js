@@ -43,10 +43,11 @@ function inTurn(work) {
 }
 
 /**
- * A form's `{file, fields}`: its `file` ready to store, and the rest as the contract `fields`
- * reads them. With `pdf`, the file may be a PDF as well as a picture.
+ * A form's `{file, fields}`: its `file` ready to store, and the rest as the contract in the
+ * route's `upload.fields` reads them. With `upload.pdf`, the file may be a PDF as well as a picture.
  */
-export async function readUpload(request, { fields: contract, pdf } = {}) {
+export async function readUpload(request) {
+  const { fields: contract, pdf } = request.routeOptions.config.upload;
   if (!request.isMultipart()) {
     throw new ApiError(415, 'wrong_type', 'Send the file as multipart/form-data');
   }
