@@ -43,9 +43,9 @@ export function openingState(audience, inviteCode) {
   lastAudience = audience;
   if (!ROLES.includes(audience)) return undefined;
 
-  const invitation = before && inviteCode && `app/invite/${encodeURIComponent(inviteCode)}`;
+  const invitation = before && inviteCode && `/app/invite/${encodeURIComponent(inviteCode)}`;
   const isNewDriver = audience === 'driver' && before === 'newcomer';
-  const path = isNewDriver ? 'app/profile' : (keptLink ?? invitation);
+  const path = isNewDriver ? '/app/profile' : (keptLink ?? invitation);
   keptLink = null;
   return path ? stateFor(audience, path) : undefined;
 }

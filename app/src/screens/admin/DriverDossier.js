@@ -19,7 +19,14 @@ function Identity({ driver }) {
   return (
     <View className="gap-3">
       <View className="flex-row items-center gap-4">
-        {photoUrl && <AvatarButton driver={driver} icon="expand" label="Enlarge the photo" onPress={() => setEnlarged(true)} />}
+        {photoUrl && (
+          <AvatarButton
+            driver={driver}
+            icon="expand"
+            label="Enlarge the photo"
+            onPress={() => setEnlarged(true)}
+          />
+        )}
         <View className="flex-1 items-start gap-1.5">
           <Text variant="heading" className="max-w-full">
             {displayName}

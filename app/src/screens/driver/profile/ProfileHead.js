@@ -13,7 +13,12 @@ export function ProfileHead({ driver }) {
 
   return (
     <View className="flex-row items-center gap-4">
-      <AvatarButton driver={driver} icon="camera" label={driver.photoUrl ? 'Change your photo' : 'Add your photo'} onPress={() => setChoosing(true)} />
+      <AvatarButton
+        driver={driver}
+        icon="camera"
+        label={driver.photoUrl ? 'Change your photo' : 'Add your photo'}
+        onPress={() => setChoosing(true)}
+      />
       <View className="flex-1 gap-1.5">
         <Text variant="heading">{driver.displayName}</Text>
         <View className="flex-row flex-wrap items-center gap-2">
