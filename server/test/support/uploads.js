@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { writePaperPdf } from '../../src/demo/pictures/papers.js';
 
@@ -5,7 +6,8 @@ import { writePaperPdf } from '../../src/demo/pictures/papers.js';
 export const picture = (width = 64, height = 48, background = '#c9a84c') =>
   sharp({ create: { width, height, channels: 3, background } });
 
-export const JPEG = await picture().jpeg().toBuffer();
+// Read from a file, since jest cannot load a module that awaits at its top level.
+export const JPEG = readFileSync(new URL('plain.jpg', import.meta.url));
 export const PDF = writePaperPdf('Test document');
 
 /** A multipart form. Fields that are null or undefined are left out. */
