@@ -129,6 +129,14 @@ test('simulated drivers hold back while the played driver could confirm', async 
   await detailWhen(passenger, contested, ({ status }) => status === 'booked');
 });
 
+test('a simulated driver who is suspended and restored goes back to work', async () => {
+  const [passenger, admin] = [await createPassenger(server), await signInAs(ADMINISTRATOR)];
+  const [{ id }] = (await admin.get('/admin/users?q=samir')).items;
+  await admin.post(`/admin/users/${id}/suspend`, { reason: 'Trying it out' });
+  await admin.post(`/admin/users/${id}/restore`);
+  await detailWhen(passenger, await sendRequest(passenger), (found) => quoteOf(found, 'Samir'));
+});
+
 test('starting again keeps the data and tops up what was used; a real server refuses it', async () => {
   const pendingDrivers = async (admin) =>
     (await admin.get('/admin/drivers')).items.filter(({ status }) => status === 'pending');
