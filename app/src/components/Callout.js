@@ -13,11 +13,12 @@ const ICONS = {
 };
 
 /** A tinted message. Its children, such as a button, go under the text. */
-export function Callout({ tone = 'info', icon = ICONS[tone], title, message, children }) {
+export function Callout({ tone = 'info', icon = ICONS[tone], title, message, children, ...props }) {
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       className={classes('gap-3 rounded-field p-3.5', TINTS[tone])}
+      {...props}
     >
       <View className="flex-row gap-2.5">
         <Icon name={icon} tone={tone} />

@@ -1,7 +1,7 @@
 import { formatDay } from '@private-driver/core/time';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
-import { useState } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 import { colors } from '../styles/tokens';
 import { classes } from '../utils/classes';
@@ -13,7 +13,7 @@ import { Text } from './Text';
 
 // A picker only chooses what a calendar or a clock reads, so it stays in the device's zone and the
 // caller says which zone that reading is in. Given a `timeZoneName`, Android would still draw its
-// first and last day in the device's zone, and both would silently move a skipped hour.
+// first and last day in the device's zone, and a skipped hour would be moved unasked.
 const MODES = {
   date: {
     icon: 'calendar-outline',
@@ -33,7 +33,7 @@ const MODES = {
   },
 };
 
-export function PickerInput({ mode, label, value, onChange, min, max, className }) {
+export function PickerInput({ mode, label, value, onChange, min, max, className, ref }) {
   const { icon, display, pattern, toDate, show, start } = MODES[mode];
   const [turning, setTurning] = useState(null);
   const options = {
@@ -55,6 +55,9 @@ export function PickerInput({ mode, label, value, onChange, min, max, className 
       onValueChange: (_event, date) => choose(date),
     });
   }
+
+  // Android has no dialog for date and time together, so there one leads on to the other.
+  useImperativeHandle(ref, () => ({ followOn: () => Platform.OS === 'android' && open() }));
 
   return (
     <>

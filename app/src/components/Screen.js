@@ -12,7 +12,16 @@ import { TopBar } from './TopBar';
  * and a `footer` that stays above the keyboard. A screen that brings its own list or `Body` turns
  * `scroll` off.
  */
-export function Screen({ title, subtitle, actions, footer, scroll = true, wide, children }) {
+export function Screen({
+  title,
+  subtitle,
+  actions,
+  footer,
+  scroll = true,
+  wide,
+  className,
+  children,
+}) {
   const insets = useSafeAreaInsets();
   const bannerHeight = useBannerHeight();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
@@ -20,7 +29,11 @@ export function Screen({ title, subtitle, actions, footer, scroll = true, wide, 
   return (
     <KeyboardSpace top={bannerHeight}>
       <View
-        className={classes('w-full flex-1 self-center', wide ? 'max-w-5xl' : 'max-w-column')}
+        className={classes(
+          'w-full flex-1 self-center',
+          wide ? 'max-w-5xl' : 'max-w-column',
+          className,
+        )}
         style={{ paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }}
       >
         {title !== undefined && (

@@ -11,7 +11,7 @@ const blank = {
   offeredCopy: null,
   /** The first Send that may have arrived unanswered. Its `clientKey` serves every later one. */
   tried: null,
-  /** Why the time was refused at Send. */
+  /** Why the time was refused on leaving a step. */
   timeRefusal: null,
 };
 
@@ -58,8 +58,11 @@ export const draft = createSlice({
     sendTried(state, { payload }) {
       state.tried ??= payload;
     },
-    sendRefused(state, { payload: timeRefusal = null }) {
-      Object.assign(state, { tried: null, timeRefusal });
+    keySpent(state) {
+      state.tried = null;
+    },
+    timeRefused(state, { payload }) {
+      state.timeRefusal = payload;
     },
     draftSent(state) {
       const { type, from, to } = state.trip;
@@ -79,7 +82,8 @@ export const {
   copyOffered,
   draftReplaced,
   sendTried,
-  sendRefused,
+  keySpent,
+  timeRefused,
   draftSent,
 } = draft.actions;
 

@@ -1,6 +1,7 @@
 // Stand-ins for the native modules that every screen touches.
 import 'react-native-gesture-handler/jestSetup';
 import axios from 'axios';
+import { dialogs, nativeDialog } from './pickerDialogs';
 
 axios.defaults.httpAgent = global.world.line.agent;
 jest.mock('socket.io-client', () => ({ io: global.world.line.io }));
@@ -42,3 +43,10 @@ jest.mock('expo-crypto', () => ({
 jest.mock('expo-linking', () => ({ createURL: (path) => `privatedriver:/${path}` }));
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
+const PICKER_SPECS = '@react-native-community/datetimepicker/src/specs';
+jest.doMock(`${PICKER_SPECS}/DateTimePickerNativeComponent`, () => 'RNDateTimePicker');
+for (const name of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  jest.doMock(`${PICKER_SPECS}/NativeModule${name}Picker`, () => nativeDialog);
+}
+afterEach(() => void dialogs.splice(0));

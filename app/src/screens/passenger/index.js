@@ -1,3 +1,4 @@
 export * from '../account';
-export * from './lists';
 export * from '../invited';
+export * from './lists';
+export * from './request';

@@ -1,0 +1,81 @@
+import { tripDetailsBody } from '@private-driver/core/contracts';
+import { tripTitle } from '@private-driver/core/trip';
+import { useEffect, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { Button } from '../../../components/Button';
+import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { useDraft } from '../../../hooks/useDraft';
+import { useNow } from '../../../hooks/useNow';
+import { useOpenStep } from '../../../hooks/useOpenStep';
+import { useFormValues, useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useStepGuard } from '../../../hooks/useStepGuard';
+import { timeRefused, tripEdited } from '../../../store/draft';
+import { readDeparture, stepNeeded } from '../../../utils/readDraft';
+import { DepartureFields } from './DepartureFields';
+import { PartyFields } from './PartyFields';
+import { StepProgress } from './StepProgress';
+
+function DetailsForm({ draft }) {
+  const dispatch = useDispatch();
+  const openStep = useOpenStep();
+  const now = useNow();
+  const [defaultValues] = useState(draft.trip.details);
+  const [insisting, setInsisting] = useState(false);
+  const { trip, route } = draft;
+
+  const form = useSchemaForm({
+    schema: tripDetailsBody,
+    defaultValues,
+    onSubmit() {
+      const { problem, incomplete } = readDeparture(trip, Date.now());
+      if (problem && !incomplete) dispatch(timeRefused(problem));
+      if (!problem && !draft.timeRefusal) openStep('RecipientsStep');
+    },
+  });
+  const details = useFormValues(form);
+  useEffect(() => {
+    if (details !== defaultValues) dispatch(tripEdited({ details }));
+  }, [details, defaultValues, dispatch]);
+
+  // The field at fault may have scrolled out of sight.
+  const isHeldUp = insisting && route && stepNeeded(draft, route, now) === 'DetailsStep';
+
+  return (
+    <Screen
+      title="Trip details"
+      subtitle={route && !route.missing && tripTitle(route.summary)}
+      footer={
+        <>
+          {isHeldUp && (
+            <Text variant="small" role="status" className="text-center">
+              Check the fields marked in red
+            </Text>
+          )}
+          <Button
+            label="Next"
+            onPress={() => {
+              setInsisting(true);
+              form.submit();
+            }}
+          />
+        </>
+      }
+    >
+      <StepProgress step="DetailsStep" />
+      <DepartureFields
+        draft={draft}
+        departure={readDeparture(trip, now)}
+        now={now}
+        insisting={insisting}
+      />
+      <PartyFields form={form} />
+    </Screen>
+  );
+}
+
+export function DetailsStepScreen() {
+  const draft = useDraft();
+  useStepGuard('DetailsStep', draft);
+  return <DetailsForm key={draft.serial} draft={draft} />;
+}

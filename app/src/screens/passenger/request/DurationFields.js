@@ -1,0 +1,25 @@
+import { MAX_HOURS, MIN_HOURS } from '@private-driver/core/trip';
+import { View } from 'react-native';
+import { Pills } from '../../../components/Pills';
+import { Stepper } from '../../../components/Stepper';
+
+const PRESETS = [2, 3, 4, 8, 12].map((hours) => ({ value: hours, label: `${hours} h` }));
+
+export function DurationFields({ value, onChange, error }) {
+  return (
+    <View className="gap-1 rounded-field border border-edge px-3 pb-1 pt-2.5">
+      <Stepper
+        label="Hours"
+        hint={`${MIN_HOURS} to ${MAX_HOURS}`}
+        icon="time"
+        min={MIN_HOURS}
+        max={MAX_HOURS}
+        step={0.5}
+        value={value}
+        onChange={onChange}
+        error={error}
+      />
+      <Pills label="Common durations" options={PRESETS} value={value} onChange={onChange} />
+    </View>
+  );
+}

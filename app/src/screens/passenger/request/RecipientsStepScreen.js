@@ -1,0 +1,129 @@
+import { formatItalianTime } from '@private-driver/core/time';
+import { counted, partySummary, tripTitle } from '@private-driver/core/trip';
+import { View } from 'react-native';
+import { Button, IconButton } from '../../../components/Button';
+import { Callout, Failure } from '../../../components/Callout';
+import { Card } from '../../../components/Card';
+import { Dialog } from '../../../components/Dialog';
+import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { Waiting } from '../../../components/States';
+import { Text } from '../../../components/Text';
+import { TripFacts, TripRoute } from '../../../components/TripSummary';
+import { useDraft } from '../../../hooks/useDraft';
+import { useNow } from '../../../hooks/useNow';
+import { useOpenStep } from '../../../hooks/useOpenStep';
+import { useRecipients } from '../../../hooks/useRecipients';
+import { useSendDraft } from '../../../hooks/useSendDraft';
+import { useStepGuard } from '../../../hooks/useStepGuard';
+import { readDeparture } from '../../../utils/readDraft';
+import { RecipientModes } from './RecipientModes';
+import { StepProgress } from './StepProgress';
+
+const TITLE = 'Choose drivers';
+
+function SummaryPart({ label, step, children }) {
+  const openStep = useOpenStep();
+  return (
+    <View className="flex-row gap-2">
+      <View className="flex-1">{children}</View>
+      <IconButton
+        icon="create-outline"
+        tone="accent"
+        label={label}
+        className="-mr-2 -mt-2.5"
+        onPress={() => openStep(step)}
+      />
+    </View>
+  );
+}
+
+function EarlierVersionDialog({ sender: { earlier, replaceEarlier, keepEarlier, dismiss } }) {
+  const when = formatItalianTime(earlier.departAt);
+  return (
+    <Dialog
+      title="An earlier version was sent"
+      message={`It reached the drivers before you made changes: ${tripTitle(earlier)}, ${when}, ${partySummary(earlier)}.`}
+      onClose={dismiss}
+      actions={
+        <>
+          <Button
+            label={earlier.status === 'open' ? 'Cancel it and send this one' : 'Send this one too'}
+            onPress={replaceEarlier}
+          />
+          <Button compact variant="quiet" label="Keep only the earlier one" onPress={keepEarlier} />
+        </>
+      }
+    />
+  );
+}
+
+function Recipients({ draft, summary }) {
+  const recipients = useRecipients(draft);
+  const mode = recipients.modes[recipients.target];
+  const sender = useSendDraft(mode.recipients);
+  const { drivers, fitting } = mode.reach ?? {};
+
+  return (
+    <Screen
+      title={TITLE}
+      subtitle={tripTitle(summary)}
+      footer={
+        <>
+          <Failure error={sender.error} />
+          {mode.reach && (
+            <Text variant="small" role="status" className="text-center">
+              {drivers
+                ? `${counted(drivers, 'driver')} will receive it`
+                : 'No driver would receive it'}
+            </Text>
+          )}
+          <Button
+            label="Send"
+            icon="paper-plane"
+            busy={sender.sending}
+            disabled={drivers === 0 || !mode.recipients}
+            onPress={sender.send}
+          />
+        </>
+      }
+    >
+      <StepProgress step="RecipientsStep" />
+      <RecipientModes draft={draft} recipients={recipients} />
+      {drivers > 0 && fitting === 0 && (
+        <Callout
+          tone="accent"
+          message={`None of these drivers has one vehicle with room for ${partySummary(summary)}. They can still quote.`}
+        />
+      )}
+      <Section title="Your request">
+        <Card>
+          <SummaryPart label="Change the route" step="RouteStep">
+            <TripRoute trip={summary} />
+          </SummaryPart>
+          <View className="h-px bg-hairline" />
+          <SummaryPart label="Change the details" step="DetailsStep">
+            <TripFacts trip={summary} />
+          </SummaryPart>
+        </Card>
+      </Section>
+      {sender.earlier && <EarlierVersionDialog sender={sender} />}
+    </Screen>
+  );
+}
+
+export function RecipientsStepScreen() {
+  const draft = useDraft();
+  const { departAt } = readDeparture(draft.trip, useNow());
+  useStepGuard('RecipientsStep', draft);
+
+  if (!draft.route || draft.route.missing || !departAt) {
+    return (
+      <Screen title={TITLE}>
+        <Waiting />
+      </Screen>
+    );
+  }
+  const summary = { ...draft.route.summary, ...draft.trip.details, departAt };
+  return <Recipients draft={draft} summary={summary} />;
+}

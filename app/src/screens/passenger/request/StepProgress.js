@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+import { Text } from '../../../components/Text';
+import { STEPS } from '../../../hooks/useOpenStep';
+import { classes } from '../../../utils/classes';
+
+export function StepProgress({ step }) {
+  const current = STEPS.indexOf(step);
+  return (
+    <View className="flex-row items-center gap-1">
+      {STEPS.map((name, index) => (
+        <View
+          key={name}
+          className={classes('h-1 w-7 rounded-full', index <= current ? 'bg-accent' : 'bg-edge')}
+        />
+      ))}
+      <Text variant="label" className="flex-1 text-right">
+        Step {current + 1} of {STEPS.length}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export { DetailsStepScreen } from './DetailsStepScreen';
+export { RecipientsStepScreen } from './RecipientsStepScreen';
+export { RouteStepScreen } from './RouteStepScreen';
