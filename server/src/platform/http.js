@@ -94,8 +94,12 @@ export async function guardRoutes(app, { settings, authenticate }) {
     }
     const { handler } = options;
     if (options.schema && !options.schema.response) {
-      options.handler = async (request, reply) =>
-        (await handler(request, reply)) ?? reply.code(204).send();
+      options.handler = async (request, reply) => {
+        const payload = await handler(request, reply);
+        // A handler that sent a file or a page itself also resolves to nothing.
+        if (payload === undefined && (reply.sent || reply.raw.headersSent)) return reply;
+        return payload ?? reply.code(204).send();
+      };
     }
   });
   await app.register(rateLimit, {
