@@ -3,6 +3,7 @@ export const LIMITS = {
   passengers: 50,
   luggage: 50,
   childSeats: 10,
+  waitingMinutes: 240,
   note: 500,
   streetLine: 200,
   name: 100,

@@ -37,26 +37,26 @@ export function usePagedItems({ currentData }) {
   return useMemo(() => currentData?.pages.flatMap((page) => page.items), [currentData]);
 }
 
-/** The same for a list route: it loads the next page at its end, or on a tap when that failed. */
-export function PagedList({ query, ...props }) {
+/** What loads a list route's next page: the end of the list, or a tap when that failed. */
+export function pagingProps(query, label = 'Show more') {
   const { hasNextPage, isFetching, isFetchingNextPage, isError, fetchNextPage } = query;
+  return {
+    onEndReached: () => hasNextPage && !isFetching && !isError && fetchNextPage(),
+    footer: hasNextPage ? (
+      <Button
+        compact
+        variant="quiet"
+        label={label}
+        busy={isFetchingNextPage}
+        onPress={fetchNextPage}
+      />
+    ) : null,
+  };
+}
+
+/** A `QueryList` for a list route. */
+export function PagedList({ query, ...props }) {
   return (
-    <QueryList
-      query={query}
-      items={usePagedItems(query)}
-      onEndReached={() => hasNextPage && !isFetching && !isError && fetchNextPage()}
-      footer={
-        hasNextPage ? (
-          <Button
-            compact
-            variant="quiet"
-            label="Show more"
-            busy={isFetchingNextPage}
-            onPress={fetchNextPage}
-          />
-        ) : null
-      }
-      {...props}
-    />
+    <QueryList query={query} items={usePagedItems(query)} {...pagingProps(query)} {...props} />
   );
 }

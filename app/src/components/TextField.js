@@ -23,7 +23,8 @@ export function FieldNote({ error, hint }) {
 
 /**
  * A labelled input. `limit` shows a counter and, unlike `maxLength`, never cuts what is pasted.
- * With `labelHidden` only screen readers get the label.
+ * With `labelHidden` only screen readers get the label. A multiline field that `grows` starts as
+ * one line.
  */
 export function TextField({
   label,
@@ -31,6 +32,7 @@ export function TextField({
   error,
   hint,
   limit,
+  grows = false,
   icon,
   trailing,
   onFocus,
@@ -56,7 +58,8 @@ export function TextField({
           aria-invalid={Boolean(error)}
           className={classes(
             'min-w-0 flex-1 py-3 text-strong text-ink web:outline-none',
-            props.multiline ? 'min-h-24' : 'min-h-12',
+            props.multiline && !grows ? 'min-h-24' : 'min-h-12',
+            grows && 'max-h-32 web:[field-sizing:content]',
           )}
           textAlignVertical={props.multiline ? 'top' : 'center'}
           placeholderTextColor={colors.hint}

@@ -9,6 +9,7 @@ import { selectOnline, selectReady } from '../store/device';
 import { selectSession, selectUser } from '../store/session';
 import { colors } from '../styles/tokens';
 import { linkingFor, openingState } from './links';
+import { NoticeBanner } from './NoticeBanner';
 import { PasswordOffer } from './PasswordOffer';
 import { AUDIENCES, audienceOf } from './routes';
 import { TabsNavigator } from './TabsNavigator';
@@ -38,7 +39,7 @@ export function RootNavigator() {
 }
 
 function AudienceNavigator({ audience }) {
-  const { load, tabs, stack } = AUDIENCES[audience];
+  const { load, tabs, stack, hasNotices } = AUDIENCES[audience];
   const online = useSelector(selectOnline);
   const { inviteCode } = useSelector(selectSession);
   const linking = useMemo(() => linkingFor(audience), [audience]);
@@ -83,6 +84,7 @@ function AudienceNavigator({ audience }) {
         ))}
       </Stack.Navigator>
       {tabs && <PasswordOffer />}
+      {hasNotices && <NoticeBanner />}
     </NavigationContainer>
   );
 }

@@ -29,6 +29,7 @@ export const AUDIENCES = {
   },
   passenger: {
     load: () => import('../screens/passenger'),
+    hasNotices: true,
     tabs: [
       { name: 'Home', screen: 'HomeScreen', path: '', icon: 'home' },
       {
@@ -57,6 +58,7 @@ export const AUDIENCES = {
   },
   driver: {
     load: () => import('../screens/driver'),
+    hasNotices: true,
     tabs: [
       {
         name: 'Offers',

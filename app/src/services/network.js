@@ -16,9 +16,12 @@ export const watchOnline = (report) =>
     report(isConnected !== false && isInternetReachable !== false),
   );
 
-export function watchForeground(report) {
-  const subscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') report();
-  });
+export const isForeground = () => AppState.currentState !== 'background';
+
+export function watchAppState(report) {
+  const subscription = AppState.addEventListener('change', report);
   return () => subscription.remove();
 }
+
+/** Reports each return to the foreground. */
+export const watchForeground = (report) => watchAppState((state) => state === 'active' && report());

@@ -5,19 +5,24 @@ import { api } from './api';
 import { keepLatestReplies } from './cache';
 import { device, restored } from './device';
 import { draft } from './draft';
+import { inclusions } from './inclusions';
 import { followConnection, followServer } from './live';
+import { deliverOutbox, outbox } from './outbox';
 import { persist } from './persistence';
 import { selectToken, selectUser, session, signedOut } from './session';
 
 /** These survive closing the app, and are emptied on signing out. */
 const REMEMBERED = [
   draft,
+  outbox,
+  inclusions,
   session, //
 ];
 
 /** Each runs as `(store, token)` while a user is signed in, and returns its stop functions. */
 const WHILE_SIGNED_IN = [
   followServer, //
+  deliverOutbox,
 ];
 
 const slices = combineSlices(api, device, ...REMEMBERED);

@@ -2,7 +2,9 @@ import { watchForeground, watchOnline } from '../services/network';
 import { onServerEvent, stayConnected } from '../services/realtime';
 import { accountApi } from './accountApi';
 import { api, TAGS, tripTags } from './api';
+import { addMessage } from './chatApi';
 import { linkChanged } from './device';
+import { selectUser } from './session';
 import { tripsApi } from './tripsApi';
 
 const refresh = api.util.invalidateTags;
@@ -32,14 +34,20 @@ const addOffer = (offer) => (dispatch, getState) => {
   );
 };
 
-// Apart from a new request, an event only marks data as stale, so an old one can do no harm.
+// Apart from a new request or message, an event only marks data as stale, so an old one can do no harm.
 const refreshTrip = ({ requestId }) => refresh(tripTags(requestId));
+
+const receiveMessage = (message) => (dispatch, getState) => {
+  dispatch(addMessage(message));
+  if (message.senderId !== selectUser(getState()).id) dispatch(refreshTrip(message));
+};
+
 const ACTIONS = {
   'offer:new': addOffer,
   'quote:new': refreshTrip,
   'quote:update': refreshTrip,
   'request:update': refreshTrip,
-  'message:new': refreshTrip,
+  'message:new': receiveMessage,
   'driver:update': () => refresh(['OwnDriver']),
   connect: () => refresh(TAGS),
 };

@@ -1,4 +1,4 @@
-import { api, pagedList, tripTags } from './api';
+import { api, dispatchReply, pagedList, tripTags } from './api';
 
 // A refusal means that the trip has moved on, so it is read again after failures too.
 const refreshesTrip = (_reply, error, { requestId }) =>
@@ -14,6 +14,19 @@ const quoteMove = (build, move, repeatable = false) =>
       repeatable,
     }),
     invalidatesTags: refreshesTrip,
+  });
+
+/** The first reading of an offer marks it as seen, which the lists and the badge must follow. */
+function refreshUnreadMarks(id, lifecycle) {
+  if (lifecycle.getCacheEntry().data) return;
+  dispatchReply(() => api.util.invalidateTags(['Activity', 'TripList']))(id, lifecycle);
+}
+
+/** The editor shows the quote as sent at once, so Send cannot be pressed a second time. */
+const showSavedQuote = (quote) =>
+  api.util.updateQueryData('offer', quote.requestId, (offer) => {
+    if (offer.quote?.version >= quote.version) return;
+    Object.assign(offer, { quote, stage: 'quoted' });
   });
 
 export const tripsApi = api.injectEndpoints({
@@ -46,6 +59,7 @@ export const tripsApi = api.injectEndpoints({
     offer: build.query({
       query: (id) => `/offers/${encodeURIComponent(id)}`,
       providesTags: (_reply, _error, id) => [{ type: 'Trip', id }],
+      onQueryStarted: refreshUnreadMarks,
     }),
     saveQuote: build.mutation({
       query: ({ requestId, ...data }) => ({
@@ -54,6 +68,7 @@ export const tripsApi = api.injectEndpoints({
         data,
       }),
       invalidatesTags: refreshesTrip,
+      onQueryStarted: dispatchReply(showSavedQuote),
     }),
     withdrawQuote: quoteMove(build, 'withdraw'),
     declineQuote: quoteMove(build, 'decline'),

@@ -50,3 +50,29 @@ for (const name of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
   jest.doMock(`${PICKER_SPECS}/NativeModule${name}Picker`, () => nativeDialog);
 }
 afterEach(() => void dialogs.splice(0));
+
+// `tray` holds what the system would list, and `tapNotification` opens one of them.
+jest.mock('expo-notifications', () => {
+  const tray = [];
+  const listeners = new Set();
+  let lastResponse = null;
+  return {
+    tray,
+    tapNotification(content) {
+      lastResponse = { notification: { request: { content } } };
+      listeners.forEach((listener) => listener(lastResponse));
+    },
+    AndroidImportance: {},
+    setNotificationHandler() {},
+    async setNotificationChannelAsync() {},
+    async requestPermissionsAsync() {},
+    scheduleNotificationAsync: async ({ content }) => tray.push(content),
+    dismissAllNotificationsAsync: async () => tray.splice(0),
+    getLastNotificationResponse: () => lastResponse,
+    clearLastNotificationResponse: () => (lastResponse = null),
+    addNotificationResponseReceivedListener(listener) {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    },
+  };
+});

@@ -18,7 +18,7 @@ export const quoteBody = z.object({
   vehicleId: id,
   message: orElse(text(LIMITS.quoteMessage), ''),
   tollsIncluded: orElse(z.boolean('Say whether tolls are included'), false),
-  waitingMinutes: orElse(wholeNumber(0, 240), 0),
+  waitingMinutes: orElse(wholeNumber(0, LIMITS.waitingMinutes), 0),
   childSeats: orElse(wholeNumber(0, LIMITS.childSeats), 0),
   kmIncluded: orElse(wholeNumber(1, 5000), null),
 });

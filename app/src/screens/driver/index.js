@@ -2,3 +2,4 @@ export * from '../account';
 export * from './offers';
 export * from '../invited';
 export * from './profile';
+export * from '../chat';

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../components/Button';
+import { useBannerHeight } from '../components/ConnectionFrame';
+import { Icon } from '../components/Icon';
+import { Tappable } from '../components/Tappable';
+import { Text } from '../components/Text';
+import { useNotice } from '../hooks/useNotice';
+import { classes } from '../utils/classes';
+
+function Banner({ notice, open, dismiss }) {
+  const navigation = useNavigation();
+  const top = useSafeAreaInsets().top + useBannerHeight();
+  const hasBackButton = useSyncExternalStore(
+    (changed) => navigation.addListener('state', changed),
+    () => navigation.getRootState().index > 0,
+  );
+
+  return (
+    <View
+      className={classes(
+        'absolute w-full max-w-column self-center pr-2 pt-1',
+        hasBackButton ? 'pl-14' : 'pl-2',
+      )}
+      style={{ top, pointerEvents: 'box-none' }}
+    >
+      <View
+        role="alert"
+        className="flex-row items-center rounded-field border border-accent bg-control"
+      >
+        <Tappable className="flex-1 flex-row items-center gap-2.5 py-1.5 pl-3" onPress={open}>
+          <Icon name={notice.icon} tone="accent" />
+          <View className="flex-1">
+            <Text numberOfLines={1}>{notice.title}</Text>
+            <Text variant="small" numberOfLines={1}>
+              {notice.body}
+            </Text>
+          </View>
+        </Tappable>
+        <IconButton icon="close" label="Dismiss" tone="muted" onPress={dismiss} />
+      </View>
+    </View>
+  );
+}
+
+/** The latest notice, over the title of the top bar and clear of its way back. */
+export function NoticeBanner() {
+  const latest = useNotice();
+  return latest.notice && <Banner {...latest} />;
+}

@@ -1,0 +1,53 @@
+import { formatDay, italianClock } from '@private-driver/core/time';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { messageRemoved } from '../../store/outbox';
+import { classes } from '../../utils/classes';
+
+function markOf({ own, sentAt, refusal }) {
+  if (refusal) return { icon: 'alert-circle', tone: 'danger', label: `Not sent. ${refusal}` };
+  if (!sentAt) return { icon: 'time-outline', tone: 'accent', label: 'Pending' };
+  return { icon: own && 'checkmark', tone: 'muted', label: italianClock(sentAt).time };
+}
+
+export const Bubble = memo(function Bubble({ clientKey, text, day, ...message }) {
+  const dispatch = useDispatch();
+  const { own, refusal } = message;
+  const { icon, tone, label } = markOf(message);
+
+  return (
+    <View className={classes('gap-1 py-1', own ? 'items-end' : 'items-start')}>
+      {Boolean(day) && (
+        <Text variant="small" className="self-center py-2">
+          {formatDay(day, 'EEEE d MMMM')} · Italy time
+        </Text>
+      )}
+      <View
+        className={classes(
+          'max-w-[85%] rounded-field px-3.5 py-2.5',
+          own ? 'rounded-br-tag bg-accent-tint' : 'rounded-bl-tag bg-control',
+        )}
+      >
+        <Text selectable>{text}</Text>
+      </View>
+      <View className="max-w-[85%] flex-row items-center gap-1 px-1">
+        {Boolean(icon) && <Icon name={icon} size={13} tone={tone} />}
+        <Text variant="small" tone={tone} className="shrink">
+          {label}
+        </Text>
+      </View>
+      {Boolean(refusal) && (
+        <Button
+          compact
+          variant="quiet"
+          label="Remove"
+          onPress={() => dispatch(messageRemoved(clientKey))}
+        />
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,60 @@
+import { BookingContacts } from '../../../components/BookingContacts';
+import { Callout } from '../../../components/Callout';
+import { Card } from '../../../components/Card';
+import { ContactButtons } from '../../../components/ContactButtons';
+import { PaymentSummary } from '../../../components/PaymentSummary';
+import { Body } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
+import { isStranded } from '../../../utils/offers';
+import { OfferTrip } from './OfferTrip';
+import { PaypalIdButton } from './PaypalIdButton';
+import { QuoteTerms } from './QuoteTerms';
+
+function standingOf(offer) {
+  if (isStranded(offer)) {
+    return {
+      tone: 'danger',
+      title: 'The passenger is no longer available',
+      message: 'Their account was suspended or deleted, so do not count on this booking.',
+    };
+  }
+  return offer.status === 'completed'
+    ? { tone: 'success', title: 'Trip completed' }
+    : { tone: 'success', title: 'Booked: the job is yours' };
+}
+
+export function BookedOffer({ offer, onChat }) {
+  const { passenger, quote, payment, guestName, guestPhone } = offer;
+  return (
+    <Body>
+      <Callout {...standingOf(offer)} />
+      <PaymentSummary role="driver" priceCents={quote.priceCents} payment={payment} />
+      {payment?.problem === 'payee' && <PaypalIdButton label="Check your PayPal ID" />}
+      <Card>
+        <Section title="Passenger">
+          <Text variant="strong">{passenger.displayName}</Text>
+          <BookingContacts
+            party="passenger"
+            phone={passenger.phone}
+            email={passenger.email}
+            unread={offer.unreadMessages}
+            onChat={onChat}
+          />
+        </Section>
+      </Card>
+      {Boolean(guestPhone) && (
+        <Card>
+          <Section title="Guest">
+            <Text variant="strong" selectable>
+              {[guestName, guestPhone].filter(Boolean).join(' · ')}
+            </Text>
+            <ContactButtons phone={guestPhone} />
+          </Section>
+        </Card>
+      )}
+      <OfferTrip offer={offer} />
+      <QuoteTerms quote={quote} />
+    </Body>
+  );
+}

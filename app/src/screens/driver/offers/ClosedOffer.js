@@ -1,0 +1,18 @@
+import { formatPrice } from '@private-driver/core/money';
+import { Callout } from '../../../components/Callout';
+import { Body } from '../../../components/Screen';
+import { OfferTrip } from './OfferTrip';
+
+export function ClosedOffer({ offer }) {
+  const { closedReason, quote } = offer;
+  return (
+    <Body>
+      <Callout
+        tone="muted"
+        title={closedReason}
+        message={quote && `Your quote was ${formatPrice(quote.priceCents)}.`}
+      />
+      <OfferTrip offer={offer} />
+    </Body>
+  );
+}

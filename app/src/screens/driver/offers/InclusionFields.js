@@ -1,0 +1,54 @@
+import { LIMITS } from '@private-driver/core/limits';
+import { counted } from '@private-driver/core/trip';
+import { ChoiceRow } from '../../../components/ChoiceRow';
+import { FormControl, FormField } from '../../../components/Form';
+import { Section } from '../../../components/Section';
+import { Stepper } from '../../../components/Stepper';
+
+export function InclusionFields({ form, offer }) {
+  return (
+    <Section title="Included in the price">
+      <FormControl form={form} name="tollsIncluded">
+        {({ value, onChange }) => (
+          <ChoiceRow
+            role="checkbox"
+            title="Tolls and parking"
+            chosen={value}
+            onPress={() => onChange(!value)}
+          />
+        )}
+      </FormControl>
+      <FormControl form={form} name="waitingMinutes">
+        {(field) => (
+          <Stepper
+            label="Free waiting"
+            hint="Minutes"
+            min={0}
+            max={LIMITS.waitingMinutes}
+            step={15}
+            {...field}
+          />
+        )}
+      </FormControl>
+      <FormControl form={form} name="childSeats">
+        {(field) => (
+          <Stepper
+            label="Child seats"
+            hint={offer.childSeats ? `${counted(offer.childSeats, 'seat')} needed` : 'None needed'}
+            min={0}
+            max={LIMITS.childSeats}
+            {...field}
+          />
+        )}
+      </FormControl>
+      {offer.type === 'time' && (
+        <FormField
+          form={form}
+          name="kmIncluded"
+          label="Kilometres included (optional)"
+          inputMode="numeric"
+        />
+      )}
+    </Section>
+  );
+}

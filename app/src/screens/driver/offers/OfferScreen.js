@@ -1,0 +1,69 @@
+import { View } from 'react-native';
+import { IconButton } from '../../../components/Button';
+import { StatusChip } from '../../../components/Chip';
+import { chatLabel } from '../../../components/ContactButtons';
+import { Screen } from '../../../components/Screen';
+import { Loaded } from '../../../components/States';
+import { useOwnDriverQuery } from '../../../store/ownDriverApi';
+import { useOfferQuery } from '../../../store/tripsApi';
+import { offerStatus } from '../../../utils/offers';
+import { AcceptedOffer } from './AcceptedOffer';
+import { BookedOffer } from './BookedOffer';
+import { ClosedOffer } from './ClosedOffer';
+import { QuoteEditor } from './QuoteEditor';
+
+const VIEWS = {
+  open: QuoteEditor,
+  quoted: QuoteEditor,
+  accepted: AcceptedOffer,
+  booked: BookedOffer,
+  closed: ClosedOffer,
+};
+const KINDS = { private: 'Private passenger', professional: 'Professional' };
+
+function Actions({ offer, onChat }) {
+  return (
+    <View className="flex-row items-center gap-1 pr-2">
+      <StatusChip status={offerStatus(offer)} />
+      {offer.quote && (
+        <IconButton
+          icon={offer.unreadMessages ? 'chatbubble-ellipses' : 'chatbubble-outline'}
+          tone={offer.unreadMessages ? 'accent' : 'ink'}
+          label={chatLabel(offer.unreadMessages)}
+          className="-mr-2"
+          onPress={onChat}
+        />
+      )}
+    </View>
+  );
+}
+
+export function OfferScreen({ navigation, route: { params } }) {
+  const { requestId } = params;
+  const query = useOfferQuery(requestId);
+  const ownDriver = useOwnDriverQuery();
+  const offer = query.currentData;
+  const Stage = VIEWS[offer?.stage];
+  const openChat = () => navigation.navigate('Chat', { requestId, driverId: offer.quote.driverId });
+
+  return (
+    <Screen
+      scroll={false}
+      title={offer?.passenger.displayName ?? 'Request'}
+      subtitle={KINDS[offer?.passenger.kind]}
+      actions={offer && offer.stage !== 'booked' && <Actions offer={offer} onChat={openChat} />}
+    >
+      <Loaded query={offer ? ownDriver : query}>
+        {(driver) => (
+          <Stage
+            // The editor starts afresh from each version that the server holds.
+            key={`${requestId} ${offer.quote?.version} ${offer.stage}`}
+            offer={offer}
+            driver={driver}
+            onChat={openChat}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import { inclusionsOf, vehicleName } from '@private-driver/core/terms';
+import { View } from 'react-native';
+import { Fact } from '../../../components/Fact';
+import { Section } from '../../../components/Section';
+
+/** What a quote that can no longer be edited promises. */
+export function QuoteTerms({ quote }) {
+  const { vehicle, message } = quote;
+  return (
+    <Section title="Your quote">
+      <View className="gap-1.5">
+        <Fact icon="car-sport-outline">{vehicleName(vehicle)}</Fact>
+        {inclusionsOf(quote).map((line) => (
+          <Fact key={line} icon="checkmark" tone="success">
+            {line}
+          </Fact>
+        ))}
+        {Boolean(message) && <Fact icon="chatbox-outline">{message}</Fact>}
+      </View>
+    </Section>
+  );
+}

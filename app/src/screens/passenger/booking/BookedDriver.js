@@ -1,0 +1,30 @@
+import { vehicleName } from '@private-driver/core/terms';
+import { View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Avatar } from '../../../components/Picture';
+import { Rating } from '../../../components/Rating';
+import { Tappable } from '../../../components/Tappable';
+import { Text } from '../../../components/Text';
+
+/** The booked driver and vehicle. With `onPress` the row leads to the profile. */
+export function BookedDriver({ quote: { driver, vehicle }, onPress }) {
+  const Row = onPress ? Tappable : View;
+  return (
+    <Row
+      className="flex-row items-center gap-3"
+      {...(onPress && { onPress, 'aria-label': `View profile of ${driver.displayName}` })}
+    >
+      <Avatar path={driver.photoUrl} name={driver.displayName} size={52} />
+      <View className="flex-1 items-start gap-0.5">
+        <Text variant="strong" className="max-w-full">
+          {driver.displayName}
+        </Text>
+        <Rating driver={driver} />
+        <Text variant="small" className="max-w-full">
+          {vehicleName(vehicle)}
+        </Text>
+      </View>
+      {onPress && <Icon name="chevron-forward" size={18} tone="hint" />}
+    </Row>
+  );
+}

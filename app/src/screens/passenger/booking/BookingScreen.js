@@ -1,0 +1,27 @@
+import { isBooking } from '@private-driver/core/lifecycle';
+import { tripTitle } from '@private-driver/core/trip';
+import { Screen } from '../../../components/Screen';
+import { EmptyState, Loaded } from '../../../components/States';
+import { useRequestQuery } from '../../../store/tripsApi';
+
+/** The frame of a screen about a booking. A link can lead here before there is one. */
+export function BookingScreen({ title, requestId, children }) {
+  const query = useRequestQuery(requestId);
+  return (
+    <Screen
+      scroll={false}
+      title={title}
+      subtitle={query.currentData && tripTitle(query.currentData)}
+    >
+      <Loaded query={query}>
+        {(request) =>
+          isBooking(request.status) ? (
+            children(request, query.refetch)
+          ) : (
+            <EmptyState icon="receipt-outline" title="This request is not booked" />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

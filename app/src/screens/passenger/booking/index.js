@@ -1,0 +1,3 @@
+export { BookingPanel } from './BookingPanel';
+export { PaymentScreen } from './PaymentScreen';
+export { RateScreen } from './RateScreen';
