@@ -14,6 +14,7 @@ const STYLE = `
   p { margin: 12px 0 0; color: #9997A0 }
   strong { display: block; margin: 20px 0; padding: 14px; border-radius: 16px; color: #E8C76B;
     font-size: 30px; font-weight: 800; background: linear-gradient(#C9A84C26, #C9A84C0D) }
+  a { display: inline-block; margin-top: 12px; padding: 12px; color: #C9A84C }
   form { margin-top: 24px }
   button { width: 100%; min-height: 50px; margin-top: 12px; border: 1px solid #C9A84C;
     border-radius: 30px; background: none; color: #C9A84C; font: inherit; font-weight: 700;
@@ -26,7 +27,7 @@ const button = ([value, label]) =>
   `<button name="choice" value="${escapeHtml(value)}">${escapeHtml(label)}</button>`;
 
 /** Sends a small page in the app's look. `choices` maps each posted value to its button's label. */
-export function sendPage(reply, { brand, title, amount, lines, choices }) {
+export function sendPage(reply, { brand, title, amount, lines, choices, link }) {
   return reply.type('text/html; charset=utf-8').header('cache-control', 'no-store')
     .send(`<!doctype html>
 <html lang="en-GB">
@@ -41,6 +42,7 @@ ${element('h1', title)}
 ${element('strong', amount)}
 ${lines.map((line) => element('p', line)).join('\n')}
 ${choices ? `<form method="post">${Object.entries(choices).map(button).join('')}</form>` : ''}
+${link ? `<a href="${escapeHtml(link.url)}">${escapeHtml(link.label)}</a>` : ''}
 </main>
 </html>`);
 }

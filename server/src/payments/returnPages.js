@@ -49,7 +49,12 @@ export function registerReturnPages(app, context) {
       );
       const [title, line] = outcomeOf(payment);
       const amount = formatPrice(payment.amountCents);
-      return sendPage(reply, { brand, title, amount, lines: [line, GO_BACK] });
+      // A browser that blocks new tabs has come here in the app's own tab.
+      const link = {
+        label: 'Open the booking in this browser',
+        url: `/app/requests/${payment.requestId}`,
+      };
+      return sendPage(reply, { brand, title, amount, lines: [line, GO_BACK], link });
     });
   }
 }
