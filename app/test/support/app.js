@@ -48,3 +48,9 @@ export const tap = async (name, role = 'button') =>
 export const fill = async (label, text) => finger.paste(await screen.findByLabelText(label), text);
 
 export const see = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+
+/** The endpoints whose replies the phone has stored for a start without a connection. */
+export const savedReplies = async () =>
+  Object.values(JSON.parse(await AsyncStorage.getItem('cache')) ?? {}).map(
+    ({ endpointName }) => endpointName,
+  );

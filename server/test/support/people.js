@@ -106,3 +106,19 @@ export async function book(passenger, driver, quote, paymentMode = 'pay_later') 
   await passenger.post(`/quotes/${quote.id}/accept`, { version: quote.version });
   return driver.post(`/quotes/${quote.id}/confirm`, { paymentMode });
 }
+
+/** A passenger, a driver with a PayPal ID, and a request with that driver's quote. */
+export async function quotedTrip(server, options = {}) {
+  const [passenger, driver] = await Promise.all([
+    createPassenger(server, options.passenger),
+    createDriver(server, { paypalId: 'driver@example.com', ...options.driver }),
+  ]);
+  const request = await sendRequest(passenger, options.request);
+  return { passenger, driver, request, quote: await sendQuote(driver, request, options.quote) };
+}
+
+/** The same, booked. */
+export async function bookedTrip(server, paymentMode, options) {
+  const trip = await quotedTrip(server, options);
+  return { ...trip, quote: await book(trip.passenger, trip.driver, trip.quote, paymentMode) };
+}
