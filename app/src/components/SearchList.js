@@ -68,7 +68,6 @@ function markedParts(name, ranges) {
 export function SearchRow({ icon, tone, name, ranges = [], detail, trailing, ...props }) {
   return (
     <Tappable
-      aria-label={[name, detail].filter(Boolean).join(', ')}
       className="min-h-14 flex-row items-center gap-3 border-b border-hairline py-2"
       {...props}
     >
