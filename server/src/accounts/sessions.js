@@ -1,17 +1,22 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { prepared } from '../platform/database/index.js';
+import { sql } from 'kysely';
+import { batched, jsonTable, prepared } from '../platform/database/index.js';
 import { ApiError, notSignedIn } from '../platform/errors.js';
 import { showUser } from './users.js';
 
 export const digest = (secret) => createHash('sha256').update(secret).digest('base64url');
 
-const findSession = prepared((db, $) =>
+const selectSessions = prepared((db, $) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['id', 'seq', 'role', 'displayName', 'suspensionReason', 'tokenHash'])
-    .where('tokenHash', '=', $('tokenHash')),
+    .where('tokenHash', 'in', sql`(select value from ${jsonTable(db, $('hashes'))})`),
 );
+const findSession = batched(async (db, hashes) => {
+  const sessions = await selectSessions(db, { hashes: JSON.stringify(hashes) });
+  return new Map(sessions.map((session) => [session.tokenHash, session]));
+});
 
 export function refuseSuspended({ suspensionReason }) {
   if (suspensionReason === null) return;
@@ -21,7 +26,7 @@ export function refuseSuspended({ suspensionReason }) {
 /** The holder of a token, as `{id, seq, role, displayName, tokenHash}`. Throws a 401 or a 403. */
 export async function authenticate(db, token) {
   if (typeof token !== 'string') throw notSignedIn();
-  const [user] = await findSession(db, { tokenHash: digest(token) });
+  const user = await findSession(db, digest(token));
   if (!user) throw notSignedIn();
   refuseSuspended(user);
   return user;

@@ -1,9 +1,9 @@
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController } from 'fastify';
 import { id, LIMITS } from '#core';
 import { describeError, forbidden, notFound, parseInput, tooMany } from './errors.js';
 import { scaled } from './limits.js';
+import { securityHeaders } from './securityHeaders.js';
 
 /** Values for a route's `roles`, besides a list of roles. SIGNED_IN admits a user with no role. */
 export const ANYONE = 'anyone';
@@ -42,6 +42,7 @@ export function createHttpServer(settings) {
     return503OnClosing: false,
     frameworkErrors: sendError,
   });
+  app.addHook('onRequest', securityHeaders(settings));
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
   app.setValidatorCompiler(({ schema }) => (input) => ({ value: parseInput(schema, input) }));
@@ -55,37 +56,9 @@ function sendError(error, request, reply) {
   return reply.code(status).send(body);
 }
 
-function securityHeaders(settings) {
-  const secure = settings.publicUrl?.startsWith('https:') ?? false;
-  return {
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        frameSrc: ["'self'", 'blob:'],
-        objectSrc: ['blob:'],
-        fontSrc: ["'self'", 'data:'],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        // Some browsers do not count a page's own WebSocket as 'self'.
-        connectSrc: ["'self'", 'blob:', 'data:', ownSocket(secure)],
-        upgradeInsecureRequests: secure ? [] : null,
-      },
-    },
-    // Browsers ignore or complain about these over plain http, as on a LAN.
-    strictTransportSecurity: secure,
-    crossOriginOpenerPolicy: secure && { policy: 'same-origin-allow-popups' },
-    originAgentCluster: secure,
-  };
-}
-
-const ownSocket =
-  (secure) =>
-  ({ headers: { host = '' } }) =>
-    /^[\w.-]+(:\d+)?$/.test(host) ? `${secure ? 'wss' : 'ws'}://${host}` : '';
-
 /** Puts every route added afterwards behind sign-in, its roles and its rate limit. */
 export async function guardRoutes(app, { settings, authenticate }) {
   app.decorateRequest('user', null);
-  await app.register(helmet, securityHeaders(settings));
 
   app.addHook('onRoute', (options) => {
     const { limit } = options.config ?? {};

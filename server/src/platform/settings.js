@@ -14,17 +14,13 @@ const LOG_LEVELS = ['silent', 'error', 'warn', 'info'];
 
 const trustProxy = z.union(
   [
-    z
-      .string()
-      .regex(/^[1-9]\d?$/)
-      .transform(Number),
     z.stringbool(),
     z
       .string()
       .transform((list) => list.split(/\s*,\s*/))
       .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]))),
   ],
-  'must be true, false, a number of proxies, or a list of their addresses',
+  'must be true, false, or a list of the addresses of the proxies',
 );
 
 const environment = z

@@ -9,14 +9,18 @@ export const literals = (values) => sql`(${sql.join(values.map((value) => sql.li
 /** The moves that time makes. */
 export const TIMED_MOVES = [REQUEST_MOVES.expire, REQUEST_MOVES.complete];
 
-/** A request's true status at `now`, as `requestStatusAt` gives it. */
-export function statusAt(now) {
-  const cases = TIMED_MOVES.map(
+/**
+ * Whether a request's true status at `now`, as `requestStatusAt` gives it, is among `statuses`. As
+ * a CASE it is only a filter: neither database then starts a query from all the open requests.
+ */
+export function hasStatus(statuses, now) {
+  const answer = (status) => sql.lit(statuses.includes(status));
+  const timed = TIMED_MOVES.map(
     ({ from, to, afterDeparture }) =>
       sql`when requests.status = ${sql.lit(from)}
-        and requests."departAt" + ${sql.lit(afterDeparture)} <= ${now} then ${sql.lit(to)}`,
+        and requests."departAt" + ${sql.lit(afterDeparture)} <= ${now} then ${answer(to)}`,
   );
-  return sql`case ${sql.join(cases, sql` `)} else requests.status end`;
+  return sql`case ${sql.join(timed, sql` `)} else requests.status in ${literals(statuses)} end`;
 }
 
 /** How many chat messages about the request in the outer query a user has not read. */

@@ -1,11 +1,12 @@
-import { REQUEST_MOVES } from '#core';
+import { REQUEST_MOVES, REQUEST_STATUSES } from '#core';
 import { nestedRows } from '../platform/database/index.js';
 import { readPage } from '../platform/paging.js';
-import { literals, statusAt, unreadOnRequest } from './fragments.js';
+import { hasStatus, unreadOnRequest } from './fragments.js';
 import { containsWords } from './search.js';
 import { showRequest } from './views.js';
 
-const UPCOMING = literals(['open', 'booked']);
+const UPCOMING = ['open', 'booked'];
+const PAST = REQUEST_STATUSES.filter((status) => !UPCOMING.includes(status));
 const BY_DEPARTURE = { 'requests.departAt': 'number', 'requests.seq': 'number' };
 const prices = nestedRows({ status: 'quotes.status', priceCents: 'quotes.priceCents' });
 
@@ -32,11 +33,11 @@ export const readRequest = async (executor, passenger, id, now) =>
 export async function listRequests({ db, clock }, passenger, { when, q, cursor }) {
   const now = clock.now();
   const query = requestsOf(db, passenger)
-    .$if(when === 'past', (all) => all.where(statusAt(now), 'not in', UPCOMING))
+    .$if(when === 'past', (all) => all.where(hasStatus(PAST, now)))
     .$if(when === 'upcoming', (all) =>
       all
         .where('departAt', '>', now - REQUEST_MOVES.complete.afterDeparture)
-        .where(statusAt(now), 'in', UPCOMING),
+        .where(hasStatus(UPCOMING, now)),
     )
     .$if(q !== '', (all) => all.where(containsWords(q)));
 

@@ -5,7 +5,7 @@ import { nestedRows, prepared, transact } from '../platform/database/index.js';
 import { notFound } from '../platform/errors.js';
 import { readPage } from '../platform/paging.js';
 import { announceRequest } from './events.js';
-import { QUOTE_COLUMNS, statusAt, unreadOnRequest } from './fragments.js';
+import { hasStatus, QUOTE_COLUMNS, unreadOnRequest } from './fragments.js';
 import { receivedBy } from './recipients.js';
 import { showOffer } from './views.js';
 
@@ -40,17 +40,17 @@ const offersOf = (db, driver) =>
 
 /** `offerStanding`'s stages as conditions. Those with a quote are found from the driver's quotes. */
 export async function inStage(db, driver, stage, now) {
-  const open = sql`${statusAt(now)} = 'open'`;
-  const ownStatus = sql`coalesce(own.status, 'withdrawn')`;
+  const open = hasStatus(['open'], now);
   if (stage === 'booked') return sql`own.status = 'booked'`;
   if (stage === 'quoted') return sql`own.status = 'sent' and ${open}`;
   if (stage === 'accepted') return sql`own.status = 'accepted' and ${open}`;
 
   const received = await receivedBy(db, driver);
-  if (stage === 'open') return sql`${received} and ${open} and ${ownStatus} = 'withdrawn'`;
+  if (stage === 'open')
+    return sql`${received} and ${open} and (own.status is null or own.status = 'withdrawn')`;
   if (stage === 'closed') {
-    return sql`${received} and ${ownStatus} <> 'booked'
-      and (not ${open} or ${ownStatus} in ('rejected', 'declined'))`;
+    return sql`${received} and own.status is distinct from 'booked'
+      and (not ${open} or own.status in ('rejected', 'declined'))`;
   }
   return received;
 }

@@ -28,8 +28,8 @@ const favouredBy = (db, $) =>
   db.selectFrom('favourites').select('driverId').where('passengerId', '=', $('passengerId'));
 
 const hasFittingVehicle = ($) =>
-  sql`case when exists (select 1 from vehicles where vehicles."driverId" = users.id
-    and seats >= ${$('passengers')} and luggage >= ${$('luggage')}) then 1 else 0 end`.as('fits');
+  sql`(select 1 from vehicles where vehicles."driverId" = users.id
+    and seats >= ${$('passengers')} and luggage >= ${$('luggage')} limit 1)`.as('fits');
 
 const approvedAmong = (candidates, column) =>
   prepared((db, $) =>

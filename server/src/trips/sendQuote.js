@@ -4,7 +4,7 @@ import { QUOTE_MOVES, quoteRefusal, requestStatusAt } from '#core';
 import { isPostgres, prepared } from '../platform/database/index.js';
 import { ApiError, conflict, forbidden, refuseIf } from '../platform/errors.js';
 import { announceNewQuote, announceQuote } from './events.js';
-import { literals, statusAt, vehiclePhoto } from './fragments.js';
+import { hasStatus, literals, vehiclePhoto } from './fragments.js';
 import { findOffer } from './offers.js';
 import { showQuote } from './views.js';
 
@@ -35,7 +35,7 @@ const permitted = (db, $) =>
     .whereRef('driverProfiles.userId', '=', 'users.id')
     .where('driverProfiles.status', '=', sql.lit('approved'))
     .where('requests.id', '=', $('requestId'))
-    .where(statusAt($('now')), '=', sql.lit('open'))
+    .where(hasStatus(['open'], $('now')))
     .whereRef('recipients.requestSeq', '=', 'requests.seq')
     .whereRef('recipients.driverSeq', '=', 'users.seq')
     .where('vehicles.id', '=', $('vehicleId'))

@@ -7,6 +7,7 @@ import { ConnectionError, openPool, postgresDialect } from './postgres.js';
 import { isPostgres } from './prepared.js';
 import { EMPTY_LOG, sqliteDialect } from './sqlite.js';
 
+export { batched } from './batched.js';
 export { jsonTable, nestedRows } from './json.js';
 export { isPostgres, prepared } from './prepared.js';
 

@@ -1,0 +1,30 @@
+import helmet from 'helmet';
+
+const HOST = /^[\w.-]+(:\d+)?$/;
+
+/** An `onRequest` hook with helmet's headers, as strict as the web app and plain http allow. */
+export function securityHeaders(settings) {
+  const secure = settings.publicUrl?.startsWith('https:') ?? false;
+  // Some browsers do not count a page's own WebSocket as 'self'.
+  const ownSocket = ({ headers: { host = '' } }) =>
+    HOST.test(host) ? `${secure ? 'wss' : 'ws'}://${host}` : '';
+
+  const setHeaders = helmet({
+    contentSecurityPolicy: {
+      directives: {
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        frameSrc: ["'self'", 'blob:'],
+        objectSrc: ['blob:'],
+        fontSrc: ["'self'", 'data:'],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        connectSrc: ["'self'", 'blob:', 'data:', ownSocket],
+        upgradeInsecureRequests: secure ? [] : null,
+      },
+    },
+    // Browsers ignore or complain about these over plain http, as on a LAN.
+    strictTransportSecurity: secure,
+    crossOriginOpenerPolicy: secure && { policy: 'same-origin-allow-popups' },
+    originAgentCluster: secure,
+  });
+  return (request, reply, done) => setHeaders(request.raw, reply.raw, done);
+}
