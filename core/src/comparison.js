@@ -119,13 +119,14 @@ function tableRows(trip, badges) {
   const isTimed = trip.type === 'time';
   return [
     {
+      key: 'price',
       label: 'Total price',
       text: (quote) => formatPrice(quote.priceCents),
       note: (quote) => unitPrice(quote, trip),
       best: badges.lowestPrice,
     },
     { label: 'Rating', text: ({ driver }) => ratingLine(driver), best: badges.bestRated },
-    { label: 'Vehicle', text: ({ vehicle }) => vehicleName(vehicle), best: [] },
+    { key: 'vehicle', label: 'Vehicle', text: ({ vehicle }) => vehicleName(vehicle), best: [] },
     amountRow(`Seats (${trip.passengers} needed)`, ({ vehicle }) => vehicle.seats, {
       needs: trip.passengers,
     }),
@@ -156,10 +157,10 @@ function tableRows(trip, badges) {
   ].filter(Boolean);
 }
 
-/** Rows of `{label, cells}`, with a cell `{text, note, fault, best}` for each quote. */
+/** Rows of `{key, label, cells}`, with a cell `{text, note, fault, best}` for each quote. */
 export function comparisonTable(quotes, trip) {
   return tableRows(trip, quoteBadges(quotes, trip)).map(
-    ({ label, text, note = () => null, fault = () => false, merit, best }) => {
+    ({ label, key = label, text, note = () => null, fault = () => false, merit, best }) => {
       const bestIds = best ?? leaders(quotes, merit, (quote) => !fault(quote));
       const cells = quotes.map((quote) => ({
         text: text(quote),
@@ -167,7 +168,7 @@ export function comparisonTable(quotes, trip) {
         fault: fault(quote),
         best: bestIds.includes(quote.id),
       }));
-      return { label, cells };
+      return { key, label, cells };
     },
   );
 }

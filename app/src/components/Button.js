@@ -17,12 +17,14 @@ const VARIANTS = {
 };
 const DISABLED = { tone: 'hint', box: 'border-transparent bg-control' };
 
+/** A `compact` button that is also `tight` has no side padding, for a narrow column. */
 export function Button({
   label,
   onPress,
   variant = 'primary',
   icon,
   compact = false,
+  tight = false,
   busy = false,
   disabled = false,
   ...props
@@ -44,7 +46,8 @@ export function Button({
         <View
           className={classes(
             'flex-row items-center justify-center gap-2 overflow-hidden rounded-pill border py-2',
-            compact ? 'min-h-11 px-3.5' : 'min-h-14 px-5',
+            compact ? 'min-h-11' : 'min-h-14 px-5',
+            compact && !tight && 'px-3.5',
             box,
           )}
         >

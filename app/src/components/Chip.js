@@ -4,16 +4,17 @@ import { classes } from '../utils/classes';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function Chip({ label, tone = 'accent', icon }) {
+export function Chip({ label, tone = 'accent', icon, oneLine = false }) {
   return (
     <View
       className={classes(
         'max-w-full flex-row items-center gap-1 rounded-tag px-2 py-1',
+        oneLine && 'shrink',
         TINTS[tone],
       )}
     >
       {icon && <Icon name={icon} size={12} tone={tone} />}
-      <Text variant="tag" tone={tone} className="shrink">
+      <Text variant="tag" tone={tone} numberOfLines={oneLine ? 1 : undefined} className="shrink">
         {label}
       </Text>
     </View>

@@ -1,0 +1,130 @@
+import { recommendedLine } from '@private-driver/core/terms';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Failure } from '../../../components/Callout';
+import { ContactButtons } from '../../../components/ContactButtons';
+import { Dialog } from '../../../components/Dialog';
+import { DocumentRow } from '../../../components/DocumentRow';
+import { Fact } from '../../../components/Fact';
+import { Avatar } from '../../../components/Picture';
+import { Rating } from '../../../components/Rating';
+import { Body, Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { Loaded } from '../../../components/States';
+import { Text } from '../../../components/Text';
+import { useDriverQuery, useSetFavouriteMutation } from '../../../store/driversApi';
+import { Fleet } from './Fleet';
+import { Reviews } from './Reviews';
+
+const NAMED_AREAS = 6;
+
+function areasLine(areas) {
+  const names = areas.slice(0, NAMED_AREAS).map(({ name }) => name);
+  const others = areas.length - names.length;
+  return `Works in ${names.join(', ')}${others ? ` and ${others} more` : ''}`;
+}
+
+function Contacts({ driver: { id: driverId, chatRequestId, phone, email } }) {
+  const navigation = useNavigation();
+  const [explaining, setExplaining] = useState(false);
+  const close = () => setExplaining(false);
+
+  function chat() {
+    if (chatRequestId) navigation.navigate('Chat', { requestId: chatRequestId, driverId });
+    else setExplaining(true);
+  }
+
+  function requestQuote() {
+    close();
+    navigation.navigate('RouteStep');
+  }
+
+  return (
+    <View className="gap-2">
+      <ContactButtons phone={phone} email={email} onChat={chat} />
+      <Text selectable variant="small" className="text-center">
+        {[phone, email].filter(Boolean).join(' · ')}
+      </Text>
+      {explaining && (
+        <Dialog
+          title="Chat opens with a quote"
+          message="You can write to this driver once they have quoted for one of your trips. To be sure of reaching them, add them to your favourites and send the request there."
+          onClose={close}
+          actions={
+            <>
+              <Button label="Request a quote" onPress={requestQuote} />
+              <Button compact variant="quiet" label="Not now" onPress={close} />
+            </>
+          }
+        />
+      )}
+    </View>
+  );
+}
+
+function Profile({ driver }) {
+  const { displayName, notes, areas, documents } = driver;
+  const recommended = recommendedLine(driver);
+  return (
+    <Body>
+      <View className="items-center gap-1.5">
+        <Avatar size={96} name={displayName} path={driver.photoUrl} />
+        <Text variant="title" className="mt-1 max-w-full text-center">
+          {displayName}
+        </Text>
+        <Rating driver={driver} />
+        {recommended && (
+          <Fact icon="ribbon" tone="info">
+            {recommended}
+          </Fact>
+        )}
+      </View>
+      <Contacts driver={driver} />
+      <Section title="About">
+        {Boolean(notes) && <Text>{notes}</Text>}
+        {areas.length > 0 && <Fact icon="map-outline">{areasLine(areas)}</Fact>}
+      </Section>
+      <Section title="Licences">
+        <View>
+          {documents
+            .filter(({ vehicleId }) => !vehicleId)
+            .map((document) => (
+              <DocumentRow key={document.id} document={document} />
+            ))}
+        </View>
+      </Section>
+      <Fleet driver={driver} />
+      <Reviews driver={driver} />
+    </Body>
+  );
+}
+
+function FavouriteButton({ driver: { id, favourite } }) {
+  const [setFavourite, { isLoading, error }] = useSetFavouriteMutation();
+  return (
+    <>
+      <Failure error={error} />
+      <Button
+        variant={favourite ? 'secondary' : 'primary'}
+        icon={favourite ? 'heart' : 'heart-outline'}
+        label={favourite ? 'Remove from favourites' : 'Add to favourites'}
+        busy={isLoading}
+        onPress={() => setFavourite({ driverId: id, favourite: !favourite })}
+      />
+    </>
+  );
+}
+
+export function DriverScreen({ route }) {
+  const query = useDriverQuery(route.params.driverId);
+  // A saved profile is no longer shown once the server says that the driver has gone.
+  const shown = query.error?.status === 404 ? { ...query, currentData: undefined } : query;
+  const driver = shown.currentData;
+  return (
+    <Screen title="Driver" scroll={false} footer={driver && <FavouriteButton driver={driver} />}>
+      <Loaded query={shown}>{() => <Profile driver={driver} />}</Loaded>
+    </Screen>
+  );
+}

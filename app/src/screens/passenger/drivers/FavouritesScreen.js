@@ -1,0 +1,94 @@
+import { recommendedLine } from '@private-driver/core/terms';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ConfirmDialog } from '../../../components/Dialog';
+import { QueryList } from '../../../components/PagedList';
+import { Avatar } from '../../../components/Picture';
+import { Rating } from '../../../components/Rating';
+import { Screen } from '../../../components/Screen';
+import { EmptyState } from '../../../components/States';
+import { Tappable } from '../../../components/Tappable';
+import { Text } from '../../../components/Text';
+import { useFavouritesQuery, useSetFavouriteMutation } from '../../../store/driversApi';
+
+function FavouriteCard({ driver, onOpen, onRemove }) {
+  const { displayName, available } = driver;
+  const note = available ? recommendedLine(driver) : 'Not available, and receives no requests';
+  return (
+    <Card>
+      <View className="flex-row items-center gap-1">
+        <Tappable
+          aria-label={`View profile of ${displayName}`}
+          className="flex-1 flex-row items-center gap-3"
+          disabled={!available}
+          onPress={onOpen}
+        >
+          <Avatar size={52} name={displayName} path={driver.photoUrl} />
+          <View className="flex-1 gap-0.5">
+            <Text variant="strong" tone={available ? 'ink' : 'muted'} numberOfLines={2}>
+              {displayName}
+            </Text>
+            <Rating driver={driver} />
+            {note && <Text variant="small">{note}</Text>}
+          </View>
+        </Tappable>
+        <IconButton
+          icon="heart"
+          tone="accent"
+          label={`Remove ${displayName} from favourites`}
+          onPress={onRemove}
+        />
+      </View>
+    </Card>
+  );
+}
+
+export function FavouritesScreen({ navigation }) {
+  const query = useFavouritesQuery();
+  const [setFavourite] = useSetFavouriteMutation();
+  const [removing, setRemoving] = useState(null);
+
+  return (
+    <Screen title="Favourites" scroll={false}>
+      <QueryList
+        query={query}
+        items={query.currentData}
+        header={
+          query.currentData?.length > 0 ? (
+            <Text tone="muted">
+              A new request can go to these drivers alone, wherever they work.
+            </Text>
+          ) : null
+        }
+        empty={
+          <EmptyState
+            icon="heart-outline"
+            title="No favourites yet"
+            message="Add a driver from their profile or their invite link, and you can send requests straight to them."
+            action={{ label: 'New request', onPress: () => navigation.navigate('RouteStep') }}
+          />
+        }
+        renderItem={(driver) => (
+          <FavouriteCard
+            driver={driver}
+            onOpen={() => navigation.navigate('Driver', { driverId: driver.id })}
+            onRemove={() => setRemoving(driver)}
+          />
+        )}
+      />
+      {removing && (
+        <ConfirmDialog
+          danger
+          title={`Remove ${removing.displayName}?`}
+          message="Requests to your favourites will no longer reach this driver."
+          confirmLabel="Remove"
+          cancelLabel="Keep"
+          onConfirm={() => setFavourite({ driverId: removing.id, favourite: false }).unwrap()}
+          onClose={() => setRemoving(null)}
+        />
+      )}
+    </Screen>
+  );
+}

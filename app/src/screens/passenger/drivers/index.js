@@ -1,0 +1,2 @@
+export { DriverScreen } from './DriverScreen';
+export { FavouritesScreen } from './FavouritesScreen';

@@ -1,0 +1,89 @@
+import { QUOTE_SORTS } from '@private-driver/core/comparison';
+import { isBooking } from '@private-driver/core/lifecycle';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Callout } from '../../../components/Callout';
+import { Pill, Pills } from '../../../components/Pills';
+import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
+import { BookingPanel } from '../booking';
+import { TripFold } from './TripFold';
+import { useNextTrips } from './useNextTrips';
+
+const SORTS = Object.entries(QUOTE_SORTS).map(([value, { label }]) => ({ value, label }));
+
+const WHY_CLOSED = {
+  cancelled: {
+    title: 'This request was cancelled',
+    message: 'Its quotes no longer hold, and you owe nothing.',
+  },
+  expired: {
+    title: 'This request has expired',
+    message: 'Its departure time passed before a driver was booked. You owe nothing.',
+  },
+};
+
+function QuoteControls({ order: { view, arrange } }) {
+  const filter = (name) => ({ chosen: view[name], onPress: () => arrange({ [name]: !view[name] }) });
+  return (
+    <View>
+      <Pills
+        label="Sort quotes"
+        options={SORTS}
+        value={view.sort}
+        onChange={(sort) => arrange({ sort })}
+      />
+      <View className="flex-row flex-wrap gap-x-2">
+        <Pill icon="people-outline" label="Fits my party" {...filter('fitting')} />
+        <Pill icon="heart-outline" label="Favourites" {...filter('favourites')} />
+      </View>
+      <Text variant="small" className="mt-1">
+        {QUOTE_SORTS[view.sort].explanation}
+      </Text>
+    </View>
+  );
+}
+
+function Outcome({ request }) {
+  const nextTrips = useNextTrips(request);
+  // The booking's own warning offers Repeat when its driver has gone.
+  const stranded = request.quotes.some(
+    ({ status, driver }) => request.status === 'booked' && status === 'booked' && !driver.available,
+  );
+  return (
+    <View className="gap-4">
+      {isBooking(request.status) ? (
+        <BookingPanel request={request} />
+      ) : (
+        <Callout tone="muted" {...WHY_CLOSED[request.status]} />
+      )}
+      {!stranded && (
+        <View className="flex-row flex-wrap gap-2">
+          {nextTrips.map(({ title, icon, onPress }) => (
+            <Button
+              key={title}
+              compact
+              variant="secondary"
+              className="grow"
+              label={title}
+              icon={icon}
+              onPress={onPress}
+            />
+          ))}
+        </View>
+      )}
+      {request.quotes.length > 0 && <Section title="Quotes" />}
+    </View>
+  );
+}
+
+export function RequestHeader({ request, order }) {
+  const isOpen = request.status === 'open';
+  return (
+    <View className={isOpen ? 'gap-2' : 'gap-4'}>
+      <TripFold request={request} />
+      {!isOpen && <Outcome request={request} />}
+      {isOpen && request.quotes.length > 0 && <QuoteControls order={order} />}
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import { formatItalianTime } from '@private-driver/core/time';
+import { partySummary } from '@private-driver/core/trip';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { StatusChip } from '../../../components/Chip';
+import { Icon } from '../../../components/Icon';
+import { RouteMap } from '../../../components/RouteMap';
+import { Tappable } from '../../../components/Tappable';
+import { Text } from '../../../components/Text';
+import { TripFacts, TripRoute } from '../../../components/TripSummary';
+import { useNow } from '../../../hooks/useNow';
+
+/** The trip in two lines, which unfold into its map and details, and how far the request has got. */
+export function TripFold({ request }) {
+  const now = useNow();
+  const [unfolded, setUnfolded] = useState(false);
+  const { recipientCount, seenCount, quoteCount } = request;
+
+  return (
+    <View className="rounded-field border border-hairline bg-sheet px-3.5 py-2.5">
+      <Tappable
+        aria-expanded={unfolded}
+        className="flex-row items-center gap-2"
+        onPress={() => setUnfolded(!unfolded)}
+      >
+        <View className="flex-1">
+          <Text>
+            {formatItalianTime(request.departAt, now)} <Text tone="muted">Italy time</Text>
+          </Text>
+          <Text tone="muted">{partySummary(request)}</Text>
+        </View>
+        <Text variant="small" tone="accent">
+          Details
+        </Text>
+        <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={16} tone="accent" />
+      </Tappable>
+      {unfolded && (
+        <View className="gap-3 py-3">
+          <View className="overflow-hidden rounded-tile">
+            <RouteMap trip={request} height={160} />
+          </View>
+          <TripRoute trip={request} />
+          <TripFacts trip={request} />
+        </View>
+      )}
+      <View className="mt-1.5 flex-row items-center gap-2 border-t border-hairline pt-2.5">
+        <Text variant="small" tone="ink" numberOfLines={1} className="flex-1">
+          {`${recipientCount} reached · ${seenCount} saw it · ${quoteCount} quoted`}
+        </Text>
+        <StatusChip status={request.status} />
+      </View>
+    </View>
+  );
+}

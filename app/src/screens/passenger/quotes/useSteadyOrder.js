@@ -1,0 +1,41 @@
+import { rankQuotes } from '@private-driver/core/comparison';
+import { useMemo, useState } from 'react';
+
+const idsOf = (quotes) => quotes.map(({ id }) => id);
+
+/**
+ * The quotes in an order that only the passenger changes. One that arrives joins the end, and one
+ * that changes keeps its place, until `arrange` ranks them again.
+ */
+export function useSteadyOrder(request) {
+  const { quotes } = request;
+  const hold = (view, before) => ({
+    view,
+    round: before ? before.round + 1 : 0,
+    ids: idsOf(rankQuotes(quotes, request, view)),
+    known: new Set(idsOf(quotes)),
+    // New quotes keep their mark for one more round, so that they can be found in their new places.
+    familiar: before?.known ?? new Set(idsOf(quotes)),
+  });
+  const [held, setHeld] = useState(() => hold({ sort: 'fit', fitting: false, favourites: false }));
+
+  const ranked = useMemo(
+    () => rankQuotes(request.quotes, request, held.view),
+    [request, held.view],
+  );
+  const placed = new Set(held.ids);
+  const arrivals = idsOf(ranked).filter((id) => !placed.has(id));
+  if (arrivals.length > 0) setHeld({ ...held, ids: [...held.ids, ...arrivals] });
+
+  const byId = new Map(quotes.map((quote) => [quote.id, quote]));
+  return {
+    view: held.view,
+    round: held.round,
+    shown: held.ids.flatMap((id) => byId.get(id) ?? []),
+    ranked,
+    isNew: ({ id }) => !held.familiar.has(id),
+    newCount: ranked.filter(({ id }) => !held.known.has(id)).length,
+    outOfOrder: idsOf(ranked).join() !== held.ids.join(),
+    arrange: (change) => setHeld(hold({ ...held.view, ...change }, held)),
+  };
+}
