@@ -1,0 +1,218 @@
+import assert from 'node:assert/strict';
+import { DAY } from '#core';
+import { eventually } from '../server/test/support/client.js';
+import { fiveQuotes } from '../server/test/support/fiveQuotes.js';
+import {
+  createDriver,
+  createPassenger,
+  sendQuote,
+  sendRequest,
+} from '../server/test/support/people.js';
+import { control, gone, inspect, journey, see, tap } from './support/journey.js';
+
+// Tall enough for the list to draw all five cards at once.
+const TALL = { viewport: { width: 390, height: 2400 } };
+
+const card = (page, name) => control(page, `Quote from ${name} Driver`, 'article');
+const order = async (page) =>
+  (await page.getByRole('article').getByRole('heading').allTextContents())
+    .map((name) => name.replace(' Driver', ''))
+    .join(' ');
+const seeOrder = (page, names) => eventually(async () => (await order(page)) === names, names);
+const statusOf = async ({ passenger, request }, quote) =>
+  (await passenger.get(`/requests/${request.id}`)).quotes.find(({ id }) => id === quote.id).status;
+
+async function openFive({ server, open }, options) {
+  const scene = await fiveQuotes(server);
+  const page = await open(scene.passenger, { path: `requests/${scene.request.id}`, ...options });
+  await see(page, '5 reached · 5 saw it · 5 quoted');
+  return { ...scene, page };
+}
+
+journey('five quotes are held against the trip, sorted and filtered', async (world) => {
+  const { page } = await openFive(world);
+  await see(card(page, 'Proven'), 'Best rated');
+  const accept = await control(page, 'Accept Proven Driver').boundingBox();
+  assert.ok(accept.y + accept.height < 844 - 68, 'the first card shows without scrolling');
+  await inspect(page, 'request');
+
+  await page.setViewportSize(TALL.viewport);
+  await seeOrder(page, 'Proven Grand Lapsing Lucky Small');
+  for (const [name, ...lines] of [
+    ['Proven', '€125 a person', 'Recommended by 1 hotel or agency', 'Water <b>on</b> board'],
+    ['Proven', 'Fits your party', 'verified, valid on', 'Tolls and parking · 60 min free waiting'],
+    ['Lapsing', 'Lowest price', 'Insurance: Expires before your trip'],
+    ['Lucky', 'Hire-with-driver licence: Not checked'],
+    ['Small', '1 bag space short', 'Tolls and parking not included'],
+  ]) {
+    for (const line of lines) await see(card(page, name), line);
+  }
+
+  await tap(page, 'Price', 'radio');
+  await seeOrder(page, 'Small Lapsing Lucky Proven Grand');
+  await tap(page, 'Rating', 'radio');
+  await seeOrder(page, 'Proven Lucky Small Lapsing Grand');
+  await tap(page, 'Newest', 'radio');
+  await tap(page, 'Fits my party', 'checkbox');
+  await seeOrder(page, 'Grand Proven Lucky Lapsing');
+  await tap(page, 'Favourites', 'checkbox');
+  await seeOrder(page, 'Proven');
+});
+
+journey('the table survives a reload, is shared, and accepts two', async (world) => {
+  const permissions = ['clipboard-read', 'clipboard-write'];
+  const { page, drivers, quotes } = await openFive(world, { ...TALL, permissions });
+  await tap(page, 'Compare Proven Driver', 'checkbox');
+  assert.ok(await control(page, 'Pick one more').isDisabled());
+  for (const name of ['Lucky', 'Grand', 'Small']) {
+    await tap(page, `Compare ${name} Driver`, 'checkbox');
+  }
+  await tap(page, 'Compare 4 quotes');
+  await see(page, 'Total price');
+  await page.setViewportSize({ width: 390, height: 844 });
+  await page.reload();
+
+  for (const cell of [
+    'Lucky Driver: €480, €120 a person, best',
+    'Small Driver: €300, €75 a person',
+    'Small Driver: 4, a problem',
+    'Proven Driver: 60 min, best',
+  ]) {
+    await control(page, cell, 'cell').waitFor();
+  }
+  await inspect(page, 'compare');
+  await tap(page, 'Share shortlist');
+  await see(page, 'Shortlist copied');
+  assert.match(await page.evaluate(() => navigator.clipboard.readText()), /2\. €480: Lucky Driver/);
+
+  await tap(page, 'Accept Lucky Driver');
+  await see(page, 'The first of those drivers to confirm is booked, and that binds you both');
+  await tap(page, 'Accept €480');
+  await control(page, 'Accepted Lucky Driver').waitFor();
+  await tap(page, 'Accept Grand Driver');
+  await see(page, 'You will pay one of these: €480 to €540');
+  await inspect(page, 'accept');
+  await tap(page, 'Accept €540');
+  await control(page, 'Accepted Grand Driver').waitFor();
+  await see(page, 'You will pay one of these: €480 to €540');
+
+  await drivers.Grand.post(`/quotes/${quotes.Grand.id}/confirm`, { paymentMode: 'pay_later' });
+  await tap(page, 'Go to the request');
+  await see(card(page, 'Grand'), 'Booked');
+  await inspect(page, 'request-booked');
+});
+
+journey('quotes that arrive, change or leave move no button', async (world) => {
+  const { page, request, requote, drivers, quotes } = await openFive(world, TALL);
+  await seeOrder(page, 'Proven Grand Lapsing Lucky Small');
+  const buttons = await Promise.all(
+    Object.keys(drivers).map((name) => control(page, `Accept ${name} Driver`).elementHandle()),
+  );
+  const places = () => Promise.all(buttons.map((button) => button.boundingBox()));
+  const before = await places();
+
+  await requote('Grand', { priceCents: 123450 });
+  await requote('Lucky', { priceCents: 9000, message: 'A long new message. '.repeat(20) });
+  await drivers.Proven.post(`/quotes/${quotes.Proven.id}/withdraw`);
+  await see(card(page, 'Grand'), 'Was €540');
+  await see(card(page, 'Lucky'), 'Lowest price');
+  await see(card(page, 'Proven'), 'Withdrawn');
+  assert.deepEqual(await places(), before);
+  await inspect(page, 'request-changed');
+
+  await tap(card(page, 'Lucky'), 'Show new terms');
+  await see(card(page, 'Lucky'), 'A long new message');
+  await tap(page, 'Sort again');
+  await seeOrder(page, 'Grand Lucky Lapsing Small Proven');
+  assert.match(page.url(), new RegExp(request.id));
+});
+
+journey('a new quote is marked, and joins the end until sorted in', async ({ server, open }) => {
+  const passenger = await createPassenger(server);
+  const dear = await createDriver(server, { displayName: 'Dear Driver' });
+  const keen = await createDriver(server, { displayName: `Keen ${'Longname'.repeat(11)}` });
+  const request = await sendRequest(passenger);
+  const page = await open(passenger, { path: `requests/${request.id}` });
+  await see(page, 'Your request went to 2 drivers');
+  await dear.get(`/offers/${request.id}`);
+  await see(page, '2 reached · 1 saw it · 0 quoted');
+  await inspect(page, 'request-waiting');
+
+  await sendQuote(dear, request, { priceCents: 20000 });
+  const before = await control(page, 'Accept Dear Driver').boundingBox();
+  await sendQuote(keen, request);
+  await seeOrder(page, `Dear ${keen.displayName}`);
+  assert.deepEqual(await control(page, 'Accept Dear Driver').boundingBox(), before);
+  // One is the mark, and the other the rating of a driver without reviews.
+  assert.equal(await page.getByRole('article').last().getByText(/^New$/).count(), 2);
+
+  await tap(page, 'Sort 2 new');
+  await seeOrder(page, `${keen.displayName} Dear`);
+  await tap(page, 'Compare top 2');
+  await see(page, 'Total price');
+  await inspect(page, 'compare-two');
+});
+
+journey('a price edited during Accept needs a new decision', async (world) => {
+  const scene = await openFive(world);
+  const { page, requote, quotes } = scene;
+  await tap(page, 'Accept Proven Driver');
+  await control(page, 'Accept €500').waitFor();
+  await requote('Proven', { priceCents: 56000 });
+  await see(page, 'The price was €500 and is now €560');
+  assert.ok(await control(page, 'Accept €560').isDisabled());
+  await inspect(page, 'accept-changed');
+
+  // This edit lands while the acceptance is on its way, so the server refuses it.
+  await page.route(
+    '**/accept',
+    (route) => requote('Proven', { priceCents: 60000 }).then(() => route.continue()),
+    { times: 1 },
+  );
+  const refused = page.waitForResponse('**/accept');
+  await tap(page, 'I have read the new terms', 'checkbox');
+  await tap(page, 'Accept €560');
+  assert.equal((await refused).status(), 409);
+  await see(page, 'is now €600');
+  assert.ok(await control(page, 'Accept €600').isDisabled());
+  assert.equal(await statusOf(scene, quotes.Proven), 'sent');
+
+  await tap(page, 'I have read the new terms', 'checkbox');
+  await tap(page, 'Accept €600');
+  await see(page, 'Waiting for the driver to confirm €600');
+  assert.equal(await statusOf(scene, quotes.Proven), 'accepted');
+});
+
+journey('Accept says when it is offline, and when the quote has gone', async (world) => {
+  const { page, drivers, quotes } = await openFive(world);
+  await tap(page, 'Accept Proven Driver');
+  await page.context().setOffline(true);
+  await see(page, 'Offline. Showing saved data');
+  await tap(page, 'Accept €500');
+  await see(page, 'You are offline');
+
+  await drivers.Proven.post(`/quotes/${quotes.Proven.id}/withdraw`);
+  await page.context().setOffline(false);
+  await see(page, 'This quote was withdrawn');
+  await gone(page, 'Accept €500');
+});
+
+journey('a closed request says why, and can be repeated', async (world) => {
+  const { page, passenger } = await openFive(world);
+  await tap(page, /Details/);
+  await inspect(page, 'request-details');
+  await tap(page, 'More actions');
+  await inspect(page, 'request-menu');
+  await tap(page, /Cancel request/);
+  await tap(page, 'Yes, cancel it');
+  await see(page, 'This request was cancelled');
+  await see(card(page, 'Proven'), 'Rejected');
+  await inspect(page, 'request-cancelled');
+
+  const { id } = await sendRequest(passenger);
+  world.server.clock.advance(4 * DAY);
+  await page.goto(`requests/${id}`);
+  await see(page, 'This request has expired');
+  await tap(page, 'Return trip');
+  await page.waitForURL(/\/new\//);
+});
