@@ -1,4 +1,5 @@
 import PhoneEnvironment from '@react-native/jest-preset/jest/react-native-env.js';
+import { fiveQuotes } from '../../../server/test/support/fiveQuotes.js';
 import * as people from '../../../server/test/support/people.js';
 import { startServer } from '../../../server/test/support/server.js';
 import * as uploads from '../../../server/test/support/uploads.js';
@@ -16,6 +17,7 @@ export default class extends PhoneEnvironment {
       server: this.server,
       people,
       uploads,
+      fiveQuotes,
       line: createLine(),
       setDeviceZone: (zone) => void (process.env.TZ = zone),
     };

@@ -15,7 +15,10 @@ export async function earnReviews(driver, stars) {
   );
   server.clock.advance(5 * DAY);
   for (const [index, { id }] of booked.entries()) {
-    await passenger.post(`/quotes/${id}/review`, { stars: stars[index], text: `Trip ${index + 1}` });
+    await passenger.post(`/quotes/${id}/review`, {
+      stars: stars[index],
+      text: `Trip ${index + 1}`,
+    });
   }
 }
 
@@ -30,7 +33,12 @@ export async function fiveQuotes(server) {
     Lucky: [VAN, { priceCents: 48000, tollsIncluded: true, waitingMinutes: 30 }],
     Proven: [
       VAN,
-      { priceCents: 50000, tollsIncluded: true, waitingMinutes: 60, message: 'Water <b>on</b> board' },
+      {
+        priceCents: 50000,
+        tollsIncluded: true,
+        waitingMinutes: 60,
+        message: 'Water <b>on</b> board',
+      },
     ],
     Grand: [{ model: 'Sprinter', seats: 16, luggage: 16 }, { priceCents: 54000 }],
   };

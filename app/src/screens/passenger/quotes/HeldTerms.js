@@ -24,7 +24,13 @@ export function HeldTerms({ quote, trip, round }) {
       </View>
       {changed && (
         <View className="absolute inset-0 items-center justify-center rounded-field bg-info-tint p-3">
-          <Button compact variant="neutral" icon="refresh" label="Show new terms" onPress={release} />
+          <Button
+            compact
+            variant="neutral"
+            icon="refresh"
+            label="Show new terms"
+            onPress={release}
+          />
         </View>
       )}
     </View>

@@ -24,7 +24,10 @@ const WHY_CLOSED = {
 };
 
 function QuoteControls({ order: { view, arrange } }) {
-  const filter = (name) => ({ chosen: view[name], onPress: () => arrange({ [name]: !view[name] }) });
+  const filter = (name) => ({
+    chosen: view[name],
+    onPress: () => arrange({ [name]: !view[name] }),
+  });
   return (
     <View>
       <Pills

@@ -36,9 +36,7 @@ export function TripFold({ request }) {
       </Tappable>
       {unfolded && (
         <View className="gap-3 py-3">
-          <View className="overflow-hidden rounded-tile">
-            <RouteMap trip={request} height={160} />
-          </View>
+          <RouteMap trip={request} height={160} />
           <TripRoute trip={request} />
           <TripFacts trip={request} />
         </View>
