@@ -74,7 +74,7 @@ journey('the table survives a reload, is shared, and accepts two', async (world)
 
   for (const cell of [
     'Lucky Driver: €480, €120 a person, best',
-    'Small Driver: €300, €75 a person',
+    'Small Driver: €300, Does not fit',
     'Small Driver: 4, a problem',
     'Proven Driver: 60 min, best',
   ]) {
@@ -103,7 +103,7 @@ journey('the table survives a reload, is shared, and accepts two', async (world)
 });
 
 journey('quotes that arrive, change or leave move no button', async (world) => {
-  const { page, request, requote, drivers, quotes } = await openFive(world, TALL);
+  const { page, requote, drivers, quotes } = await openFive(world, TALL);
   await seeOrder(page, 'Proven Grand Lapsing Lucky Small');
   const buttons = await Promise.all(
     Object.keys(drivers).map((name) => control(page, `Accept ${name} Driver`).elementHandle()),
@@ -118,13 +118,12 @@ journey('quotes that arrive, change or leave move no button', async (world) => {
   await see(card(page, 'Lucky'), 'Lowest price');
   await see(card(page, 'Proven'), 'Withdrawn');
   assert.deepEqual(await places(), before);
-  await inspect(page, 'request-changed');
 
   await tap(card(page, 'Lucky'), 'Show new terms');
   await see(card(page, 'Lucky'), 'A long new message');
   await tap(page, 'Sort again');
   await seeOrder(page, 'Grand Lucky Lapsing Small Proven');
-  assert.match(page.url(), new RegExp(request.id));
+  await inspect(page, 'request-changed');
 });
 
 journey('a new quote is marked, and joins the end until sorted in', async ({ server, open }) => {

@@ -35,7 +35,7 @@ const priceMerit = (quote) => -quote.priceCents;
 export const QUOTE_SORTS = {
   fit: {
     label: 'Best fit',
-    explanation: 'Cars that fit and valid papers first, then price weighed against rating.',
+    explanation: 'Enough room and valid papers first, then price against rating.',
     merits: (quote, trip) => [
       quoteFits(quote, trip),
       papersValid(quote),
@@ -122,7 +122,7 @@ function tableRows(trip, badges) {
       key: 'price',
       label: 'Total price',
       text: (quote) => formatPrice(quote.priceCents),
-      note: (quote) => unitPrice(quote, trip),
+      note: (quote) => (quoteFits(quote, trip) ? unitPrice(quote, trip) : 'Does not fit'),
       best: badges.lowestPrice,
     },
     { label: 'Rating', text: ({ driver }) => ratingLine(driver), best: badges.bestRated },

@@ -1,11 +1,7 @@
 import { recommendedLine } from '@private-driver/core/terms';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Failure } from '../../../components/Callout';
-import { ContactButtons } from '../../../components/ContactButtons';
-import { Dialog } from '../../../components/Dialog';
 import { DocumentRow } from '../../../components/DocumentRow';
 import { Fact } from '../../../components/Fact';
 import { Avatar } from '../../../components/Picture';
@@ -15,6 +11,7 @@ import { Section } from '../../../components/Section';
 import { Loaded } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { useDriverQuery, useSetFavouriteMutation } from '../../../store/driversApi';
+import { Contacts } from './Contacts';
 import { Fleet } from './Fleet';
 import { Reviews } from './Reviews';
 
@@ -24,44 +21,6 @@ function areasLine(areas) {
   const names = areas.slice(0, NAMED_AREAS).map(({ name }) => name);
   const others = areas.length - names.length;
   return `Works in ${names.join(', ')}${others ? ` and ${others} more` : ''}`;
-}
-
-function Contacts({ driver: { id: driverId, chatRequestId, phone, email } }) {
-  const navigation = useNavigation();
-  const [explaining, setExplaining] = useState(false);
-  const close = () => setExplaining(false);
-
-  function chat() {
-    if (chatRequestId) navigation.navigate('Chat', { requestId: chatRequestId, driverId });
-    else setExplaining(true);
-  }
-
-  function requestQuote() {
-    close();
-    navigation.navigate('RouteStep');
-  }
-
-  return (
-    <View className="gap-2">
-      <ContactButtons phone={phone} email={email} onChat={chat} />
-      <Text selectable variant="small" className="text-center">
-        {[phone, email].filter(Boolean).join(' · ')}
-      </Text>
-      {explaining && (
-        <Dialog
-          title="Chat opens with a quote"
-          message="You can write to this driver once they have quoted for one of your trips. To be sure of reaching them, add them to your favourites and send the request there."
-          onClose={close}
-          actions={
-            <>
-              <Button label="Request a quote" onPress={requestQuote} />
-              <Button compact variant="quiet" label="Not now" onPress={close} />
-            </>
-          }
-        />
-      )}
-    </View>
-  );
 }
 
 function Profile({ driver }) {

@@ -20,7 +20,7 @@ function FavouriteCard({ driver, onOpen, onRemove }) {
     <Card>
       <View className="flex-row items-center gap-1">
         <Tappable
-          aria-label={`View profile of ${displayName}`}
+          accessibilityHint="Opens the profile"
           className="flex-1 flex-row items-center gap-3"
           disabled={!available}
           onPress={onOpen}

@@ -38,7 +38,7 @@ function ColumnHead({ quote: { driver, driverId, status }, wide }) {
   return (
     <View role="columnheader" className="flex-1">
       <Tappable
-        aria-label={`View profile of ${driver.displayName}`}
+        accessibilityHint="Opens the profile"
         className="items-center gap-1"
         disabled={!driver.available}
         onPress={() => navigation.navigate('Driver', { driverId })}
@@ -68,7 +68,7 @@ function Cell({ cell: { text, note, fault, best }, name, variant, tone = 'ink', 
         .filter(Boolean)
         .join(', ')}
       className={classes(
-        'flex-1 items-center justify-center gap-0.5 rounded-tile py-1.5',
+        'flex-1 items-center gap-0.5 rounded-tile py-1.5',
         best && 'bg-success-tint',
         fault && 'bg-danger-tint',
       )}

@@ -31,6 +31,7 @@ function QuoteControls({ order: { view, arrange } }) {
   return (
     <View>
       <Pills
+        spread
         label="Sort quotes"
         options={SORTS}
         value={view.sort}

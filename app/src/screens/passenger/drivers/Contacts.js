@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { ContactButtons } from '../../../components/ContactButtons';
+import { ConfirmDialog } from '../../../components/Dialog';
+import { Text } from '../../../components/Text';
+import { useOpenStep } from '../../../hooks/useOpenStep';
+import { tripEdited } from '../../../store/draft';
+import { useSetFavouriteMutation } from '../../../store/driversApi';
+
+/** Starts a request that is addressed to one driver, which only a favourite can be. */
+function RequestQuoteDialog({ driver: { id: driverId, favourite }, onClose }) {
+  const dispatch = useDispatch();
+  const openStep = useOpenStep();
+  const [setFavourite] = useSetFavouriteMutation();
+
+  async function start() {
+    if (!favourite) await setFavourite({ driverId, favourite: true }).unwrap();
+    dispatch(tripEdited({ target: 'favourites', driverIds: [driverId] }));
+    openStep('RouteStep');
+  }
+
+  return (
+    <ConfirmDialog
+      title="Chat opens with a quote"
+      message={`Send this driver a trip, and you can chat once they have quoted.${favourite ? '' : ' They will join your favourites.'}`}
+      confirmLabel="Request a quote"
+      onConfirm={start}
+      onClose={onClose}
+    />
+  );
+}
+
+export function Contacts({ driver }) {
+  const { id: driverId, chatRequestId, phone, email } = driver;
+  const navigation = useNavigation();
+  const [offering, setOffering] = useState(false);
+
+  function chat() {
+    if (chatRequestId) navigation.navigate('Chat', { requestId: chatRequestId, driverId });
+    else setOffering(true);
+  }
+
+  return (
+    <View className="gap-2">
+      <ContactButtons phone={phone} email={email} onChat={chat} />
+      <Text selectable variant="small" className="text-center">
+        {[phone, email].filter(Boolean).join(' · ')}
+      </Text>
+      {offering && <RequestQuoteDialog driver={driver} onClose={() => setOffering(false)} />}
+    </View>
+  );
+}
