@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { useActivityQuery } from '../store/accountApi';
@@ -7,6 +9,11 @@ import { colors, columnWidth } from '../styles/tokens';
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 58;
 
+/** In a browser the other tabs stay in the page, where the keyboard must not reach them. */
+function TabPage({ children }) {
+  return <View className={useIsFocused() ? 'flex-1' : 'flex-1 web:invisible'}>{children}</View>;
+}
+
 export function TabsNavigator({ tabs, screens }) {
   const insets = useSafeAreaInsets();
   const { data: activity } = useActivityQuery(undefined, { skip: !tabs.some((tab) => tab.badge) });
@@ -14,6 +21,7 @@ export function TabsNavigator({ tabs, screens }) {
   return (
     <Tab.Navigator
       backBehavior="history"
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.accent,
