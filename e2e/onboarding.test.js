@@ -125,8 +125,8 @@ journey(
     await openTab(driver, 'Offers');
     const passenger = await createPassenger({ ...server, clock: Date });
     const request = await sendRequest(passenger);
-    await tap(driver, /Positano/);
-    await fill(driver, /price/i, '120');
+    await tap(driver, /^New Roma.*Positano/);
+    await fill(driver, 'Price', '120');
     await tap(driver, /^Send/);
     const { quotes } = await eventually(async () => {
       const reply = await passenger.get(`/requests/${request.id}`);
@@ -192,7 +192,8 @@ journey(
     await inspect(page, 'vehicle');
     await fill(page, 'Seats', '8');
     await tap(page, 'Save');
-    await see(page, '8 seats · 3 bags · 2 photos');
+    await see(page, '8 seats · 3 bags');
+    await see(page, '2 photos');
     await inspect(page, 'fleet');
 
     await tap(page, /E-Class/);

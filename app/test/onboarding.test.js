@@ -106,7 +106,8 @@ test('a vehicle is added with photos, edited and deleted', async () => {
   await waitFor(() => expect(screen.queryByText('Delete this photo?')).toBeNull());
   await tap('Increase seats');
   await tap('Save');
-  await see('5 seats · 3 bags · 1 photo');
+  await see('5 seats · 3 bags');
+  await see('1 photo');
 
   await tap(/V-Class/);
   await tap('Delete vehicle');

@@ -10,7 +10,7 @@ export function createLine() {
     createConnection(options) {
       const socket = super.createConnection(options);
       sockets.add(socket.once('close', () => sockets.delete(socket)));
-      if (!up) socket.destroy(new Error('The line is down'));
+      if (!up) socket.destroy();
       return socket;
     }
   })();

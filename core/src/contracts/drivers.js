@@ -50,6 +50,8 @@ export const documentFields = z.object({
   vehicleId: orElse(id, null),
   expiresOn: orElse(day, null),
 });
+/** `documentIds` are those that the administrator saw, so that no later one is verified unseen. */
+export const approvalBody = z.object({ documentIds: z.array(id).optional() }).nullish();
 /** `size=small` gives a picture's version for lists. */
 export const fileQuery = z.object({ size: z.enum(['small', 'full']).default('full') });
 

@@ -53,10 +53,17 @@ const decide = (context, driverId, decision) =>
   });
 
 /** Verifies every document. For a driver who is already approved, that is all it does. */
-export const approveDriver = (context, driverId) =>
+export const approveDriver = (context, driverId, seenDocumentIds) =>
   decide(context, driverId, async (trx, status) => {
-    // A pending driver can still edit, and may have removed something since submitting.
-    if (status === 'pending') refuseIncomplete(await readOwnProfile(context, trx, driverId));
+    // A driver can still edit, and may have removed or replaced something since submitting.
+    const profile = await readOwnProfile(context, trx, driverId);
+    if (status === 'pending') refuseIncomplete(profile);
+    if (seenDocumentIds && profile.documents.some(({ id }) => !seenDocumentIds.includes(id))) {
+      throw conflict(
+        'documents_changed',
+        'The driver has just changed a document. Check them again',
+      );
+    }
     await markVerified(trx, { driverId });
     await setStatus(context, trx, driverId, 'approved');
   });

@@ -1,4 +1,5 @@
 import {
+  approvalBody,
   areasBody,
   documentFields,
   documentReply,
@@ -118,8 +119,10 @@ function adminRoutes(app, context) {
   app.get('/admin/drivers/:userId', forAdmin(ownDriverReply), ({ params }) =>
     readOwnProfile(context, context.db, params.userId),
   );
-  app.post('/admin/drivers/:userId/approve', forAdmin(ownDriverReply), ({ params }) =>
-    approveDriver(context, params.userId),
+  app.post(
+    '/admin/drivers/:userId/approve',
+    forAdmin(ownDriverReply, { body: approvalBody }),
+    ({ params, body }) => approveDriver(context, params.userId, body?.documentIds),
   );
   app.post(
     '/admin/drivers/:userId/reject',

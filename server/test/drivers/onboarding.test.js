@@ -150,6 +150,16 @@ test('the fleet and gallery limits hold for calls sent together', async () => {
   assert.equal(await refusalsAmong(LIMITS.vehiclePhotos + 2, gallery, () => form(JPEG)), 2);
 });
 
+test('a document replaced while the administrator was reading is not approved unseen', async () => {
+  const driver = await createDriver(server, { status: 'pending' });
+  const path = `/admin/drivers/${driver.id}`;
+  const read = async () => ({ documentIds: (await admin.get(path)).documents.map(({ id }) => id) });
+  const seen = await read();
+  await uploadDocument(driver, { type: 'ncc_licence' });
+  await assert.rejects(admin.post(`${path}/approve`, seen), { code: 'documents_changed' });
+  assert.equal((await admin.post(`${path}/approve`, await read())).status, 'approved');
+});
+
 test('a passenger sees both licences and the insurance, and nothing private', async () => {
   const driver = await createDriver(server, { paypalId: 'secret@example.com' });
   const profile = await (await createPassenger(server)).get(`/drivers/${driver.id}`);

@@ -1,4 +1,4 @@
-import { counted } from '@private-driver/core/trip';
+import { vehicleRoom } from '@private-driver/core/terms';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AvatarButton } from '../../components/AvatarButton';
@@ -98,9 +98,7 @@ export function DriverDossier({ driver }) {
       </Section>
       {vehicles.map(({ id, make, model, seats, luggage, photos }) => (
         <Section key={id} title={`${make} ${model}`}>
-          <Fact icon="people-outline">
-            {counted(seats, 'seat')} · {counted(luggage, 'bag')}
-          </Fact>
+          <Fact icon="people-outline">{vehicleRoom({ seats, luggage })}</Fact>
           <Documents driver={driver} vehicleId={id} />
           <PhotoGrid photos={photos} title={`${make} ${model}`} />
         </Section>

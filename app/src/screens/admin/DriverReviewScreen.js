@@ -22,7 +22,8 @@ export function DriverReviewScreen({ navigation, route }) {
   const pending = status === 'pending';
 
   async function approveAndLeave() {
-    const { error } = await approve({ id });
+    const documentIds = query.currentData.documents.map((document) => document.id);
+    const { error } = await approve({ id, documentIds });
     if (!error) navigation.goBack();
   }
 

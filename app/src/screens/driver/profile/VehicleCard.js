@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { DOCUMENT_TYPES, VEHICLE_DOCUMENTS } from '@private-driver/core/papers';
+import { vehicleRoom } from '@private-driver/core/terms';
 import { counted } from '@private-driver/core/trip';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
@@ -11,7 +12,7 @@ import { Text } from '../../../components/Text';
 /** Opens a vehicle of the driver's own fleet, and names the documents that it lacks. */
 export function VehicleCard({ vehicle, documents }) {
   const navigation = useNavigation();
-  const { id, make, model, seats, luggage, photos } = vehicle;
+  const { id, make, model, photos } = vehicle;
   const lacking = VEHICLE_DOCUMENTS.filter(
     (type) => !documents.some((document) => document.vehicleId === id && document.type === type),
   );
@@ -24,8 +25,9 @@ export function VehicleCard({ vehicle, documents }) {
           <Text variant="strong">
             {make} {model}
           </Text>
+          <Text variant="small">{vehicleRoom(vehicle)}</Text>
           <Text variant="small">
-            {counted(seats, 'seat')} · {counted(luggage, 'bag')} · {counted(photos.length, 'photo')}
+            {photos.length ? counted(photos.length, 'photo') : 'No photos yet'}
           </Text>
         </View>
         <Icon name="chevron-forward" size={18} tone="hint" />
