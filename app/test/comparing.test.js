@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
@@ -12,6 +12,8 @@ async function openFive() {
   await see(/5 quoted/);
   return scene;
 }
+
+const openTab = async (name) => fireEvent.press(await screen.findByLabelText(name));
 
 const seeFirst = (name) =>
   waitFor(() =>
@@ -83,12 +85,12 @@ test('a profile opens a PDF from a private copy, which signing out removes', asy
 
   await tap('Back');
   await tap('Back');
-  await tap(/^Favourites/, Platform.OS === 'ios' ? 'button' : 'tab');
+  await openTab('Favourites');
   await tap('Remove Proven Driver from favourites');
   await tap('Remove');
   await see('No favourites yet');
 
-  await tap(/^Account/, Platform.OS === 'ios' ? 'button' : 'tab');
+  await openTab('Account');
   await tap('Sign out');
   await tap('Yes, sign out');
   await see('Private Driver');

@@ -1,5 +1,5 @@
-import { vehicleName } from '@private-driver/core/terms';
-import { counted, partySummary, vehicleFits } from '@private-driver/core/trip';
+import { vehicleName, vehicleRoom } from '@private-driver/core/terms';
+import { partySummary, vehicleFits } from '@private-driver/core/trip';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -11,8 +11,6 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { FieldNote } from '../../../components/TextField';
 
-const roomIn = ({ seats, luggage }) => `${counted(seats, 'seat')} · ${counted(luggage, 'bag')}`;
-
 function FleetSheet({ offer, vehicles, value, onChange, onClose }) {
   return (
     <Sheet title="Choose a vehicle" onClose={onClose}>
@@ -22,7 +20,7 @@ function FleetSheet({ offer, vehicles, value, onChange, onClose }) {
             <ChoiceRow
               key={vehicle.id}
               title={vehicleName(vehicle)}
-              detail={roomIn(vehicle) + (vehicleFits(vehicle, offer) ? '' : ' · Too small')}
+              detail={vehicleRoom(vehicle) + (vehicleFits(vehicle, offer) ? '' : ' · Too small')}
               leading={<VehiclePicture path={vehicle.photos[0]} width={60} />}
               chosen={vehicle.id === value}
               onPress={() => {
@@ -51,7 +49,7 @@ export function VehicleChoice({ error, ...choice }) {
             <VehiclePicture path={vehicle.photos[0]} width={72} />
             <View className="grow basis-24">
               <Text variant="strong">{vehicleName(vehicle)}</Text>
-              <Text variant="small">{roomIn(vehicle)}</Text>
+              <Text variant="small">{vehicleRoom(vehicle)}</Text>
             </View>
           </>
         )}

@@ -12,7 +12,7 @@ export function BookedDriver({ quote: { driver, vehicle }, onPress }) {
   return (
     <Row
       className="flex-row items-center gap-3"
-      {...(onPress && { onPress, 'aria-label': `View profile of ${driver.displayName}` })}
+      {...(onPress && { onPress, accessibilityHint: 'Opens the profile' })}
     >
       <Avatar path={driver.photoUrl} name={driver.displayName} size={52} />
       <View className="flex-1 items-start gap-0.5">
