@@ -6,7 +6,8 @@ import { wordsIn } from '../platform/words.js';
 const MAX_TERMS = 6;
 const PAST_EVERY_LETTER = '\u{10FFFF}';
 
-function wordsOf({ displayName, email, phone }) {
+/** What a user can be found by. */
+export function wordsOf({ displayName, email, phone }) {
   const number = phone && parsePhoneNumberFromString(phone);
   const digits = number ? [number.number.slice(1), number.nationalNumber] : [];
   return new Set([email, ...wordsIn(`${displayName} ${email}`), ...digits]);

@@ -10,7 +10,7 @@ import { literals } from './fragments.js';
  * newest batch, and My Offers pays with one index probe for each batch.
  */
 const BATCH_ROWS = 50_000;
-const batchOf = ({ recipientsBefore }) => Math.floor(recipientsBefore / BATCH_ROWS);
+export const batchOf = ({ recipientsBefore }) => Math.floor(recipientsBefore / BATCH_ROWS);
 
 // ISTAT codes differ in length by level, so a code names one area.
 const servingArea = (db, $) =>

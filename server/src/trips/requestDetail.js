@@ -5,7 +5,7 @@ import { nestedRows, prepared } from '../platform/database/index.js';
 import { notFound } from '../platform/errors.js';
 import { reviewOf } from '../reviews/index.js';
 import { QUOTE_COLUMNS } from './fragments.js';
-import { showComparedQuote, showRequest } from './views.js';
+import { showDetail } from './views.js';
 
 const verifiedExpiry = (type) =>
   sql`(select coalesce("expiresOn", '') from documents
@@ -67,13 +67,7 @@ export async function readRequestDetail(context, passenger, id) {
   if (!request) throw notFound('request');
   const quotes = comparedQuotes.read(request.quotes).sort((a, b) => a.seq - b.seq);
 
-  const detail = showRequest(request, quotes, clock.now());
-  detail.unreadMessages = quotes.reduce((sum, quote) => sum + quote.unreadMessages, 0);
-  // A driver can quote straight from the event, without opening the request.
-  detail.seenCount = Math.max(request.seenCount, quotes.length);
-  detail.quotes = quotes.map((quote) => showComparedQuote(quote, request, detail.status));
-  detail.payment = null;
-  detail.review = null;
+  const detail = showDetail(request, quotes, clock.now());
   if (request.bookedQuoteId) await addBooking(context, detail);
   return detail;
 }

@@ -1,19 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import {
-  DAY,
-  departureProblem,
-  findPlace,
-  italianDay,
-  LIMITS,
-  placeLabel,
-  routeProblem,
-} from '#core';
+import { DAY, LIMITS } from '#core';
 import { lockUser, refuseSuspended } from '../accounts/index.js';
 import { prepared, transact } from '../platform/database/index.js';
-import { badField, conflict } from '../platform/errors.js';
+import { conflict } from '../platform/errors.js';
+import { describeTrip } from './describeTrip.js';
 import { readRequest } from './listRequests.js';
 import { addRecipients, findRecipients, recipientsSoFar } from './recipients.js';
-import { searchTextOf } from './search.js';
 import { showOffer, showRequest } from './views.js';
 
 const DAILY_LIMIT = {
@@ -29,38 +21,6 @@ const findSent = prepared((db, $) =>
     .where('passengerId', '=', $('passengerId'))
     .where('clientKey', '=', $('clientKey')),
 );
-
-function placeIn(body, field) {
-  const place = findPlace(body[field]);
-  if (!place) throw badField(field, 'Choose a place from the list');
-  return place;
-}
-
-/** The columns that describe the trip. Names, coordinates and codes come from the directory. */
-function describeTrip({ driverIds: _chosen, ...body }, now) {
-  const from = placeIn(body, 'fromPlaceId');
-  const to = body.type === 'transfer' ? placeIn(body, 'toPlaceId') : null;
-  const badRoute = routeProblem({ ...body, from, to });
-  if (badRoute) throw badField(badRoute.field, badRoute.message);
-  const departAt = Date.parse(body.departAt);
-  const badTime = departureProblem(departAt, now);
-  if (badTime) throw badField('departAt', badTime);
-
-  const trip = {
-    ...body,
-    fromName: placeLabel(from),
-    fromLat: from.lat,
-    fromLng: from.lng,
-    fromRegion: from.region,
-    fromProvince: from.province,
-    fromMunicipality: from.municipality,
-    ...(to && { toName: placeLabel(to), toLat: to.lat, toLng: to.lng }),
-    departAt,
-    departDay: italianDay(departAt),
-    targetCode: body.target === 'favourites' ? null : body.targetCode,
-  };
-  return { ...trip, searchText: searchTextOf(trip) };
-}
 
 function nobodyReached({ target }) {
   const message =

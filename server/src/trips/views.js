@@ -104,7 +104,7 @@ export function showRequest(request, quotes, now) {
  * A `comparedQuoteReply`. Under each public document type the row holds the expiry of the driver's
  * verified document: empty when none was given, and null when there is no verified one.
  */
-export function showComparedQuote(quote, request, requestStatus) {
+function showComparedQuote(quote, request, requestStatus) {
   const reply = showQuote(quote, request.id, requestStatus);
   reply.driver = showCard({
     userId: quote.driverId,
@@ -123,6 +123,18 @@ export function showComparedQuote(quote, request, requestStatus) {
   }
   reply.unreadMessages = quote.unreadMessages;
   return reply;
+}
+
+/** A `requestDetailReply`, apart from what a booking adds. */
+export function showDetail(request, quotes, now) {
+  const detail = showRequest(request, quotes, now);
+  detail.unreadMessages = quotes.reduce((sum, quote) => sum + quote.unreadMessages, 0);
+  // A driver can quote straight from the event, without opening the request.
+  detail.seenCount = Math.max(request.seenCount, quotes.length);
+  detail.quotes = quotes.map((quote) => showComparedQuote(quote, request, detail.status));
+  detail.payment = null;
+  detail.review = null;
+  return detail;
 }
 
 /** An `offerReply`: the request as the driver of `quote`, or one with no quote, may see it. */

@@ -12,7 +12,7 @@ export { jsonTable, nestedRows } from './json.js';
 export { isPostgres, prepared } from './prepared.js';
 
 const MIGRATIONS = { '001-initial': initial };
-const POOL_SIZE = 16;
+export const POOL_SIZE = 16;
 const DEADLOCK = '40P01';
 
 export const sqlitePath = (settings) => join(settings.dataDir, 'private-driver.sqlite');

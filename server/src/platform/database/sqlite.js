@@ -6,15 +6,19 @@ const BUSY_TIMEOUT = 5000;
 /** A statement that cannot run inside a transaction, so the driver gives it a turn of its own. */
 export const EMPTY_LOG = 'pragma wal_checkpoint(truncate)';
 
+export const PRAGMAS = [
+  'journal_mode = WAL',
+  // A reopened WAL file falls back to NORMAL, which can lose the last commits in a power cut.
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  'secure_delete = ON',
+  'temp_store = MEMORY',
+];
+
 /** One handle on the file, which prepares each statement once. */
 function openHandle(path) {
   const handle = new Database(path, { timeout: BUSY_TIMEOUT });
-  handle.pragma('journal_mode = WAL');
-  // A reopened WAL file falls back to NORMAL, which can lose the last commits in a power cut.
-  handle.pragma('synchronous = FULL');
-  handle.pragma('foreign_keys = ON');
-  handle.pragma('secure_delete = ON');
-  handle.pragma('temp_store = MEMORY');
+  for (const pragma of PRAGMAS) handle.pragma(pragma);
 
   const statements = new Map();
   const prepare = (sql) => {
