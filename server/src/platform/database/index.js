@@ -17,6 +17,15 @@ const DEADLOCK = '40P01';
 
 export const sqlitePath = (settings) => join(settings.dataDir, 'private-driver.sqlite');
 
+export function migratorFor(db) {
+  const migrations = Object.entries(MIGRATIONS).map(([name, { up }]) => [
+    name,
+    { up: (trx) => up(trx, { postgres: isPostgres(db) }) },
+  ]);
+  const provider = { getMigrations: async () => Object.fromEntries(migrations) };
+  return new Migrator({ db, provider });
+}
+
 /** Opens the database that the settings name and brings its tables up to date. */
 export async function openDatabase(settings, log) {
   await mkdir(settings.dataDir, { recursive: true, mode: 0o700 }).catch((error) => {
@@ -27,12 +36,7 @@ export async function openDatabase(settings, log) {
     : sqliteDialect(sqlitePath(settings));
   const db = new Kysely({ dialect });
 
-  const migrations = Object.entries(MIGRATIONS).map(([name, { up }]) => [
-    name,
-    { up: (trx) => up(trx, { postgres: isPostgres(db) }) },
-  ]);
-  const provider = { getMigrations: async () => Object.fromEntries(migrations) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  const { error } = await migratorFor(db).migrateToLatest();
   if (error) {
     await db.destroy();
     const setting = settings.databaseUrl ? 'at DATABASE_URL' : 'in DATA_DIR';
@@ -80,7 +84,7 @@ export async function dropDeletedCopies(db) {
 const SQLITE_TROUBLE = /^SQLITE_(BUSY|FULL|IOERR|CANTOPEN|READONLY|NOMEM)/;
 // PostgreSQL's classes for lost connections, rollbacks, exhausted resources, shutdown and I/O.
 const POSTGRES_TROUBLE = /^(08|40|53|57|58)\w{3}$/;
-const DISK_TROUBLE = /^(ENOSPC|EDQUOT|EIO|EROFS)$/;
+const DISK_TROUBLE = /^(ENOSPC|EDQUOT|EFBIG|EIO|EROFS)$/;
 
 /** Whether an error comes from the database or disk being unavailable, rather than from a bug. */
 export const isStorageTrouble = (error) =>
