@@ -68,7 +68,7 @@ export async function buildApp(settings, options = {}) {
   };
   context.limits = createLimits(context);
   context.outbox = createOutbox(context);
-  context.realtime = createRealtime(app, { ...context, onEvent });
+  context.realtime = await createRealtime(app, { ...context, onEvent });
 
   app.addHook('onListen', async () => context.jobs.start());
   app.addHook('preClose', async () => context.realtime.dropConnections());

@@ -1,28 +1,26 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import { LIMITS } from '#core';
 import { afterCommit } from './database/index.js';
-import { openPool } from './database/postgres.js';
-import { describeError } from './errors.js';
+import { describeError, tooMany } from './errors.js';
+import { relayEvents } from './relay.js';
 
-const ADAPTER_POOL_SIZE = 4;
+/** How many of one socket's events may wait for an answer, and so be held in memory. */
+const MAX_WAITING = 200;
 
 /**
  * Socket.IO on the app's own server. A socket is in two rooms, named by its user's id and by its
  * token's hash. `authenticate(token)` gives the user or throws.
  */
-export function createRealtime(app, { settings, log, authenticate, onEvent }) {
+export async function createRealtime(app, { settings, log, authenticate, onEvent }) {
   const io = new Server(app.server, {
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: LIMITS.jsonBytes,
   });
-  const pool =
-    settings.databaseUrl && openPool(settings.databaseUrl, { max: ADAPTER_POOL_SIZE, log });
-  if (pool) {
-    const errorHandler = (err) => log.warn({ err }, 'Could not pass an event between processes');
-    io.adapter(createAdapter(pool, { errorHandler }));
-  }
+  // Clients that may have missed events are dropped, not dismissed, so they reconnect and catch up.
+  const onGap = () => io.sockets.sockets.forEach(({ conn }) => conn.close());
+  const relay =
+    settings.databaseUrl && (await relayEvents(io, settings.databaseUrl, { log, onGap }));
 
   io.use(async (socket, next) => {
     try {
@@ -40,19 +38,22 @@ export function createRealtime(app, { settings, log, authenticate, onEvent }) {
     socket.join(socket.data.rooms);
     // One socket's events are answered one by one, so that chat lines keep their order.
     let latest = Promise.resolve();
-    socket.onAny((...event) => (latest = latest.then(() => answer(...event))));
-
-    async function answer(event, ...values) {
-      const acknowledge = typeof values.at(-1) === 'function' ? values.pop() : () => {};
+    let waiting = 0;
+    socket.onAny((event, ...values) => {
       if (!handlers.has(event)) return;
-      try {
-        const user = await authenticate(socket.handshake.auth.token);
-        acknowledge(await handlers.get(event)(user, values[0]));
-      } catch (error) {
+      const acknowledge = typeof values.at(-1) === 'function' ? values.pop() : () => {};
+      const refuse = (error) => {
         const { code, message } = describeError(error, log).body;
         acknowledge({ error: { code, message } });
-      }
-    }
+      };
+      if (waiting >= MAX_WAITING) return refuse(tooMany('You are sending too fast. Wait a moment'));
+      waiting++;
+      latest = latest
+        .then(() => authenticate(socket.handshake.auth.token))
+        .then((user) => handlers.get(event)(user, values[0]))
+        .then(acknowledge, refuse)
+        .finally(() => waiting--);
+    });
   });
 
   return {
@@ -71,11 +72,8 @@ export function createRealtime(app, { settings, log, authenticate, onEvent }) {
     },
     /** Answers a client's event: `handler(user, payload)` gives the acknowledgement or throws. */
     on: (event, handler) => handlers.set(event, handler),
-    /** Drops the connections rather than dismissing them, so that clients reconnect. */
+    /** For a drain: drops every connection, so that its client reconnects, and takes no more. */
     dropConnections: () => void io.engine.close(),
-    async close() {
-      await io.sockets.adapter.close();
-      if (pool) await pool.end();
-    },
+    close: async () => relay?.close(),
   };
 }

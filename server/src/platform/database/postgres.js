@@ -15,8 +15,15 @@ function rethrow(error) {
   throw new ConnectionError(`PostgreSQL is not reachable: ${error.message || error.code}`);
 }
 
+/** Keep-alive probes find a connection whose other end vanished without closing it. */
+export const CONNECTION_OPTIONS = {
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
+
 export function openPool(connectionString, { max, log }) {
-  const pool = new pg.Pool({ connectionString, max, types, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({ connectionString, max, types, ...CONNECTION_OPTIONS });
   // Without both listeners a dropped connection ends the process.
   pool.on('error', (err) => log.warn({ err }, 'Lost a connection to PostgreSQL'));
   pool.on('connect', (client) => client.on('error', () => {}));
