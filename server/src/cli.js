@@ -37,6 +37,9 @@ async function main([name, ...given]) {
   return run(...given);
 }
 
+// A log line that cannot be written is lost, and the server carries on.
+process.stdout.on('error', () => {});
+
 try {
   await main(process.argv.slice(2));
 } catch (error) {

@@ -31,7 +31,8 @@ export function route({ roles, body, query, reply, limit, upload, produces }) {
 export function createHttpServer(settings) {
   const err = ({ name, code, message, stack }) => ({ type: name, code, message, stack });
   const app = Fastify({
-    logger: { level: settings.logLevel, serializers: { err } },
+    // The logger's own stream would hang the process when the disk under the log is full.
+    logger: { level: settings.logLevel, serializers: { err }, stream: process.stdout },
     logController: new LogController({ disableRequestLogging: true }),
     // An id that is too long is then simply not found.
     routerOptions: { maxParamLength: 2000 },
