@@ -7,6 +7,8 @@ import { parseArgs } from 'node:util';
 import { startPostgres } from './postgres.js';
 
 const TESTS = 'server/test';
+/** These need PostgreSQL or Linux's tools, so they run only with --postgres. */
+const SYSTEM_TESTS = 'system';
 
 const { values, positionals } = parseArgs({
   options: { postgres: { type: 'boolean' } },
@@ -17,6 +19,7 @@ const files = positionals.length
   ? positionals
   : (await readdir(TESTS, { recursive: true }))
       .filter((name) => name.endsWith('.test.js'))
+      .filter((name) => values.postgres || !name.startsWith(SYSTEM_TESTS))
       .map((name) => join(TESTS, name));
 
 const postgres = values.postgres ? await startPostgres({ durable: false }) : null;

@@ -9,14 +9,14 @@ const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 const FILE_NAME = /\.\w{2,5}$/;
 const open = { config: { roles: ANYONE } };
 
-export const hasWebApp = () => existsSync(join(BUILD, 'index.html'));
+export const hasWebApp = (build = BUILD) => existsSync(join(build, 'index.html'));
 
 /** Serves the web build under /app/. A path that names no file is one of the app's screens. */
-export async function serveWebApp(app) {
+export async function serveWebApp(app, build = BUILD) {
   for (const path of ['/', '/app']) {
     app.get(path, open, (_request, reply) => reply.redirect('/app/'));
   }
-  if (!hasWebApp()) {
+  if (!hasWebApp(build)) {
     app.get('/app/*', open, (_request, reply) =>
       reply.code(404).send('The API is running, but the web app has not been built.'),
     );
@@ -24,7 +24,7 @@ export async function serveWebApp(app) {
   }
 
   await app.register(fastifyStatic, {
-    root: BUILD,
+    root: build,
     serve: false,
     preCompressed: true,
     cacheControl: false,

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { hasWebApp } from '../../src/platform/webApp.js';
 import { logIn } from '../support/people.js';
 import { startServer } from '../support/server.js';
-import { createCallers, createScene, SECRETS } from './scene.js';
+import { createCallers, createScene, pathOf, SECRETS } from './scene.js';
 import { ACCESS, CALLERS, OK } from './table.js';
 
 const server = await startServer({ paypal: true });
@@ -18,15 +18,6 @@ const READERS = {
   quoteMessage: ['passenger', 'driver'],
   paypalId: ['driver', 'admin'],
 };
-
-async function pathOf(pattern, names, scene) {
-  let path = pattern.replace('*', '');
-  for (const name of names.split(' ').filter(Boolean)) {
-    const { id } = await scene[name]();
-    path = path.includes(':') ? path.replace(/:\w+/, id) : `${path}?token=${id}`;
-  }
-  return path;
-}
 
 test('the table lists every route of the server, and no other', () => {
   assert.deepEqual(new Set(ACCESS.map(([route]) => route)), server.routes);

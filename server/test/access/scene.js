@@ -97,3 +97,13 @@ export function createScene(server, { passenger, driver, rival, pending }) {
   for (const [name, make] of Object.entries(makers)) scene[name] = () => (made[name] ??= make());
   return scene;
 }
+
+/** A route's path with the `names` things of the scene in it. */
+export async function pathOf(pattern, names, scene) {
+  let path = pattern.replace('*', '');
+  for (const name of names.split(' ').filter(Boolean)) {
+    const { id } = await scene[name]();
+    path = path.includes(':') ? path.replace(/:\w+/, id) : `${path}?token=${id}`;
+  }
+  return path;
+}

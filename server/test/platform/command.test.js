@@ -4,7 +4,8 @@ import { request } from 'node:http';
 import test from 'node:test';
 import { readSettings } from '../../src/platform/settings.js';
 import { createClient, eventually } from '../support/client.js';
-import { ADMIN, CLI, installation } from '../support/installation.js';
+import { CLI } from '../support/command.js';
+import { ADMIN, installation } from '../support/installation.js';
 import { logIn, PASSWORD } from '../support/people.js';
 
 test('create-admin works on an empty folder, and serve logs no secret', async (t) => {

@@ -53,7 +53,7 @@ test('security headers suit plain http, and tighten behind https', async (t) => 
 });
 
 test('sign-in is limited for each network address', async (t) => {
-  const server = await serverFor(t, { settings: { RATE_LIMIT_SCALE: 0.01 } });
+  const server = await serverFor(t, { settings: { RATE_LIMIT_SCALE: 0.01 }, alone: true });
   const attempt = (n) => logIn(server, { email: `user${n}@example.com`, password: 'a guess' });
   for (const n of [1, 2, 3]) await refused(attempt(n), 401);
   await refused(attempt(4), 429, 'too_many');

@@ -12,13 +12,13 @@ test('a mail server that is down delays the e-mails and never the booking', asyn
   const inbox = await mailServer(t, 'refusing');
   const { server, passenger, a, quoteA } = await quotedRequest(t, { settings: inbox.settings });
   assert.equal((await book(passenger, a, quoteA)).status, 'booked');
-  await server.context.outbox.sendDue();
+  await server.sendMail();
   assert.deepEqual(inbox.mails, []);
 
   await server.restart(() => (inbox.fault = null));
   for (const minutes of [5, 60]) {
     server.clock.advance(minutes * MINUTE);
-    await server.context.outbox.sendDue();
+    await server.sendMail();
   }
   assert.deepEqual(inbox.recipients(), [passenger.email, a.email].sort());
   assert.equal(inbox.mails[0].from.value[0].address, 'trips@example.com');

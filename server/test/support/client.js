@@ -12,6 +12,10 @@ export async function eventually(read, what = read.toString()) {
   throw new Error(`Gave up waiting for ${what}`);
 }
 
+let callsMade = 0;
+/** Where several servers share a database, calls and sockets take turns among them. */
+const nextUrl = ({ url, urls = [url] }) => urls[callsMade++ % urls.length];
+
 /**
  * Calls to a test server. `get`, `post` and the rest give the reply's body, and throw a refusal as
  * an error with `status`, `code`, `message` and `fields`. `call` gives `{status, headers, body}`
@@ -20,7 +24,7 @@ export async function eventually(read, what = read.toString()) {
 export function createClient(server, token) {
   async function call(method, path, body) {
     const json = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(server.url + path, {
+    const response = await fetch(nextUrl(server) + path, {
       method,
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
@@ -46,7 +50,7 @@ export function createClient(server, token) {
 
   /** A connected socket. `received(name)` lists payloads so far; `waitFor(name, test)` finds one. */
   async function connect(options) {
-    const socket = io(server.url, {
+    const socket = io(nextUrl(server), {
       transports: ['websocket'],
       auth: { token },
       forceNew: true,

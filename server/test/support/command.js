@@ -9,32 +9,53 @@ import { freshPostgresDatabase } from './database.js';
 
 export const CLI = fileURLToPath(new URL('../../src/cli.js', import.meta.url));
 
-/** An empty installation. `run(words, settings)` runs the real command on it. */
-export async function createInstallation() {
-  const DATA_DIR = await mkdtemp(join(tmpdir(), 'private-driver-'));
-  const database = await freshPostgresDatabase();
+/**
+ * An empty installation in `folder`, on which `run` runs the real command. `common` are settings
+ * for every run; a blank DATABASE_URL among them means SQLite, whatever the other tests use.
+ */
+export async function createInstallation(common = {}) {
+  const folder = await mkdtemp(join(tmpdir(), 'private-driver-'));
+  const database = 'DATABASE_URL' in common ? null : await freshPostgresDatabase();
+  const environment = {
+    DATA_DIR: join(folder, 'data'),
+    DATABASE_URL: database?.url,
+    PORT: 0,
+    LOG_LEVEL: 'info',
+    ...common,
+  };
   const children = [];
 
-  function run(words, settings) {
-    const env = { DATA_DIR, DATABASE_URL: database?.url, PORT: 0, LOG_LEVEL: 'info', ...settings };
-    const child = Object.assign(spawn(process.execPath, [CLI, ...words], { env }), { output: '' });
+  /** A child process with its `output` so far, a promise of its `status`, and `end(signal)`. */
+  function run(words, settings, stdout = 'pipe') {
+    const child = spawn(process.execPath, [CLI, ...words], {
+      env: { ...environment, ...settings },
+      stdio: ['pipe', stdout, 'pipe'],
+    });
+    child.output = '';
     for (const stream of [child.stdout, child.stderr]) {
-      stream.on('data', (chunk) => (child.output += chunk));
+      stream?.on('data', (chunk) => (child.output += chunk));
     }
-    child.status = once(child, 'close').then(([status]) => status);
+    child.status = once(child, 'close').then(([status, signal]) => status ?? signal);
+    child.end = (signal) => {
+      child.kill(signal);
+      return child.status;
+    };
     children.push(child);
     return child;
   }
 
   async function remove() {
-    for (const child of children) child.kill('SIGKILL');
+    await Promise.all(children.map((child) => child.end('SIGKILL')));
     await database?.drop();
-    await rm(DATA_DIR, { recursive: true, force: true });
+    await rm(folder, { recursive: true, force: true });
   }
 
-  return { run, remove };
+  return { folder, environment, run, remove };
 }
 
 export const addressOf = async (child) => ({
-  url: await eventually(() => /running at (http:\/\/[\d.:]+)/.exec(child.output)?.[1]),
+  url: await eventually(() => {
+    if (child.exitCode !== null) throw new Error(`The server ended: ${child.output}`);
+    return /running at (http:\/\/[\d.:]+)/.exec(child.output)?.[1];
+  }),
 });

@@ -11,14 +11,16 @@ import { contractChecks } from './contracts.js';
 import { freshPostgresDatabase } from './database.js';
 import { logIn, PASSWORD } from './people.js';
 
-/** The mail saved so far, oldest first, as `{to, subject, text, html}`. */
+/** The mail saved so far, oldest first, as `{to, subject, text, html, messageId}`. */
 async function readMails(folder) {
   const names = await readdir(folder).catch(() => []);
   const files = names.filter((name) => name.endsWith('.eml')).sort();
   return Promise.all(
     files.map(async (name) => {
-      const { to, subject, text, html } = await simpleParser(await readFile(join(folder, name)));
-      return { to: to.text, subject, text, html };
+      const { to, subject, text, html, messageId } = await simpleParser(
+        await readFile(join(folder, name)),
+      );
+      return { to: to.text, subject, text, html, messageId };
     }),
   );
 }
@@ -26,9 +28,10 @@ async function readMails(folder) {
 /**
  * The real server on a free loopback port, with data of its own. `settings` are environment
  * variables, and `paypal` starts the PayPal stand-in as `server.paypal`. Every reply and event is
- * checked against its contract.
+ * checked against its contract. On PostgreSQL a twin shares the database and the callers, unless
+ * `alone`. The clock starts at `now`.
  */
-export async function startServer({ settings = {}, paypal = false } = {}) {
+export async function startServer({ settings = {}, paypal = false, alone = false, now } = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'private-driver-'));
   const database = settings.DATABASE_URL ? null : await freshPostgresDatabase();
   const standIn = paypal ? await startPaypalStandIn() : null;
@@ -42,7 +45,7 @@ export async function startServer({ settings = {}, paypal = false } = {}) {
     ...settings,
   };
 
-  let offset = 0;
+  let offset = now ? now - Date.now() : 0;
   const clock = { now: () => Date.now() + offset, advance: (ms) => void (offset += ms) };
   const breaches = [];
   const { onEvent, extend: checkReplies } = contractChecks((error) => breaches.push(error));
@@ -57,10 +60,16 @@ export async function startServer({ settings = {}, paypal = false } = {}) {
   const cleanUps = [];
   let running = await start(readSettings(environment), options);
   environment.PORT = new URL(running.url).port;
+  const twin =
+    database && !alone
+      ? await start(readSettings({ PUBLIC_URL: running.url, ...environment, PORT: 0 }), options)
+      : null;
+  const onEach = (work) => Promise.all([running, twin].filter(Boolean).map(work));
   let admin;
 
   const server = {
     url: running.url,
+    urls: twin ? [running.url, twin.url] : undefined,
     environment,
     paypal: standIn,
     clock,
@@ -69,11 +78,12 @@ export async function startServer({ settings = {}, paypal = false } = {}) {
     get context() {
       return running.context;
     },
+    sendMail: () => onEach(({ context }) => context.outbox.sendDue()),
     async mails() {
-      await running.context.outbox.sendDue();
+      await server.sendMail();
       return readMails(mailFolder(running.context.settings));
     },
-    runHourlyJob: () => running.context.jobs.runHourly(),
+    runHourlyJob: () => onEach(({ context }) => context.jobs.runHourly()),
     /** An administrator, signed in. */
     admin() {
       const account = { email: 'admin@example.com', password: PASSWORD };
@@ -88,7 +98,7 @@ export async function startServer({ settings = {}, paypal = false } = {}) {
     },
     onStop: (cleanUp) => cleanUps.push(cleanUp),
     async stop() {
-      await running.stop();
+      await onEach(({ stop }) => stop());
       for (const cleanUp of cleanUps) await cleanUp();
       await standIn?.stop();
       await database?.drop();
