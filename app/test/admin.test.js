@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fill, openApp, people, see, server, tap } from './support/app';
+import { fill, openApp, people, restartApp, see, server, tap } from './support/app';
 
 const { uploadDocument } = global.world.uploads;
 
@@ -18,12 +18,14 @@ test('a driver is rejected with a reason, approved, and has a later document ver
   expect(await profile()).toMatchObject({ statusReason: 'The licence is blurred' });
 
   await driver.post('/driver/submit');
+  await restartApp();
   await tap(/Test Driver/);
   await tap('Approve');
   await see('Nothing to review');
   expect(await profile()).toMatchObject({ status: 'approved' });
 
   await uploadDocument(driver, { type: 'ncc_licence' });
+  await restartApp();
   await tap(/1 new document/);
   await tap('Verify');
   await waitFor(() => expect(screen.queryByText('Not checked')).toBeNull());

@@ -3,12 +3,14 @@ import { shareAsync } from 'expo-sharing';
 import { SERVER_URL } from '../config/server';
 import { bearer } from './http';
 
-const folder = () => new Directory(Paths.cache, 'documents');
+const DOWNLOADS = 'documents';
+/** Where Expo's modules keep their copies of what a driver picks to upload. */
+const PICKED = ['ImagePicker', 'DocumentPicker', 'ImageManipulator'];
 
 /** Downloads a stored PDF with the token. Resolves to the local copy's address, or to null. */
 export async function downloadPdf({ id, type, fileUrl }, token) {
   try {
-    const place = new Directory(folder(), id);
+    const place = new Directory(Paths.cache, DOWNLOADS, id);
     place.create({ intermediates: true, idempotent: true });
     const copy = await File.downloadFileAsync(
       `${SERVER_URL}${fileUrl}`,
@@ -26,6 +28,8 @@ export const handOverPdf = (uri, title) =>
   shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: title });
 
 export function forgetDocuments() {
-  const documents = folder();
-  if (documents.exists) documents.delete();
+  for (const name of [DOWNLOADS, ...PICKED]) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
 }

@@ -31,6 +31,8 @@ export async function sendFile({ url, file, fields, token, signal, onProgress })
   try {
     const { status, body } = await file.upload(`${SERVER_URL}${url}`, {
       uploadType: UploadType.MULTIPART,
+      // Documented as the default, but both platforms fall back to the file's name.
+      fieldName: 'file',
       parameters: fields,
       headers: bearer(token),
       // A background session would wait for a connection instead of failing.

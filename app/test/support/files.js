@@ -48,10 +48,10 @@ class File {
     this.size = this.bytes.length;
   }
 
-  async upload(url, { parameters, headers, signal, onProgress }) {
+  async upload(url, { fieldName = 'upload', parameters, headers, signal, onProgress }) {
     const fields = Object.entries(parameters).map(([name, value]) => `${part(name)}${value}\r\n`);
     const form = Buffer.concat([
-      Buffer.from(fields.join('') + part('file', '; filename="upload"')),
+      Buffer.from(fields.join('') + part(fieldName, '; filename="upload"')),
       this.bytes,
       Buffer.from(`\r\n--${BOUNDARY}--\r\n`),
     ]);
