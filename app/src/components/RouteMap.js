@@ -10,7 +10,7 @@ const useOutline = lazyModuleHook(() => import('./map/OutlineMap'));
 const useBestMap = loadGoogleMap ? lazyModuleHook(loadGoogleMap) : useOutline;
 
 // The distance, and on Step 1 the way back, lie over this much of the top.
-const TOP_STRIP = 40;
+const TOP_STRIP = 52;
 
 function pinsOf(trip) {
   const pin = (end, tone) => ({

@@ -27,11 +27,11 @@ export const colors = {
 export const mapColors = {
   sea: '#0B111C',
   shallows: '#101A2A',
-  abroad: '#161820',
-  land: '#22232E',
-  border: '#34353F',
-  lifted: '#3A3527',
-  liftedBorder: '#7D6B39',
+  abroad: '#1A1C25',
+  land: '#272935',
+  border: '#3B3D4A',
+  lifted: '#413A28',
+  liftedBorder: '#8A763D',
   town: '#B4B2BA',
 };
 

@@ -62,17 +62,17 @@ function Pin({ x, y, tone }) {
   );
 }
 
-function Land({ project, size, isLifted }) {
+function Land({ project, size, lifted, backdrop }) {
   const { provinces, neighbours, lakes } = outlines();
   const path = (shapes) => pathOf(shapes, project, size);
   const italy = path(provinces);
   return (
     <G strokeLinejoin="round" fillRule="evenodd">
       <Path d={italy} fill="none" stroke={mapColors.shallows} strokeWidth={10} />
-      <Path d={path(neighbours)} fill={mapColors.abroad} stroke={mapColors.land} />
+      {!backdrop && <Path d={path(neighbours)} fill={mapColors.abroad} stroke={mapColors.land} />}
       <Path d={italy} fill={mapColors.land} stroke={mapColors.border} strokeWidth={0.7} />
       <Path
-        d={path(provinces.filter(isLifted))}
+        d={backdrop ? italy : path(provinces.filter(({ code }) => lifted.includes(code)))}
         fill={mapColors.lifted}
         stroke={mapColors.liftedBorder}
         strokeWidth={0.7}
@@ -95,7 +95,6 @@ function OutlineMap({ pins, width, height, inset, backdrop = false }) {
   };
   const points = pins.map(onMap);
   const [from, to] = points;
-  const lifted = pins.map(provinceOf);
   const labels = pinLabels(points, width);
   const towns = backdrop
     ? []
@@ -111,7 +110,8 @@ function OutlineMap({ pins, width, height, inset, backdrop = false }) {
         <Land
           project={project}
           size={{ width, height }}
-          isLifted={({ code }) => backdrop || lifted.includes(code)}
+          lifted={pins.map(provinceOf)}
+          backdrop={backdrop}
         />
         {to && (
           <Line

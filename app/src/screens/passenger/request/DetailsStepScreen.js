@@ -2,7 +2,7 @@ import { tripDetailsBody } from '@private-driver/core/contracts';
 import { tripTitle } from '@private-driver/core/trip';
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { Button } from '../../../components/Button';
+import { Button, IconButton } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { useDraft } from '../../../hooks/useDraft';
@@ -45,6 +45,14 @@ function DetailsForm({ draft }) {
     <Screen
       title="Trip details"
       subtitle={route && !route.missing && tripTitle(route.summary)}
+      actions={
+        <IconButton
+          icon="create-outline"
+          tone="accent"
+          label="Change the route"
+          onPress={() => openStep('RouteStep')}
+        />
+      }
       footer={
         <>
           {isHeldUp && (

@@ -18,7 +18,7 @@ function Count({ form, name, min = 0, ...props }) {
   );
 }
 
-/** Folded away until asked for. While it holds anything it stays open, so nothing is sent unseen. */
+/** Folded away until asked for. It starts open when it holds anything. */
 function MoreOptions({ form }) {
   const { childSeats, travelNumber, guestName, guestPhone } = useFormValues(form);
   const [open, setOpen] = useState(Boolean(childSeats || travelNumber || guestName || guestPhone));
@@ -26,7 +26,6 @@ function MoreOptions({ form }) {
   if (!open) {
     return (
       <Tappable
-        aria-label="More options"
         aria-expanded={false}
         className="flex-row items-center gap-3 rounded-field border border-edge px-4 py-2.5"
         onPress={() => setOpen(true)}

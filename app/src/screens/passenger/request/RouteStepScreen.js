@@ -21,7 +21,7 @@ const SERVICES = [
 ];
 // The map takes what the sheet leaves of the window, within these bounds.
 const SHEET_HEIGHT = 500;
-const MAP_HEIGHT = { min: 190, max: 420 };
+const MAP_HEIGHT = { min: 210, max: 420 };
 
 export function RouteStepScreen() {
   const dispatch = useDispatch();
@@ -57,9 +57,9 @@ export function RouteStepScreen() {
           covered={radii.sheet}
           height={Math.min(MAP_HEIGHT.max, Math.max(MAP_HEIGHT.min, window.height - SHEET_HEIGHT))}
         />
-        <View className="-mt-8 gap-3 rounded-t-sheet bg-sheet px-5 pb-2 pt-5">
+        <View className="-mt-8 gap-3 rounded-t-sheet border-t border-edge bg-sheet px-5 pb-2 pt-5">
           <StepProgress step="RouteStep" />
-          <View className="-mb-3 min-h-11 flex-row flex-wrap items-center justify-between">
+          <View className="-mb-2 -mt-1 min-h-11 flex-row flex-wrap content-center items-center justify-between">
             <Text variant="title" role="heading" aria-level={1}>
               {trip.type === 'time' ? 'By the hour' : 'Where to?'}
             </Text>

@@ -1,0 +1,213 @@
+import { italianClock, MINUTE } from '@private-driver/core/time';
+import { screen, waitFor } from '@testing-library/react-native';
+import { format } from 'date-fns/format';
+import * as Location from 'expo-location';
+import { Linking } from 'react-native';
+import {
+  fill,
+  openApp,
+  people,
+  restartApp,
+  see,
+  server,
+  setDeviceZone,
+  setOnline,
+  tap,
+} from './support/app';
+import { openPicker, pickDate, pickTime } from './support/pickers';
+
+jest.mock('expo-location', () => ({
+  Accuracy: { Balanced: 3 },
+  requestForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: async () => ({ coords: { latitude: 43.3186, longitude: 11.3306 } }),
+}));
+
+const realNow = Date.now;
+const NEXT_YEAR = new Date().getFullYear() + 1;
+const JULY_DAY = `${NEXT_YEAR}-07-10`;
+
+let driver;
+let person;
+beforeAll(async () => {
+  driver = await people.createDriver(server);
+});
+beforeEach(async () => {
+  setDeviceZone('Europe/Rome');
+  person = await people.createPassenger(server);
+});
+afterEach(() => void (Date.now = realNow));
+
+const button = (name) => screen.findByRole('button', { name });
+
+async function enterRoute() {
+  await tap('New request');
+  await tap(/^Departure:/);
+  await fill('Search for the departure', 'aeroporto fiumicino');
+  await tap('FCO');
+  await fill('Search for the arrival', 'Via Pasitea 1, Positano');
+  await tap(/^Via Pasitea 1 · Salerno/);
+}
+
+async function enterDeparture({ day, time } = { day: JULY_DAY, time: '10:00' }) {
+  await pickDate('Date', day);
+  await pickTime('Time', time);
+}
+
+async function send() {
+  await see('1 driver will receive it');
+  await tap('Send');
+  await waitFor(() => expect(screen.queryByText('Step 3 of 3')).toBeNull());
+  return (await person.get('/requests')).items;
+}
+
+describe.each([
+  ['America/Los_Angeles', '01:00'],
+  ['Asia/Tokyo', '17:00'],
+])('with the phone in %s', (zone, ownTime) => {
+  beforeEach(() => setDeviceZone(zone));
+  const departAt = `${JULY_DAY}T08:00:00.000Z`;
+
+  test('a transfer is sent in Italian time', async () => {
+    await openApp({ person });
+    await enterRoute();
+    await see('228 km in a straight line');
+    await tap('Next');
+    await enterDeparture();
+    await see(new RegExp(`10 Jul, ${ownTime} where you are`));
+    await tap('Increase passengers');
+    await tap(/More options/);
+    await fill('Guest phone', '333 123 4567');
+    await tap('Next');
+
+    expect(await send()).toMatchObject([
+      {
+        type: 'transfer',
+        fromPlaceId: 'airport-fco',
+        toDetail: 'Via Pasitea 1',
+        durationHours: null,
+        passengers: 2,
+        guestPhone: '+393331234567',
+        departAt,
+      },
+    ]);
+  });
+
+  test('a time-based service sends its hours and no arrival', async () => {
+    await openApp({ person });
+    await enterRoute();
+    await tap('Time-based', 'tab');
+    await fill('Hours', '2,5');
+    await tap('Next');
+    await enterDeparture();
+    await see(/Ends .*12:30 Italy time/);
+    await tap('Next');
+
+    expect(await send()).toMatchObject([
+      { type: 'time', durationHours: 2.5, toPlaceId: null, departAt },
+    ]);
+  });
+});
+
+test('checks 1, 2, 3 and 5: each step holds back what cannot be sent', async () => {
+  await openApp({ person });
+  await see('No requests yet');
+  await tap('New request');
+  await tap(/^Departure:/);
+  await tap(/Roma Fiumicino Airport/);
+  await tap('Close');
+  await see('Choose where the trip ends');
+  expect(await button('Next')).toBeDisabled();
+
+  await tap(/^Arrival:/);
+  await tap(/Napoli Capodichino/);
+  await tap('Next');
+  await enterDeparture(italianClock(Date.now() + 30 * MINUTE));
+  await see('Choose a time at least 1 hour ahead');
+
+  await enterDeparture();
+  await tap('Next');
+  await see(/No favourites yet/);
+  expect(screen.getByRole('radio', { name: /Favourites/ })).toBeDisabled();
+});
+
+test('on the evening of 9 July in Los Angeles the picker starts at the 10th', async () => {
+  setDeviceZone('America/Los_Angeles');
+  const ahead = Date.parse('2027-07-09T18:00:00-07:00') - realNow();
+  Date.now = () => realNow() + ahead;
+  await openApp({ person });
+  await enterRoute();
+  await tap('Next');
+  expect(format((await openPicker('Date')).minimumDate, 'd MMMM')).toBe('10 July');
+});
+
+test('an event that arrives while a picker is open does not disturb it', async () => {
+  const request = await people.sendRequest(person);
+  await openApp({ person });
+  await enterRoute();
+  await tap('Next');
+  await pickTime('Time', '10:00');
+  const picker = await openPicker('Date');
+  await people.sendQuote(driver, request);
+  await screen.findByText(/1 quote from/, { includeHiddenElements: true });
+  await picker.confirm(new Date(`${JULY_DAY}T12:00`).getTime());
+
+  await see(new RegExp(`10 Jul ${NEXT_YEAR}`));
+  await tap('Next');
+  expect((await send())[0].departAt).toBe(`${JULY_DAY}T08:00:00.000Z`);
+});
+
+test('the draft is written offline, and survives a failed Send and a restart', async () => {
+  await openApp({ person });
+  await see('No requests yet');
+  await setOnline(false);
+  await enterRoute();
+  await tap('Next');
+  await enterDeparture();
+  await fill('Note for the drivers', 'A name sign, please');
+  await tap('Next');
+  await tap('Send');
+  await see('You are offline');
+
+  await setOnline(true);
+  await restartApp();
+  await tap(/Continue your draft/);
+  expect(await send()).toMatchObject([{ note: 'A name sign, please' }]);
+});
+
+test('"Use my location" leads to Settings when blocked, and otherwise shows its pick', async () => {
+  const permission = Location.requestForegroundPermissionsAsync;
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  await openApp({ person, path: 'new/details' });
+
+  permission.mockResolvedValue({ status: 'denied', granted: false, canAskAgain: false });
+  await tap('Use my location');
+  await tap('Open Settings');
+  expect(openSettings).toHaveBeenCalled();
+
+  permission.mockResolvedValue({ status: 'granted', granted: true, canAskAgain: true });
+  await tap('Use my location');
+  await see(/The nearest place to you/);
+  expect(await button('Departure: Siena (SI)')).toBeOnTheScreen();
+});
+
+test('a request found by its guest gives a return trip for the same party', async () => {
+  const inbound = { fromPlaceId: people.POSITANO, toPlaceId: people.ROMA };
+  await people.sendRequest(person, { guestName: 'Other Guest' });
+  await people.sendRequest(person, { ...inbound, guestName: 'Room 12', travelNumber: 'AZ611' });
+  await openApp({ person, path: 'requests' });
+  await see('For Other Guest');
+  await fill('Search by place or guest', 'room');
+  await see('For Room 12');
+  await waitFor(() => expect(screen.queryByText('For Other Guest')).toBeNull());
+  await tap('Return trip');
+  await enterDeparture();
+  await tap('Next');
+
+  expect((await send())[0]).toMatchObject({
+    fromPlaceId: people.ROMA,
+    toPlaceId: people.POSITANO,
+    passengers: 2,
+    guestName: 'Room 12',
+    travelNumber: null,
+  });
+});
