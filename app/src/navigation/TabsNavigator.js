@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { useActivityQuery } from '../store/accountApi';
@@ -12,6 +12,32 @@ const BAR_HEIGHT = 58;
 /** In a browser the other tabs stay in the page, where the keyboard must not reach them. */
 function TabPage({ children }) {
   return <View className={useIsFocused() ? 'flex-1' : 'flex-1 web:invisible'}>{children}</View>;
+}
+
+/** The count follows the name, as it does for a screen reader; the bar's own badge would lead. */
+function TabLabel({ name, count, color }) {
+  return (
+    <>
+      <Text
+        numberOfLines={1}
+        allowFontScaling={false}
+        className="text-[11px] font-semibold leading-[15px]"
+        style={{ color }}
+      >
+        {name}
+      </Text>
+      {count > 0 && (
+        <View className="absolute left-1/2 top-0.5 ml-1 h-5 min-w-5 items-center justify-center rounded-full border-2 border-sheet bg-accent px-1">
+          <Text
+            allowFontScaling={false}
+            className="text-[11px] font-bold leading-[15px] text-on-accent"
+          >
+            {count}
+          </Text>
+        </View>
+      )}
+    </>
+  );
 }
 
 export function TabsNavigator({ tabs, screens }) {
@@ -28,8 +54,6 @@ export function TabsNavigator({ tabs, screens }) {
         tabBarInactiveTintColor: colors.muted,
         tabBarHideOnKeyboard: true,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontFamily: 'System', fontSize: 11, lineHeight: 15, fontWeight: '600' },
-        tabBarBadgeStyle: { backgroundColor: colors.accent, color: colors.onAccent, fontSize: 11 },
         tabBarStyle: {
           alignSelf: 'center',
           width: '100%',
@@ -47,7 +71,7 @@ export function TabsNavigator({ tabs, screens }) {
             getComponent={() => screens[screen]}
             options={{
               tabBarAccessibilityLabel: count ? `${name}, ${count} new` : name,
-              tabBarBadge: count || undefined,
+              tabBarLabel: ({ color }) => <TabLabel name={name} count={count} color={color} />,
               tabBarIcon: ({ focused }) => (
                 <Icon
                   name={focused ? icon : `${icon}-outline`}

@@ -39,6 +39,7 @@ export const gradients = {
   accent: [colors.accent, colors.accentBright],
   card: [colors.card, colors.sheet],
   wash: ['rgba(201,168,76,0.15)', 'rgba(201,168,76,0.05)'],
+  edge: ['rgba(10,10,15,0)', colors.page],
   page: [colors.page, colors.sheet],
 };
 

@@ -80,6 +80,10 @@ export function describePayment(payment, role) {
 export const bookedQuoteOf = ({ quotes, bookedQuoteId }) =>
   quotes.find(({ id }) => id === bookedQuoteId);
 
+/** Whether the driver of an upcoming booking has been suspended or deleted. */
+export const hasLostDriver = (request) =>
+  request.status === 'booked' && !bookedQuoteOf(request).driver.available;
+
 /** Whether the passenger can start a payment for this request. */
 export const canPay = (request) =>
   describePayment(request.payment, 'passenger').payable && bookedQuoteOf(request).driver.available;

@@ -38,9 +38,9 @@ export function AcceptedOffer({ offer, driver }) {
           amount={formatPrice(offer.quote.priceCents)}
           note="The first accepted driver to confirm gets the job, and it binds you both. The passenger pays now through PayPal, or later, after the trip."
         />
+        {serverHasPaypal && !payNow && <PaypalIdButton label="Add a PayPal ID" />}
         <OfferTrip offer={offer} />
         <QuoteTerms quote={offer.quote} />
-        {serverHasPaypal && !payNow && <PaypalIdButton label="Add a PayPal ID" />}
       </Body>
       <Footer>
         <Failure error={attempt.error} />

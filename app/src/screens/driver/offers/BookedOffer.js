@@ -29,6 +29,7 @@ export function BookedOffer({ offer, onChat }) {
   return (
     <Body>
       <Callout {...standingOf(offer)} />
+      <OfferTrip offer={offer} withMap={false} />
       <PaymentSummary role="driver" priceCents={quote.priceCents} payment={payment} />
       {payment?.problem === 'payee' && <PaypalIdButton label="Check your PayPal ID" />}
       <Card>
@@ -36,6 +37,7 @@ export function BookedOffer({ offer, onChat }) {
           <Text variant="strong">{passenger.displayName}</Text>
           <BookingContacts
             party="passenger"
+            binding={offer.status === 'booked' && !isStranded(offer)}
             phone={passenger.phone}
             email={passenger.email}
             unread={offer.unreadMessages}
@@ -53,7 +55,6 @@ export function BookedOffer({ offer, onChat }) {
           </Section>
         </Card>
       )}
-      <OfferTrip offer={offer} />
       <QuoteTerms quote={quote} />
     </Body>
   );

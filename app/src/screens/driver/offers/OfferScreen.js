@@ -1,12 +1,9 @@
-import { View } from 'react-native';
-import { IconButton } from '../../../components/Button';
-import { StatusChip } from '../../../components/Chip';
+import { Button } from '../../../components/Button';
 import { chatLabel } from '../../../components/ContactButtons';
 import { Screen } from '../../../components/Screen';
 import { Loaded } from '../../../components/States';
 import { useOwnDriverQuery } from '../../../store/ownDriverApi';
 import { useOfferQuery } from '../../../store/tripsApi';
-import { offerStatus } from '../../../utils/offers';
 import { AcceptedOffer } from './AcceptedOffer';
 import { BookedOffer } from './BookedOffer';
 import { ClosedOffer } from './ClosedOffer';
@@ -21,23 +18,6 @@ const VIEWS = {
 };
 const KINDS = { private: 'Private passenger', professional: 'Professional' };
 
-function Actions({ offer, onChat }) {
-  return (
-    <View className="flex-row items-center gap-1 pr-2">
-      <StatusChip status={offerStatus(offer)} />
-      {offer.quote && (
-        <IconButton
-          icon={offer.unreadMessages ? 'chatbubble-ellipses' : 'chatbubble-outline'}
-          tone={offer.unreadMessages ? 'accent' : 'ink'}
-          label={chatLabel(offer.unreadMessages)}
-          className="-mr-2"
-          onPress={onChat}
-        />
-      )}
-    </View>
-  );
-}
-
 export function OfferScreen({ navigation, route: { params } }) {
   const { requestId } = params;
   const query = useOfferQuery(requestId);
@@ -51,7 +31,20 @@ export function OfferScreen({ navigation, route: { params } }) {
       scroll={false}
       title={offer?.passenger.displayName ?? 'Request'}
       subtitle={KINDS[offer?.passenger.kind]}
-      actions={offer && offer.stage !== 'booked' && <Actions offer={offer} onChat={openChat} />}
+      actions={
+        // A booking has Chat among its contacts.
+        offer?.quote &&
+        offer.stage !== 'booked' && (
+          <Button
+            compact
+            variant={offer.unreadMessages ? 'secondary' : 'neutral'}
+            icon="chatbubble-outline"
+            label={chatLabel(offer.unreadMessages)}
+            className="mr-2"
+            onPress={openChat}
+          />
+        )
+      }
     >
       <Loaded query={offer ? ownDriver : query}>
         {(driver) => (

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { DriverStanding } from '../../../components/DriverStanding';
+import { Gradient } from '../../../components/Gradient';
 import { PagedList } from '../../../components/PagedList';
 import { Pills } from '../../../components/Pills';
 import { Screen } from '../../../components/Screen';
@@ -50,10 +51,14 @@ function OfferList() {
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
-          contentContainerClassName="px-4 pt-2"
+          contentContainerClassName="pl-4 pr-8 pt-2"
         >
           <Pills label="Show" options={FILTERS} value={filter} onChange={setFilter} />
         </ScrollView>
+        {/* The fade shows that the row goes on. */}
+        <View className="pointer-events-none absolute inset-y-0 right-0 w-10">
+          <Gradient name="edge" across />
+        </View>
       </View>
       <PagedList
         key={filter}

@@ -8,7 +8,7 @@ import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
 import { PaymentSummary } from '../../../components/PaymentSummary';
 import { useRepeatTrip } from '../../../hooks/useRepeatTrip';
-import { bookedQuoteOf, canPay, describePayment } from '../../../utils/payment';
+import { bookedQuoteOf, canPay, describePayment, hasLostDriver } from '../../../utils/payment';
 import { BookedDriver } from './BookedDriver';
 
 function Stranded({ request }) {
@@ -30,7 +30,7 @@ export function BookingPanel({ request }) {
   const { id: requestId, status, payment, review } = request;
   const quote = bookedQuoteOf(request);
   const { driver, priceCents } = quote;
-  const stranded = status === 'booked' && !driver.available;
+  const stranded = hasLostDriver(request);
   const payable = canPay(request);
   // Nothing is owed to a driver who has gone, so only money that has moved is shown.
   const showsPayment = !stranded || (payment && !describePayment(payment, 'passenger').payable);
@@ -74,6 +74,7 @@ export function BookingPanel({ request }) {
         />
         <BookingContacts
           party="driver"
+          binding={status === 'booked' && !stranded}
           phone={driver.phone}
           email={driver.email}
           unread={quote.unreadMessages}

@@ -45,7 +45,8 @@ export function useCheckout(request, reloadRequest) {
     payable,
     busy: payable && busy,
     order: payable && !failedElsewhere ? order : undefined,
-    error: payable ? error : undefined,
+    // The payment itself tells of a problem with the payee.
+    error: payable && error?.code !== 'payee_problem' ? error : undefined,
     start,
     finish,
   };

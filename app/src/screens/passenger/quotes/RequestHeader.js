@@ -6,7 +6,7 @@ import { Callout } from '../../../components/Callout';
 import { Pill, Pills } from '../../../components/Pills';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
-import { bookedQuoteOf } from '../../../utils/payment';
+import { hasLostDriver } from '../../../utils/payment';
 import { BookingPanel } from '../booking';
 import { TripFold } from './TripFold';
 import { useNextTrips } from './useNextTrips';
@@ -52,7 +52,7 @@ function QuoteControls({ order: { view, arrange } }) {
 function Outcome({ request }) {
   const nextTrips = useNextTrips(request);
   // The booking's own warning offers Repeat when its driver has gone.
-  const stranded = request.status === 'booked' && !bookedQuoteOf(request).driver.available;
+  const stranded = hasLostDriver(request);
   return (
     <View className="gap-4">
       {isBooking(request.status) ? (
