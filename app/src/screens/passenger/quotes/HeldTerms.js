@@ -1,3 +1,4 @@
+import { isLiveQuote } from '@private-driver/core/lifecycle';
 import { inclusionsOf } from '@private-driver/core/terms';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -14,7 +15,8 @@ const wordingOf = (quote) =>
 export function HeldTerms({ quote, trip, round }) {
   const [held, setHeld] = useState({ quote, round });
   const release = () => setHeld({ quote, round });
-  if (held.round !== round) release();
+  // A quote that cannot be accepted has no button to protect.
+  if (held.round !== round || (held.quote !== quote && !isLiveQuote(quote.status))) release();
   const changed = wordingOf(held.quote) !== wordingOf(quote);
 
   return (
