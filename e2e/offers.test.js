@@ -58,12 +58,18 @@ journey('check 6: a €120 quote reaches the passenger, with a notice', async ({
 
   await offerCard(page).click();
   await see(page, 'Mercedes-Benz V-Class');
+  await see(page, '1 child seat short');
   await inspect(page, 'offer-editor');
   await tap(page, 'Price', 'textbox');
   await page.keyboard.type('120');
   await tap(page, 'Send quote · €120');
 
   await control(asking, /^New quote: €120/).waitFor();
+  const backIsFree = await control(asking, 'Back').evaluate((back) => {
+    const { x, y, width, height } = back.getBoundingClientRect();
+    return back.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+  });
+  assert.ok(backIsFree, 'the notice leaves the way back free');
   await inspect(asking, 'notice');
   await control(asking, /^Accept/).waitFor();
   await see(asking.getByRole('article'), '€120');
@@ -101,6 +107,7 @@ journey(
 
     const hourly = await sendRequest(passenger, { type: 'time', durationHours: 4 });
     await page.goto(`offers/${hourly.id}`);
+    await see(page, 'Includes: Tolls and parking · 15 min free waiting');
     await fill(page, 'Price', '€ 300');
     await fill(page, 'Kilometres included (optional)', '1.200');
     await tap(page, /^Send quote/);

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../components/Button';
 import { useBannerHeight } from '../components/ConnectionFrame';
@@ -9,6 +9,9 @@ import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { useNotice } from '../hooks/useNotice';
 import { classes } from '../utils/classes';
+
+// On web, `box-none` works only from a style sheet.
+const styles = StyleSheet.create({ frame: { pointerEvents: 'box-none' } });
 
 function Banner({ notice, open, dismiss }) {
   const navigation = useNavigation();
@@ -24,7 +27,7 @@ function Banner({ notice, open, dismiss }) {
         'absolute w-full max-w-column self-center pr-2 pt-1',
         hasBackButton ? 'pl-14' : 'pl-2',
       )}
-      style={{ top, pointerEvents: 'box-none' }}
+      style={[styles.frame, { top }]}
     >
       <View
         role="alert"

@@ -1,5 +1,5 @@
 import { LIMITS } from '@private-driver/core/limits';
-import { formatPrice, parsePrice } from '@private-driver/core/money';
+import { formatPrice } from '@private-driver/core/money';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
@@ -7,15 +7,16 @@ import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/Callout';
 import { ConfirmDialog } from '../../../components/Dialog';
 import { DiscardGuard } from '../../../components/DiscardGuard';
-import { FormControl, FormField, SubmitButton } from '../../../components/Form';
+import { FormControl, FormField } from '../../../components/Form';
 import { Body, Footer } from '../../../components/Screen';
-import { useFormValues, useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { selectLastInclusions } from '../../../store/inclusions';
 import { useSaveQuoteMutation, useWithdrawQuoteMutation } from '../../../store/tripsApi';
 import { InclusionFields } from './InclusionFields';
 import { OfferTrip } from './OfferTrip';
 import { PriceField } from './PriceField';
 import { quoteForm, startingValues } from './quoteForm';
+import { SendButton } from './SendButton';
 import { VehicleChoice } from './VehicleChoice';
 
 function Withdraw({ quote, ...props }) {
@@ -37,13 +38,6 @@ function Withdraw({ quote, ...props }) {
       )}
     </>
   );
-}
-
-/** Names the amount that was read, so that it is seen even when the keyboard hides the field. */
-function SendButton({ form, verb, onPress }) {
-  const cents = parsePrice(useFormValues(form).priceCents);
-  const label = cents === null ? verb : `${verb} · ${formatPrice(cents)}`;
-  return <SubmitButton form={form} label={label} onPress={onPress} />;
 }
 
 function QuoteForm({ offer, vehicles }) {
@@ -95,7 +89,13 @@ function QuoteForm({ offer, vehicles }) {
         {isSent && !form.unsaved && !form.submitting ? (
           <Withdraw quote={quote} variant="neutral" />
         ) : (
-          <SendButton form={form} verb={isSent ? 'Update quote' : 'Send quote'} onPress={send} />
+          <SendButton
+            form={form}
+            offer={offer}
+            vehicles={vehicles}
+            verb={isSent ? 'Update quote' : 'Send quote'}
+            onPress={send}
+          />
         )}
       </Footer>
       <DiscardGuard when={form.unsaved} />
