@@ -30,10 +30,11 @@ async function underCap(t, work) {
   assert.ok(peak < PROCESS_MB, `the server took ${peak} MB`);
 }
 
-const pdfOf = (size) => Buffer.concat([Buffer.from(PDF), Buffer.alloc(size - PDF.length, ' ')]);
+const pdfOf = (size) => Buffer.concat([Buffer.from(PDF), randomBytes(size - PDF.length).map((byte) => byte | 0x80)]);
 
-test('the largest files, many at once, are taken or refused within the memory budget', async (t) => {
+test('the largest files, many at once, are taken, refused and sent within the memory budget', async (t) => {
   const largest = pdfOf(LIMITS.fileBytes);
+  const tooLarge = Buffer.concat([largest, Buffer.from(' ')]);
   const [jpeg, progressive, png, tooManyPixels] = await Promise.all([
     picture(8000, 6250).jpeg({ optimiseCoding: false }).toBuffer(),
     picture(8000, 6250).jpeg({ progressive: true }).withMetadata({ orientation: 6 }).toBuffer(),
@@ -49,11 +50,14 @@ test('the largest files, many at once, are taken or refused within the memory bu
       times(8, () => document(largest)),
       times(4, (n) => photo([jpeg, progressive, png][n % 3])),
       times(4, () => refused(photo(tooManyPixels), 413)),
-      times(4, () => refused(document(pdfOf(LIMITS.fileBytes + 1)), 413)),
+      times(4, () => refused(document(tooLarge), 413)),
       times(4, () => refused(document(randomBytes(LIMITS.fileBytes)), 415)),
     ]);
     const { fileUrl } = await document(largest);
-    await times(8, async () => assert.ok(largest.equals(await driver.get(fileUrl))));
+    const headers = { authorization: `Bearer ${driver.token}` };
+    const stalled = await times(60, () => fetch(server.url + fileUrl, { headers }));
+    await times(4, async () => assert.ok(largest.equals(await driver.get(fileUrl))));
+    await Promise.all(stalled.map(({ body }) => body.cancel()));
   });
 });
 

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
+import { sql } from 'kysely';
+import { prepared } from '../database/index.js';
 import { notFound } from '../errors.js';
 
+/** A large file is read piece by piece, so a slow download does not hold all of it in memory. */
+const PIECE_BYTES = 1024 * 1024;
 const EXTENSIONS = { 'image/jpeg': 'jpg', 'application/pdf': 'pdf' };
 export const STORED_TYPES = Object.keys(EXTENSIONS);
 
@@ -27,21 +32,46 @@ export const removeFiles = (trx, ids) => trx.deleteFrom('files').where('id', 'in
 export const removeFilesOf = (trx, ownerId) =>
   trx.deleteFrom('files').where('ownerId', '=', ownerId).execute();
 
+const selectPiece = prepared((db, $) =>
+  db
+    .selectFrom('fileContents')
+    .select([
+      sql`substr(bytes, ${$('offset')} + 1, ${sql.lit(PIECE_BYTES)})`.as('bytes'),
+      sql`length(bytes)`.as('length'),
+    ])
+    .where('fileId', '=', $('id'))
+    .where('size', '=', $('size')),
+);
+
+async function readPiece(db, version, offset) {
+  const [piece] = await selectPiece(db, { ...version, offset });
+  if (!piece) throw notFound('file');
+  return piece;
+}
+
+async function* piecesOf(db, version, { bytes, length }) {
+  yield bytes;
+  for (let offset = PIECE_BYTES; offset < length; offset += PIECE_BYTES) {
+    yield (await readPiece(db, version, offset)).bytes;
+  }
+}
+
 /** Sends a file that the caller may see. With `keep`, the caller's own device may cache it. */
 export async function sendFile(db, reply, { id, kind, contentType }, { size, keep }) {
-  const { bytes } = await db
-    .selectFrom('fileContents')
-    .select('bytes')
-    .where('fileId', '=', id)
-    .where('size', '=', contentType.startsWith('image/') ? size : 'full')
-    .executeTakeFirstOrThrow(() => notFound('file'));
+  const version = { id, size: contentType.startsWith('image/') ? size : 'full' };
+  const first = await readPiece(db, version, 0);
+  const content =
+    first.length > PIECE_BYTES
+      ? Readable.from(piecesOf(db, version, first), { objectMode: false })
+      : first.bytes;
   return reply
     .headers({
       'content-type': contentType,
+      'content-length': first.length,
       'content-disposition': `inline; filename="${kind}.${EXTENSIONS[contentType]}"`,
       'content-security-policy': "default-src 'none'; sandbox",
       'cache-control': keep ? 'private, max-age=86400, immutable' : 'private, no-store',
       vary: 'Authorization',
     })
-    .send(bytes);
+    .send(content);
 }
