@@ -40,7 +40,7 @@ journey('five quotes are held against the trip, sorted and filtered', async (wor
   await seeOrder(page, 'Proven Grand Lapsing Lucky Small');
   for (const [name, ...lines] of [
     ['Proven', '€125 a person', 'Recommended by 1 hotel or agency', 'Water <b>on</b> board'],
-    ['Proven', 'Fits your party', 'verified, valid on', 'Tolls and parking · 60 min free waiting'],
+    ['Proven', 'Fits your party', 'verified, valid on', 'Tolls and parking', '60 min free waiting'],
     ['Lapsing', 'Lowest price', 'Insurance: Expires before your trip'],
     ['Lucky', 'Hire-with-driver licence: Not checked'],
     ['Small', '1 bag space short', 'Tolls and parking not included'],

@@ -126,7 +126,13 @@ function tableRows(trip, badges) {
       best: badges.lowestPrice,
     },
     { label: 'Rating', text: ({ driver }) => ratingLine(driver), best: badges.bestRated },
-    { key: 'vehicle', label: 'Vehicle', text: ({ vehicle }) => vehicleName(vehicle), best: [] },
+    {
+      key: 'vehicle',
+      label: 'Vehicle',
+      text: ({ vehicle }) => vehicle.model,
+      note: ({ vehicle }) => vehicle.make,
+      best: [],
+    },
     amountRow(`Seats (${trip.passengers} needed)`, ({ vehicle }) => vehicle.seats, {
       needs: trip.passengers,
     }),

@@ -123,6 +123,16 @@ test('the table marks the best and the faults of each row, and nothing when all 
   ]);
 });
 
+test('the table gains rows for a time-based trip and for child seats', () => {
+  const quotes = [quote('a', 240, { kmIncluded: 120, childSeats: 1 }), quote('b', 200)];
+  const table = comparisonTable(quotes, { ...TRIP, type: 'time', durationHours: 4, childSeats: 1 });
+  const row = (name, field) =>
+    table.find(({ label }) => label === name).cells.map((cell) => cell[field]);
+  assert.deepEqual(row('Total price', 'note'), ['€60 an hour', 'Does not fit']);
+  assert.deepEqual(row('Distance included', 'text'), ['120 km', 'Not stated']);
+  assert.deepEqual(row('Child seats (1 needed)', 'fault'), [false, true]);
+});
+
 test('several accepted quotes give a range of prices', () => {
   const line = (...prices) => priceRangeLine(prices.map((euros) => quote('a', euros)));
   assert.equal(line(480), null);

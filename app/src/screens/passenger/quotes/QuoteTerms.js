@@ -18,7 +18,7 @@ import { Text } from '../../../components/Text';
 export function QuoteTerms({ quote, trip }) {
   const { vehicle, driver, message } = quote;
   const shortfalls = shortfallsOf(quote, trip);
-  const included = inclusionsOf(quote).join(' · ');
+  const included = inclusionsOf(quote);
   const recommended = recommendedLine(driver);
 
   return (
@@ -44,10 +44,14 @@ export function QuoteTerms({ quote, trip }) {
             {fault}
           </Fact>
         ))}
-        {Boolean(included) && (
-          <Fact icon="checkmark-circle" tone="success">
-            {included}
-          </Fact>
+        {included.length > 0 && (
+          <View className="flex-row flex-wrap gap-x-4 gap-y-1.5">
+            {included.map((item) => (
+              <Fact key={item} icon="checkmark-circle" tone="success">
+                {item}
+              </Fact>
+            ))}
+          </View>
         )}
         {!quote.tollsIncluded && <Fact icon="remove-circle-outline">{TOLLS_EXTRA}</Fact>}
         {recommended && (
