@@ -97,7 +97,7 @@ journey('suggestions and the map work offline', async ({ server, open }) => {
   await tap(page, 'New request');
   await tap(page, /^Departure:/);
   await fill(page, 'Search for the departure', 'forli ');
-  assert.equal(await page.getByRole('mark').first().textContent(), 'Forlì');
+  assert.equal(await page.getByTestId('matched').first().textContent(), 'Forlì');
   await page.keyboard.press('Enter');
   await control(page, 'Search for the arrival', 'textbox').waitFor();
   await page.keyboard.type('L’Aquila');

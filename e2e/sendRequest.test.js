@@ -213,6 +213,10 @@ journey('the draft survives a failed Send and a reload, and is sent once', async
   await see(page, 'Continue your draft');
   await inspect(page, 'home-draft');
   await tap(page, /Continue your draft/);
+  await tap(page, 'Change the details');
+  await control(page, 'Next').dblclick();
+  await see(page, '1 driver will receive it');
+  assert.deepEqual(await requestsOf(passenger), []);
   await control(page, 'Send').dblclick();
   await page.waitForURL(DETAIL_URL);
   assert.equal((await requestsOf(passenger)).length, 1);

@@ -56,7 +56,7 @@ async function enterDeparture({ day, time } = { day: JULY_DAY, time: '10:00' }) 
 async function send() {
   await see('1 driver will receive it');
   await tap('Send');
-  await waitFor(() => expect(screen.queryByText('Step 3 of 3')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Step 3 of 3')).not.toBeOnTheScreen());
   return (await person.get('/requests')).items;
 }
 
@@ -198,7 +198,7 @@ test('a request found by its guest gives a return trip for the same party', asyn
   await see('For Other Guest');
   await fill('Search by place or guest', 'room');
   await see('For Room 12');
-  await waitFor(() => expect(screen.queryByText('For Other Guest')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('For Other Guest')).not.toBeOnTheScreen());
   await tap('Return trip');
   await enterDeparture();
   await tap('Next');

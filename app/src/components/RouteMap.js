@@ -9,8 +9,8 @@ import { Text } from './Text';
 const useOutline = lazyModuleHook(() => import('./map/OutlineMap'));
 const useBestMap = loadGoogleMap ? lazyModuleHook(loadGoogleMap) : useOutline;
 
-// The distance, and on Step 1 the way back, lie over this much of the top.
-const TOP_STRIP = 52;
+// The distance, and above a sheet the way back too, lie over this much of the top.
+const TOP_STRIP = { card: 36, aboveSheet: 52 };
 
 function pinsOf(trip) {
   const pin = (end, tone) => ({
@@ -55,7 +55,11 @@ export function RouteMap({ trip, height, covered = 0 }) {
       className={covered ? undefined : 'overflow-hidden rounded-card border border-hairline'}
       style={{ height }}
     >
-      <Canvas module={useBestMap()} pins={pins} inset={{ top: TOP_STRIP, bottom: covered }} />
+      <Canvas
+        module={useBestMap()}
+        pins={pins}
+        inset={{ top: covered ? TOP_STRIP.aboveSheet : TOP_STRIP.card, bottom: covered }}
+      />
       {pins.length === 2 && (
         <View className="ml-16 mr-3 mt-3 self-end rounded-pill border border-hairline bg-sheet px-3 py-1">
           <Text variant="small" tone="ink">

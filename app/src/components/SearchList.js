@@ -55,7 +55,7 @@ function markedParts(name, ranges) {
   return cuts.slice(1).map((end, index) => {
     const part = name.slice(cuts[index], end);
     return index % 2 ? (
-      <Text key={index} variant="strong" tone="accent" role="mark">
+      <Text key={index} variant="strong" tone="accent" testID="matched">
         {part}
       </Text>
     ) : (

@@ -24,8 +24,12 @@ export function Stepper({ label, hint, icon, value, onChange, min, max, step = 1
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
-        {icon && <IconTile name={icon} />}
-        <View className="grow basis-16">
+        {icon && (
+          <View className="hidden min-[360px]:flex">
+            <IconTile name={icon} />
+          </View>
+        )}
+        <View className={hint ? 'grow basis-16' : 'grow'}>
           <Text variant="strong">{label}</Text>
           <FieldNote hint={hint} />
         </View>

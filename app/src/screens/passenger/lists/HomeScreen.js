@@ -17,7 +17,7 @@ const SHOWN_REQUESTS = 3;
 
 function Shortcut({ icon, title, onPress }) {
   return (
-    <Card className="grow basis-32" aria-label={title} onPress={onPress}>
+    <Card className="grow basis-[9rem]" aria-label={title} onPress={onPress}>
       <View className="-m-1 flex-row items-center gap-2.5">
         <IconTile name={icon} size={32} />
         <Text className="flex-1">{title}</Text>
@@ -65,7 +65,7 @@ export function HomeScreen({ navigation }) {
         <Text variant="label" tone="accent">
           Private Driver
         </Text>
-        <Text variant="title" role="heading" aria-level={1} numberOfLines={1}>
+        <Text variant="title" role="heading" aria-level={1} numberOfLines={2}>
           Hello, {displayName}
         </Text>
       </View>

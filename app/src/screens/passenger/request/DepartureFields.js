@@ -28,6 +28,20 @@ function deviceTime(instant) {
   return isSame ? null : format(instant, 'EEE d MMM, HH:mm');
 }
 
+/** The choice in words, since a browser's 07/10 can be read two ways. */
+function ChosenTime({ trip, now }) {
+  const ownTime = deviceTime(trip.departAt);
+  return (
+    <>
+      <Fact icon="calendar-outline">Leaves {formatItalianTime(trip.departAt, now)} Italy time</Fact>
+      {ownTime && <Fact icon="globe-outline">That is {ownTime} where you are</Fact>}
+      {trip.type === 'time' && (
+        <Fact icon="flag-outline">Ends {formatItalianTime(tripEnd(trip), now)} Italy time</Fact>
+      )}
+    </>
+  );
+}
+
 /** The date and time in Italy. A missing part counts as an error only when `insisting`. */
 export function DepartureFields({ draft: { trip, timeRefusal }, departure, now, insisting }) {
   const dispatch = useDispatch();
@@ -36,13 +50,12 @@ export function DepartureFields({ draft: { trip, timeRefusal }, departure, now, 
   const { departAt, instants, incomplete, problem } = departure;
   const error = timeRefusal ?? (incomplete && !insisting ? null : problem);
   const days = departureDays(now);
-  const ownTime = !error && departAt && deviceTime(departAt);
 
   return (
     <Section title="When, in Italy time">
       <View className="gap-1.5">
         <View className="flex-row flex-wrap gap-3">
-          <View className="min-w-[11rem] flex-[3]">
+          <View className="min-w-[10.5rem] flex-[6]">
             <DateField
               label="Date"
               {...days}
@@ -54,7 +67,7 @@ export function DepartureFields({ draft: { trip, timeRefusal }, departure, now, 
               }}
             />
           </View>
-          <View className="min-w-[8rem] flex-[2]">
+          <View className="min-w-[9rem] flex-[5]">
             <TimeField
               ref={timePicker}
               label="Time"
@@ -86,12 +99,7 @@ export function DepartureFields({ draft: { trip, timeRefusal }, departure, now, 
             onChange={(day) => choose({ day })}
           />
         )}
-        {ownTime && <Fact icon="globe-outline">That is {ownTime} where you are</Fact>}
-        {!error && departAt && trip.type === 'time' && (
-          <Fact icon="flag-outline">
-            Ends {formatItalianTime(tripEnd({ ...trip, departAt }), now)} Italy time
-          </Fact>
-        )}
+        {!error && departAt && <ChosenTime trip={{ ...trip, departAt }} now={now} />}
       </View>
     </Section>
   );

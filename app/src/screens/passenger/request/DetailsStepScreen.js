@@ -57,7 +57,7 @@ function DetailsForm({ draft }) {
         <>
           {isHeldUp && (
             <Text variant="small" role="status" className="text-center">
-              Check the fields marked in red
+              A field above needs your attention
             </Text>
           )}
           <Button

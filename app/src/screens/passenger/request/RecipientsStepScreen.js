@@ -1,5 +1,6 @@
 import { formatItalianTime } from '@private-driver/core/time';
 import { counted, partySummary, tripTitle } from '@private-driver/core/trip';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
 import { Callout, Failure } from '../../../components/Callout';
@@ -21,6 +22,17 @@ import { RecipientModes } from './RecipientModes';
 import { StepProgress } from './StepProgress';
 
 const TITLE = 'Choose drivers';
+const DOUBLE_TAP_MS = 500;
+
+/** Send takes the place of Step 2's Next, so the second half of a double tap must not reach it. */
+function useJustOpened() {
+  const [justOpened, setJustOpened] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setJustOpened(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return justOpened;
+}
 
 function SummaryPart({ label, step, children }) {
   const openStep = useOpenStep();
@@ -62,6 +74,7 @@ function Recipients({ draft, summary }) {
   const recipients = useRecipients(draft);
   const mode = recipients.modes[recipients.target];
   const sender = useSendDraft(mode.recipients);
+  const justOpened = useJustOpened();
   const { drivers, fitting } = mode.reach ?? {};
 
   return (
@@ -81,7 +94,7 @@ function Recipients({ draft, summary }) {
           <Button
             label="Send"
             icon="paper-plane"
-            busy={sender.sending}
+            busy={justOpened || sender.sending}
             disabled={drivers === 0 || !mode.recipients}
             onPress={sender.send}
           />
