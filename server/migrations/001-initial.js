@@ -143,7 +143,6 @@ const TABLES = {
     travelNumber: 'text?',
     guestName: 'text?',
     guestPhone: 'text?',
-    searchText: 'text',
     target: 'text',
     targetCode: 'text?',
     status: 'text',
@@ -154,12 +153,22 @@ const TABLES = {
     seenCount: 'integer default 0',
     createdAt: 'bigint',
   },
+  requestWords: { passengerSeq: 'bigint', word: 'text in byte order', requestSeq: 'bigint' },
   // The largest table by far, so its rows are a few small numbers with no foreign keys.
-  recipients: { requestSeq: 'bigint', driverSeq: 'bigint', batch: 'integer', seenAt: 'bigint?' },
+  recipients: {
+    requestSeq: 'bigint',
+    driverSeq: 'bigint',
+    batch: 'integer',
+    departAt: 'bigint',
+    seenAt: 'bigint?',
+  },
   quotes: {
     seq: 'sequence',
     id: 'text unique',
     requestId: 'text references requests (id)',
+    // Copies of the request's own, for the indexes.
+    requestSeq: 'bigint',
+    passengerId: 'text',
     driverId: 'text references users (id)',
     vehicleId: 'text',
     vehicleMake: 'text',
@@ -229,16 +238,24 @@ const TABLES = {
 
 const COMPOUND_KEYS = {
   userWords: ['word', 'userSeq'],
+  requestWords: ['passengerSeq', 'word', 'requestSeq'],
   fileContents: ['fileId', 'size'],
   favourites: ['passengerId', 'driverId'],
   recipients: ['requestSeq', 'driverSeq'],
 };
 
 /** SQLite keeps these small rows inside their primary key, which saves a lookup. */
-const KEY_ORDERED = ['userWords', 'sessions', 'attempts', 'favourites', 'recipients'];
+const KEY_ORDERED = [
+  'userWords',
+  'requestWords',
+  'sessions',
+  'attempts',
+  'favourites',
+  'recipients',
+];
 
 const INDEXES = [
-  ['userWords', ['userSeq']],
+  ['userWords', ['userSeq', 'word']],
   ['sessions', ['userId']],
   ['outbox', ['dueAt']],
   ['files', ['ownerId']],
@@ -256,10 +273,13 @@ const INDEXES = [
   ['requests', ['passengerId', 'seq']],
   ['requests', ['passengerId', 'departAt', 'seq']],
   ['requests', ['status', 'departAt']],
+  ['requestWords', ['requestSeq', 'word']],
   ['recipients', ['batch', 'driverSeq', 'requestSeq']],
+  ['recipients', ['batch', 'driverSeq', 'departAt']],
   ['quotes', ['requestId', 'driverId'], { unique: true }],
   ['quotes', ['requestId'], { unique: true, where: "status = 'booked'" }],
-  ['quotes', ['driverId', 'status', 'seq']],
+  ['quotes', ['driverId', 'status', 'requestSeq']],
+  ['quotes', ['passengerId', 'driverId', 'requestSeq']],
   ['paypalOrders', ['paymentId']],
   ['paypalOrders', ['status']],
   ['messages', ['senderId', 'clientKey'], { unique: true }],

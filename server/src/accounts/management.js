@@ -19,7 +19,7 @@ const showManaged = (user) => ({
 
 async function findUsers({ db }, { q, cursor }) {
   const users = db.selectFrom('users').selectAll().where('deletedAt', 'is', null);
-  const { rows, nextCursor } = await readPage(users.$call(matching(q)), {
+  const { rows, nextCursor } = await readPage(users.where(await matching(db, q)), {
     cursor,
     keys: { seq: 'number' },
   });

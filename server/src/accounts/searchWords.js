@@ -1,10 +1,9 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
-import { wordsIn } from '../platform/words.js';
+import { havingWords, wordsIn } from '../platform/words.js';
 
-// Accounts are found by the beginnings of words in `userWords`, so a search reads only its matches.
+// Accounts are found by the beginnings of their words.
 
-const MAX_TERMS = 6;
-const PAST_EVERY_LETTER = '\u{10FFFF}';
+const WORDS = { table: 'userWords', key: 'userSeq', seq: 'users.seq' };
 
 /** What a user can be found by. */
 export function wordsOf({ displayName, email, phone }) {
@@ -26,18 +25,8 @@ export async function indexUser(executor, user) {
 function termsOf(typed) {
   if (/^\S+@\S*$/.test(typed)) return [typed.toLowerCase()];
   if (/^[\d\s().+-]{5,}$/.test(typed)) return [typed.replace(/\D/g, '').replace(/^00/, '')];
-  return wordsIn(typed).slice(0, MAX_TERMS);
+  return wordsIn(typed);
 }
 
-/** For `.$call(…)` on a select of users: those with a name, address or phone that `typed` begins. */
-export const matching = (typed) => (users) =>
-  termsOf(typed).reduce(
-    (narrowed, term) =>
-      narrowed.where('seq', 'in', ({ selectFrom }) =>
-        selectFrom('userWords')
-          .select('userSeq')
-          .where('word', '>=', term)
-          .where('word', '<', term + PAST_EVERY_LETTER),
-      ),
-    users,
-  );
+/** A condition on users: those with a name, address or phone that `typed` begins. */
+export const matching = (db, typed) => havingWords(db, WORDS, termsOf(typed));

@@ -1,6 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { sql } from 'kysely';
-import { batched, jsonTable, prepared } from '../platform/database/index.js';
+import { batched, isAmong, prepared } from '../platform/database/index.js';
 import { ApiError, notSignedIn } from '../platform/errors.js';
 import { showUser } from './users.js';
 
@@ -11,7 +10,7 @@ const selectSessions = prepared((db, $) =>
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['id', 'seq', 'role', 'displayName', 'suspensionReason', 'tokenHash'])
-    .where('tokenHash', 'in', sql`(select value from ${jsonTable(db, $('hashes'))})`),
+    .where(isAmong(db, 'tokenHash', $('hashes'))),
 );
 const findSession = batched(async (db, hashes) => {
   const sessions = await selectSessions(db, { hashes: JSON.stringify(hashes) });

@@ -92,18 +92,10 @@ export async function readOwnProfile({ settings }, executor, driverId) {
 
 const latestThread = (db, passengerId, driverId) =>
   db
-    .selectFrom('requests')
-    .select('id')
-    .where('passengerId', '=', passengerId)
-    .where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('quotes')
-          .select('quotes.id')
-          .whereRef('requestId', '=', 'requests.id')
-          .where('driverId', '=', driverId),
-      ),
-    )
-    .orderBy('seq', 'desc')
+    .selectFrom('quotes')
+    .select('requestId')
+    .where((eb) => eb.and({ passengerId, driverId }))
+    .orderBy('requestSeq', 'desc')
     .limit(1)
     .executeTakeFirst();
 
@@ -123,6 +115,6 @@ export async function readPublicProfile({ db }, caller, driverId) {
     reviews: reviews.items,
     reviewsCursor: reviews.nextCursor,
     favourite: Boolean(favourite),
-    chatRequestId: (await latestThread(db, caller.id, driverId))?.id ?? null,
+    chatRequestId: (await latestThread(db, caller.id, driverId))?.requestId ?? null,
   };
 }

@@ -19,8 +19,9 @@ export async function createRealtime(app, { settings, log, authenticate, onEvent
   });
   // Clients that may have missed events are dropped, not dismissed, so they reconnect and catch up.
   const onGap = () => io.sockets.sockets.forEach(({ conn }) => conn.close());
+  const deliver = (userIds, event, payload) => io.local.to(userIds).emit(event, payload);
   const relay =
-    settings.databaseUrl && (await relayEvents(io, settings.databaseUrl, { log, onGap }));
+    settings.databaseUrl && (await relayEvents(io, settings.databaseUrl, { log, onGap, deliver }));
 
   io.use(async (socket, next) => {
     try {
@@ -63,7 +64,8 @@ export async function createRealtime(app, { settings, log, authenticate, onEvent
       if (!userIds.length) return;
       afterCommit(executor, () => {
         onEvent?.(event, payload);
-        io.to(userIds).emit(event, payload);
+        deliver(userIds, event, payload);
+        relay?.pass(userIds, event, payload);
       });
     },
     /** Closes, on every process, the sockets of a user (by id) or of a token (by hash). */

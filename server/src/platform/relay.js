@@ -4,12 +4,15 @@ import pg from 'pg';
 import { CONNECTION_OPTIONS, openPool } from './database/postgres.js';
 
 const POOL_SIZE = 3;
+/** Events travel together, since PostgreSQL commits one notification at a time, server-wide. */
+const GATHER_MS = 10;
 
 /**
- * Carries `io`'s events between the processes on one PostgreSQL, and resolves with `{close}` once it
- * hears the others. `onGap` is called whenever it hears them again after a lost connection.
+ * Links the processes on one PostgreSQL, and resolves with `{pass, close}` once it hears the others.
+ * What one process gives to `pass`, the others give to `deliver`. `onGap` is called whenever it
+ * hears them again after a lost connection.
  */
-export async function relayEvents(io, connectionString, { log, onGap }) {
+export async function relayEvents(io, connectionString, { log, onGap, deliver }) {
   const pool = openPool(connectionString, { max: POOL_SIZE, log });
   const errorHandler = (err) => log.warn({ err }, 'Could not pass an event between processes');
   const state = new EventEmitter();
@@ -34,9 +37,17 @@ export async function relayEvents(io, connectionString, { log, onGap }) {
   await once(state, 'listening');
   state.on('listening', onGap);
 
+  const gathered = [];
+  const sendGathered = () => gathered.length && io.serverSideEmit('events', gathered.splice(0));
+  io.on('events', (events) => events.forEach((event) => deliver(...event)));
+
   return {
+    pass(...event) {
+      if (gathered.push(event) === 1) setTimeout(sendGathered, GATHER_MS);
+    },
     async close() {
       closed = true;
+      sendGathered();
       await io.sockets.adapter.close();
       await Promise.all([listener.end(), pool.end()]);
     },

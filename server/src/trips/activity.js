@@ -1,27 +1,34 @@
 import { sql } from 'kysely';
 import { upcomingBookingsOf } from './fragments.js';
-import { inStage, receivedRequests } from './offers.js';
+import { inStage, receivedRequests, stillAhead } from './stages.js';
 
-const count = (query) => query.select(sql`count(*)`.as('count'));
+const count = sql`count(*)`;
+const countWhere = (condition) => sql`count(*) filter (where ${condition})`;
+
+async function driverCounts(db, driver, now) {
+  return receivedRequests(db, driver)
+    .where(await stillAhead(db, driver, now))
+    .select([
+      countWhere(sql`${inStage('open', now)} and "seenAt" is null`).as('unseenOffers'),
+      countWhere(inStage('accepted', now)).as('awaitingConfirmation'),
+      countWhere(inStage('booked', now)).as('upcomingBookings'),
+    ]);
+}
+
+const passengerCounts = (db, passenger, now) =>
+  upcomingBookingsOf(db, passenger, now).select([
+    sql`0`.as('unseenOffers'),
+    sql`0`.as('awaitingConfirmation'),
+    count.as('upcomingBookings'),
+  ]);
 
 export async function readActivity({ db, clock }, user) {
-  const now = clock.now();
-  const counts = {
-    unseenOffers: sql`0`,
-    awaitingConfirmation: sql`0`,
-    unreadMessages: count(
-      db.selectFrom('messages').where('recipientId', '=', user.id).where('readAt', 'is', null),
-    ),
-    upcomingBookings: count(upcomingBookingsOf(db, user, now)),
-  };
-  if (user.role === 'driver') {
-    const offers = receivedRequests(db, user);
-    const open = await inStage(db, user, 'open', now);
-    const accepted = await inStage(db, user, 'accepted', now);
-    counts.unseenOffers = count(offers.where(open).where('seenAt', 'is', null));
-    counts.awaitingConfirmation = count(offers.where(accepted));
-  }
-  return db
-    .selectNoFrom(Object.entries(counts).map(([name, query]) => query.as(name)))
-    .executeTakeFirst();
+  const countsOf = user.role === 'driver' ? driverCounts : passengerCounts;
+  const unread = db
+    .selectFrom('messages')
+    .select(count.as('count'))
+    .where('recipientId', '=', user.id)
+    .where('readAt', 'is', null);
+  const counts = await countsOf(db, user, clock.now());
+  return counts.select(unread.as('unreadMessages')).executeTakeFirst();
 }

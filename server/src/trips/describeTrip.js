@@ -1,6 +1,5 @@
 import { departureProblem, findPlace, italianDay, placeLabel, routeProblem } from '#core';
 import { badField } from '../platform/errors.js';
-import { searchTextOf } from './search.js';
 
 function placeIn(body, field) {
   const place = findPlace(body[field]);
@@ -18,7 +17,7 @@ export function describeTrip({ driverIds: _chosen, ...body }, now) {
   const badTime = departureProblem(departAt, now);
   if (badTime) throw badField('departAt', badTime);
 
-  const trip = {
+  return {
     ...body,
     fromName: placeLabel(from),
     fromLat: from.lat,
@@ -31,5 +30,4 @@ export function describeTrip({ driverIds: _chosen, ...body }, now) {
     departDay: italianDay(departAt),
     targetCode: body.target === 'favourites' ? null : body.targetCode,
   };
-  return { ...trip, searchText: searchTextOf(trip) };
 }

@@ -6,6 +6,7 @@ import { moveRequests, rejectLiveQuotes } from './closeRequests.js';
 import { announceQuote, announceRequest } from './events.js';
 import { literals, upcomingBookingsOf } from './fragments.js';
 import { strandedMail } from './mails.js';
+import { eraseWordsOf } from './search.js';
 import { GUEST_DETAILS, PRIVATE_LINES } from './views.js';
 
 // What becomes of trips when a user or a vehicle goes. Each runs in that change's transaction.
@@ -53,7 +54,7 @@ async function closeTripsOf(context, trx, user) {
 async function eraseTripTextOf(trx, userId) {
   await trx
     .updateTable('requests')
-    .set({ ...PRIVATE_LINES, ...GUEST_DETAILS, searchText: '' })
+    .set({ ...PRIVATE_LINES, ...GUEST_DETAILS })
     .where('passengerId', '=', userId)
     .execute();
   await trx.updateTable('quotes').set({ message: '' }).where('driverId', '=', userId).execute();
@@ -79,7 +80,7 @@ export function followLeavers(context) {
   const { hooks } = context;
   const closeTrips = (trx, user) => closeTripsOf(context, trx, user);
   hooks.suspended.push(closeTrips);
-  hooks.deleted.push(closeTrips, (trx, user) => eraseTripTextOf(trx, user.id));
+  hooks.deleted.push(closeTrips, (trx, user) => eraseTripTextOf(trx, user.id), eraseWordsOf);
   hooks.driverRejected.push((trx, driverId) => rejectQuotesOf(context, trx, driverId));
   hooks.removingVehicle.push((trx, ...vehicle) => keepVehicleInUse(context, trx, ...vehicle));
 }

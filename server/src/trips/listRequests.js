@@ -2,7 +2,7 @@ import { REQUEST_MOVES, REQUEST_STATUSES } from '#core';
 import { nestedRows } from '../platform/database/index.js';
 import { readPage } from '../platform/paging.js';
 import { hasStatus, unreadOnRequest } from './fragments.js';
-import { containsWords } from './search.js';
+import { matching } from './search.js';
 import { showRequest } from './views.js';
 
 const UPCOMING = ['open', 'booked'];
@@ -39,7 +39,7 @@ export async function listRequests({ db, clock }, passenger, { when, q, cursor }
         .where('departAt', '>', now - REQUEST_MOVES.complete.afterDeparture)
         .where(hasStatus(UPCOMING, now)),
     )
-    .$if(q !== '', (all) => all.where(containsWords(q)));
+    .where(await matching(db, passenger, q));
 
   const { rows, nextCursor } = await readPage(query, {
     cursor,

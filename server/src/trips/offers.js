@@ -1,36 +1,24 @@
 import { sql } from 'kysely';
 import { requestStatusAt } from '#core';
 import { paymentOf, readBackSoon } from '../payments/index.js';
-import { nestedRows, prepared, transact } from '../platform/database/index.js';
+import { isAmong, nestedRows, prepared, transact } from '../platform/database/index.js';
 import { notFound } from '../platform/errors.js';
-import { readPage } from '../platform/paging.js';
 import { announceRequest } from './events.js';
-import { hasStatus, QUOTE_COLUMNS, unreadOnRequest } from './fragments.js';
-import { receivedBy } from './recipients.js';
+import { QUOTE_COLUMNS, unreadOnRequest } from './fragments.js';
+import { findStagePage, receivedRequests } from './stages.js';
 import { showOffer } from './views.js';
 
 const ownQuote = nestedRows(QUOTE_COLUMNS);
-const NEWEST_FIRST = { 'recipients.batch': 'number', 'recipients.requestSeq': 'number' };
 
-/** The requests that a driver received, each with that driver's own quote as `own`. */
-export const receivedRequests = (db, driver) =>
-  db
-    .selectFrom('recipients')
-    .innerJoin('requests', 'requests.seq', 'recipients.requestSeq')
-    .leftJoin('quotes as own', (join) =>
-      join.onRef('own.requestId', '=', 'requests.id').on('own.driverId', '=', driver.id),
-    )
-    .where('recipients.driverSeq', '=', driver.seq);
-
-const offersOf = (db, driver) =>
-  receivedRequests(db, driver)
+const offersOf = (db, $) =>
+  receivedRequests(db, { id: $('driverId'), seq: $('driverSeq') })
     .innerJoin('users', 'users.id', 'requests.passengerId')
     .selectAll('requests')
     .select((eb) => [
-      ...['batch', 'requestSeq', 'seenAt'].map((column) => `recipients.${column}`),
+      'recipients.seenAt',
       ...['displayName', 'kind', 'phone', 'email', 'suspendedAt', 'deletedAt'],
       'own.status as ownStatus',
-      unreadOnRequest(driver.id).as('unreadMessages'),
+      unreadOnRequest($('driverId')).as('unreadMessages'),
       eb
         .selectFrom('quotes')
         .select(ownQuote.aggregate(db).as('rows'))
@@ -38,22 +26,11 @@ const offersOf = (db, driver) =>
         .as('quotes'),
     ]);
 
-/** `offerStanding`'s stages as conditions. Those with a quote are found from the driver's quotes. */
-export async function inStage(db, driver, stage, now) {
-  const open = hasStatus(['open'], now);
-  if (stage === 'booked') return sql`own.status = 'booked'`;
-  if (stage === 'quoted') return sql`own.status = 'sent' and ${open}`;
-  if (stage === 'accepted') return sql`own.status = 'accepted' and ${open}`;
-
-  const received = await receivedBy(db, driver);
-  if (stage === 'open')
-    return sql`${received} and ${open} and (own.status is null or own.status = 'withdrawn')`;
-  if (stage === 'closed') {
-    return sql`${received} and own.status is distinct from 'booked'
-      and (not ${open} or own.status in ('rejected', 'declined'))`;
-  }
-  return received;
-}
+const idsOf = (driver) => ({ driverId: driver.id, driverSeq: driver.seq });
+const selectOffer = prepared((db, $) => offersOf(db, $).where('requests.id', '=', $('id')));
+const selectOffers = prepared((db, $) =>
+  offersOf(db, $).where(isAmong(db, 'recipients.requestSeq', $('seqs'), 'bigint')),
+);
 
 async function show(db, row, now) {
   const [quote] = ownQuote.read(row.quotes);
@@ -63,17 +40,16 @@ async function show(db, row, now) {
 
 export async function listOffers({ db, clock }, driver, { filter, cursor }) {
   const now = clock.now();
-  const query = offersOf(db, driver).where(await inStage(db, driver, filter, now));
-  const { rows, nextCursor } = await readPage(query, { cursor, keys: NEWEST_FIRST });
-  return { items: await Promise.all(rows.map((row) => show(db, row, now))), nextCursor };
+  const { seqs, nextCursor } = await findStagePage(db, driver, { stage: filter, cursor, now });
+  const rows = await selectOffers(db, { seqs: JSON.stringify(seqs), ...idsOf(driver) });
+  rows.sort((a, b) => seqs.indexOf(a.seq) - seqs.indexOf(b.seq));
+  const offers = await Promise.all(rows.map((row) => show(db, row, now)));
+  // An offer can move on between the two reads.
+  return { items: offers.filter(({ stage }) => !filter || stage === filter), nextCursor };
 }
 
-const selectOffer = prepared((db, $) =>
-  offersOf(db, { id: $('driverId'), seq: $('driverSeq') }).where('requests.id', '=', $('id')),
-);
-
 export async function findOffer(db, driver, id) {
-  const [row] = await selectOffer(db, { id, driverId: driver.id, driverSeq: driver.seq });
+  const [row] = await selectOffer(db, { id, ...idsOf(driver) });
   if (!row) throw notFound('request');
   return row;
 }

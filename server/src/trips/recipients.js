@@ -90,10 +90,10 @@ export async function receivedBy(executor, driver) {
 const insertRecipients = prepared((db, $) =>
   db
     .insertInto('recipients')
-    .columns(['requestSeq', 'batch', 'driverSeq'])
+    .columns(['requestSeq', 'batch', 'departAt', 'driverSeq'])
     .expression(
       sql`select cast(${$('requestSeq')} as bigint), cast(${$('batch')} as integer),
-        cast(value as bigint) from ${jsonTable(db, $('driverSeqs'))}`,
+        cast(${$('departAt')} as bigint), cast(value as bigint) from ${jsonTable(db, $('driverSeqs'))}`,
     ),
 );
 
@@ -101,6 +101,7 @@ export const addRecipients = (trx, request, drivers) =>
   insertRecipients(trx, {
     requestSeq: request.seq,
     batch: batchOf(request),
+    departAt: request.departAt,
     driverSeqs: JSON.stringify(drivers.map(({ seq }) => seq).sort((a, b) => a - b)),
   });
 

@@ -53,6 +53,8 @@ const upsertQuote = prepared((db, $) => {
   const values = {
     id: $('id'),
     requestId: sql`requests.id`,
+    requestSeq: sql`requests.seq`,
+    passengerId: sql`requests."passengerId"`,
     driverId: sql`users.id`,
     sentAt: $('now'),
     ...terms($),
@@ -85,7 +87,7 @@ const upsertQuote = prepared((db, $) => {
     .returningAll()
     .returning([
       vehiclePhoto.as('vehiclePhotoId'),
-      ...['passengerId', 'type', 'fromName', 'toName', 'durationHours'].map(ofRequest),
+      ...['type', 'fromName', 'toName', 'durationHours'].map(ofRequest),
     ]);
 });
 

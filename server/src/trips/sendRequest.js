@@ -6,6 +6,7 @@ import { conflict } from '../platform/errors.js';
 import { describeTrip } from './describeTrip.js';
 import { readRequest } from './listRequests.js';
 import { addRecipients, findRecipients, recipientsSoFar } from './recipients.js';
+import { indexRequest } from './search.js';
 import { showOffer, showRequest } from './views.js';
 
 const DAILY_LIMIT = {
@@ -59,6 +60,7 @@ export const sendRequest = (context, caller, body) =>
       .returningAll()
       .executeTakeFirst();
     await addRecipients(trx, request, drivers);
+    await indexRequest(trx, passenger, request);
 
     const offer = { ...showOffer({ request, passenger }, now), requestId: request.id };
     const driverIds = drivers.map(({ id }) => id);

@@ -8,7 +8,7 @@ import { isPostgres } from './prepared.js';
 import { EMPTY_LOG, sqliteDialect } from './sqlite.js';
 
 export { batched } from './batched.js';
-export { jsonTable, nestedRows } from './json.js';
+export { isAmong, jsonTable, nestedRows } from './json.js';
 export { isPostgres, prepared } from './prepared.js';
 
 const MIGRATIONS = { '001-initial': initial };

@@ -7,6 +7,14 @@ import { isPostgres } from './prepared.js';
 export const jsonTable = (db, array) =>
   isPostgres(db) ? sql`json_array_elements_text(${array})` : sql`json_each(${array})`;
 
+/** A condition that a column, of `type`, holds one of the values of such an array. */
+export const isAmong = (db, column, array, type = 'text') =>
+  isPostgres(db)
+    ? // As an array, the values become lookups in an index whatever the planner expects of them.
+      sql`${sql.ref(column)} = any (array(
+        select cast(value as ${sql.raw(type)}) from ${jsonTable(db, array)}))`
+    : sql`${sql.ref(column)} in (select value from ${jsonTable(db, array)})`;
+
 /**
  * Rows to nest in another select. `columns` maps each name to a column or an expression. Select
  * `aggregate(db)` in a subquery, and pass what comes back to `read`, which gives plain objects.
