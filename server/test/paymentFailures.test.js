@@ -13,7 +13,7 @@ let server;
 let paypal;
 before(async () => {
   const settings = { PAYPAL_TIMEOUT_MS: 2000, LOG_LEVEL: 'silent' };
-  server = await startServer({ paypal: true, settings });
+  server = await startServer({ paypal: true, settings, alone: true });
   ({ paypal } = server);
 });
 after(() => server.stop());

@@ -1,7 +1,7 @@
 import { Server } from 'socket.io';
 import { LIMITS } from '#core';
 import { afterCommit } from './database/index.js';
-import { describeError, tooMany } from './errors.js';
+import { ApiError, describeError, tooMany } from './errors.js';
 import { relayEvents } from './relay.js';
 
 /** How many of one socket's events may wait for an answer, and so be held in memory. */
@@ -37,6 +37,10 @@ export async function createRealtime(app, { settings, log, authenticate, onEvent
   const handlers = new Map();
   io.on('connection', (socket) => {
     socket.join(socket.data.rooms);
+    // A token that ended during the handshake closed its room before this socket was in it.
+    authenticate(socket.handshake.auth.token).catch((error) => {
+      if (error instanceof ApiError) socket.disconnect(true);
+    });
     // One socket's events are answered one by one, so that chat lines keep their order.
     let latest = Promise.resolve();
     let waiting = 0;

@@ -6,7 +6,7 @@ import { errorReply } from '#core';
 import { createCallers, createScene, pathOf } from '../access/scene.js';
 import { ACCESS, CALLERS, OK } from '../access/table.js';
 import { createClient, eventually } from '../support/client.js';
-import { createPassenger } from '../support/people.js';
+import { createPassenger, quotedTrip } from '../support/people.js';
 import { startServer } from '../support/server.js';
 import { form, JPEG, PDF } from '../support/uploads.js';
 import { damaged, junk, junkFields, junkText } from './junk.js';
@@ -105,12 +105,12 @@ for (const [route, statuses, names = '', makeBody] of firstOfEachRoute) {
 }
 
 test('junk never breaks message:send, and other events are ignored', async () => {
-  const { id: requestId } = await createScene(server, callers).request();
-  const socket = await callers.driver.connect();
+  const { driver, request } = await quotedTrip(server);
+  const socket = await driver.connect();
   const line = () => ({
     clientKey: randomUUID(),
-    requestId,
-    driverId: callers.driver.id,
+    requestId: request.id,
+    driverId: driver.id,
     text: 'Hello',
   });
   const payloads = fc.oneof(

@@ -1,4 +1,5 @@
-// Loaded into a server process with --import, to tell the most memory that it ever held.
-process.on('exit', () =>
-  console.log(`Peak: ${Math.round(process.resourceUsage().maxRSS / 1024)} MB`),
-);
+// Loaded into a server process with --import, to tell the most memory that it held. The system's own
+// figure would not do, since it starts from the size of the parent process.
+let peak = 0;
+setInterval(() => (peak = Math.max(peak, process.memoryUsage.rss())), 5).unref();
+process.on('exit', () => console.log(`Peak: ${Math.round(peak / 1024 ** 2)} MB`));

@@ -27,7 +27,7 @@ test('a mail server that is down delays the e-mails and never the booking', asyn
 
 test('two senders on one outbox send each mail once', async (t) => {
   const inbox = await mailServer(t);
-  const { context } = await serverFor(t, { settings: inbox.settings });
+  const { context } = await serverFor(t, { settings: inbox.settings, alone: true });
   const outboxes = [context.outbox, createOutbox({ ...context, jobs: createJobs(context.log) })];
   const readers = Array.from({ length: 20 }, (_, n) => `reader${n}@example.com`);
 

@@ -1,0 +1,44 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import test from 'node:test';
+import { notSignedIn } from '../../src/platform/errors.js';
+import { createRealtime } from '../../src/platform/realtime.js';
+import { createClient, eventually } from '../support/client.js';
+
+const USER = { id: randomUUID(), tokenHash: randomUUID() };
+
+/** The sockets alone, with `authenticate` in the test's hands, and one client's socket. */
+async function connected(t, authenticate) {
+  const server = createServer();
+  const realtime = await createRealtime({ server }, { settings: {}, log: console, authenticate });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  t.after(() => server.close());
+  const url = `http://127.0.0.1:${server.address().port}`;
+  const socket = await createClient({ url, onStop: (close) => t.after(close) }, 'token').connect();
+  return { realtime, socket };
+}
+
+test('a token that ends during the handshake does not keep its socket', async (t) => {
+  let checks = 0;
+  const { socket } = await connected(t, async () => {
+    if (checks++) throw notSignedIn();
+    return USER;
+  });
+  assert.ok(await eventually(() => socket.disconnected));
+});
+
+test('two hundred events of a socket may wait their turn, and more are refused at once', async (t) => {
+  const { realtime, socket } = await connected(t, async () => USER);
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  realtime.on('echo', (_user, payload) => held.then(() => payload));
+
+  const numbers = [...Array(200).keys()];
+  const answers = Promise.all(numbers.map((number) => socket.emitWithAck('echo', number)));
+  assert.equal((await socket.emitWithAck('echo', 200)).error.code, 'too_many');
+  release();
+  assert.deepEqual(await answers, numbers);
+  assert.equal(await socket.emitWithAck('echo', 201), 201);
+});
