@@ -13,7 +13,8 @@ async function openFive() {
   return scene;
 }
 
-const openTab = async (name) => fireEvent.press(await screen.findByLabelText(name));
+// The tab bar comes after Home's shortcuts, which have the same names.
+const openTab = async (name) => fireEvent.press((await screen.findAllByLabelText(name)).at(-1));
 
 const seeFirst = (name) =>
   waitFor(() =>
