@@ -10,6 +10,8 @@ import { pathOf, provinceOf } from './shapes';
 
 // How much of a backdrop's width is left to the text over it.
 const BACKDROP_TEXT = 0.5;
+// The neighbours are cut off at these longitudes.
+const DRAWN = { west: -2, east: 32 };
 
 /** A map's lettering keeps its size whatever the device's text size, as its shapes do. */
 function Lettering({ size, color, weight, children }) {
@@ -62,14 +64,14 @@ function Pin({ x, y, tone }) {
   );
 }
 
-function Land({ project, size, lifted, backdrop }) {
+function Land({ project, size, lifted, alone, backdrop }) {
   const { provinces, neighbours, lakes } = outlines();
   const path = (shapes) => pathOf(shapes, project, size);
   const italy = path(provinces);
   return (
     <G strokeLinejoin="round" fillRule="evenodd">
       <Path d={italy} fill="none" stroke={mapColors.shallows} strokeWidth={10} />
-      {!backdrop && <Path d={path(neighbours)} fill={mapColors.abroad} stroke={mapColors.land} />}
+      {!alone && <Path d={path(neighbours)} fill={mapColors.abroad} stroke={mapColors.land} />}
       <Path d={italy} fill={mapColors.land} stroke={mapColors.border} strokeWidth={0.7} />
       <Path
         d={backdrop ? italy : path(provinces.filter(({ code }) => lifted.includes(code)))}
@@ -83,7 +85,7 @@ function Land({ project, size, lifted, backdrop }) {
 }
 
 function OutlineMap({ pins, width, height, inset, backdrop = false }) {
-  const { project } = frame({
+  const { project, bounds } = frame({
     pins,
     width,
     height,
@@ -95,6 +97,8 @@ function OutlineMap({ pins, width, height, inset, backdrop = false }) {
   };
   const points = pins.map(onMap);
   const [from, to] = points;
+  const lifted = pins.map(provinceOf);
+  const showsCut = bounds.west < DRAWN.west || bounds.east > DRAWN.east;
   const labels = pinLabels(points, width);
   const towns = backdrop
     ? []
@@ -110,7 +114,8 @@ function OutlineMap({ pins, width, height, inset, backdrop = false }) {
         <Land
           project={project}
           size={{ width, height }}
-          lifted={pins.map(provinceOf)}
+          lifted={lifted}
+          alone={backdrop || (showsCut && lifted.every(Boolean))}
           backdrop={backdrop}
         />
         {to && (

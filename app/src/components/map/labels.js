@@ -3,6 +3,7 @@ const PIN_LABEL = { letter: 7, padding: 20, height: 24, gap: 12 };
 const TOWN_LABEL = { letter: 6.6, padding: 16, height: 14 };
 const EDGE = 6;
 const TOWN_SPACING = 8;
+const SUBURB_RADIUS = 20;
 const MOST_TOWNS = 7;
 const LINE_STEPS = 40;
 
@@ -63,8 +64,11 @@ export function townLabels(towns, { pins, labels, area }) {
     !taken.some((other) => overlap(box, other, 2)) &&
     !placed.some((other) => overlap(box, other.box, TOWN_SPACING));
 
-  for (const { name, x, y } of towns) {
+  for (const [rank, { name, x, y }] of towns.entries()) {
     if (placed.length === MOST_TOWNS) break;
+    // A suburb's name must not stand where its city's found no room.
+    const isNear = (larger) => Math.hypot(larger.x - x, larger.y - y) < SUBURB_RADIUS;
+    if (towns.slice(0, rank).some(isNear)) continue;
     const width = name.length * letter + padding;
     const boxes = [x - 2, x + 2 - width].map((left) => ({
       left,

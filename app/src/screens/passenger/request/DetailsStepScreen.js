@@ -57,7 +57,7 @@ function DetailsForm({ draft }) {
         <>
           {isHeldUp && (
             <Text variant="small" role="status" className="text-center">
-              A field above needs your attention
+              One of the fields needs your attention
             </Text>
           )}
           <Button
