@@ -1,5 +1,5 @@
 // Text cannot be measured before it is drawn, so a label's box is a generous guess at its size.
-const PIN_LABEL = { letter: 7, padding: 20, height: 24, gap: 12 };
+const PIN_LABEL = { letter: 7, padding: 28, height: 24, gap: 12 };
 const TOWN_LABEL = { letter: 6.6, padding: 16, height: 14 };
 const EDGE = 6;
 const TOWN_SPACING = 8;
