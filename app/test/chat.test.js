@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { fill, openApp, people, restartApp, see, server, setOnline, tap } from './support/app';
 
@@ -107,7 +107,7 @@ test('each side is told of what the other did, and signing out clears the notifi
   await see('This request was cancelled');
   await tap('Back');
   await tap('Back');
-  await tap('Account');
+  fireEvent.press(await screen.findByLabelText('Account'));
   await tap('Sign out');
   await tap('Yes, sign out');
   await see('Private Driver');

@@ -1,3 +1,5 @@
+const HANDSHAKE = '0{"sid":"down","upgrades":[],"pingInterval":25000,"pingTimeout":20000}';
+
 /**
  * Stands between a page and the server's socket. Pass `prepare` to `open`. While `holding` is set,
  * frames to the page that it accepts are dropped and listed in `held`; `cut` drops the link, and
@@ -13,13 +15,17 @@ export function socketLine() {
     cut: () => Promise.all([...links].map((link) => links.delete(link) && link.close())),
     prepare: (page) =>
       page.routeWebSocket(/socket\.io/, (link) => {
+        if (line.down) {
+          // A routed link raises no error, so without a handshake the page would wait for one.
+          link.send(HANDSHAKE);
+          link.close();
+          return;
+        }
         links.add(link);
         link.connectToServer().onMessage((frame) => {
           if (frame.startsWith('40')) line.connections += 1;
           if (line.holding?.(frame)) line.held.push(frame);
           else link.send(frame);
-          // Only after the handshake: a link that is cut before it is waited for until it times out.
-          if (line.down) link.close();
         });
       }),
   };
