@@ -2,6 +2,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { startPostgres } from './postgres.js';
@@ -23,7 +24,9 @@ const files = positionals.length
       .map((name) => join(TESTS, name));
 
 const postgres = values.postgres ? await startPostgres({ durable: false }) : null;
-const tests = spawn(process.execPath, ['--test', '--test-reporter=spec', ...files], {
+// Node would leave one core unused, and so run one file at a time on two.
+const flags = ['--test', '--test-reporter=spec', `--test-concurrency=${availableParallelism()}`];
+const tests = spawn(process.execPath, [...flags, ...files], {
   stdio: 'inherit',
   env: { ...process.env, TEST_POSTGRES_URL: postgres?.url },
 });
