@@ -8,7 +8,7 @@ import {
   sendRequest,
 } from '../server/test/support/people.js';
 import { pdfFile, photoFile, pick } from './support/files.js';
-import { serveEmpty } from './support/installed.js';
+import { installed } from './support/installed.js';
 import { control, fill, gone, inspect, journey, openTab, see, tap } from './support/journey.js';
 
 async function upload(page, button, file) {
@@ -134,7 +134,7 @@ journey(
     });
     assert.equal(quotes[0].priceCents, 12000);
   },
-  { start: serveEmpty },
+  { start: installed('serve') },
 );
 
 journey('a refused upload says why, and a failed one is retried', async ({ server, open }) => {
