@@ -89,6 +89,8 @@ test('a mail server that is down delays the e-mails and never the booking', asyn
   t.after((await startSmtp(inbox, gone.port)).stop);
   server.clock.advance(HOUR);
   await eventually(() => inbox.length === 2);
+  // A jump of the clock would end the claim on a mail that is still being sent.
+  await server.sendMail();
   server.clock.advance(HOUR);
   await server.mails();
   assert.deepEqual(recipientsOf(inbox), [passenger.email, driver.email].sort());

@@ -59,7 +59,11 @@ export function createClient(server, token) {
     });
     server.onStop(() => socket.close());
     socket.events = [];
-    socket.onAny((name, payload) => socket.events.push({ name, payload }));
+    // An event from before this socket may still be on its way from the other server.
+    const isLate = server.urls && server.lateEvents();
+    socket.onAny(
+      (name, payload) => isLate?.(name, payload) || socket.events.push({ name, payload }),
+    );
     socket.received = (name) =>
       socket.events.filter((event) => event.name === name).map(({ payload }) => payload);
     socket.waitFor = (name, test = () => true) =>

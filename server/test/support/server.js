@@ -48,7 +48,14 @@ export async function startServer({ settings = {}, paypal = false, alone = false
   let offset = now ? now - Date.now() : 0;
   const clock = { now: () => Date.now() + offset, advance: (ms) => void (offset += ms) };
   const breaches = [];
-  const { onEvent, extend: checkReplies } = contractChecks((error) => breaches.push(error));
+  const { onEvent: checkEvent, extend: checkReplies } = contractChecks((error) =>
+    breaches.push(error),
+  );
+  const events = [];
+  const onEvent = (...event) => {
+    checkEvent(...event);
+    events.push(JSON.stringify(event));
+  };
   const routes = new Set();
   const extend = (app) => {
     app.addHook('onRoute', ({ method, url }) => {
@@ -75,6 +82,14 @@ export async function startServer({ settings = {}, paypal = false, alone = false
     clock,
     /** Every registered route, as "GET /requests/:id". */
     routes,
+    /** A test of whether `(name, payload)` was last sent before now, and so is a late arrival. */
+    lateEvents() {
+      const earlier = events.length;
+      return (...event) => {
+        const index = events.lastIndexOf(JSON.stringify(event));
+        return index >= 0 && index < earlier;
+      };
+    },
     get context() {
       return running.context;
     },
