@@ -12,10 +12,13 @@ const selectSessions = prepared((db, $) =>
     .select(['id', 'seq', 'role', 'displayName', 'suspensionReason', 'tokenHash'])
     .where(isAmong(db, 'tokenHash', $('hashes'))),
 );
-const findSession = batched(async (db, hashes) => {
-  const sessions = await selectSessions(db, { hashes: JSON.stringify(hashes) });
-  return new Map(sessions.map((session) => [session.tokenHash, session]));
-});
+const findSession = batched(
+  async (db, hashes) => {
+    const sessions = await selectSessions(db, { hashes: JSON.stringify(hashes) });
+    return hashes.map((hash) => sessions.find(({ tokenHash }) => tokenHash === hash));
+  },
+  { size: 100 },
+);
 
 export function refuseSuspended({ suspensionReason }) {
   if (suspensionReason === null) return;

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { DOCUMENT_TYPES, PUBLIC_DOCUMENTS } from '#core';
 import { paymentOf, readBackSoon } from '../payments/index.js';
-import { nestedRows, prepared } from '../platform/database/index.js';
+import { batched, isAmong, nestedRows, prepared } from '../platform/database/index.js';
 import { notFound } from '../platform/errors.js';
 import { reviewOf } from '../reviews/index.js';
 import { QUOTE_COLUMNS } from './fragments.js';
@@ -30,7 +30,7 @@ const comparedQuotes = nestedRows({
 });
 
 // One statement, so that the request and its quotes are from the same moment.
-const selectDetail = prepared((db, $) =>
+const selectDetails = prepared((db, $) =>
   db
     .selectFrom('requests')
     .selectAll()
@@ -43,8 +43,14 @@ const selectDetail = prepared((db, $) =>
         .whereRef('quotes.requestId', '=', 'requests.id')
         .as('quotes'),
     )
-    .where('id', '=', $('id'))
-    .where('passengerId', '=', $('passengerId')),
+    .where(isAmong(db, 'id', $('ids'))),
+);
+const findDetail = batched(
+  async (db, ids) => {
+    const requests = await selectDetails(db, { ids: JSON.stringify(ids) });
+    return ids.map((id) => requests.find((request) => request.id === id));
+  },
+  { size: 6 },
 );
 
 /** Adds what a booking brings to a detail: the driver's contacts, the payment and the review. */
@@ -63,8 +69,8 @@ async function addBooking(context, detail) {
 
 export async function readRequestDetail(context, passenger, id) {
   const { db, clock } = context;
-  const [request] = await selectDetail(db, { id, passengerId: passenger.id });
-  if (!request) throw notFound('request');
+  const request = await findDetail(db, id);
+  if (request?.passengerId !== passenger.id) throw notFound('request');
   const quotes = comparedQuotes.read(request.quotes).sort((a, b) => a.seq - b.seq);
 
   const detail = showDetail(request, quotes, clock.now());

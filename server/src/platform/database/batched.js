@@ -1,24 +1,29 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
 /**
- * Turns `findAll(db, keys)`, which gives a Map, into `(db, key) => value`. The lookups of one turn
- * of the event loop share a query, which starts after all of them, so no answer is stale.
+ * Turns `runAll(db, items)`, which gives a result for each item in their order, into
+ * `(db, item) => result`. The calls of one turn of the event loop share a statement, which starts
+ * after all of them, so no answer is stale. A batch takes at most `size` items, so that PostgreSQL
+ * can work on several at once, and no two for which `clash(a, b)` holds.
  */
-export function batched(findAll) {
-  const waiting = new Map();
+export function batched(runAll, { size, clash = () => false }) {
+  const filling = new Map();
   function open(db) {
-    const keys = new Set();
-    const found = nextTurn().then(() => {
-      waiting.delete(db);
-      return findAll(db, [...keys]);
+    const items = [];
+    const results = nextTurn().then(() => {
+      if (filling.get(db)?.items === items) filling.delete(db);
+      return runAll(db, items);
     });
-    waiting.set(db, { keys, found });
-    return waiting.get(db);
+    filling.set(db, { items, results });
+    return filling.get(db);
   }
+  const takes = ({ items }, item) =>
+    items.length < size && !items.some((other) => clash(other, item));
 
-  return async (db, key) => {
-    const { keys, found } = waiting.get(db) ?? open(db);
-    keys.add(key);
-    return (await found).get(key);
+  return async (db, item) => {
+    const latest = filling.get(db);
+    const { items, results } = latest && takes(latest, item) ? latest : open(db);
+    const place = items.push(item) - 1;
+    return (await results)[place];
   };
 }

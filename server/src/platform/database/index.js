@@ -8,7 +8,7 @@ import { isPostgres } from './prepared.js';
 import { EMPTY_LOG, sqliteDialect } from './sqlite.js';
 
 export { batched } from './batched.js';
-export { isAmong, jsonTable, nestedRows } from './json.js';
+export { isAmong, jsonRecords, jsonTable, nestedRows } from './json.js';
 export { isPostgres, prepared } from './prepared.js';
 
 const MIGRATIONS = { '001-initial': initial };
@@ -45,27 +45,29 @@ export async function openDatabase(settings, log) {
   return db;
 }
 
+/** Runs `work` again if PostgreSQL ends it to break a deadlock. */
+export const pastDeadlocks = (work, triesLeft = 3) =>
+  work().catch((error) => {
+    if (error.code === DEADLOCK && triesLeft > 1) return pastDeadlocks(work, triesLeft - 1);
+    throw error;
+  });
+
 const followUps = new WeakMap();
 
 /**
  * Runs `work(trx)` in one transaction, then whatever it passed to `afterCommit`. It should wait
- * for nothing but the database, and it runs again if PostgreSQL ends it to break a deadlock.
+ * for nothing but the database, and it runs again after a deadlock.
  */
-export async function transact(db, work, triesLeft = 3) {
-  const actions = [];
-  let result;
-  try {
-    result = await db.transaction().execute((trx) => {
+export const transact = (db, work) =>
+  pastDeadlocks(async () => {
+    const actions = [];
+    const result = await db.transaction().execute((trx) => {
       followUps.set(trx, actions);
       return work(trx);
     });
-  } catch (error) {
-    if (error.code === DEADLOCK && triesLeft > 1) return transact(db, work, triesLeft - 1);
-    throw error;
-  }
-  for (const action of actions) action();
-  return result;
-}
+    for (const action of actions) action();
+    return result;
+  });
 
 /** Holds `action` back until the transaction commits. Outside a transaction it runs at once. */
 export function afterCommit(executor, action) {

@@ -7,7 +7,18 @@ import { isPostgres } from './prepared.js';
 export const jsonTable = (db, array) =>
   isPostgres(db) ? sql`json_array_elements_text(${array})` : sql`json_each(${array})`;
 
-/** A condition that a column, of `type`, holds one of the values of such an array. */
+/** A JSON array of objects as a table. `columns` maps each field to its type. */
+export function jsonRecords(db, array, columns) {
+  const list = (column) =>
+    sql.join(Object.entries(columns).map(([name, type]) => column(name, sql.raw(type))));
+  return isPostgres(db)
+    ? sql`(select * from json_to_recordset(${array})
+        as (${list((name, type) => sql`${sql.id(name)} ${type}`)}))`
+    : sql`(select ${list((name) => sql`value ->> ${sql.lit(name)} as ${sql.id(name)}`)}
+        from json_each(${array}))`;
+}
+
+/** A condition that a column, of `type`, holds one of the values of a JSON array. */
 export const isAmong = (db, column, array, type = 'text') =>
   isPostgres(db)
     ? // As an array, the values become lookups in an index whatever the planner expects of them.
