@@ -96,5 +96,5 @@ test('a profile opens a PDF from a private copy, which signing out removes', asy
   await tap('Yes, sign out');
   await see('Private Driver');
   expect(copy.exists).toBe(false);
-  expect(new Directory(Paths.cache, 'documents').exists).toBe(false);
+  expect(new Directory(Paths.cache, 'downloads').exists).toBe(false);
 });

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { usePdf } from '../hooks/usePdf';
+import { usePdf } from '../hooks/useStoredFile';
 import { IconButton } from './Button';
 import { PdfPages } from './PdfPages';
 import { EmptyState, Waiting } from './States';

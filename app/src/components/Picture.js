@@ -1,12 +1,12 @@
 import { Image, StyleSheet, View } from 'react-native';
-import { usePicture } from '../hooks/usePicture';
+import { usePicture } from '../hooks/useStoredFile';
 import { classes } from '../utils/classes';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** A stored picture that fills a box. Its children show until it has loaded, or if there is none. */
 export function Picture({ path, size, label, fit = 'cover', className, style, children }) {
-  const source = usePicture(path, size);
+  const uri = usePicture(path, size);
   return (
     <View
       {...(label
@@ -16,7 +16,7 @@ export function Picture({ path, size, label, fit = 'cover', className, style, ch
       style={style}
     >
       {children}
-      {source && <Image source={source} resizeMode={fit} style={StyleSheet.absoluteFill} />}
+      {uri && <Image source={{ uri }} resizeMode={fit} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -1,6 +1,5 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
-import { forgetDocuments } from '../services/documents';
-import { forgetPictures } from '../services/pictures';
+import { forgetCopies } from '../services/storedFiles';
 import { api } from './api';
 import { keepLatestReplies } from './cache';
 import { device, restored } from './device';
@@ -12,18 +11,10 @@ import { persist } from './persistence';
 import { selectToken, selectUser, session, signedOut } from './session';
 
 /** These survive closing the app, and are emptied on signing out. */
-const REMEMBERED = [
-  draft,
-  outbox,
-  inclusions,
-  session, //
-];
+const REMEMBERED = [session, draft, outbox, inclusions];
 
 /** Each runs as `(store, token)` while a user is signed in, and returns its stop functions. */
-const WHILE_SIGNED_IN = [
-  followServer, //
-  deliverOutbox,
-];
+const WHILE_SIGNED_IN = [followServer, deliverOutbox];
 
 const slices = combineSlices(api, device, ...REMEMBERED);
 
@@ -42,8 +33,7 @@ const clearOnSignOut = (store) => (next) => (action) => {
   const result = next(action);
   if (signedOut.match(action)) {
     store.dispatch(api.util.resetApiState());
-    forgetPictures();
-    forgetDocuments();
+    forgetCopies();
   }
   return result;
 };
