@@ -101,3 +101,13 @@ journey('a slow call shows a spinner with Retry', async ({ server, open }) => {
   await see(page, 'Quote sent: €130');
   await gone(page, 'The server is slow to answer');
 });
+
+journey('the banner shows while the server is down, and goes after', async ({ server, open }) => {
+  const line = socketLine();
+  const page = await open(await createPassenger(server), { prepare: line.prepare });
+  await see(page, 'No requests yet');
+  await eventually(() => line.connections);
+
+  await server.restart(() => see(page, BANNER));
+  await gone(page, BANNER);
+});

@@ -16,6 +16,9 @@ export const watchOnline = (report) =>
     report(isConnected !== false && isInternetReachable !== false),
   );
 
+/** Asks now, where netinfo by itself asks once a minute. */
+export const recheckOnline = () => void NetInfo.refresh();
+
 export const isForeground = () => AppState.currentState !== 'background';
 
 export function watchAppState(report) {

@@ -1,4 +1,4 @@
-import { watchForeground, watchOnline } from '../services/network';
+import { recheckOnline, watchForeground, watchOnline } from '../services/network';
 import { onServerEvent, stayConnected } from '../services/realtime';
 import { accountApi } from './accountApi';
 import { api, TAGS, tripTags } from './api';
@@ -34,7 +34,7 @@ const addOffer = (offer) => (dispatch, getState) => {
   );
 };
 
-// Apart from a new request or message, an event only marks data as stale, so an old one can do no harm.
+// Most events only mark data as stale, so one that comes late can do no harm.
 const refreshTrip = ({ requestId }) => refresh(tripTags(requestId));
 
 const receiveMessage = (message) => (dispatch, getState) => {
@@ -58,6 +58,7 @@ export function followServer({ dispatch }, token) {
     ...Object.entries(ACTIONS).map(([name, actionFor]) =>
       onServerEvent(name, (payload) => dispatch(actionFor(payload))),
     ),
+    onServerEvent('disconnect', recheckOnline),
     watchForeground(() => dispatch(refresh(TAGS))),
     // Reading the account again shows whether the token has ended, and why.
     stayConnected(token, () => dispatch(refresh(['Me']))),

@@ -20,6 +20,7 @@ jest.mock('@react-native-community/netinfo', () => {
   let state = { isConnected: true, isInternetReachable: null };
   return {
     configure() {},
+    refresh() {},
     addEventListener(listener) {
       listeners.add(listener);
       listener(state);
