@@ -3,8 +3,10 @@ import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ConnectionFrame } from './src/components/ConnectionFrame';
+import { CrashGuard } from './src/components/CrashGuard';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { createStore, startStore } from './src/store';
+import { api } from './src/store/api';
 import { colors } from './src/styles/tokens';
 
 export default function App() {
@@ -16,7 +18,10 @@ export default function App() {
       <SafeAreaProvider style={{ backgroundColor: colors.page }}>
         <StatusBar style="light" />
         <ConnectionFrame>
-          <RootNavigator />
+          {/* A saved reply that no longer fits its screen must not lock the user out. */}
+          <CrashGuard onReset={() => store.dispatch(api.util.resetApiState())}>
+            <RootNavigator />
+          </CrashGuard>
         </ConnectionFrame>
       </SafeAreaProvider>
     </Provider>

@@ -47,9 +47,10 @@ export function Unloaded({ query }) {
   );
 }
 
-/** Renders `children(data)` once the query has data, saved data included. */
+/** Renders `children(data)` once there is data, saved data too unless the server says it is gone. */
 export function Loaded({ query, children }) {
-  if (query.currentData !== undefined) return children(query.currentData);
+  const isGone = query.error?.status === 404;
+  if (query.currentData !== undefined && !isGone) return children(query.currentData);
   return (
     <View className="grow p-4">
       <Unloaded query={query} />
