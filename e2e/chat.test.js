@@ -43,7 +43,7 @@ journey(
     await fill(driverPage, 'Message', 'Yes, there is a roof box.\nHow many pairs?');
     await driverPage.keyboard.press('Enter');
     await see(page, 'How many pairs?');
-    assert.equal(await control(page, 'Dismiss').count(), 0);
+    assert.equal(await page.getByRole('alert').count(), 0);
 
     await page.context().setOffline(true);
     await see(page, 'Offline');

@@ -5,7 +5,8 @@ import { isForeground } from '../services/network';
 import { PushService } from '../services/PushService';
 import { selectUser } from '../store/session';
 
-const SHOWN_MS = 5000;
+// News of the screen in view is on that screen already, so its notice gives the title back sooner.
+const SHOWN_MS = { elsewhere: 5000, inView: 2500 };
 
 function isShowing(navigation, { name, params }) {
   const route = navigation.getCurrentRoute();
@@ -28,7 +29,7 @@ export function useNotice() {
 
   useEffect(() => {
     const stop = PushService.onNotification((arrived, { opened }) => {
-      setNotice(opened ? null : arrived);
+      setNotice(opened ? null : { ...arrived, inView: isShowing(navigation, arrived.target) });
       if (opened) goTo(navigation, arrived.target);
     });
     PushService.register({
@@ -44,7 +45,10 @@ export function useNotice() {
 
   useEffect(() => {
     if (!notice) return undefined;
-    const timer = setTimeout(() => setNotice(null), SHOWN_MS);
+    const timer = setTimeout(
+      () => setNotice(null),
+      SHOWN_MS[notice.inView ? 'inView' : 'elsewhere'],
+    );
     return () => clearTimeout(timer);
   }, [notice]);
 

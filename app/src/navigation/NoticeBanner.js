@@ -24,8 +24,9 @@ function Banner({ notice, open, dismiss }) {
   return (
     <View
       className={classes(
-        'absolute w-full max-w-column self-center pr-2 pt-1',
-        hasBackButton ? 'pl-14' : 'pl-2',
+        'absolute w-full max-w-column self-center pt-1',
+        hasBackButton ? 'pl-12' : 'pl-2',
+        notice.inView ? 'pr-14' : 'pr-2',
       )}
       style={[styles.frame, { top }]}
     >
@@ -33,7 +34,7 @@ function Banner({ notice, open, dismiss }) {
         role="alert"
         className="flex-row items-center rounded-field border border-accent bg-control"
       >
-        <Tappable className="flex-1 flex-row items-center gap-2.5 py-1.5 pl-3" onPress={open}>
+        <Tappable className="flex-1 flex-row items-center gap-2.5 px-3 py-2" onPress={open}>
           <Icon name={notice.icon} tone="accent" />
           <View className="flex-1">
             <Text numberOfLines={1}>{notice.title}</Text>
@@ -42,7 +43,9 @@ function Banner({ notice, open, dismiss }) {
             </Text>
           </View>
         </Tappable>
-        <IconButton icon="close" label="Dismiss" tone="muted" onPress={dismiss} />
+        {!notice.inView && (
+          <IconButton icon="close" label="Dismiss" tone="muted" onPress={dismiss} />
+        )}
       </View>
     </View>
   );
