@@ -21,7 +21,8 @@ module.exports = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: PAGE },
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
-  experiments: { baseUrl: '/app' },
+  // The server has the web app under a path, which phone bundles must not get.
+  experiments: { baseUrl: process.env.WEB_BASE_PATH },
   extra: {
     googleMaps: {
       android: Boolean(mapKeys.androidGoogleMapsApiKey),

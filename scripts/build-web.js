@@ -26,7 +26,7 @@ const fingerprint = SOURCES.flatMap((source) => filesAt(join(APP_DIR, source)))
   .digest('hex');
 
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== fingerprint) {
-  await runExpo(['export', '--platform', 'web', '--output-dir', 'dist']);
+  await runExpo(['export', '--platform', 'web', '--output-dir', 'dist'], { WEB_BASE_PATH: '/app' });
   for (const file of filesAt(DIST).filter((name) => /\.(js|css|ttf)$/.test(name))) {
     const content = readFileSync(file);
     const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
