@@ -29,6 +29,9 @@ export function buildIndex(rows) {
     const roles = new Map(keys.sort((a, b) => b[1] - a[1]));
     return [...roles].map(([key, role]) => ({ key, posting: row * ROLE_COUNT + role }));
   });
+  // The search bisects on the character after "z", and would never get past a later one.
+  const unfolded = entries.find(({ key }) => /[^ -z]/.test(key));
+  if (unfolded) throw new Error(`Write "${unfolded.key}" in letters that fold to a to z`);
   entries.sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key) || a.posting - b.posting);
   return {
     keys: entries.map(({ key }) => key).join('\n'),

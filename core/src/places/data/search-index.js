@@ -156,8 +156,11 @@ aeolianislands
 affermo
 affi
 affile
+affori
 afragola
 afragola
+afragola av
+afragolaav
 africo
 africo nuovo
 africo vecchio
@@ -266,6 +269,7 @@ aiellocalabro
 aiellodelfriuli
 aiellodelsabato
 aieta
+ail
 ailano
 ailoche
 airali
@@ -288,6 +292,7 @@ alagnavalsesia
 alanno
 alano
 alano piave
+alassio
 alassio
 alatri
 alba
@@ -347,6 +352,7 @@ albavilla
 albe
 albenga
 albenga
+albenga
 albenga riviera
 albengariviera
 albera ligure
@@ -398,6 +404,7 @@ albugnano
 alburni
 albuzzano
 alcamo
+alcantara
 alcantara
 alcanterini
 alcara fusi
@@ -451,10 +458,12 @@ alice castello
 alice superiore
 alicebelcolle
 alicecastello
+alicudi
 alife
 alife
 aliga
 alimena
+alimini
 aliminusa
 aliterme
 all
@@ -463,6 +472,8 @@ alleghe
 allein
 allerona
 allerona
+allianz stadium
+allianzstadium
 alliste
 allumiere
 alluvioni piovera
@@ -482,8 +493,11 @@ alpago
 alpago
 alpago
 alpago
+alpe huez
 alpe siusi
+alpedhuez
 alpedisiusi
+alpes
 alpette
 alpi
 alpi
@@ -1028,9 +1042,11 @@ arno
 arno
 arno
 arno
+arnoldstein
 arnone
 arola
 arola preazzano
+arona
 arona
 arosa
 arosio
@@ -1065,6 +1081,7 @@ arsie
 arsie
 arsiero
 arsita
+arsizio
 arsizio
 arsoli
 arta terme
@@ -1122,6 +1139,7 @@ aspromonte
 aspromonte
 aspromonte
 aspromonte
+assago
 assago
 assemini
 assi
@@ -1196,7 +1214,11 @@ ausonia
 ausonio
 austis
 autodromo monza
+autodromo mugello
+autodromodelmugello
 autodromodimonza
+av
+av
 av
 av mediopadana
 avagnina
@@ -1209,6 +1231,7 @@ avella
 avellana
 avellino
 averara
+aversa
 aversa
 aversa
 aversa
@@ -1251,6 +1274,7 @@ azzara
 azzate
 azzio
 azzone
+azzurra
 azzurro
 azzurro
 b pastine
@@ -1284,6 +1308,7 @@ badiapolesine
 badiatedalda
 badile
 badioli
+badisco
 badoere
 badoglio
 badolato
@@ -1294,6 +1319,7 @@ bagaladi
 baganza
 baganzola
 bagaron
+baggio
 baggiovara
 bagheria
 baglioni san dono
@@ -1366,11 +1392,15 @@ bagnu
 bagolino
 baia domizia
 baia latina
+baia san reparata
 baia sardinia
 baia verde
+baia zagare
+baiadellezagare
 baiadomizia
 baiaelatina
 baiano
+baiasantareparata
 baiasardinia
 baiaverde
 bains
@@ -1482,6 +1512,7 @@ barbusi
 barcaccia
 barcellona pozzo gotto
 barcellonapozzodigotto
+barcelona
 barchi
 barcis
 barco
@@ -1496,6 +1527,7 @@ bardelloconmalgessoebregano
 bardi
 bardineto
 bardolino
+bardonecchia
 bardonecchia
 bareggio
 barengo
@@ -1534,6 +1566,7 @@ barletta
 barletta
 barni
 barolo
+barona
 barone
 barone canavese
 baronecanavese
@@ -1624,6 +1657,7 @@ bassignana
 basso
 basso
 basso
+basso
 bassone
 bastardo
 bastia
@@ -1652,6 +1686,7 @@ battendieri
 battiati
 battifolle ruscello poggiola
 battifollo
+battipaglia
 battipaglia
 battista
 battista pastine
@@ -1739,6 +1774,7 @@ bellosguardo
 bellunese
 belluno
 belluno
+belluno
 bellusco
 belmonte
 belmonte calabro
@@ -1778,6 +1814,26 @@ belvi
 bema
 benaco
 benaco
+benatky
+benatky
+benatky fusina
+benatky marco polo
+benatky marittima
+benatky mestre
+benatky san lucia
+benatky sl
+benatky stazione marittima
+benatky tessera
+benatky treviso
+benatkyfusina
+benatkymarcopolo
+benatkymarittima
+benatkymestre
+benatkysantalucia
+benatkysl
+benatkystazionemarittima
+benatkytessera
+benatkytreviso
 bene lario
 bene vagienna
 benedetto
@@ -1786,6 +1842,7 @@ benedetto belbo
 benedetto marsi
 benedetto perillis
 benedetto po
+benedetto tronto
 benedetto tronto
 benedetto ullano
 benedetto val sambro
@@ -1950,6 +2007,7 @@ bibiana
 bibione
 biccari
 bicinicco
+bicocca
 bidasio
 bidollo
 bidoni
@@ -1971,6 +2029,7 @@ binago
 binanuova
 binasco
 binetto
+biodola
 bioglio
 bionaz
 bionde
@@ -2023,6 +2082,8 @@ blessagno
 blessano
 blevio
 blq
+blue grotto
+bluegrotto
 blufi
 boara
 boara pisani
@@ -2067,23 +2128,31 @@ bollate
 bollengo
 bologna
 bologna
+bologna av
 bologna borgo panigale
 bologna centrale
+bologna centrale av
 bologna guglielmo marconi
 bologna marconi
+bolognaav
 bolognaborgopanigale
 bolognacentrale
+bolognacentraleav
 bolognaguglielmomarconi
 bolognamarconi
 bolognano
 bolognano vignole
 bologne
+bologne av
 bologne borgo panigale
 bologne centrale
+bologne centrale av
 bologne guglielmo marconi
 bologne marconi
+bologneav
 bologneborgopanigale
 bolognecentrale
+bolognecentraleav
 bologneguglielmomarconi
 bolognemarconi
 bolognese
@@ -2091,18 +2160,36 @@ bolognese
 bolognese
 bolognetta
 bolognola
+bolonha
+bolonha av
+bolonha borgo panigale
+bolonha centrale
+bolonha centrale av
+bolonha guglielmo marconi
+bolonha marconi
+bolonhaav
+bolonhaborgopanigale
+bolonhacentrale
+bolonhacentraleav
+bolonhaguglielmomarconi
+bolonhamarconi
 bolonia
+bolonia av
 bolonia borgo panigale
 bolonia centrale
+bolonia centrale av
 bolonia guglielmo marconi
 bolonia marconi
+boloniaav
 boloniaborgopanigale
 boloniacentrale
+boloniacentraleav
 boloniaguglielmomarconi
 boloniamarconi
 bolotana
 bolsena
 boltiere
+bolzaneto
 bolzano
 bolzano
 bolzano
@@ -2140,10 +2227,12 @@ bondeno
 bondione
 bondo
 bondone
+bondone
 bonea
 bonefro
 bonemerse
 bonferraro
+bonifacio
 bonifacio
 bonifati
 bonisiolo
@@ -2174,6 +2263,7 @@ borgaro torinese
 borgarotorinese
 borgata marina
 borgetto
+borghese
 borghetto
 borghetto arroscia
 borghetto borbera
@@ -2223,6 +2313,7 @@ borgo montello
 borgo mozzano
 borgo nuovo
 borgo pace
+borgo panigale
 borgo panigale
 borgo piave
 borgo podgora
@@ -2287,6 +2378,7 @@ borgonovovaltidone
 borgonuovo
 borgonuovo
 borgopace
+borgopanigale
 borgopriolo
 borgoratto alessandrino
 borgoratto mormorolo
@@ -2416,6 +2508,7 @@ bova marina
 bovalino
 bovalino superiore
 bovamarina
+bovec
 bovegno
 boves
 bovezzo
@@ -2423,6 +2516,7 @@ boville ernica
 bovilleernica
 bovino
 bovio san felice
+bovisa
 bovisio masciago
 bovisiomasciago
 bovo
@@ -2475,10 +2569,13 @@ bredadipiave
 bregano
 bregano
 breganze
+bregenz
 bregnano
 breguzzo
 breia
 breia
+breil roya
+breilsurroya
 brembana
 brembate
 brembate sopra
@@ -2491,6 +2588,7 @@ brembo
 breme
 brendola
 brenna
+brenner
 brenner
 brennero
 brenno useria
@@ -2509,6 +2607,7 @@ brenzone
 brenzone garda
 brenzonesulgarda
 breo
+brera
 brescello
 brescia
 brescia
@@ -2560,6 +2659,7 @@ briccio
 bricco
 bricco favole
 bricherasio
+bridge
 brienno
 brienza
 brig
@@ -2592,6 +2692,7 @@ brione
 brione
 briosco
 brisighella
+brissago
 brissago valtravaglia
 brissagovaltravaglia
 brissogne
@@ -2636,8 +2737,14 @@ brumano
 bruna
 brunate
 bruneck
+bruneck
+bruneck bruneck
+bruneckbruneck
 brunello
 brunico
+brunico
+brunico bruneck
+brunicobruneck
 bruno
 bruno
 brusaporto
@@ -2645,6 +2752,7 @@ brusasco
 brusati
 brusciano
 brusimpiano
+brusio
 brusnengo
 brusson
 bruzio
@@ -2663,6 +2771,7 @@ buccinasco
 buccino
 bucine
 bucita
+budapest
 buddittogliu straulas
 budduso
 budoia
@@ -2733,6 +2842,7 @@ bussolengo
 bussoleno
 busta
 bustighera
+busto arsizio
 busto arsizio
 busto garolfo
 bustoarsizio
@@ -2840,6 +2950,8 @@ cagnano amiterno
 cagnano varano
 cagnanoamiterno
 cagnanovarano
+cagnes mer
+cagnessurmer
 cagno
 cagno
 cagno
@@ -2861,6 +2973,7 @@ cairomontenotte
 caivano
 cajetani
 cala gonone
+cala sinzias
 cala volpe
 calabra
 calabra
@@ -2899,6 +3012,7 @@ calascacastiglione
 calascibetta
 calascio
 calasetta
+calasinzias
 calata porta massa
 calatabiano
 calatafimi segesta
@@ -3406,6 +3520,7 @@ canzolino
 caomaggiore
 caorle
 caorso
+cap ail
 cap antibes
 cap ferrat
 cap martin
@@ -3420,6 +3535,7 @@ capanne prato cinquale
 capanni
 capannoli
 capannori
+capdail
 capdantibes
 capena
 capergnanica
@@ -3474,6 +3590,7 @@ capoliveri
 capolona
 caponago
 caporciano
+caporetto
 caporiacco
 caposele
 capoterra
@@ -3535,6 +3652,7 @@ capriate san gervasio
 capriatesangervasio
 capriati volturno
 capriatiavolturno
+capriccioli
 caprie
 capriglia
 capriglia
@@ -3616,6 +3734,7 @@ cardito
 carducci
 carducci
 caredia lacco
+careggi
 careggine
 carella mariaga
 carema
@@ -3624,6 +3743,7 @@ carentino
 careri
 caresana
 caresanablot
+carezza
 carezzano
 carezzano maggiore
 carfizzi
@@ -3733,6 +3853,7 @@ carraia
 carraie
 carrara
 carrara
+carrara
 carrara pontenuovo
 carrara san giorgio
 carrare
@@ -3803,6 +3924,7 @@ casalcermelli
 casalciprano
 casaldiprincipe
 casalduni
+casale
 casale
 casale
 casale
@@ -3883,6 +4005,7 @@ casalzuigno
 casamarciano
 casamassella
 casamassima
+casamicciola
 casamicciola terme
 casamicciolaterme
 casamorcia
@@ -3927,6 +4050,8 @@ casavecchia
 casavitola
 casazza
 cascano
+cascata marmore
+cascatadellemarmore
 cascia
 casciago
 casciana terme lari
@@ -4015,6 +4140,7 @@ casinina
 casio
 casirate adda
 casiratedadda
+caslano
 caslino erba
 caslino piano
 caslinoderba
@@ -4088,6 +4214,7 @@ cassinelle
 cassinelle concentrico
 cassinetta lugagnano
 cassinettadilugagnano
+cassino
 cassino
 cassino alberi
 casso
@@ -4371,6 +4498,7 @@ castello matese
 castello molina fiemme
 castello monteleone
 castello pratofontana
+castello sforzesco
 castello tesino
 castello vibio
 castellocabiaglio
@@ -4383,6 +4511,7 @@ castellodibrianza
 castellodicisterna
 castellodigodego
 castellomolinadifiemme
+castellosforzesco
 castellotesino
 castellucchio
 castelluccio
@@ -4766,6 +4895,7 @@ cavizzana
 cavo
 cavola
 cavolano schiavoi
+cavoli
 cavoni ginestreto
 cavora lenticchia
 cavoti
@@ -4796,6 +4926,7 @@ cecina
 cecina
 cecina
 cecina
+cecina
 cecina mare
 cecinamare
 cedegolo
@@ -4818,6 +4949,7 @@ celenza trigno
 celenza valfortore
 celenzasultrigno
 celenzavalfortore
+celerina
 celico
 celiera
 cella
@@ -4900,6 +5032,7 @@ centrale
 centrale
 centrale
 centrale
+centrale av
 centro
 centro
 centro tre denari
@@ -5069,6 +5202,7 @@ cesa
 cesa
 cesana
 cesana brianza
+cesana claviere sestrieres
 cesana torinese
 cesanabrianza
 cesanatorinese
@@ -5131,6 +5265,7 @@ chatillon
 chef lieu
 cherasco
 cheremule
+chevalier
 chez roncoz
 chia
 chiaffredo
@@ -5176,6 +5311,7 @@ chiasso
 chiauci
 chiaulis
 chiavarese
+chiavari
 chiavari
 chiavenna
 chiavenna
@@ -5314,6 +5450,7 @@ cilento
 cilento
 cilento
 cilento
+cilento
 ciliegi
 cima
 cimadolmo
@@ -5334,6 +5471,7 @@ cimone
 cimoneri
 cimpello
 cinaglio
+cinecitta
 cinella
 cineto romano
 cinetoromano
@@ -5375,6 +5513,7 @@ cipriano po
 cipriano san barbara centinale
 circello
 circeo
+circuit
 circuit
 cireglio
 cirella
@@ -5431,6 +5570,7 @@ cittareale
 cittasantangelo
 cittiglio
 city
+citylife
 ciuffenna
 civate
 cive
@@ -5504,6 +5644,7 @@ claut
 clauzetto
 clavesana
 claviere
+claviere sestrieres
 clemente
 clemente
 clemente
@@ -5839,6 +5980,8 @@ condofuri marina
 condove
 condro
 conegliano
+conegliano
+conero
 confienza
 configni
 conflenti
@@ -5859,6 +6002,7 @@ conselve
 consiglio rumo
 consilina
 conta
+conte
 conte
 conte otto
 contessa
@@ -6046,6 +6190,7 @@ cortexandra
 corti
 corti
 corticella
+corticella
 corticelle pieve
 cortiglione
 cortina
@@ -6207,6 +6352,7 @@ cremonese uniti
 cremosano
 crepaldo
 crescentino
+crescenzago
 crespadoro
 crespano grappa
 crespellano
@@ -6452,6 +6598,7 @@ destra
 destro
 desulo
 deutschnofen
+deux alpes
 devin nabrezina
 devinnabrezina
 diacceto
@@ -6490,6 +6637,7 @@ doberdob
 doberdodellago
 dodici morelli
 dogaletto
+dogana
 dogana
 dogana isola
 dogato
@@ -6607,6 +6755,7 @@ druogno
 dualchi
 dubbione
 dubino
+dubrovnik
 ducenta
 due carrare
 due golfi
@@ -6703,6 +6852,7 @@ emilie
 empedocle
 empedocle
 empoli
+empoli
 empolitana
 endine gaiano
 endinegaiano
@@ -6711,6 +6861,8 @@ enea
 enego
 enemonzo
 engadin
+engadin
+engelberg
 enna
 enneberg
 enneberg
@@ -6737,7 +6889,9 @@ era
 eraclea
 eraclea
 eraclea mare
+eraclea minoa
 eracleamare
+eracleaminoa
 erba
 erba
 erba
@@ -6772,6 +6926,7 @@ esino lario
 esinolario
 esperia
 esporlatu
+este
 este
 este
 este
@@ -6843,6 +6998,7 @@ faedo valtellino
 faedovaltellino
 faella
 faenza
+faenza
 faeto
 fagagna
 fagagna
@@ -6867,6 +7023,7 @@ fair
 faiti
 falcade
 falcade
+falchera
 falciano massico
 falcianodelmassico
 falconara
@@ -6887,9 +7044,11 @@ falerone
 falesina
 falletto
 fallo
+falls
 falmenta
 faloppio
 falvaterra
+falzarego
 falze
 falze piave
 falze signoressa
@@ -6898,6 +7057,7 @@ fanano
 fanano
 fane
 fanna
+fano
 fano
 fano adriano
 fanoadriano
@@ -6957,6 +7117,8 @@ fassa
 fassa
 fassa
 fassa
+fassa
+fassatal
 fatucchio
 fauglia
 faule
@@ -6972,6 +7134,7 @@ favara
 favari avatanei
 favaro san bernardo
 faver
+favignana
 favignana
 favirano
 favole
@@ -7093,6 +7256,7 @@ fiamignano
 fiano
 fiano romano
 fianoromano
+fiascherino
 fiastra
 fiastrone
 fiave
@@ -7104,6 +7268,7 @@ ficarolo
 ficarra
 ficulle
 fidenza
+fidenza
 fidenza village
 fidenzavillage
 fidenzio
@@ -7111,6 +7276,7 @@ fidenzio
 fidoni
 fie sciliar
 fieallosciliar
+fiemme
 fiemme
 fiemme
 fiemme
@@ -7154,6 +7320,7 @@ filetto
 filettole
 fili
 filiano
+filicudi
 filighera
 filignano
 filiorum petri
@@ -7305,6 +7472,21 @@ florenciarifredi
 florenciasantamarianovella
 florenciasmn
 florenciasmnovella
+florencja
+florencja amerigo vespucci
+florencja campo marte
+florencja peretola
+florencja rifredi
+florencja san m novella
+florencja san maria novella
+florencja smn
+florencjaamerigovespucci
+florencjacampodimarte
+florencjaperetola
+florencjarifredi
+florencjasantamarianovella
+florencjasmn
+florencjasmnovella
 florenz
 florenz amerigo vespucci
 florenz campo marte
@@ -7336,6 +7518,7 @@ fluminata
 fluminimaggiore
 flussio
 fobello
+foca
 foca
 focallo
 focchiardo
@@ -7370,6 +7553,7 @@ foligno
 foligno
 follina
 follo
+follonica
 follonica
 folzano
 fombio
@@ -7459,8 +7643,11 @@ forestosparso
 forette
 forgaria friuli
 forgarianelfriuli
+fori imperiali
 foria
+foriimperiali
 forino
+forio
 forio
 forlanini
 forli
@@ -7522,18 +7709,27 @@ fornovo san giovanni
 fornovo taro
 fornovoditaro
 fornovosangiovanni
+foro italico
+foro romano
+foroitalico
 forone
+fororomano
 forte
 forte marmi
 forte village
 fortedeimarmi
 fortevillage
 fortezza
+fortezza basso
+fortezzadabasso
 fortogna
 fortore
 fortore
 fortore
 fortunago
+forum
+forum assago
+forumdiassago
 forza agro
 forzadagro
 fosciana
@@ -7612,10 +7808,15 @@ francesco assisi
 francesco campo
 franche
 franciacorta
+franciacorta
 francica
 francofonte
+francoforte
 francolino
 francolise
+frankfurt
+frankfurt main
+frankfurtammain
 franz josef strauss
 franzensfeste
 franzjosefstrauss
@@ -7692,6 +7893,7 @@ friuli
 friuli
 friuli
 friuli
+friuli venezia giulia
 frius
 frl
 front
@@ -7699,6 +7901,7 @@ frontale
 fronti
 frontino
 frontone
+frosinone
 frosinone
 frosolone
 frossasco
@@ -7715,6 +7918,7 @@ fumeri
 fumo
 fumone
 fundres
+funes
 funes
 fuori
 fuori
@@ -7804,13 +8008,21 @@ galdo san angelo
 galeata
 galeria pisana
 galgagnano
+galgano
 galilei
 galileo galilei
 galileogalilei
 gallarate
+gallarate
+gallaratese
 gallen
 galleno
+galleria borghese
+galleria uffizi
+galleriaborghese
+galleriadegliuffizi
 galleriano
+gallery
 gallese
 gallese
 galliano
@@ -7883,6 +8095,7 @@ garbagnate milanese
 garbagnate monastero
 garbagnatemilanese
 garbagnatemonastero
+garbatella
 garda
 garda
 garda
@@ -7911,6 +8124,7 @@ gardena
 gardena
 gardena
 gardena
+gardena
 gardigiano
 gardola
 gardone riviera
@@ -7927,6 +8141,7 @@ gargallo
 garganico
 garganico
 garganico
+gargano
 gargano
 gargazon
 gargazzone
@@ -8018,6 +8233,7 @@ genes p principe
 genes piazza principe
 genes principe
 genes sestri
+genes sestri ponente
 genes stazione marittima
 genesbrignole
 genescristoforocolombo
@@ -8028,6 +8244,7 @@ genespiazzaprincipe
 genespprincipe
 genesprincipe
 genessestri
+genessestriponente
 genesstazionemarittima
 geneva
 geneva
@@ -8054,6 +8271,7 @@ genoa p principe
 genoa piazza principe
 genoa principe
 genoa sestri
+genoa sestri ponente
 genoa stazione marittima
 genoabrignole
 genoacristoforocolombo
@@ -8061,6 +8279,7 @@ genoapiazzaprincipe
 genoapprincipe
 genoaprincipe
 genoasestri
+genoasestriponente
 genoastazionemarittima
 genola
 genoni
@@ -8075,6 +8294,7 @@ genova p principe
 genova piazza principe
 genova principe
 genova sestri
+genova sestri ponente
 genova stazione marittima
 genovabrignole
 genovacristoforocolombo
@@ -8083,6 +8303,7 @@ genovapiazzaprincipe
 genovapprincipe
 genovaprincipe
 genovasestri
+genovasestriponente
 genovastazionemarittima
 genovesi
 gentile
@@ -8096,6 +8317,7 @@ genua p principe
 genua piazza principe
 genua principe
 genua sestri
+genua sestri ponente
 genua stazione marittima
 genuabrignole
 genuacristoforocolombo
@@ -8103,6 +8325,7 @@ genuapiazzaprincipe
 genuapprincipe
 genuaprincipe
 genuasestri
+genuasestriponente
 genuastazionemarittima
 genuri
 genzano lucania
@@ -8206,6 +8429,7 @@ giampilieri
 giancaxio
 gianforma
 gianico
+giannutri
 giano umbria
 giano vetusto
 gianodellumbria
@@ -8222,6 +8446,7 @@ giardoni
 giarole
 giarratana
 giarre
+giau
 giave
 giavenale
 giaveno
@@ -8401,6 +8626,7 @@ giuggianello
 giugliano campania
 giuglianoincampania
 giuletta
+giulia
 giuliana
 giulianello
 giuliano
@@ -8474,13 +8700,17 @@ goerzcentrale
 goffredo
 goito
 golasecca
+gole alcantara
+goledellalcantara
 golferenzo
 golfi
 golfo
 golfo aranci
 golfo aranci
+golfo marinella
 golfo spezia
 golfoaranci
+golfodimarinella
 golgi
 gombito
 gonars
@@ -8604,6 +8834,7 @@ grasse
 grassobbio
 gratacasolo
 grato
+gratosoglio
 gratteri
 graun vinschgau
 graunimvinschgau
@@ -8662,6 +8893,8 @@ grezzano
 griante
 gricignano aversa
 gricignanodiaversa
+gries brenner
+griesambrenner
 grignano
 grignano polesine
 grignasco
@@ -8686,10 +8919,14 @@ groden
 groden
 groden
 groden
+grodner joch
+grodnerjoch
 groeden
 groeden
 groeden
 groeden
+groedner joch
+groednerjoch
 grognardo
 grole
 gromlongo
@@ -8710,7 +8947,9 @@ grosseto
 grosseto
 grosseto
 grosso
+grotta azzurra
 grotta olmo
+grottaazzurra
 grottaccia
 grottaferrata
 grottaglie
@@ -8728,6 +8967,7 @@ grottedicastro
 grottedifrasassi
 grotteria
 grotti
+grotto
 grottola
 grottole
 grottolella
@@ -8756,6 +8996,7 @@ gsies
 gstaad
 gu
 gua
+guaceto
 guacito
 guagnano
 gualdo
@@ -8836,6 +9077,7 @@ herculanum
 hermada
 hoe
 hone
+huez
 iacp
 ialmicco
 iannassi bosco perrotta
@@ -8870,14 +9112,18 @@ imer
 imerese
 immacolata
 imola
+imola
 imolese
 impalata
+imperia
 imperia
 imperiale
 imperiale
 imperiale marina
+imperiali
 impicciaturo maligni
 imposte
+impostu
 impruneta
 inarzo
 incarico
@@ -9050,6 +9296,7 @@ isola ischia
 isola ischia
 isola istria
 isola liri
+isola pescatori
 isola piano
 isola rizza
 isola rossa
@@ -9060,6 +9307,7 @@ isolabella
 isolabona
 isolaccia
 isoladasti
+isoladeipescatori
 isoladelba
 isoladelcantone
 isoladelgiglio
@@ -9104,6 +9352,7 @@ issiglio
 issime
 isso
 issogne
+istana
 istia ombrone stiacciole
 istrana
 istria
@@ -9113,7 +9362,9 @@ itala marina
 italia
 italia
 italia
+italico
 itri
+itria
 ittireddu
 ittiri
 iudica
@@ -9148,6 +9399,7 @@ jesolo
 jesolo lido
 jesololido
 joch
+joch
 jolanda savoia
 jolandadisavoia
 jonadi
@@ -9161,9 +9413,12 @@ josef strauss
 jovencan
 juan pins
 juanlespins
+juventus stadium
+juventusstadium
 kaltern weinstrasse
 kalternanderweinstrasse
 kamma
+karersee
 karneid
 karol wojtyla
 karolwojtyla
@@ -9183,23 +9438,29 @@ klagenfurt worthersee
 klagenfurtamwoerthersee
 klagenfurtamworthersee
 klausen
+klobenstein
 klosters
 kloten
 klu
 km
+kobarid
+koetschach
 kolfuschg
 kolosseum
 koper
+kotschach
 kranjska gora
 kranjskagora
 kronplatz
 kuens
+kurfar
 kurtatsch weinstrasse
 kurtatschanderweinstrasse
 kurtinig weinstrasse
 kurtiniganderweinstrasse
 kurzras
 laas
+laax
 labico
 labro
 labso
@@ -9234,6 +9495,8 @@ laghetto
 laghetto
 laghetto
 laghi
+laghi plitvice
+laghidiplitvice
 laglio
 lagnasco
 lago
@@ -9250,6 +9513,7 @@ lago
 lago
 lago bled
 lago braies
+lago carezza
 lago como
 lago garda
 lago iseo
@@ -9261,6 +9525,7 @@ lago puccini
 lago trasimeno
 lagodibled
 lagodibraies
+lagodicarezza
 lagodicomo
 lagodigarda
 lagodiseo
@@ -9305,6 +9570,7 @@ lakegarda
 lakeiseo
 lakemaggiore
 lakeorta
+lakes
 laketrasimeno
 lallio
 laloggia
@@ -9358,6 +9624,8 @@ landi
 landi pedica
 landiona
 landriano
+langensee
+langhe
 langhe
 langhe
 langhe
@@ -9401,6 +9669,7 @@ lario
 lario
 lario
 lario
+larosiere
 las plassas
 lasa
 lasalle
@@ -9481,6 +9750,7 @@ lavenapontetresa
 laveno mombello
 lavenomombello
 lavenone
+laverna
 lavezzola
 laviano
 lavilla
@@ -9501,6 +9771,8 @@ lazzaro
 lazzaro savena
 lazzate
 lazzeretto
+leaning tower
+leaningtower
 lecastella
 lecce
 lecce
@@ -9570,6 +9842,7 @@ leonardo vinci
 leonardodavinci
 leone
 leone
+leone
 leone mose
 leone san elisabetta
 leonessa
@@ -9590,6 +9863,7 @@ lerici
 lerma
 lerrone
 lesa
+lesdeuxalpes
 lesegno
 lesignana
 lesignano bagni
@@ -9619,7 +9893,10 @@ levaldigi
 levaldigi
 levante
 levante
+levante
 levanto
+levanto
+levanzo
 levata
 levate
 levego
@@ -9666,6 +9943,7 @@ lido classe
 lido estensi
 lido fermo
 lido jesolo
+lido marini
 lido nazioni
 lido noto
 lido ostia
@@ -9677,10 +9955,13 @@ lido spina
 lido tarquinia
 lido venezia
 lidodegliestensi
+lidodellenazioni
 lidodicamaiore
 lidodijesolo
 lidodiostia
+lidodispina
 lidodivenezia
+lidomarini
 liebe frau walde san felix
 liedolo
 lienz
@@ -9750,6 +10031,8 @@ lingotto
 linguaglossa
 lino
 linosa
+linosa
+linz
 liona
 lione
 lione san exupery
@@ -9757,6 +10040,7 @@ lionesaintexupery
 lioni
 lipari
 lipari
+lipica
 lipioni
 lipomo
 lippia
@@ -9973,6 +10257,7 @@ losine
 losson battaglia
 lotti
 lotzorai
+lourdes
 lova
 lova
 loveno
@@ -9989,6 +10274,7 @@ lozzolo
 lsonzo
 lu bagnu
 lu cuccaro monferrato
+lu impostu
 lubiana
 lubiana
 lubiana brnik
@@ -10064,7 +10350,9 @@ lugagnanovaldarda
 lugano
 lugano
 lugano agno
+lugano paradiso
 luganoagno
+luganoparadiso
 lughetto
 lughignano
 lugnacco
@@ -10077,6 +10365,7 @@ lugodivicenza
 lugugnana
 luigi ridolfi
 luigiridolfi
+luimpostu
 luino
 luisago
 lula
@@ -10183,6 +10472,7 @@ macra
 macra
 macugnaga
 madama
+maddalena
 maddalena
 maddalena
 maddalena
@@ -10327,6 +10617,7 @@ mailandorioalserio
 mailandportagaribaldi
 mailandportagenova
 mailandrogoredo
+main
 maina
 mainarda
 mainello
@@ -10372,6 +10663,7 @@ malmantile
 malnate
 malo
 malo
+maloja
 malonno
 malosco
 malpensa
@@ -10490,6 +10782,7 @@ maranza
 maranzana
 marasino
 maratea
+maratea
 marausa
 marazzi
 marcallo casone
@@ -10582,10 +10875,12 @@ mare
 mare
 mare
 mare
+mare
 marea
 marea
 marebbe
 marebbe
+maremma
 marene
 marengo
 marengo
@@ -10618,6 +10913,7 @@ marginone
 margno
 margreid weinstrasse
 margreidanderweinstrasse
+maria
 maria
 maria
 maria
@@ -10691,12 +10987,14 @@ mariano friuli
 marianocomense
 marianodelfriuli
 marianopoli
+maribor
 marie
 mariglianella
 marigliano
 marignano
 marilleva
 marin
+marina
 marina
 marina
 marina
@@ -10753,6 +11051,7 @@ marina campo
 marina cantone
 marina caronia
 marina carrara
+marina carrara
 marina casal velino
 marina castagneto carducci
 marina cecina
@@ -10771,7 +11070,9 @@ marina palmense
 marina piccola
 marina pietrasanta
 marina pisa
+marina praia
 marina pulsano
+marina puolo
 marina ragusa
 marina ravenna
 marina romea
@@ -10789,15 +11090,20 @@ marinadibibbona
 marinadicamerota
 marinadicampo
 marinadicarrara
+marinadicasalvelino
 marinadicastagnetocarducci
 marinadicecina
 marinadigioiosaionica
 marinadimassa
 marinadipietrasanta
 marinadipisa
+marinadipraia
 marinadipulsano
+marinadipuolo
 marinadiragusa
 marinadiravenna
+marinaromea
+marinella
 marinella
 marinella
 marinella
@@ -10805,6 +11111,7 @@ marinella
 marinella selinunte
 marinelladiselinunte
 marineo
+marini
 marini
 marino
 marino
@@ -10850,6 +11157,9 @@ marmirolo
 marmolada
 marmora
 marmore
+marmore
+marmore falls
+marmorefalls
 marmorito
 marmorta
 marnate
@@ -10858,6 +11168,7 @@ marocchi
 marocco
 marola
 marone
+maronti
 maropati
 marostica
 marotta
@@ -11126,6 +11437,7 @@ mauro mare
 mauro pascoli
 mauro saline
 mauro torinese
+maxime
 mazara
 mazara ii
 mazara vallo
@@ -11161,7 +11473,33 @@ medeuzza
 medicina
 mediglia
 mediis
+mediolan
+mediolan bergamo
+mediolan cadorna
+mediolan centrale
+mediolan garibaldi
+mediolan lambrate
+mediolan linate
+mediolan malpensa
+mediolan nord cadorna
+mediolan orio serio
+mediolan porta garibaldi
+mediolan porta genova
+mediolan rogoredo
+mediolanbergamo
+mediolancadorna
+mediolancentrale
+mediolangaribaldi
+mediolanlambrate
+mediolanlinate
+mediolanmalpensa
+mediolannordcadorna
+mediolanorioalserio
+mediolanportagaribaldi
+mediolanportagenova
+mediolanrogoredo
 mediopadana
+medjugorje
 medolago
 medole
 medolla
@@ -11236,6 +11574,7 @@ mentone
 meolo
 mer
 mer
+mer
 meran
 meran
 meran meran
@@ -11267,6 +11606,7 @@ mercogliano
 merenzata
 mereto tomba
 meretoditomba
+mergellina
 mergellina
 mergo
 mergo
@@ -11355,6 +11695,7 @@ micca
 micca
 miceli
 michelangelo
+michelangelo
 michele
 michele
 michele
@@ -11381,6 +11722,7 @@ michele tagliamento
 michele tiorre
 michellorie
 micigliano
+mico
 migazzone
 miggiano
 miglianico
@@ -11474,6 +11816,7 @@ milanobergamo
 milanocadorna
 milanocentrale
 milanofiera
+milanofiori
 milanogaribaldi
 milanolambrate
 milanolinate
@@ -11515,6 +11858,7 @@ milaoportagenova
 milaorogoredo
 milazzo
 milazzo
+milazzo
 milena
 mileto
 mili san pietro
@@ -11547,6 +11891,7 @@ miniato
 miniato basso
 miniera
 minniti
+minoa
 minoprio
 minore
 minore
@@ -11571,9 +11916,11 @@ mirabello sannitico
 mirabellomonferrato
 mirabellosannitico
 mirabilandia
+miracoli
 miradolo
 miradolo terme
 miradoloterme
+mirafiori
 miramare
 miranda
 mirandola
@@ -11651,6 +11998,7 @@ moladibari
 molara
 molare
 molas
+molassana
 molazzana
 mole bisleti
 molella
@@ -11781,6 +12129,8 @@ mondragone
 moneglia
 monesiglio
 monestirolo
+monfalcone
+monfalcone
 monfalcone
 monferrato
 monferrato
@@ -11963,6 +12313,7 @@ monte argentario
 monte argentario
 monte baldo
 monte bianco
+monte bondone
 monte caminetto
 monte carlo
 monte castello
@@ -12024,6 +12375,7 @@ montebellojonico
 montebellosulsangro
 montebellovicentino
 montebelluna
+montebondone
 montebonello
 montebruno
 montebuono
@@ -12111,6 +12463,7 @@ montefioreconca
 montefioredellaso
 montefiorino
 monteflavio
+montefollonico
 monteforte alpone
 monteforte cilento
 monteforte irpino
@@ -12306,6 +12659,7 @@ montevarchi
 montevecchia
 monteverde
 monteverde
+monteverde
 monteverdi marittimo
 monteverdimarittimo
 monteviale
@@ -12379,6 +12733,7 @@ montoro superiore
 montorso vicentino
 montorsovicentino
 montottone
+montpellier
 montresta
 montreux
 montu beccaria
@@ -12539,6 +12894,7 @@ mottavisconti
 motteggiana
 mottella
 mottola
+mougins
 mount etna
 mount vesuvius
 mountetna
@@ -12562,8 +12918,12 @@ muehlwald
 muenchen
 muenchen
 muenstertal
+muestair
 mugello
 mugello
+mugello
+mugello circuit
+mugellocircuit
 muggia
 muggiasca
 muggio
@@ -12627,6 +12987,7 @@ mussolini
 mussolino
 mussomeli
 mussotto
+mustair
 muta
 mutignano
 mutri
@@ -12650,6 +13011,7 @@ nap
 napels
 napels
 napels afragola
+napels afragola av
 napels beverello
 napels calata porta massa
 napels campi flegrei
@@ -12657,10 +13019,12 @@ napels capodichino
 napels centrale
 napels garibaldi
 napels mergellina
+napels mergellina
 napels molo beverello
 napels piazza garibaldi
 napels stazione marittima
 napelsafragola
+napelsafragolaav
 napelsbeverello
 napelscalataportadimassa
 napelscampiflegrei
@@ -12668,12 +13032,14 @@ napelscapodichino
 napelscentrale
 napelsgaribaldi
 napelsmergellina
+napelsmergellina
 napelsmolobeverello
 napelspiazzagaribaldi
 napelsstazionemarittima
 naples
 naples
 naples afragola
+naples afragola av
 naples beverello
 naples calata porta massa
 naples campi flegrei
@@ -12681,16 +13047,19 @@ naples capodichino
 naples centrale
 naples garibaldi
 naples mergellina
+naples mergellina
 naples molo beverello
 naples piazza garibaldi
 naples stazione marittima
 naplesafragola
+naplesafragolaav
 naplesbeverello
 naplescalataportadimassa
 naplescampiflegrei
 naplescapodichino
 naplescentrale
 naplesgaribaldi
+naplesmergellina
 naplesmergellina
 naplesmolobeverello
 naplespiazzagaribaldi
@@ -12699,6 +13068,7 @@ napola
 napoles
 napoles
 napoles afragola
+napoles afragola av
 napoles beverello
 napoles calata porta massa
 napoles campi flegrei
@@ -12706,16 +13076,19 @@ napoles capodichino
 napoles centrale
 napoles garibaldi
 napoles mergellina
+napoles mergellina
 napoles molo beverello
 napoles piazza garibaldi
 napoles stazione marittima
 napolesafragola
+napolesafragolaav
 napolesbeverello
 napolescalataportadimassa
 napolescampiflegrei
 napolescapodichino
 napolescentrale
 napolesgaribaldi
+napolesmergellina
 napolesmergellina
 napolesmolobeverello
 napolespiazzagaribaldi
@@ -12728,6 +13101,7 @@ napoli
 napoli
 napoli
 napoli afragola
+napoli afragola av
 napoli beverello
 napoli calata porta massa
 napoli campi flegrei
@@ -12735,16 +13109,19 @@ napoli capodichino
 napoli centrale
 napoli garibaldi
 napoli mergellina
+napoli mergellina
 napoli molo beverello
 napoli piazza garibaldi
 napoli stazione marittima
 napoliafragola
+napoliafragolaav
 napolibeverello
 napolicalataportadimassa
 napolicampiflegrei
 napolicapodichino
 napolicentrale
 napoligaribaldi
+napolimergellina
 napolimergellina
 napolimolobeverello
 napolipiazzagaribaldi
@@ -12773,6 +13150,7 @@ naturns
 naturpark
 natz schabs
 natzschabs
+nauders
 nava
 navarrese
 nave
@@ -12780,6 +13158,7 @@ nave
 nave san rocco
 navedano
 navelli
+navigli
 naviglio
 naviglio
 naviglio
@@ -12803,6 +13182,7 @@ ne vestini
 neapel
 neapel
 neapel afragola
+neapel afragola av
 neapel beverello
 neapel calata porta massa
 neapel campi flegrei
@@ -12810,10 +13190,12 @@ neapel capodichino
 neapel centrale
 neapel garibaldi
 neapel mergellina
+neapel mergellina
 neapel molo beverello
 neapel piazza garibaldi
 neapel stazione marittima
 neapelafragola
+neapelafragolaav
 neapelbeverello
 neapelcalataportadimassa
 neapelcampiflegrei
@@ -12821,9 +13203,38 @@ neapelcapodichino
 neapelcentrale
 neapelgaribaldi
 neapelmergellina
+neapelmergellina
 neapelmolobeverello
 neapelpiazzagaribaldi
 neapelstazionemarittima
+neapol
+neapol
+neapol afragola
+neapol afragola av
+neapol beverello
+neapol calata porta massa
+neapol campi flegrei
+neapol capodichino
+neapol centrale
+neapol garibaldi
+neapol mergellina
+neapol mergellina
+neapol molo beverello
+neapol piazza garibaldi
+neapol stazione marittima
+neapolafragola
+neapolafragolaav
+neapolbeverello
+neapolcalataportadimassa
+neapolcampiflegrei
+neapolcapodichino
+neapolcentrale
+neapolgaribaldi
+neapolmergellina
+neapolmergellina
+neapolmolobeverello
+neapolpiazzagaribaldi
+neapolstazionemarittima
 nebbiuno
 nebida
 negrar valpolicella
@@ -12923,6 +13334,7 @@ niellatanaro
 nievole
 nigoline bonomelli
 nigra
+niguarda
 nimis
 ninea
 ninfa
@@ -12950,6 +13362,7 @@ nobili
 nocara
 nocchi
 nocciano
+nocelle
 nocelle
 nocelleto
 nocelleto
@@ -12992,6 +13405,7 @@ nonantola
 none
 nonio
 nora
+nora
 noragugume
 norbello
 norcia
@@ -13000,6 +13414,7 @@ nord
 nord
 nord cadorna
 nord lago
+norimberga
 norma
 normanni
 nosadello
@@ -13075,9 +13490,11 @@ noviligure
 novivelia
 novoledo
 novoli
+novoli
 nsi
 nubia
 nucetto
+nuernberg
 nughedu san nicolo
 nughedu san vittoria
 nughedusannicolo
@@ -13134,6 +13551,8 @@ nuraminis
 nuraxi figus
 nuraxinieddu
 nureci
+nuremberg
+nurnberg
 nurri
 nus
 nusco
@@ -13141,6 +13560,7 @@ nuvolento
 nuvolera
 nuxis
 ob soci
+oberbozen
 obereggen
 occagno
 occhieppo inferiore
@@ -13163,6 +13583,7 @@ offanengo
 offida
 offlaga
 oggebbio
+oggiaro
 oggiona san stefano
 oggionaconsantostefano
 oggiono
@@ -13209,6 +13630,7 @@ olginate
 olia speciosa
 oliena
 olimpia
+olimpico
 olimpie selva
 olio
 oliva gessi
@@ -13251,6 +13673,7 @@ olona
 olona
 olona
 olona
+oltrarno
 oltre brenta
 oltre colle
 oltreilcolle
@@ -13349,6 +13772,7 @@ ornavasso
 ornica
 oro
 oro
+oropa
 orosei
 orotelli
 orria
@@ -13478,6 +13902,8 @@ ostrense
 ostuni
 ostuni
 otrante
+otrante
+otranto
 otranto
 otranto
 otricoli
@@ -13492,6 +13918,9 @@ ottobiano
 ottone
 oulx
 oulx
+oulx
+oulx cesana claviere sestrieres
+oulxcesanaclavieresestrieres
 outlet
 outlet
 outlet
@@ -13567,6 +13996,8 @@ padule
 padule san marco
 paduli
 padulle
+padwa
+padwa
 paesana
 paese
 paese
@@ -13665,6 +14096,7 @@ palermopuntaraisi
 palese
 palestrina
 palestro
+pali
 paliano
 palidano
 palidoro
@@ -13717,6 +14149,7 @@ paludi
 paluello
 paluzza
 pamparato
+pampeago
 panarea
 panaro
 panaro
@@ -13739,6 +14172,7 @@ panicaglia
 panicale
 panicarola
 panigale
+panigale
 panighina
 pankraz
 pannaconi
@@ -13755,6 +14189,7 @@ pantano
 pantano cosa
 pantelleria
 pantelleria
+pantheon
 pantianicco
 pantigliate
 panzano
@@ -13792,6 +14227,7 @@ papozze
 paquier
 parabiago
 parabita
+paradiso
 paradiso
 paraggi
 parano
@@ -13888,15 +14324,27 @@ passiria
 passiria
 passiria
 passo bidollo
+passo falzarego
+passo gardena
+passo giau
 passo mirabella pianopantano
+passo pordoi
 passo ripe
+passo rolle
+passo sella
 passo stelvio
 passo tonale
 passo treia
 passodellostelvio
 passodeltonale
+passofalzarego
+passogardena
+passogiau
 passons
+passopordoi
+passorolle
 passoscuro
+passosella
 pasta
 pastena
 pastene
@@ -13993,6 +14441,7 @@ pedica
 pedivigliano
 pedrengo
 peg
+pegli
 peglio
 peglio
 pegognaga
@@ -14021,6 +14470,7 @@ pellio intelvi
 pellizzano
 pelugo
 penango
+pendente
 pendino
 pendolo
 penia
@@ -14151,6 +14601,7 @@ pescarolo uniti
 pescaroloeduniti
 pescasseroli
 pescate
+pescatori
 pesce
 pesche
 peschici
@@ -14225,6 +14676,7 @@ pettorazza grimani
 pettorazzagrimani
 peveragno
 peveranza
+pevero
 pezzalunga
 pezzan
 pezzan
@@ -14388,6 +14840,7 @@ piazza brembana
 piazza caduti
 piazza galdo san angelo
 piazza garibaldi
+piazza miracoli
 piazza navona
 piazza pandola
 piazza principe
@@ -14399,8 +14852,11 @@ piazza tralia pendolo
 piazzaalserchio
 piazzaarmerina
 piazzabrembana
+piazzadeimiracoli
 piazzadispagna
+piazzale michelangelo
 piazzale roma
+piazzalemichelangelo
 piazzaleroma
 piazzanavona
 piazzano piana fara
@@ -14776,6 +15232,7 @@ pisoniano
 pisticci
 pisticci scalo
 pistoia
+pistoia
 pistoiese
 pistoiese
 pistoiese
@@ -14796,6 +15253,16 @@ piumazzo
 piuro
 piussogno
 piverone
+piza
+piza
+piza centrale
+piza galileo galilei
+piza san giusto
+piza san rossore
+pizacentrale
+pizagalileogalilei
+pizasangiusto
+pizasanrossore
 pizzale
 pizzano
 pizzighettone
@@ -14834,6 +15301,9 @@ plaus
 plemo
 plesio
 pleyne
+plitvice
+plitvice lakes
+plitvicelakes
 ploaghe
 plodio
 pmf
@@ -14966,6 +15436,7 @@ policastro
 policastro bussentino
 policoro
 polignano mare
+polignano mare
 polignanoamare
 polinago
 polino
@@ -15029,6 +15500,8 @@ pompeii ruins
 pompeii ruins
 pompeiiruins
 pompeiscavi
+pompeje
+pompeje
 pompeji
 pompeji
 pompeya
@@ -15041,6 +15514,8 @@ poncarale
 ponchielli
 ponchiera
 ponderano
+ponente
+ponente
 ponente
 ponna
 ponna superiore
@@ -15097,6 +15572,7 @@ ponte oro
 ponte pattoli
 ponte piave
 ponte poppi
+ponte rialto
 ponte rizzoli
 ponte ronca
 ponte san lorenzo
@@ -15110,6 +15586,7 @@ ponte taro
 ponte tresa
 ponte tressa
 ponte valtellina
+ponte vecchio
 ponte venturina
 pontebba
 pontebuggianese
@@ -15122,11 +15599,13 @@ pontechianale
 pontecorvo
 pontecurone
 pontedassio
+pontedecimo
 pontedeimille
 pontedellolio
 pontedera
 pontedilegno
 pontedipiave
+pontedirialto
 pontegardena
 pontegradella
 ponteinvaltellina
@@ -15152,6 +15631,7 @@ pontestazzemese
 pontestura
 ponteterra
 pontetto roldo
+pontevecchio
 pontevico
 pontey
 ponti
@@ -15174,6 +15654,7 @@ pontoni
 pontremoli
 pontresina
 pontsaintmartin
+ponza
 ponza
 ponzano
 ponzano fermo
@@ -15200,6 +15681,7 @@ pordenone
 pordenone
 pordenone
 pordenone
+pordoi
 porec
 porlezza
 pornassio
@@ -15245,9 +15727,11 @@ porto
 porto adda
 porto ascoli
 porto azzurro
+porto badisco
 porto ceresio
 porto cervo
 porto cesareo
+porto conte
 porto corsini
 porto corsini
 porto empedocle
@@ -15255,6 +15739,7 @@ porto empedocle
 porto ercole
 porto fuori
 porto garibaldi
+porto istana
 porto mantovano
 porto marghera
 porto maurizio
@@ -15273,17 +15758,20 @@ porto san margherita
 porto san paolo
 porto san paolo
 porto san stefano
+porto san stefano
 porto tolle
 porto torres
 porto torres
 porto valtravaglia
 porto viro
 portoazzurro
+portobadisco
 portobuffole
 portocannone
 portoceresio
 portocervo
 portocesareo
+portoconte
 portodascoli
 portoempedocle
 portoercole
@@ -15293,6 +15781,7 @@ portofino
 portofino
 portogruaro
 portogruaro
+portoistana
 portomaggiore
 portomantovano
 portomarghera
@@ -15321,6 +15810,7 @@ portotolle
 portotorres
 portovaltravaglia
 portovenere
+portovesme
 portoviro
 portula
 porzano
@@ -15418,10 +15908,15 @@ pradelle
 pradipozzo
 pradleves
 pradosa
+prag
+praga
 pragelato
 prags
 pragser wildsee
 pragserwildsee
+prague
+praha
+praia
 praia mare
 praiaamare
 praiano
@@ -15455,6 +15950,7 @@ pratameno
 pratantico indicatore
 pratasannita
 pratella
+prati
 prati
 praticello
 praticello gattatico
@@ -15602,6 +16098,7 @@ progno
 progresso
 promano
 propata
+prosciutto
 prosecco contovello
 proserpio
 prospero
@@ -15661,19 +16158,24 @@ pumenengo
 punta
 punta ala
 punta marina
+punta prosciutto
 punta raisi
 punta sabbioni
 punta secca
 puntaala
 puntaldia
+puntaprosciutto
 puntaraisi
 puntasabbioni
 puntasecca
 punti san giovanni
+puolo
 puos alpago
 purello
 pusiano
 pusteria
+pusteria
+pustertal
 putifigari
 putignano
 putignano
@@ -15711,7 +16213,9 @@ quarto
 quarto
 quarto altino
 quarto inferiore
+quarto oggiaro
 quartodaltino
+quartooggiaro
 quartu san elena
 quartucciu
 quartusantelena
@@ -15803,6 +16307,7 @@ raito
 raldon
 ramacca
 ramate
+ramatuelle
 ramazzano
 ramiola
 ramiseto
@@ -15936,6 +16441,7 @@ regolelli
 regona
 rei
 reino
+reischach
 reitano
 remanzacco
 remedello
@@ -15957,11 +16463,14 @@ reno
 reno centese
 reno terme
 renon
+reparata
 repen
 repentabor
 rero
 resana
 rescaldina
+reschen
+reschenpass
 resia
 resia
 residenziale
@@ -16002,6 +16511,9 @@ riace
 riace marina
 riale
 rialto
+rialto
+rialto bridge
+rialtobridge
 riano
 riardo
 ribera
@@ -16047,10 +16559,24 @@ rigoni podesta costa
 rijeka
 rijeka
 rilievo
+rim
+rim ciampino
+rim civitavecchia
+rim fiumicino
+rim leonardo vinci
+rim ostiense
+rim san pietro
+rim termini
+rim tiburtina
+rim trastevere
+rim tuscolana
 rima
 rimaggio
 rimasco
+rimciampino
+rimcivitavecchia
 rimella
+rimfiumicino
 rimini
 rimini
 rimini
@@ -16058,7 +16584,14 @@ rimini federico fellini
 rimini miramare
 riminifedericofellini
 riminimiramare
+rimleonardodavinci
 rimoldo
+rimostiense
+rimsanpietro
+rimtermini
+rimtiburtina
+rimtrastevere
+rimtuscolana
 rina
 rinaldo
 rinnovata
@@ -16080,6 +16613,7 @@ riolasardo
 riolo terme
 rioloterme
 riolunato
+riomaggiore
 riomaggiore
 riomurtas
 rionero sannitico
@@ -16427,6 +16961,7 @@ roisan
 rojale
 roldo
 roletto
+rolle
 rolo
 rom
 rom ciampino
@@ -16478,9 +17013,13 @@ romagnanosesia
 romagnese
 romaleonardodavinci
 romallo
+roman forum
 romana
 romana
+romana casale
 romanengo
+romanforum
+romano
 romano
 romano
 romano
@@ -16656,6 +17195,7 @@ rosetodegliabruzzi
 rosetovalfortore
 rosi
 rosia
+rosiere
 rosignano marittimo
 rosignano monferrato
 rosignano solvay castiglioncello
@@ -16744,6 +17284,7 @@ rovigo
 rovinj
 rovito
 rovolon
+roya
 royal palace caserta
 royalpalaceofcaserta
 rozzampia
@@ -16872,6 +17413,7 @@ sagronmis
 saiano
 saintchristophe
 saintdenis
+saintemaxime
 saintjeancapferrat
 saintmarcel
 saintmarin
@@ -16924,6 +17466,7 @@ salentino
 salentino
 salentino
 salentino
+salento
 salento
 salento
 salento
@@ -17053,6 +17596,7 @@ samolaco
 samone
 samone
 sampeyre
+sampierdarena
 sampieri
 samugheo
 san
@@ -17226,6 +17770,7 @@ san benedetto belbo
 san benedetto marsi
 san benedetto perillis
 san benedetto po
+san benedetto tronto
 san benedetto tronto
 san benedetto ullano
 san benedetto val sambro
@@ -17455,6 +18000,7 @@ san floriano collio
 san floriano olmi
 san floro
 san foca
+san foca
 san francesca
 san francesco
 san francesco assisi
@@ -17462,6 +18008,7 @@ san francesco campo
 san fratello
 san fruttuoso
 san gabriele mondonuovo
+san galgano
 san gallen
 san gallo
 san gallo
@@ -17657,6 +18204,7 @@ san leonardo
 san leonardo
 san leonardo cutro
 san leonardo passiria
+san leone
 san leone mose
 san leonhard passeier
 san leucio sannio
@@ -17906,6 +18454,7 @@ san mauro mare
 san mauro pascoli
 san mauro saline
 san mauro torinese
+san maxime
 san michele
 san michele
 san michele
@@ -18108,6 +18657,7 @@ san quirino
 san raffaele
 san raffaele cimena
 san raphael
+san reparata
 san rhemy
 san rhemy bosses
 san roberto
@@ -18171,6 +18721,7 @@ san sperate
 san spirito
 san spirito
 san square
+san stefano
 san stefano
 san stefano
 san stefano
@@ -18386,12 +18937,14 @@ sanfior
 sanfiorano
 sanflorianodelcollio
 sanfloro
+sanfoca
 sanframondi
 sanfrancescoalcampo
 sanfratello
 sanfre
 sanfront
 sanfruttuoso
+sangalgano
 sangallo
 sangano
 sangavinomonreale
@@ -18481,6 +19034,7 @@ sanlazzarodisavena
 sanleo
 sanleonardo
 sanleonardoinpassiria
+sanleone
 sanleuciodelsannio
 sanlorenzello
 sanlorenzo
@@ -18937,6 +19491,7 @@ sartirana lomellina
 sartiranalomellina
 sarule
 sarzana
+sarzana
 sasi
 sassa
 sassa nsi
@@ -19027,6 +19582,7 @@ scacchi
 scafa
 scafati
 scagnello
+scala
 scala
 scala
 scala
@@ -19188,6 +19744,7 @@ scrivia
 scrivia
 scrivia
 scrivia
+scuol
 scuole
 scurano
 scurcola marsicana
@@ -19257,9 +19814,11 @@ selci lama
 selegas
 selino basso
 selinunte
+sella
 sella giudicarie
 sella nevea
 sellagiudicarie
+sellajoch
 sellanevea
 sellano
 sellero
@@ -19307,6 +19866,7 @@ senalesanfelice
 seneghe
 senerchia
 seniga
+senigallia
 senigallia
 senio
 senis
@@ -19395,6 +19955,7 @@ serravalle
 serravalle
 serravalle
 serravalle
+serravalle
 serravalle chienti
 serravalle designer outlet
 serravalle langhe
@@ -19410,7 +19971,9 @@ serravallepistoiese
 serravallescrivia
 serravallesesia
 serre
+serre chevalier
 serre rapolano
+serrechevalier
 serrenti
 serri
 serrone
@@ -19419,6 +19982,7 @@ serrungarina
 sersale
 servigliano
 servo
+sesana
 sesia
 sesia
 sesia
@@ -19454,10 +20018,15 @@ sestola
 sestosangiovanni
 sestri
 sestri levante
+sestri levante
+sestri ponente
+sestri ponente
 sestriere
 sestriere
 sestrieres
+sestrieres
 sestrilevante
+sestriponente
 sestu
 settala
 settefrati
@@ -19494,6 +20063,7 @@ severo
 seveso
 seveso
 sexten
+sezana
 sezzadio
 sezze
 sezze scalo
@@ -19501,6 +20071,7 @@ sfaranda
 sferracavallo
 sferracavallo
 sforzacosta
+sforzesco
 sfruz
 sgonico
 sgurgola
@@ -19568,6 +20139,11 @@ sillano giuncugnano
 sillanogiuncugnano
 sillaro
 sillavengo
+sillian
+sils engadin
+sils maria
+silsimengadin
+silsmaria
 silvano orba
 silvano pietra
 silvanodorba
@@ -19589,6 +20165,7 @@ simeri crichi
 simeri mare
 simericrichi
 simone
+simplon
 sinagra
 sinalunga
 sindacale
@@ -19603,6 +20180,7 @@ sinistrac
 sinnai
 sinni
 sinopoli
+sinzias
 sion
 sipicciano
 siracusa
@@ -19701,6 +20279,7 @@ solden
 sole
 sole
 sole
+sole
 soleminis
 solero
 solesino
@@ -19741,6 +20320,7 @@ sommo
 sona
 soncino
 sondalo
+sondrio
 sondrio
 songavazzo
 sonico
@@ -19816,6 +20396,7 @@ sorrento marina piccola
 sorrentomarinapiccola
 sorso
 sortino
+sospel
 sospiro
 sospirolo
 sossai
@@ -19852,6 +20433,7 @@ sottocastello
 sottoilmontegiovannixxiii
 sottomarina
 sottoselva
+sovana
 sover
 soverato
 soverato superiore
@@ -19885,6 +20467,7 @@ spartano
 spartimento
 specchia
 specchiarica
+specchiolla
 speciosa
 spello
 spera
@@ -19949,6 +20532,8 @@ spirito
 split
 spoccia
 spolete
+spolete
+spoleto
 spoleto
 spoleto
 spoleto
@@ -19972,10 +20557,14 @@ squinzano
 stabbia
 stabia
 stabia
+stabio
 stadio meazza
+stadio olimpico
 stadio san siro
 stadiomeazza
+stadioolimpico
 stadiosansiro
+stadium
 stadium
 staffa
 staffolo
@@ -20026,6 +20615,7 @@ stazzona
 stchristinaingroden
 stchristinaingroeden
 stefanaconi
+stefano
 stefano
 stefano
 stefano
@@ -20107,6 +20697,7 @@ stmartininpasseier
 stmartininthurn
 stmoritz
 stmoritzsamedan
+stoccarda
 stornara
 stornarella
 storo
@@ -20140,6 +20731,8 @@ stradella
 strambinello
 strambino
 strangolagalli
+strasbourg
+strasburgo
 strassoldo
 straulas
 strauss
@@ -20172,6 +20765,7 @@ stura
 stura
 stura
 sturno
+stuttgart
 stvigilinenneberg
 suardi
 suasa
@@ -20198,6 +20792,7 @@ summonte
 suna
 suni
 suno
+superga
 superga
 superiore
 superiore
@@ -20254,6 +20849,9 @@ syracuse
 syrakus
 syrakus
 syrakus
+syrakuzy
+syrakuzy
+syrakuzy
 szg
 tabellano
 tabiago cibrone
@@ -20402,6 +21000,8 @@ teatina
 teatina
 teatino
 teatino
+teatro scala
+teatroallascala
 tecchiena
 tecla castelpagano
 teco
@@ -20430,6 +21030,8 @@ temples
 templi
 temu
 tencarola
+tenda
+tende
 tenna
 tenna
 tenna
@@ -20541,6 +21143,7 @@ terontolacortona
 terra
 terra sole
 terracina
+terracina
 terradura
 terraglione
 terragnolo
@@ -20597,6 +21200,7 @@ tessera
 tessera
 testa
 testaccio
+testaccio
 testana
 teste
 testico
@@ -20614,12 +21218,14 @@ tezze
 tezze
 tezze brenta
 tezzesulbrenta
+tharros
 themallfirenze
 themalloutlet
 thiene
 thiesi
 thorens
 thuile
+thun
 thurn
 tiana
 tiarno sopra
@@ -20651,6 +21257,7 @@ tigliole
 tignale
 tignes
 timoline
+tindari
 tinella
 tinella
 tinnura
@@ -20853,6 +21460,7 @@ torre cavenzano
 torre colonna sperone
 torre fine
 torre greco
+torre guaceto
 torre isola
 torre lago
 torre lago puccini
@@ -20868,9 +21476,11 @@ torre nocelle
 torre orsaia
 torre orso
 torre paestum
+torre pali
 torre pallavicina
 torre passeri
 torre pellice
+torre pendente
 torre picenardi
 torre roveri
 torre ruggiero
@@ -20911,6 +21521,7 @@ torredisantamaria
 torredisola
 torreglia
 torregrotta
+torreguaceto
 torrelapillo
 torrelenocelle
 torremaggiore
@@ -20919,8 +21530,10 @@ torremondovi
 torrenieri
 torrenova
 torreorsaia
+torrepali
 torrepallavicina
 torrepellice
+torrependente
 torreratti persi
 torres
 torres
@@ -20998,6 +21611,7 @@ tovo san agata
 tovo san giacomo
 tovodisantagata
 tovosangiacomo
+tower
 tps
 trabia
 tradate
@@ -21016,6 +21630,7 @@ tramontidisopra
 tramontidisotto
 tramutola
 trana
+trani
 trani
 transacqua
 traona
@@ -21204,6 +21819,7 @@ triest
 triest
 triest
 triest centrale
+triest friuli venezia giulia
 triest ronchi legionari
 triest stazione marittima
 triestcentrale
@@ -21211,11 +21827,14 @@ trieste
 trieste
 trieste
 trieste centrale
+trieste friuli venezia giulia
 trieste ronchi legionari
 trieste stazione marittima
 triestecentrale
+triestefriuliveneziagiulia
 triesteronchideilegionari
 triestestazionemarittima
+triestfriuliveneziagiulia
 triestronchideilegionari
 trieststazionemarittima
 triggianello
@@ -21272,10 +21891,12 @@ tronto
 tronto
 tronto
 tronto
+tronto
 tronzano lago maggiore
 tronzano vercellese
 tronzanolagomaggiore
 tronzanovercellese
+tropea
 tropea
 tropez
 troviggiano
@@ -21285,9 +21906,11 @@ trst
 trst
 trst
 trst centrale
+trst friuli venezia giulia
 trst ronchi legionari
 trst stazione marittima
 trstcentrale
+trstfriuliveneziagiulia
 trstronchideilegionari
 trststazionemarittima
 truccazzano
@@ -21337,6 +21960,19 @@ turijnpn
 turijnportanuova
 turijnportasusa
 turijnps
+turim
+turim caselle
+turim lingotto
+turim pn
+turim porta nuova
+turim porta susa
+turim ps
+turimcaselle
+turimlingotto
+turimpn
+turimportanuova
+turimportasusa
+turimps
 turin
 turin caselle
 turin lingotto
@@ -21354,6 +21990,19 @@ turri
 turriaco
 turrivalignani
 tursi
+turyn
+turyn caselle
+turyn lingotto
+turyn pn
+turyn porta nuova
+turyn porta susa
+turyn ps
+turyncaselle
+turynlingotto
+turynpn
+turynportanuova
+turynportasusa
+turynps
 tusa
 tusa
 tuscania
@@ -21373,6 +22022,9 @@ udine
 udine
 udinese
 udinese
+uffizi
+uffizi gallery
+uffizigallery
 uffugo
 ugento
 uggia pazzera bizzarrino
@@ -21526,9 +22178,12 @@ val cocchiara
 val comino
 val elsa
 val elsa
+val fassa
+val fiemme
 val fortore
 val fortore
 val fortore
+val funes
 val gardena
 val gardena
 val gardena
@@ -21541,10 +22196,12 @@ val orcia
 val parma
 val pesa
 val pesa
+val pusteria
 val rezzo
 val sabbia
 val sambro
 val senales
+val sole
 val taro
 val thorens
 val tidone
@@ -21592,10 +22249,14 @@ valderice
 valdichy
 valdidentro
 valdieri
+valdifassa
+valdifiemme
+valdifunes
 valdilana
 valdina
 valdinizza
 valdisere
+valdisole
 valdisotto
 valdivizze
 valdizoldo
@@ -21681,6 +22342,7 @@ valle imagna
 valle imagna
 valle intelvi
 valle intelvi
+valle itria
 valle lomellina
 valle maddaloni
 valle martella
@@ -21710,6 +22372,7 @@ valledellangelo
 valledicadore
 valledicasies
 valledimaddaloni
+valleditria
 valledolmo
 valledoria
 vallefiorita
@@ -21735,6 +22398,7 @@ vallescuropasso localita stefano
 vallese
 vallesina
 valletta brianza
+vallette
 valleve
 valley temples
 valleyofthetemples
@@ -21779,9 +22443,11 @@ valperga
 valpolicella
 valpolicella
 valpolicella
+valpolicella
 valprato soana
 valpratosoana
 valproto
+valpusteria
 valrezzo
 valrovina
 valsamoggia
@@ -21917,6 +22583,7 @@ vecchio
 vecchio
 vecchio
 vecchio
+vecchio
 vecchio scapitola baio
 vedano lambro
 vedano olona
@@ -21977,6 +22644,7 @@ venaus
 vence
 vendemiano
 vendemiano fossamerlo
+vendicari
 vendoglio carvacco
 vendone
 vendrogno
@@ -22089,6 +22757,7 @@ venezia
 venezia
 venezia
 venezia fusina
+venezia giulia
 venezia lido
 venezia marco polo
 venezia marittima
@@ -22186,6 +22855,7 @@ verbier
 vercana
 verceia
 verceil
+verceil
 vercellese
 vercellese
 vercellese
@@ -22194,6 +22864,7 @@ vercellese
 vercellese
 vercellese
 vercellese
+vercelli
 vercelli
 vercelli
 vercurago
@@ -22228,6 +22899,7 @@ verla
 vermezzo zelo
 vermezzoconzelo
 vermiglio
+verna
 verna
 verna
 verna
@@ -22326,6 +22998,7 @@ vetralla
 vetrego
 vetto
 vetusto
+vevey
 vezza alba
 vezza oglio
 vezzadalba
@@ -22357,8 +23030,10 @@ viareggio
 viareggio
 viarigi
 vibio
+vibo marina
 vibo valentia
 vibo valentia pizzo
+vibomarina
 vibonati
 vibovalentia
 vibovalentiapizzo
@@ -22409,6 +23084,7 @@ vicomoscano
 viconago
 viconellazio
 vicopisano
+vicosoprano
 vicovaro
 victor
 vidalengo
@@ -22537,6 +23213,7 @@ villa baldassarri
 villa bartolomea
 villa basilica
 villa biscossi
+villa borghese
 villa borgo
 villa bosco
 villa bosco
@@ -22554,6 +23231,7 @@ villa ciambra
 villa collemandina
 villa conte
 villa cortese
+villa este
 villa estense
 villa faraldi
 villa felice
@@ -22586,6 +23264,7 @@ villa raspa
 villa raverio
 villa rendena
 villa ripa
+villa romana casale
 villa rosa
 villa salina
 villa san angelo
@@ -22625,6 +23304,7 @@ villabassa
 villabate
 villabella
 villabiscossi
+villaborghese
 villabruna umin
 villacaccia
 villacarcina
@@ -22643,6 +23323,7 @@ villadeati
 villadelbalbianello
 villadelbosco
 villadelconte
+villadeste
 villadibriano
 villadichiavenna
 villadiserio
@@ -22793,6 +23474,7 @@ villarfocchiardo
 villaricca
 villarmosa
 villaromagnano
+villaromanadelcasale
 villarosa
 villarotta
 villarpellice
@@ -23025,6 +23707,7 @@ voltamantovana
 voltana
 volterra
 voltido
+voltri
 volturara appula
 volturara irpina
 volturaraappula
@@ -23062,7 +23745,36 @@ weinstrasse
 welsberg taisten
 welsbergtaisten
 welschnofen
+wenecja
+wenecja
+wenecja fusina
+wenecja marco polo
+wenecja marittima
+wenecja mestre
+wenecja san lucia
+wenecja sl
+wenecja stazione marittima
+wenecja tessera
+wenecja treviso
+wenecjafusina
+wenecjamarcopolo
+wenecjamarittima
+wenecjamestre
+wenecjasantalucia
+wenecjasl
+wenecjastazionemarittima
+wenecjatessera
+wenecjatreviso
 wengen
+werona
+werona pn
+werona porta nuova
+werona valerio catullo
+werona villafranca
+weronapn
+weronaportanuova
+weronavaleriocatullo
+weronavillafranca
 wien
 wien
 wien schwechat
@@ -23091,6 +23803,7 @@ zafferanaetnea
 zag
 zagabria
 zagabria
+zagare
 zagarise
 zagarolo
 zagreb
@@ -23213,8 +23926,8 @@ zurigo
 zurigo
 zurigo kloten
 zurigokloten`,
-"postings": `[40693,51423,48078,2115,2115,3928,35133,17298,56807,48540,21720,12540,48540,21720,12540,21685,45535,13536,44007,47207,2015,34773,61982,23430,23430,46093,44203,29935,3028,45473,48088,60338,3303,35438,54393,26783,19951,8735,24075,55115,26955,48045,10490,57813,43052,40245,24130,20955,885,21525,4070,2425,5310,5305,21525,4070,2425,2237,1340,5310,5305,39183,45053,60728,60572,47935,32775,28325,14835,19925,31485,31485,19925,12580,26965,8548,54502,32712,24695,57687,20545,20545,15050,57652,54238,57737,47757,54067,40595,3965,43255,17750,35785,40595,3965,43255,17750,35785,13245,38903,3415,3415,8748,4025,26465,34203,3468,5823,8868,9363,9388,9408,9548,11498,11563,11768,14173,15928,16888,16898,18913,19743,22493,24648,27488,30478,30488,39503,51683,5125,11883,14433,20068,20098,31823,47213,53158,1825,25345,36755,25345,36755,3660,10298,27173,29038,48093,6718,7088,9450,2406,19117,2406,38248,22900,29305,890,1438,21325,38172,38177,33178,39208,53763,54183,55278,8723,40793,9968,5023,27033,24678,43813,6608,41793,6933,26868,20498,54478,54568,26040,50617,10405,30265,10800,4835,45772,29268,48852,27925,27925,54982,22010,33090,20275,17105,40760,40760,53818,52718,2978,11093,15870,60262,25415,22113,30843,33668,34238,31793,42068,25828,31778,34488,39703,39708,62263,17325,31788,29310,28868,37358,43880,58527,48752,5435,27825,5435,27825,35538,38038,35118,976,16150,16150,976,16150,16150,975,16150,16150,38223,3935,16155,16155,14855,28775,48403,27273,59712,1899,11816,26113,27615,43285,15760,29705,57752,43013,26970,23145,18100,26970,23145,18100,38065,32315,48505,30722,16420,10400,41625,21725,48770,11145,11145,2873,9610,27250,41140,27250,41140,36860,11265,11265,18235,57657,44492,1475,2245,1085,19293,22158,24983,24993,25028,25033,25078,26168,30903,33678,33688,41418,6715,52612,6715,51520,14000,12810,10688,30063,32813,32868,32893,38033,40708,48208,13208,25973,53178,1645,29940,9365,22153,46150,29940,1645,9365,46150,52772,31423,47122,14430,61807,46590,14430,46590,14635,26065,42287,48775,48775,52802,11410,29723,2600,22278,21925,21925,46340,46340,4563,50112,51598,44873,670,35485,52937,56682,53062,57062,42388,44573,55707,28188,41383,16725,16725,25775,35630,28685,24810,42497,24810,13415,30020,39247,2760,34273,56122,9915,37547,3520,10503,47763,22400,7325,7325,13780,13780,13825,39400,19595,40302,41435,20973,19835,1325,38238,54452,27190,27190,28616,20045,28615,22078,30385,390,16162,42970,21485,42970,21485,38873,9368,12975,48313,30213,36938,53247,391,16162,15470,22948,35195,37845,48063,22173,56762,22545,36455,36455,25018,36448,30258,6285,56707,995,1895,1895,36820,14356,38215,24320,18565,35565,36460,22070,61337,36460,22070,10340,23713,45818,27145,32995,24320,21929,45890,31770,48905,26345,50668,12980,17920,25155,25155,3573,11530,11638,11535,11540,11535,11540,11220,21558,28780,9735,31783,42073,44473,61488,3570,3570,48635,9733,25023,28808,31803,4280,26623,42027,9668,14690,31215,11233,39383,40053,40313,44013,45318,45548,52198,55473,60908,3575,20425,19585,3575,925,25185,28745,19585,20425,18105,10735,41490,12815,6015,18105,10735,41490,12815,6015,49738,31922,21875,43488,38070,9778,21010,22970,11985,36003,45478,49748,49808,54363,58640,12355,51805,8645,18450,4830,14410,14410,12355,51805,44251,27213,54217,29235,15185,20755,5825,43740,5825,43740,13915,13915,175,488,5503,7152,486,486,486,486,488,488,18990,6855,43003,37230,27050,17980,38130,51312,51322,57743,54408,23560,22485,61852,41990,41990,47732,52367,50242,53133,35083,13648,6013,13815,52063,6455,58067,21195,15258,36275,706,706,41613,48262,32518,42757,20825,55253,148,34545,1710,3855,2983,6983,42633,14428,22893,26740,47582,37943,59262,450,2527,5577,29088,37413,3285,3286,3285,3286,451,2527,5577,3285,3286,3285,3286,38135,5970,41770,41770,11130,28243,24815,9135,31128,21700,21700,15475,41145,49087,38958,28273,29748,30193,32728,47073,48578,49318,61823,27093,50103,54868,54638,41033,29573,27668,29408,51273,55713,53863,35098,48415,30032,26580,50802,515,34361,34360,61747,40870,41825,8203,14078,53597,59782,59792,38978,1038,5098,6738,8433,29648,32178,45518,47168,47988,50353,51018,23713,21473,50598,18068,37773,37833,40353,30003,10458,48168,61243,7083,18153,36943,30233,45888,9828,29108,15128,37778,17693,42743,13830,12510,25740,378,27563,22550,22550,2320,36110,3795,14570,3795,14570,56893,42732,8898,28758,37183,53358,55393,57663,58218,60603,22948,24793,48828,54928,59443,13505,25570,25088,24570,17395,24570,17395,1738,35092,11108,24265,51282,15020,36538,42848,60733,61602,19670,37472,14928,44250,19993,59052,37787,38955,38955,19993,4205,2238,3833,54142,27068,34975,34975,33745,26683,35720,2303,35288,7138,13493,57902,32945,51803,16498,5313,19948,26218,26863,35243,36498,43973,45908,46218,47388,49293,53623,55453,56608,3928,54463,1036,30298,51138,1036,23565,43435,61312,43435,51032,45470,45470,28190,29875,28190,29875,29945,43448,50748,1215,19112,6250,43440,6250,43440,56062,3289,1985,16167,21932,1986,16167,21932,21934,26130,12735,23370,54557,26488,47228,54423,23720,30103,27093,37428,29383,46068,9230,5945,9230,5945,17730,26210,26210,23693,6748,42933,60083,28230,38985,6730,21200,875,60067,10543,29605,910,60023,55270,55270,20341,20340,20398,26585,15155,30098,29362,4605,8505,8685,38790,5358,13548,33798,33140,41123,7025,24807,10193,40178,45087,50543,31727,18825,30403,33600,13455,17345,13058,50628,40388,23228,42987,12670,35078,7837,30068,14055,34677,14865,52683,24010,43493,51417,57838,50807,24523,17825,32210,32210,7350,1728,4525,54753,7345,11855,11465,5440,9675,4708,17563,26063,38295,35905,1670,47923,15143,36953,19600,16865,49387,15660,35647,17578,55022,5038,30555,45633,28395,60267,28395,5027,58282,38978,58062,39008,5720,3460,34293,455,7177,11415,8005,3695,10683,2876,19143,60890,19208,51618,12323,25638,47322,47398,14148,51815,43035,32590,54492,45442,50267,2990,14630,2990,14630,3800,32595,15190,33480,50872,42117,14313,61732,51062,33100,27595,45952,13493,37570,37570,49922,5765,59758,24915,40670,4068,47887,58745,43500,61808,31045,23625,39025,18360,6393,8153,10138,16708,32063,15198,51650,40397,4310,19075,13920,26520,37725,34348,6588,10305,15247,53652,58722,25875,23115,25875,23115,11325,32010,32010,11325,14703,25880,24793,20665,41633,48943,55273,17508,13835,13835,23943,23015,47058,20140,37880,598,29315,23150,23150,20345,49727,6480,9773,24680,16975,33885,3195,22490,22490,24430,2260,18823,48452,59447,49937,14575,2715,60767,15305,18163,18161,18161,10175,40132,17768,1165,12920,1165,12920,4195,50700,54463,11895,37115,30785,37115,30785,38358,466,16172,52143,26223,7615,4610,44503,44392,59772,59788,18553,32988,35688,48313,9285,3225,57203,466,16172,465,3298,16172,16730,61538,45895,15765,585,9128,11318,11323,16177,19373,22168,22188,25093,30943,30953,33753,36443,36453,43688,48858,51923,51938,23013,45900,32510,2943,18405,23870,23870,45498,51058,20008,8450,20298,17985,45307,8375,8425,8360,23988,26350,25960,57818,33105,14853,61897,17181,1835,23875,6330,55767,61315,47877,57917,46455,11818,9883,62302,61802,20205,20205,3888,23630,29388,38335,8850,8850,2563,2563,48828,47707,48673,22280,55307,36975,10465,43283,1260,52295,1240,6573,8293,31153,12950,1750,57507,8775,33147,41800,5635,6825,23520,23520,13510,13511,17205,46440,2445,46360,39853,10437,31050,25160,30685,1398,36955,5993,22918,49137,43685,5375,19760,9370,43685,5375,19760,9370,29203,13840,36640,44015,17803,57923,533,56952,36030,2945,46092,19080,49237,31080,27280,59947,49267,2058,3578,19950,28663,54302,53817,22905,50452,50537,44135,47742,7870,53847,34875,22905,44135,7870,34875,46657,50318,42087,38838,21285,40717,19080,58172,35650,14743,42247,53067,39947,1335,37223,4790,44208,44578,8610,23310,8610,23310,39405,17505,17505,43247,44902,33670,16870,10863,12553,14738,43143,50103,54658,12450,20630,56482,23622,12450,20630,15498,37378,44717,2820,12370,42587,10195,2820,12370,12752,57537,20890,17415,38360,38360,17415,20890,46937,52992,56002,57122,14300,5850,7930,11275,31825,26885,11770,14300,26885,31825,7930,5850,11275,11770,26240,6463,10230,10195,45828,16980,15220,23680,3201,21110,15220,23680,15275,3201,21110,19098,54098,62198,36115,20440,3200,46460,3200,19150,56907,4393,55417,51168,27908,33750,33750,33675,41155,16425,41155,33675,16425,52778,5511,11080,11080,13170,39030,18865,38585,49913,44587,60810,60860,7528,48710,608,18200,42817,34333,26915,62052,27965,49583,40875,48397,19155,11473,50588,41347,43445,43445,42777,32715,20280,51842,61285,56582,43892,55107,51812,24135,48203,24050,8315,8315,7485,28150,33180,33180,41297,17795,47587,27690,31970,60233,42573,42053,51177,11965,34925,47037,11965,34925,50402,9100,22555,49437,39250,58342,55293,48112,20570,8140,6370,47637,20570,8140,6370,28626,36865,28625,47442,42097,37210,60797,56532,1810,1810,59767,51480,39922,46693,54777,55822,49857,55522,58725,16720,16720,23270,39035,2070,3360,4395,36280,38410,40500,8125,40088,22285,51602,9105,44973,31375,58932,85,1927,3058,8468,12948,745,371,370,18790,16875,20328,12315,745,56312,371,21130,370,18790,26705,60213,13420,520,16182,39125,2580,51262,38620,38620,29563,32393,37768,5055,59848,62002,8327,6960,33410,37850,40553,54607,43383,56728,56943,11893,11538,37683,45228,45458,46353,47063,50153,42348,15238,19423,34028,25938,49977,33415,24575,25350,15890,52283,33265,34552,25100,28400,23510,23975,57437,5510,11080,14380,14380,23725,49252,11080,16800,58457,40815,9290,35623,38163,5511,11080,11080,14645,42182,583,29128,581,581,50107,39912,26953,33448,54673,56432,32573,39388,50308,56932,25613,25420,1535,15070,32150,25420,1535,32150,15070,29370,27970,12508,39318,49228,44422,42617,42152,48967,38735,3775,38735,3775,34313,61817,34215,34215,17615,57102,9263,12033,12048,23053,28443,44088,53033,17420,17420,44207,54523,8723,40142,48780,1265,29603,533,46523,39410,46633,27150,40970,18795,56667,3240,1918,3293,29032,45488,1029,16085,16085,22917,28448,31168,55342,39100,39100,53637,5855,28690,17570,36760,38515,50072,3365,19275,36463,20883,16593,33698,33768,43653,51888,51898,32905,20100,56202,49417,26185,37390,41495,37390,26185,41495,11690,43450,13273,15535,50852,225,18870,10520,37887,4155,53537,4155,45097,57342,45223,20720,83,19868,31848,58645,16805,7275,16805,7275,5515,6710,38128,50942,34757,58167,12685,51288,37790,59288,1545,31718,11010,43578,26975,37675,8650,41095,40250,38365,26975,37675,38365,40250,8650,41095,3160,18598,35575,45382,23303,28797,30262,45038,51612,43615,57277,8560,23355,45807,24685,24685,43615,8560,23355,46265,47767,40915,58845,19828,22958,46550,16550,37383,58808,51898,18223,60318,9578,1173,30053,17658,46550,24270,27255,16550,41340,881,16187,880,16187,13638,33225,55047,14790,10183,22495,16780,16780,26070,21565,60632,49057,22405,22405,22620,39473,25398,11578,19678,36465,311,4227,50,50,53,310,4227,50,50,23120,31130,60895,25783,61208,52377,22560,33,5520,21937,5521,21937,6850,44918,42238,51768,59728,33378,55313,57408,61418,8845,13943,19635,19635,5521,21937,16555,61993,42367,41373,55257,62107,61442,57098,8055,23155,42147,35363,17948,33290,43690,55200,43690,55200,47392,28330,22565,31305,28330,22565,31305,5445,5445,54868,22350,25325,22835,34615,13845,7355,45820,60407,20415,49172,19657,41833,58922,36738,40182,17845,30580,30580,52852,15035,59457,561,22345,61828,25745,55857,54,12663,42158,44228,44818,44943,55128,56568,58938,6088,31113,21508,45323,57213,2538,39762,3165,15823,32780,14143,18520,19388,40793,43083,30815,19475,39255,24905,31265,54438,58038,7100,53172,44522,7935,6410,14958,20580,19160,1560,21055,25965,52962,53608,58385,1855,10958,30438,40998,54823,16985,44295,60782,10155,40613,5943,34258,53093,44547,13925,34328,9295,26875,35930,48910,59212,28335,2501,43215,12918,18110,42762,15695,1385,61128,51035,26745,1618,8565,41548,57448,52758,25558,25105,16665,6740,930,8460,49658,21620,53747,54237,45217,55012,52487,57502,42792,47907,51692,18670,32950,28195,47578,2523,43123,5570,28695,28695,61085,20680,39788,46555,53167,9235,134,35715,50247,23075,23075,4448,17545,38630,38630,30820,30488,56162,19450,30025,51780,61632,44300,41707,25230,25230,30475,16810,30475,16810,52207,13805,48862,38808,51655,30825,43753,22250,10550,34507,9165,29633,61457,9428,11545,4880,33987,1505,24820,75,17638,131,215,131,130,131,215,131,130,32565,39567,76,131,215,131,130,131,215,131,130,8038,9958,9968,18570,56815,76,131,215,131,130,131,215,131,130,21625,17880,11550,230,3337,8887,59287,3336,8886,30830,11900,3336,8886,30830,11900,55637,26390,37910,23785,40855,30140,7975,21528,51358,54638,37113,30390,33970,7490,11555,7490,11555,44412,25750,52507,4780,46822,55482,55887,39570,29470,29825,28500,46962,3598,21205,56142,23800,35800,18735,28743,46703,18740,60900,50307,22218,25113,40255,37140,37140,37235,3430,39480,55578,37290,42412,14755,59762,42952,22625,5640,5640,51232,13175,37417,41630,25110,18915,42502,13785,33975,41630,25110,33975,18915,13785,22388,23320,10695,41165,22255,22255,27003,46227,48002,51903,58667,61927,22075,22890,54097,54227,50832,60392,25735,5180,58272,57427,60072,46517,60397,50837,37672,39620,42458,50767,14330,47502,41162,50842,10075,50963,40015,133,54102,45297,31415,50707,61777,55077,42707,55277,5675,23450,14180,27480,3740,37407,57347,57397,40562,27975,55147,42712,57327,34220,34797,34090,13685,20470,9895,6060,11825,34950,12145,22080,56147,4495,57417,10075,25650,25735,22075,22890,34090,5180,49452,16430,61147,16430,39620,24920,43620,3390,14330,36560,36120,48605,58927,22015,22015,41393,9885,9885,34722,55402,40015,31415,38870,44140,38870,44140,9785,15095,5675,23450,14180,27480,3740,27975,34220,7545,5660,13685,20470,6060,9895,11825,34950,12145,22080,4495,13748,28033,33783,36508,38878,43783,43860,51913,36582,1500,7468,22630,36832,22570,58390,27290,53807,15673,45560,38445,1021,1021,1023,3503,293,11990,11990,30305,38300,61697,48390,47317,25210,10945,18835,18835,28895,44212,58597,59963,59677,28755,28755,11303,12133,15013,19363,42348,44612,45943,53793,56238,56537,59033,51287,45633,20105,46812,22195,42352,50918,51292,51307,47142,20105,22195,2633,43918,19165,2950,8320,52707,51820,30965,21730,21730,39415,43833,34095,38740,15615,21095,52322,52342,49018,59022,14060,19843,37878,45232,42447,56947,53282,31508,56198,7550,38305,58418,42177,43075,18525,10710,27107,18525,22575,7290,9455,10310,10310,18295,34083,5450,5450,28713,44388,20285,4540,231,3337,8887,3336,8886,3336,8886,62168,36668,46365,17150,53853,1975,36653,36765,50562,3805,6423,15310,49982,4503,39540,39420,39420,50602,18530,38182,35563,7778,28340,9025,34233,36770,22761,39320,54942,53202,56412,19480,54147,52517,9740,9740,16723,52127,9680,11420,59157,33633,62102,31348,9375,9380,9380,14178,41822,24630,36818,41813,36870,11905,25270,25656,25655,41702,14185,6053,7843,9793,25235,44608,56033,56243,31715,31715,17210,39632,22910,22910,16577,14760,140,3342,11106,11105,11106,11105,22618,25423,39398,56262,49520,47237,19840,19840,3565,16192,16191,16191,20145,2620,760,760,59177,50897,31165,31165,374,46180,55502,13515,12718,21873,5438,5448,5458,8863,13433,13918,15923,18878,18903,24573,24583,24588,30458,18945,55923,61348,48792,13590,43900,18410,16040,16041,60905,19265,60905,19265,39293,50463,41500,11560,41500,11560,1421,49907,675,1027,4217,5582,35520,1026,1026,35520,1026,1026,36645,30835,39325,61967,13425,9995,31170,31170,33890,48105,15895,3566,16192,16191,16191,21939,5498,23635,17270,41050,39652,13210,21473,46185,48527,7590,4075,22760,33680,41170,61932,38520,38520,41175,49287,40493,50328,51457,50657,2475,12095,39888,31155,8780,50147,9030,61090,47792,28200,4506,33980,4505,13408,46270,14065,27695,17013,5000,31175,27410,36530,21233,40713,27700,32955,32955,11084,44802,25330,33755,27245,15390,26525,2625,15315,8160,60467,60642,18745,24480,15835,56632,3680,34752,53307,53337,59487,41832,36065,10108,10090,25295,25295,35260,19485,28927,12155,21735,16735,26668,49067,35805,43195,4563,13358,23880,26530,20625,35428,24170,18960,18960,4660,21890,55947,24365,11738,35810,28656,52567,30690,30695,33605,33185,11350,61712,27705,7295,14005,33075,44232,21365,21365,25403,13440,49992,56183,45463,9300,12250,24000,24000,32640,3590,11225,59342,55422,595,5770,595,5770,26428,15755,12485,11860,11230,22165,11230,22165,17510,8889,54652,60727,61822,37223,49912,50157,59402,42307,60742,50322,56187,62272,53087,46947,44537,59412,28862,50172,34537,55187,41505,41505,41713,9240,8785,10740,62018,7423,30550,42272,25240,25240,7940,44697,7940,5745,12230,39575,39575,49327,58452,46867,59067,53302,4665,9245,28207,17343,20208,23028,23038,25813,25823,25833,28803,28813,28828,37143,37153,39698,42058,42063,44448,44458,47053,49743,52918,22003,1431,22395,22395,50207,36813,9745,9745,19170,50962,44073,529,23885,45633,8075,285,3317,7182,525,525,43905,52857,32515,10560,32515,10560,13973,41767,61472,53082,26495,8818,12690,44270,25430,34040,45312,47990,9190,25553,52028,5700,14293,5700,1715,32308,5360,8750,8613,40763,193,4268,193,3308,13558,24178,4268,3308,23805,15588,18538,24723,26973,26978,27578,27583,32838,32898,8750,5360,60492,25810,22000,25810,22000,25080,33060,18750,35660,54697,41065,41065,15770,60295,21895,5568,15790,13160,13160,22908,52722,39977,58162,34930,36418,31615,31615,52337,12490,38055,6380,11565,49047,5860,31967,14070,15900,50557,52087,60788,48143,9595,26190,9595,6255,6255,58993,34717,34395,46912,9640,40122,6020,20050,59292,23245,7383,4840,7498,36752,42277,26075,48412,31160,28085,31160,28085,48518,50472,55572,10605,58517,15280,28090,58405,6088,56163,55167,28700,30925,30925,49597,49887,48612,18958,7065,32785,29528,32413,30930,32790,49102,18675,1830,37192,980,18575,22090,37225,22975,55967,9385,9385,9035,19765,19765,54212,29610,31490,26920,31750,16880,58442,45665,23730,52333,12695,26355,26355,58985,31285,12695,9460,60482,57763,61258,6610,36848,60568,41510,41510,2175,3718,58472,42102,45925,60302,15733,27215,38243,59417,11475,11235,56927,30585,42853,59422,33230,38745,10030,61342,41440,41440,39260,42680,23360,39260,42680,23360,40538,7280,48757,8743,12435,56712,6683,12820,26500,54537,51237,50822,61887,45283,38185,36470,28930,28930,31495,7665,7665,58422,13250,43917,62137,1990,55447,5060,51492,56108,56133,58308,12060,12060,29438,8220,8220,23470,39812,42032,52372,39485,14765,39485,14765,34522,26980,45397,45812,478,5043,8298,29533,32328,49963,57003,6548,24508,42723,27620,14770,56347,23490,23490,48715,46982,1615,11213,8510,53512,1615,50527,25780,43360,6375,43360,25780,6375,50997,811,48622,30700,30700,54277,7395,7395,8510,41927,45273,37000,24065,37000,24065,10525,4343,12478,13643,16023,20513,40218,47687,56983,18535,56498,22865,35042,14960,23960,62217,37855,47892,19440,37652,4236,56157,12100,40117,22765,14335,1300,8690,6870,8690,6870,59357,18535,22865,44937,40600,46492,52952,4670,28705,37855,4236,40320,57422,24055,22765,34045,23080,23960,43125,13180,43125,13180,27625,48517,33000,9850,21510,9930,49503,35120,47927,29380,29475,45333,29380,29475,35450,19440,49732,59093,56032,7780,34512,31880,53252,7780,31880,53622,38010,35063,12910,54433,21085,21085,9155,14960,6100,58372,42785,38077,21370,23410,55592,13775,53242,15795,40045,40045,15795,19618,6145,12143,12100,15240,20450,31420,31420,40505,14335,54092,55397,16195,29187,16195,26105,17043,22588,28710,11280,31785,17925,57257,49552,31785,58122,17925,27242,28710,20320,50332,5653,7263,13638,16438,16458,16473,16483,19228,19238,22058,27773,27803,30708,30768,36138,36173,36178,36213,38623,38683,41158,41198,41248,41268,46143,60858,48703,2065,32720,59887,50732,4993,60497,15195,15195,34525,24080,53552,10950,49827,53577,30705,28405,30705,28405,23085,32385,4523,45730,13595,5775,7310,20685,13315,59522,55832,2415,10860,10860,44507,15075,46105,35265,54287,38080,53987,35200,17850,8488,54357,36035,36035,1405,19040,19040,43162,56498,57307,61107,14305,28410,28410,14305,5340,54668,48342,43463,7095,29905,56692,38190,53312,43477,16885,16885,2485,29785,2485,29785,60910,17585,1038,33282,55142,47012,48050,21810,29142,23570,22020,39222,48872,41515,29280,38370,29280,41515,38370,33760,13850,45210,54078,23330,48267,41180,44648,59437,5018,28108,39493,1490,52142,26750,12223,13930,49558,20263,2740,14695,4206,8961,16098,3940,35207,3940,8655,6445,59957,45218,26247,56757,12495,1175,4206,8225,25575,35270,37817,42802,8961,13935,31222,13935,51702,36010,15350,50652,58007,52767,57682,40510,45422,18330,21425,31310,2393,15483,15488,32713,48223,51178,21615,57557,6910,18733,22580,5423,51642,27023,21595,5425,21615,50282,48627,61,29260,49262,22580,7166,6910,8280,44798,55372,17790,14995,15975,51040,56342,20895,3230,21595,3871,44080,5425,54827,42820,55007,49902,59108,39490,14510,57467,44195,39490,44195,14510,51082,18240,18240,44242,53047,57947,40037,35875,45025,10115,10115,45025,22685,12585,47870,47870,47327,54392,24100,24100,15080,58655,57642,29180,29180,58520,265,4222,39513,15715,35728,4221,39580,41092,14190,14190,25115,25115,9390,9390,29430,29430,24825,48022,57617,23810,23810,46275,54810,15715,4221,19675,9645,19675,9645,31528,7555,28965,28965,59902,3870,2258,5130,35153,43080,27055,43080,27055,11285,19280,19280,26765,26765,45367,52742,12925,61255,61255,16640,34825,5455,31225,5455,31225,52,4435,22355,45958,33485,46465,26395,56267,23790,49462,33815,28415,28415,23790,33815,19530,40675,7695,2490,13790,53142,40307,7588,60865,49093,61152,4340,4340,30870,27340,27110,30583,60252,15298,24230,3895,10153,20588,58127,40090,41743,36130,30450,46370,24275,33610,30790,43745,61947,38495,40880,34573,50047,58512,6008,10665,32978,29520,45427,7235,50117,54228,16740,55378,12700,1800,10345,36240,34400,6668,35490,19535,4100,51462,23160,553,42363,46043,57513,5038,16483,35668,22868,13460,30075,1108,1960,6770,58492,7090,56272,9790,9790,11380,11015,35043,54137,34558,34578,59543,61498,34102,14075,14075,21210,50158,44030,21430,51373,4345,13855,4345,13855,57392,10818,12955,5175,30370,50012,9890,9890,48230,41653,62012,29050,28128,50292,49332,59377,5865,33820,59507,47132,825,49647,16815,17083,18365,22095,18365,22095,56742,17580,40570,15100,40580,40570,15100,40580,18300,33155,38523,47607,42393,845,6338,42717,25922,7868,17275,61000,61000,42973,39080,41690,41520,48387,16560,51447,38272,58242,50833,15355,31928,47947,17280,51835,10015,36475,14580,4400,11425,40585,59528,14080,46682,41940,47812,61812,57742,13167,58602,21815,57667,26815,32600,57232,47127,6555,11683,59717,17947,30970,23618,10292,12632,3875,15320,48008,35375,40335,45292,48877,49377,33635,12895,26590,24830,53517,32445,17110,17110,30970,40605,3875,29480,1028,6273,41033,41228,47957,50142,54793,57363,21860,25580,22360,56332,34865,62312,1980,14585,6065,2135,2135,21860,25580,14585,43750,33640,43750,33640,22360,34865,1980,11865,6065,31500,24635,41875,29620,28505,31500,41875,24635,29620,28505,20475,3675,27870,29143,15333,54027,61922,8600,40477,8600,21015,51152,27830,4480,21760,28510,25620,33825,29880,1245,1245,29880,22720,59938,5400,28590,14590,8285,26845,35730,26845,35730,15320,20760,36285,31180,20870,51192,3970,10410,10410,40203,47058,6615,28142,26773,45347,59492,48720,36575,41845,49402,53927,48720,36575,41845,37600,12725,43330,37580,10350,4015,40392,38470,16820,10925,10925,11355,11355,41443,58705,61067,46627,55752,7070,34225,24008,37898,3900,61637,54152,16890,50907,20645,16670,6405,6405,26123,50532,12553,4868,1625,49032,51677,52152,55377,41488,51697,55013,55427,58992,39513,37517,52077,49182,27710,27710,41807,50317,45488,44918,50327,45332,50892,59602,48078,56217,58432,54882,45003,49322,57127,59877,51407,48083,22635,22635,19175,19445,541,28882,31742,37197,39717,50382,55927,30480,21765,26655,5645,26655,30480,21765,5645,58057,50503,62242,50427,650,5587,6563,10378,651,5587,56872,58337,60047,38582,44957,60167,7700,22828,38195,14775,47522,37532,53682,47507,20483,16895,16895,28210,28208,28210,13940,13940,19680,45352,34840,18075,23315,18075,34840,23315,40712,17815,17815,12900,51087,11488,46647,39662,9535,11385,9535,11385,14010,655,38795,38795,60958,55602,32170,28235,24855,20350,18875,18875,31943,16728,60192,3465,5245,35165,3445,5135,25150,39105,5245,3465,5135,35165,3445,25150,39105,38285,3563,26913,46613,33082,58865,58427,5780,19540,43375,5780,19540,38800,43375,19375,33830,61007,25335,25335,2250,51597,45868,4585,11695,42858,60487,17235,10150,20588,24835,10150,24835,24975,37167,16595,30935,24840,16595,30935,24840,59682,38043,36875,43167,7430,7430,11700,9465,20150,55988,26110,60022,14310,5990,32390,38805,8035,53792,29435,20480,42855,45242,49525,20610,18255,45262,2238,41880,2890,26360,45880,5935,17635,48055,15800,20085,10055,57357,33020,10265,4750,7560,11060,42825,18005,15015,31915,20650,43695,17950,19685,32175,23525,6685,6205,23895,23445,37605,3685,43260,12855,32320,47845,54707,20670,46470,2930,28870,32390,19930,14870,49467,22770,22770,46495,38805,8035,48155,8660,29435,42855,43732,26660,49525,11645,25835,8665,26110,14310,49472,5990,45985,51850,45880,11060,42825,15015,31915,20480,39495,48055,15800,10055,33020,12855,32320,47845,14945,18698,60372,3700,4845,20610,59172,17965,26595,2125,35125,8180,42577,6385,2090,6385,2125,35125,8180,2090,18255,41880,2890,30525,26360,5935,11910,35525,17635,28900,45565,20085,22170,14700,29200,21435,6238,13375,5065,8383,16158,60527,35275,22170,10530,5270,895,16132,5270,895,7240,4953,35348,54387,3975,18580,3975,18580,5140,10585,10585,61010,61010,55017,55852,4350,62132,43755,4710,43755,31085,39473,14700,29200,52252,52282,13745,46170,13745,46170,7605,29090,29090,46280,42327,44112,34230,38450,55210,41525,51915,27980,25120,55557,7285,30875,43625,38450,55210,34230,25120,41525,51915,27980,7285,30875,43625,8503,32555,7495,7495,4910,26300,40167,4910,33685,33685,26300,40610,46190,40610,46190,20765,1638,4073,15608,18463,22073,22238,24948,31343,33148,37678,38098,41717,46732,50313,54828,58413,59968,62183,62343,39180,34235,25085,12320,24580,41710,10415,11995,56082,29440,22840,60187,59612,31620,29218,41710,34235,12320,39180,29440,25085,24580,10415,11995,22840,31620,14315,59912,26925,26850,38015,32675,26850,26925,38015,32675,21435,51332,10265,4750,60915,31230,17460,47952,29830,7560,38020,39752,13215,18005,39425,37127,20325,35860,7945,9920,20325,35860,9920,7945,34405,46118,49412,53882,54317,33765,10180,30485,38875,36665,36415,58660,23890,40435,29885,19360,59862,34955,59552,5995,12455,9170,53777,43515,35065,10270,6240,47737,13750,23440,35337,33765,10180,30485,38875,36665,36415,23890,5995,29885,58660,40435,34955,12455,10270,23440,19360,9170,43515,35065,6240,13750,29485,45438,30375,58350,20515,32340,14885,20650,43695,60677,17950,4510,51867,19685,6685,6205,23895,23445,37605,3685,32175,47535,47535,23525,43260,29950,5345,31185,35995,43760,10775,50672,25245,53547,57760,56882,55290,35280,57760,55290,35280,23735,11750,27183,60670,29525,32345,32345,29525,2380,7980,14705,7980,14705,20670,46795,46470,2930,4755,7565,52287,30640,15010,26315,6415,4890,14973,15010,41068,48182,15925,37895,28100,21215,36325,26260,32450,52182,4925,55662,26785,23980,9195,23455,12325,2215,21530,3545,23530,36330,11240,59992,37895,28100,21215,15925,12325,32450,4925,2215,3545,26260,21530,23455,36325,23530,26785,23980,9195,36330,11240,26315,6415,20550,29735,41350,39692,52192,28240,19690,28240,19690,55387,35872,49997,17515,17515,24640,24640,25435,23385,50913,9470,21100,21100,15480,18370,18370,15480,6820,10243,23543,23548,31315,37573,15160,62322,12375,12375,17990,15160,21490,8570,35517,13860,21375,21375,32725,32725,35455,24325,48240,3120,3588,14418,60618,55412,3153,50828,51203,55703,91,3322,1940,80,81,1940,80,81,90,3178,3322,6993,10823,1940,80,81,1940,80,81,500,27058,10700,10700,2428,44977,58088,15775,54258,59918,32868,23113,27088,48283,11463,13278,29765,32193,35503,10283,12558,5410,18680,18680,716,60617,15303,29513,13125,40767,26535,47678,60223,45817,38142,11705,52488,1270,54862,1270,18840,43605,30840,61572,30840,58817,22025,14435,52292,14435,39642,5975,59098,20738,36697,55027,38750,13715,44992,6775,37207,6140,6140,30845,21618,56833,11705,34410,34028,46573,49070,11390,11390,4630,56172,20230,20230,30340,30340,46375,34555,34555,44737,8230,45253,62303,41945,20055,24645,13430,24645,13430,53253,22500,17703,9935,59937,22295,22295,56197,44622,56057,49535,56997,53327,48442,45682,58097,20858,13600,18398,25013,46998,7950,17155,52982,8165,36650,34517,7570,36650,7570,28270,28760,28760,28270,2920,23597,48432,42433,42793,49340,2845,14968,23443,26308,14966,14966,31380,61652,41775,15593,54548,35700,35700,690,16202,12065,4005,4005,8420,60393,62262,52312,35380,29890,35380,29890,21220,37908,43418,41885,41530,41885,15445,41530,42975,36420,14195,50593,50598,26665,41445,13795,60920,57875,26665,60920,57875,41445,13795,32155,32160,23985,12960,23985,12960,33630,33630,10395,46922,22880,22880,40725,42562,22505,19695,22505,19695,31775,31775,49852,16900,25925,16630,20158,52622,61962,11290,50228,42573,42427,2150,12353,58298,26227,15325,45705,68,108,218,748,1048,1428,1448,1943,1958,4243,4263,4268,5598,5633,7213,8998,13108,16153,16338,19138,47032,62022,31148,46608,50812,60217,19590,19590,15780,60647,8445,28127,43967,58382,20830,13898,48595,48595,10320,19044,27235,45727,16645,11270,41725,41725,25530,23900,48552,45022,42602,18285,24845,40615,54327,24175,24175,29710,36710,39835,3905,15700,4545,44437,43458,31503,59197,17465,46632,33325,33490,38462,22725,25647,41535,19523,24980,55035,24980,55035,55692,28275,49227,52460,52460,45642,36880,11345,31090,13435,13435,56445,915,40028,21225,44237,30973,7400,31580,26755,56382,775,18880,2020,18880,2020,51762,53917,57207,50882,48117,50952,27438,47563,48543,50453,51920,58412,17695,46380,8145,32220,18025,34910,51920,17695,34910,46380,8145,32220,18025,57022,41355,41355,60082,58713,27985,27985,21705,21863,34633,14015,4405,38810,22920,33160,14015,33160,4405,38810,22920,38025,4850,22328,61672,14275,14275,32910,56462,42685,42685,12105,12105,56542,10325,13720,60870,39335,24985,31425,2230,26433,2155,38085,27485,6180,27485,6180,8365,761,15200,508,31095,38453,43363,38277,32795,10355,47752,51753,24585,33495,24585,33495,29337,2630,1865,2630,1865,41070,21123,4023,6523,10633,12308,24330,44597,5785,57757,440,16207,2805,57262,23820,60172,46475,17330,59812,17350,21845,42470,43700,60272,47423,56012,8385,25440,20635,8575,35582,11295,58663,34170,36535,38960,36535,38960,33895,13520,21942,61020,2520,2521,2521,38965,3425,43815,58737,22220,13765,36557,9110,43200,58733,3275,51833,8332,42733,12757,43520,6025,8173,8178,20618,53833,61333,42765,40822,35767,7188,12545,12545,29155,27715,2188,2835,4913,4918,6428,10123,42528,50458,10855,10855,30270,17355,4805,49197,13105,13105,3530,26930,45063,45057,5525,51510,61882,28103,2605,9275,34078,24850,22775,34443,26188,34818,1450,16478,31780,15533,30118,36777,44528,49297,55308,61782,62363,62122,61362,22455,22455,20108,51720,53617,53737,54497,56207,60562,31780,17058,19928,25738,14930,14930,47667,54107,1295,15408,29895,22690,19700,17075,19700,17075,57967,59882,45243,1150,33500,15855,39840,39840,27608,29993,32738,24893,34885,11570,23497,22985,22460,14340,16565,27720,21380,16565,27720,39845,55123,38990,48855,23825,48855,23825,21380,38995,26330,7187,10185,7185,34892,26320,7185,26320,2565,59087,60537,5968,5968,19403,13495,30783,534,30152,43133,531,1675,35098,21495,44512,39927,23033,22773,52547,45762,50893,44445,44445,45973,22290,35635,6620,32455,54058,32225,34315,32147,43525,57057,13675,51855,55158,55537,31513,55622,31430,28345,11710,23893,23923,32483,32503,35248,35253,37838,40453,56962,31113,20235,41835,49052,9728,61177,19243,40770,18585,10258,40243,10420,58542,45855,39585,39688,62252,54758,41450,60002,40295,40295,31505,31505,8095,25508,23475,605,605,6890,43945,26248,54757,300,13130,58247,300,48655,44305,59407,44305,20260,25885,20260,25885,40112,43530,43672,57692,45355,15713,50607,31100,60313,6573,12848,41863,42573,23740,3848,8853,53677,54527,3370,45670,57527,25275,21820,5415,43118,5415,46850,11575,25190,11575,25190,11580,7360,16825,56037,23045,23045,52518,60925,10418,53182,30940,1680,30940,1680,6760,581,581,26783,20655,18173,1635,43192,10220,5095,1041,581,3640,48222,10220,581,1635,1041,12595,8615,21986,21986,42650,5095,16675,583,12518,18885,56232,55382,31297,39000,17215,48725,6185,6185,22585,14085,14085,22585,35053,35585,35285,6460,4950,42890,4950,35285,6460,48130,40052,1600,35880,35880,1600,32575,12943,212,260,4232,26678,29265,48060,26770,37915,20640,17670,20980,29320,15360,8170,48060,26770,29265,15360,17670,8170,37915,20640,20980,29320,34050,8894,16993,62227,36837,52532,58833,41730,41730,31368,10833,42382,59733,50363,35865,45860,33690,51725,15933,53728,54178,11830,32800,11688,23493,25250,62292,55892,41842,9395,21944,55362,61327,27725,27725,488,1368,19180,46285,9475,47422,43268,27930,59603,13865,13865,51045,51172,21618,38327,47352,53642,12110,34240,42338,6275,47337,59312,42167,49092,14515,5405,4695,33085,32878,27415,30303,11020,5685,7330,55952,20155,20155,52637,11360,2498,13496,13496,31798,25842,49612,41325,61522,11970,60102,52552,58142,31320,26470,7635,28853,34620,10960,2901,2901,58182,58887,61237,44287,45175,45175,35290,17855,3048,3078,3993,9823,14193,34128,36463,36933,57828,62328,37940,30455,42722,57287,57332,57282,45257,49512,47882,50777,50772,54143,44450,37685,57807,23745,55072,50742,45180,57872,14520,3755,32237,54362,14200,60137,30455,60307,6215,12885,40598,37940,26760,51125,42875,45180,3755,3810,40347,57300,1055,57442,32520,32038,42947,54087,35070,12985,47802,49477,51050,45522,46115,38635,46115,38635,4885,37685,23745,18590,44450,26820,14520,29285,34987,9658,57472,54057,42697,6305,17755,42655,31480,33165,6305,18165,33165,17755,28318,53713,38590,25445,37278,44673,52457,42655,31480,60875,47668,25970,53177,47252,25970,58822,49757,31990,32755,37818,53492,45957,52657,57797,37892,9650,9650,9480,54853,1110,7500,7500,9655,9655,1110,57523,52398,56748,43578,22328,9343,47377,34177,56772,37562,28132,1903,13368,62373,17930,45768,18225,41735,28245,7905,32805,2900,2901,53292,25340,47867,39877,53977,13965,18983,28280,31190,2800,39158,37450,20080,20080,5758,16753,19578,27490,43498,59803,111,308,11200,11201,1945,41037,42185,11200,44463,23020,23020,11201,2618,306,22365,306,1945,36838,16990,16990,30850,51067,26483,2440,8892,35780,26575,23498,31550,34415,110,308,11200,306,11201,1945,11200,306,11201,1945,57172,6503,34635,42517,54477,16905,20555,60278,48163,16905,20265,50252,27538,34768,42508,59258,32325,54790,12825,54790,12825,32325,53162,52187,34460,52687,61008,47850,4440,53097,14498,52892,7785,7985,7785,7985,5460,44367,49528,15665,35668,13610,43145,2095,28420,40265,30080,54382,1091,16222,8900,8900,41540,52427,61347,24383,42332,52057,49777,8040,7805,46577,6708,31705,14628,7688,58042,27155,27155,17723,36263,17905,42233,20900,54947,54927,23990,37795,27828,20960,20960,42398,3040,29573,40438,29530,29530,33835,58297,24255,40467,51012,29133,3105,25535,4785,57548,61013,37862,48078,45303,1898,36890,1310,47117,23905,4410,55082,52752,23125,49897,37297,17885,3780,60017,29342,4140,9750,24485,44362,54442,14925,37458,48995,14925,48995,29385,29385,57312,45688,35295,46547,8260,8800,49458,59182,57987,57562,32897,12990,680,18492,12990,680,14875,49203,19185,6895,40440,24140,40440,24140,3470,9870,34105,44257,34105,46675,34310,34310,3475,8865,8865,44438,19955,6030,19955,6030,53137,21770,41028,21770,56087,24990,24990,39263,41742,59403,4335,26080,33295,20355,20355,33295,51585,31163,12000,58433,18478,53482,7633,60222,44827,48557,34978,38573,21931,21931,2775,49432,24740,14595,36670,4810,15365,44417,56897,44972,12995,2025,2543,44878,51925,25660,25660,53972,27060,46290,46295,38815,49942,39885,21863,61137,31510,11650,28515,30490,54858,39885,31510,28515,11650,17550,22130,25450,25450,33270,25355,54842,58877,22680,22680,30490,11528,61138,31513,58302,34643,39433,56527,49272,38820,22003,145,39545,145,39545,40555,22813,41112,1195,13588,16198,2056,51120,2055,2055,45172,57722,34245,34245,31385,60098,23170,21218,960,16212,48940,13980,48940,13980,12668,40708,39772,35670,33695,41195,33695,41195,5390,33930,34830,41075,35815,41455,27038,52848,55288,486,5503,46692,48617,15905,19705,46750,13295,4180,23130,44202,34165,713,1365,39265,43765,7505,9685,32105,486,46750,19705,23130,39653,15905,47782,54933,38033,27583,36245,14848,27923,13295,36565,4180,45247,34165,1365,39265,43765,7505,28478,17240,17240,485,485,11315,19285,11315,19285,486,1398,486,10000,15940,45338,42660,45387,7145,395,61162,16910,39747,44438,45617,50337,10103,44145,38060,57962,51575,51575,8930,8930,62282,30048,55162,48730,43630,38525,38938,7670,60697,21020,19710,28520,28520,2050,1258,19903,39488,14303,17133,19923,22698,25583,30460,36655,30465,36675,58942,33840,800,16217,801,16217,31488,39518,44218,25593,28525,39777,9075,28785,34502,34727,27495,49822,14990,14990,25930,27835,51402,58557,52697,50752,30415,6260,15960,15653,43072,6625,46997,6755,30573,55130,55532,47108,35688,25558,35713,5968,5968,38928,49553,1901,1901,36593,12108,25618,34783,37518,42748,47288,53042,54323,58482,60038,6393,53093,8743,15428,35143,50168,48018,41670,54112,51562,12005,37157,12005,54632,57823,60597,50893,30590,29740,44102,35590,18495,43047,54977,61753,55812,17253,8580,39110,39110,17603,1010,8897,8896,8896,8896,8896,39500,39500,43580,39590,57382,21825,41722,8899,84,16680,43887,16680,28063,61352,40445,40445,19545,58032,37397,33505,38143,8904,9305,19490,19490,24510,29770,9040,41890,41890,19495,1090,16222,51878,8900,8900,46742,55877,41460,56018,7245,15395,18068,14895,14895,14880,17080,17080,38463,51382,48500,22100,52090,52090,13110,43335,9400,22780,38883,38933,22780,18375,62387,9795,4485,10360,60247,16830,3480,18030,3480,18030,50287,49075,49230,15685,52817,23433,61247,8825,54923,8515,19500,28155,58627,55902,11480,25638,5678,2660,37323,44310,58743,12668,9128,36933,43668,9858,28568,42055,42055,62232,4445,4445,44348,33340,41888,29888,25215,19505,15620,38148,5530,43950,31932,5378,10910,18995,21290,48788,25195,28135,28135,19605,54718,18685,21330,18305,10928,14205,25588,18478,26733,28333,52382,24995,50813,51945,43828,31625,3653,45647,51950,46805,8205,24590,33615,7848,47172,1125,7190,1125,7190,53102,4328,17953,20273,20573,1870,53078,60462,24435,17176,9881,9881,56957,15580,35703,57288,19290,39005,22235,11335,33910,39005,22235,19290,11335,33910,47813,60398,12470,38678,33903,53662,54948,23175,46877,25730,25730,24700,18455,21105,27840,39130,5950,28970,28971,28970,39982,59397,59867,28143,53472,13725,45570,53185,22925,25180,28080,44670,44670,59517,8875,12226,4640,3601,3601,3600,8888,24595,35595,40953,28215,23025,23025,46003,32873,35758,23828,26600,42227,15223,4170,16227,30645,30645,13465,41993,61682,61867,19363,1558,12968,38455,42558,50863,53768,57028,13018,2038,30058,26483,19550,27673,48477,38282,22225,48247,60447,53717,29148,59658,37223,32067,27640,49987,19198,19263,10900,48237,60628,48520,12228,22105,14280,28738,61437,43340,56218,19898,52492,19935,34110,61818,31573,44857,49080,58957,28772,55963,49080,28832,41580,29040,31533,17115,12330,45467,26505,27550,9726,9726,41950,59475,19640,49132,17148,61142,14385,9115,54597,41152,9045,36040,40920,41253,16785,3893,7865,5023,7865,6035,23750,1118,47282,9880,9880,28160,23060,23060,53383,55350,49312,23755,52138,45600,33770,33770,16024,1745,10478,50258,14210,3298,50648,53613,57848,10503,8438,14345,5183,59592,1621,14963,16022,53783,1621,16021,1621,16021,45203,1003,23098,53003,54223,51518,23528,48273,12683,26838,29775,24353,43220,49033,24378,49508,50738,58757,33275,528,8770,50538,3273,5478,3758,17818,47638,47693,59863,60930,48723,26273,4428,48920,1366,1366,243,2128,4728,5608,6253,6268,7963,8013,14768,2563,2563,2563,29028,243,5298,21993,1180,50808,19715,19715,42698,53958,25785,31855,21956,3155,5963,19971,41448,206,206,27158,36335,25360,19385,25000,7973,12293,39928,2408,19118,24223,29955,5946,5946,2313,37628,52212,6105,18683,17405,17405,4380,13953,28213,25755,37080,34253,9485,10600,905,2223,51008,31557,2385,48970,48988,10313,55213,45865,45865,38330,38475,26195,27033,37773,24770,41115,52417,17698,14215,9023,38480,38480,17995,45830,4675,23113,56308,23108,14813,38595,55243,36053,38583,60788,2435,8733,4088,15798,18708,41585,21538,1033,18553,36828,38168,48128,12128,25888,52928,22410,6510,11081,58273,58363,45508,24043,58618,20823,12733,60577,19095,19095,46813,34518,48660,8918,11150,9768,4603,42308,53797,38880,52137,38880,61907,37465,37465,12265,58497,19493,2165,10235,10235,24705,43032,20675,45162,59297,59347,20360,61837,41780,41780,42582,835,40645,12160,28953,59362,31235,31235,21080,57333,45475,18460,5730,45475,18460,5730,58312,34420,3008,35237,18035,34420,2658,57428,25815,47048,18020,18020,3288,60453,32810,2810,32810,2810,21440,291,291,54877,57267,26400,18500,45712,21880,55848,36328,57855,61937,16745,40340,62267,42107,37177,22785,20455,47492,49622,30345,840,48090,48090,46697,35738,60622,44552,47018,54403,26790,9405,24925,31325,6475,29790,17285,26790,9405,6475,43853,50977,24925,31325,29790,17285,40680,34958,58912,27875,54917,29780,29005,29270,57283,54162,57013,57402,50853,40837,42072,28975,44677,7705,7705,28975,54267,37833,1785,2368,16232,18353,57928,51367,61050,7648,9638,11853,37003,37058,53898,17805,41365,58908,59628,57548,60557,37653,41675,41675,2420,48343,48672,55313,52702,5280,52347,48793,13615,14,43933,43858,43938,5506,5506,16063,33948,55297,46200,32118,22831,21158,39907,59467,14548,22030,62297,23453,23963,31303,34083,36998,37758,46803,52828,60108,61678,19828,4993,3848,40638,7998,50623,44702,48918,48918,9900,32460,36998,22200,50162,45637,5508,9583,49447,3605,24678,26138,10748,19555,41200,59017,30703,47482,28065,62163,48478,15263,18558,7128,26365,3860,49947,54957,24385,36058,10020,1885,30633,31308,38558,46078,9263,11395,27065,30115,27065,30115,55337,8550,52022,320,7197,52775,52775,321,7197,50268,16518,8963,21040,34250,39115,39115,34250,27935,36127,55317,29010,62192,50933,54188,54533,58078,57317,38200,55828,1898,51467,57572,52067,59987,29290,22035,6485,6485,40055,40048,34425,26318,32298,54657,6900,23135,30160,29240,2770,14725,14725,42173,56303,50718,19960,19960,22843,22898,28733,2658,2655,59152,15115,15115,2655,41955,31515,2825,25455,25867,9770,17470,9770,17470,57147,43977,13945,13945,22408,43897,2840,35600,2840,35600,60803,42690,13390,19720,27555,59962,23400,43118,56887,40488,42725,35385,47712,24218,21135,36895,40955,26793,20633,43963,50368,54523,13233,51398,53702,30560,8085,60618,60618,34748,43137,4725,5705,4725,5705,34698,53023,32863,31330,7405,31330,7405,12043,52988,23488,50518,54122,27518,36135,4730,19725,19725,36135,4730,4038,45013,49888,1193,6358,6418,4705,4705,62218,59892,20,10133,706,4235,705,7200,101,100,101,706,4235,705,7200,100,101,101,14935,26990,8025,34743,6690,30508,33053,43128,8275,31910,44907,35675,60592,52062,11166,21952,7035,30165,21230,8705,21230,8705,12683,7035,34607,60433,12210,12210,11,870,29095,10065,36747,31860,8243,8673,59137,61332,11213,9490,60073,21,706,4235,705,7200,101,100,101,706,4235,705,7200,100,101,101,21,706,4235,705,7200,101,100,101,706,4235,705,7200,100,101,101,21,706,4235,705,7200,101,100,101,706,4235,705,7200,100,101,101,21,706,4235,705,7200,101,100,101,706,4235,705,7200,100,101,101,43150,42018,51093,59383,37278,34498,3185,30275,2503,40758,709,20905,62337,21900,43320,51785,60658,60613,24903,42708,37657,20613,52902,11089,59573,275,7207,11087,23338,59553,20835,39937,20410,20410,22040,47432,50412,59037,8175,29490,8175,29490,20060,9630,25733,8115,1205,16237,17360,11375,3765,44077,24650,35735,35735,54712,51452,1685,46902,58532,52318,18800,41590,1793,20888,44793,46928,52422,56647,59622,60093,20770,40348,61727,61827,56442,54127,12635,60287,12635,7040,27358,61707,20770,20910,81,48318,15820,31392,15820,26115,16915,61297,12255,12010,54312,56477,58012,22110,22110,30795,30795,49000,38825,9800,12015,36828,49807,2240,45547,50567,45480,32280,37705,39270,2240,14730,3968,44328,50637,57853,20210,52300,20705,29110,47347,32350,36715,42542,45508,35910,26935,48582,57972,19730,19730,49642,26015,26015,60227,15285,5005,208,325,8907,16242,38375,38375,6295,45327,46010,50827,6490,1690,11207,16137,11205,11205,42292,29445,34320,13763,2130,41305,42372,55652,40353,47932,31630,62238,53697,47452,18942,29152,37162,38627,53982,58467,58537,58637,40087,46518,42132,27370,39850,34560,39855,39850,34560,39855,54207,53647,16435,57362,44477,16435,36638,47832,19735,12260,12260,19735,53687,30013,330,5365,330,5365,34365,59317,29493,29503,32348,44150,38220,38220,23423,40095,14910,53317,23708,40515,47372,56212,12905,56282,52942,17410,12070,17410,12070,29835,44557,28848,2585,53452,59002,51298,51297,40730,23500,23500,40730,35047,43813,12075,47457,50782,34682,8080,12638,7141,37120,60398,58428,36340,27880,36340,27880,46385,15450,35130,26540,35130,26540,45575,39085,1318,11653,27560,41545,36050,1790,3030,21235,18615,18415,3030,27560,41545,36050,18615,1790,18415,21235,44517,60148,37483,3298,13643,47972,17033,30565,6995,42342,15205,3291,34366,3291,17703,17701,17701,43770,31435,41503,1650,24180,46855,28905,28905,41550,41550,53603,27990,27990,48665,34358,46205,26100,40270,23760,40270,23760,18653,28518,30518,23140,59917,44897,26335,2265,5010,23140,26335,30003,51637,34760,34760,59997,54782,36998,44357,62362,38225,47573,4980,20240,22766,42913,18258,35390,28842,54167,36480,13193,18115,4743,10365,36425,56007,26795,40945,6183,6188,7883,9858,12193,23148,26018,28968,28983,35863,27668,8909,27730,52338,54582,47485,31955,1235,21680,19190,25125,19438,27995,27995,2830,52305,52305,51337,17245,55028,55567,26475,59072,22790,37368,45258,3917,48027,46637,35395,21445,21445,43168,18620,12830,30650,45263,2238,10670,38093,27193,10005,11188,39185,61702,60743,32465,531,41883,43457,34325,34325,50482,47662,30975,12395,12395,11108,44763,41595,53557,25585,25585,38340,3835,11208,3836,21450,7435,39137,47367,60707,14795,52072,14795,18845,51055,15485,18695,51055,18695,15485,43055,40060,19718,50087,50982,12020,58787,34530,50257,42273,54887,38755,6425,6425,50122,30310,19965,54662,24335,24335,3110,5195,30120,10965,15238,40643,29648,23325,35018,33300,538,536,536,1100,16073,59872,56352,20690,59202,50442,41743,4315,33990,33990,52465,17770,12605,12605,35530,14800,12115,12115,49407,58277,32285,22990,1320,16073,42437,44847,50323,52388,60182,61542,40360,39432,45775,40360,51428,23685,3223,19128,30298,39807,24440,51182,17425,17425,36485,14220,49350,43635,14940,14940,29840,20160,48135,8060,7595,61482,53487,34115,14090,2893,28285,13185,55367,53412,21548,62147,32760,38885,30855,30855,48532,2635,24600,2635,24600,418,1128,1143,1148,2678,2700,4468,4538,5998,14233,16318,17028,17243,19813,22593,22613,22913,25523,416,7193,416,2695,416,418,1528,2063,5968,52573,31813,55552,2670,5870,2670,5870,19295,12458,26263,29123,7008,24930,59637,5118,18318,26858,10573,28631,28630,5875,108,568,31938,29408,35083,33587,7600,24605,31135,16080,16080,61832,44315,44315,50187,5773,36680,41205,49688,27070,7250,7250,12270,62318,10010,42422,13710,13710,9080,45133,55322,54262,5880,46662,44062,59617,62152,52658,28910,36780,36780,13755,26435,54012,53692,11068,7365,24445,10205,19940,19940,13870,13870,55842,58972,14095,17430,55677,14440,26045,44382,14440,22730,531,695,35713,40803,42547,10793,15063,45657,33315,7880,7880,19510,12610,36583,18603,41,557,1902,1420,1901,751,750,751,1901,556,1420,1901,61158,20008,17093,750,751,751,1901,556,1910,2497,2496,2496,1911,2497,2496,2496,1911,2497,2496,2496,26155,35052,31520,8348,41,557,1902,1420,1901,751,750,751,1901,556,1420,1901,750,751,751,1901,556,22135,38600,40,557,1902,13573,1420,1901,7336,751,750,751,1901,556,1420,1901,7336,750,751,751,1901,556,32453,9233,60998,41,557,1902,1420,1901,751,750,751,1901,556,1420,1901,750,751,751,1901,556,48630,13035,2895,13035,2895,22683,61132,51988,9408,11563,19743,34005,24280,43103,27160,27160,34005,32230,38647,27762,38687,31440,7370,33420,30710,54960,58092,12678,45318,61208,24893,27818,16685,24710,22638,52195,52195,41817,61647,31525,31525,38618,9393,15558,22618,38605,9310,55598,60582,29795,33425,18120,21933,25958,44648,3535,16535,59742,58632,47458,44022,59597,46302,24730,15875,51497,52117,11585,33620,37458,48347,25935,25935,11523,14183,22273,28553,29653,36988,42203,42643,49168,49278,57533,57983,58023,43963,58003,59673,56098,32668,25628,46158,38638,38640,59392,51477,40852,51387,33068,45813,25460,17860,40365,17860,40365,51427,24305,15122,5623,2400,2400,43193,58417,54192,36490,21550,3170,40885,49702,4285,14525,14525,27645,18560,38563,60685,27115,15330,6695,15330,6695,29208,42743,59967,57107,36045,28070,37945,19233,21295,463,17748,37443,38050,45012,42750,42750,43173,45683,1911,2497,2496,2496,11086,11086,3090,32688,32470,3045,26710,18010,4040,26710,3045,18010,4040,13135,13143,10755,13135,10755,59107,34268,61118,38007,5473,6688,21458,25923,26363,36398,43158,45363,54513,55228,55803,58228,30063,5943,12133,56243,22058,1258,5163,11513,20793,47138,31468,32773,20848,31018,21358,9863,7853,53573,12248,9963,15868,46958,8313,58703,42128,33558,531,531,613,1948,6208,6868,8993,9058,13153,16418,19738,24033,24413,27483,31998,38078,43178,45383,47403,48198,48438,51893,52598,53478,54343,54373,56988,57783,60178,61358,61538,14143,6548,25618,31573,11853,4038,40643,10793,43103,14458,20798,54413,54788,2713,8808,12203,60163,50888,2798,18183,4083,1768,37588,42238,54258,13478,6728,12788,32168,4903,16958,26370,37858,46782,45062,3980,33298,22845,45222,33110,60117,13115,45008,43922,21025,28857,20093,45883,32700,475,475,28468,27165,40327,50783,59563,60417,1518,55198,35478,23640,35473,32605,2203,46348,23640,32605,3020,3398,51442,32043,62347,32475,26890,8483,22983,32378,39988,42488,51848,55778,60828,10753,45338,8928,2973,14285,3245,15888,33935,11978,43423,9823,6453,37005,45078,59433,538,10053,19238,41655,16440,32548,15625,58332,48367,36980,47427,36981,1904,28148,12025,12025,11998,32058,19845,19845,44892,33005,2121,19135,19135,5938,7620,22370,52475,5023,5273,5355,13547,19473,5355,25453,39505,14650,43505,15980,43290,13470,38415,35915,5363,60777,7625,16143,25300,56902,37615,59632,50017,44527,17365,17365,54457,35570,3485,40520,40520,2121,11193,19135,19135,56677,2120,19135,19135,13875,9200,14100,13875,9200,11590,25255,55347,25255,28290,17665,58762,61055,2121,19135,44752,19135,46210,37145,14710,6608,55135,1813,14225,25005,13690,52497,57092,14840,53237,12215,12215,3665,53262,29275,24655,23535,30420,50397,2270,17555,17555,56862,6970,15373,41388,38830,38830,47447,8010,29027,8010,54292,62257,19560,4223,28958,34708,41563,50198,58223,59662,60363,31240,31240,55993,41153,55042,30170,27845,27845,31195,14600,47272,25890,1538,11993,12058,20193,23043,34503,42113,50838,56038,15560,16090,11595,44122,48653,35705,22781,22781,62027,34032,16775,16775,22640,11000,22640,11000,36140,10678,3175,1775,3175,1775,13485,43877,55647,29087,57453,10370,38835,38835,32853,29295,54018,18373,37745,668,32698,43098,43585,34033,39658,28808,6993,24718,18188,35103,29358,46390,13525,31393,19390,36540,46445,46445,36540,2185,2185,19645,7650,52792,39140,8290,8290,44027,39832,13695,22850,44650,28038,30035,28923,47828,31963,11135,25010,25010,51362,17290,17290,24185,61507,17640,17640,1138,1528,2061,5968,1138,1528,2061,5968,46395,55642,44042,31335,41555,34120,28530,14290,14290,23250,43798,51735,13985,28250,56247,635,16247,21947,42593,33510,50927,56822,3815,2350,21963,10470,4820,21885,3978,13255,60473,23540,17700,40237,23540,17700,21335,57297,50902,24155,26605,21949,23065,44577,46383,1455,25590,9410,25590,9410,29960,29960,61452,6745,3910,6745,17295,49707,17295,3910,35062,57192,22826,8935,14618,28768,51158,13000,37430,56752,12555,4930,12555,4930,49337,12275,27195,27195,36070,11430,18483,29390,31830,46160,24660,15630,40737,31830,26375,9273,26610,40685,26995,15225,8455,35460,26610,40685,26995,37950,15225,32070,19300,51342,24775,4715,47647,50547,46400,2225,28260,28260,17638,41898,60403,131,131,15410,53007,8148,11775,43758,45787,15107,640,640,17620,45580,46757,10858,58263,60078,51660,7130,4450,19880,2499,10296,10296,36976,19055,906,906,37673,27473,31055,57453,47247,50917,4098,25465,48058,816,4158,3280,60935,59322,34988,48328,54948,57353,57523,7973,32983,60553,14458,27295,14445,35820,34108,34138,39268,52308,15818,26808,24610,31635,3138,40563,830,44788,57907,1465,21068,21268,42998,57853,62062,4855,33995,20798,22175,32062,2843,22175,44105,37538,58347,14023,7375,7375,57413,1278,11408,18858,22568,26928,40348,41008,42803,43253,44783,45308,47313,48248,50868,52433,54288,60503,52008,53498,35108,60815,5494,4521,2510,5492,19588,19593,41728,43933,46583,49153,52183,61068,23648,5535,54132,13938,31223,8835,11008,61320,27440,38970,61028,26715,62072,7410,55582,31445,31445,36145,36145,9315,16540,7440,18951,13138,13143,13158,40783,5163,51298,5248,27088,27093,27098,30088,32983,60553,48283,51273,57867,59512,19943,29083,51293,58028,24718,24450,55515,18108,20953,23813,37763,54223,2993,8373,18133,20893,26618,32423,35168,47998,50943,15565,24475,58577,19958,49513,60940,37393,30085,48277,30085,16030,480,5562,8318,10458,23545,20875,15252,23545,20875,18310,4455,5888,9513,5886,22855,8968,4150,35888,43258,21905,1623,1023,2408,19118,24475,30145,9423,19703,22678,25488,28143,45028,46308,57017,61877,50542,25090,2538,28105,5420,266,4222,4221,31530,1620,10745,52315,29205,15370,481,5562,21996,6540,40020,20110,10890,36495,6000,7675,43540,39010,46622,25090,1620,28105,29205,15370,6000,10745,6540,40020,5420,266,4221,52315,481,21996,31530,52837,20110,10890,36495,7675,1021,2406,19117,42925,1021,2406,42925,28993,12218,12223,17543,26028,28978,28998,16995,55332,48992,35215,5330,13880,43545,43820,39275,31060,45107,7710,21988,21998,30175,54677,7398,15373,54658,8265,40890,10880,15803,54918,54928,54053,20088,2570,16433,24813,27713,2571,25595,21995,45008,40740,11853,10753,36543,8963,26825,47893,20006,45235,13885,13885,21630,1590,34793,815,1158,1156,1156,13978,20490,20490,18950,10658,10663,13148,27565,33065,33065,3293,36545,4206,4206,9596,9596,48332,19956,371,371,3563,22771,22771,4511,22776,11115,11115,11120,19047,11121,19047,11121,19047,11121,11121,14341,16045,2508,19049,54053,7636,2901,7165,16140,16140,7631,44271,25661,25661,39546,39546,22811,17171,12615,47855,57637,306,416,5886,1021,5671,24855,9320,58128,15255,15255,306,416,5886,5671,23830,14350,1021,27405,47817,1665,35825,45735,48288,17228,56587,52917,46837,13438,34992,37632,59250,11435,30880,4928,10088,11203,23058,24190,25513,28973,31618,34143,41903,59218,59352,5571,4500,305,415,5885,1020,49043,61643,5670,10088,12570,5571,4500,305,415,5885,5670,1020,13040,54507,14815,12570,25978,14355,2556,5497,5496,5496,25200,2640,41745,27000,38095,27000,38095,22795,57997,4515,32075,22796,308,418,5571,4501,306,416,5886,1021,5671,12571,5571,4501,306,416,5886,1021,5671,12571,16920,9050,10058,18393,32123,20460,32610,47217,50217,3205,32610,61030,20460,4246,46747,9343,11053,14018,16768,16858,24673,48618,55608,22415,38168,1031,965,1032,7210,1031,965,7210,45622,40657,5113,20215,9120,61692,5291,8912,5290,5290,10095,41310,5955,31798,1755,29632,30483,57337,38710,11715,41358,41413,43618,46253,7910,44160,15840,6495,61562,31275,29627,16598,52862,43563,46582,13620,13620,33400,51438,13033,29535,35605,910,12460,61972,40842,31450,39623,53353,60382,6408,50497,21723,6515,10555,8798,31238,33288,34008,34018,36693,38483,46553,51710,17170,25165,21385,37018,59117,55882,41750,405,1425,51710,55267,49670,3745,3745,34935,12535,12535,5145,4330,5185,53787,335,1683,16252,23683,32313,57482,54053,29377,6190,15540,14351,18465,52017,58753,37240,21773,41028,59042,45407,15670,32480,32480,15670,46840,46841,26940,6830,27735,42982,52558,29635,37800,18125,26628,45372,60053,5540,16050,50042,53178,5725,22298,58447,9660,57032,31610,31790,15920,9728,50032,34430,56083,6835,13890,13890,9205,9205,39345,37362,29640,9590,48377,23602,9615,49257,55722,1648,32223,12608,23653,23673,26493,2075,51138,38207,2143,11025,50447,13375,495,3347,6803,10633,13018,18388,21103,24103,29715,29715,15493,10131,1375,16257,19060,14405,49573,61168,14105,16690,251,737,4240,4240,1908,6198,2705,785,11513,9805,5913,17318,40925,4516,4290,22300,51740,27783,59607,61377,51103,6170,40825,39280,4390,4460,17970,36250,5465,5465,37920,44482,58098,42262,3190,50957,21808,31868,35013,54768,60368,61953,54923,20013,11,11,15718,35728,21483,49507,23575,6965,20013,10590,32692,10610,41370,36345,41370,36345,58792,13190,13190,57157,2610,36500,36578,24935,36350,53347,14735,14735,12930,11030,43537,24860,21715,51507,17520,37710,24340,12745,20995,45585,3101,21118,20853,49682,57358,42043,39748,47097,53122,8901,58692,1483,25678,3435,36967,16925,52897,6780,48805,9620,9620,53342,43550,25280,59302,39783,57253,3303,32330,52527,30180,1815,8693,14915,14915,34995,40432,10838,21535,21535,45402,57278,1158,1228,2111,10703,29758,40748,43018,48212,48293,58073,29037,57922,3715,54432,59732,14810,38557,1155,50237,54732,1225,37597,47417,56717,47418,56662,57292,2110,14810,3715,1155,1225,2110,36998,49842,19065,27445,34513,36558,38690,12165,20365,1565,12165,20365,1565,61717,37263,62037,593,2593,5708,9143,9153,9188,11358,13798,19418,19443,22323,25228,28088,36523,41508,41518,46343,48998,51968,55218,55223,61003,61618,7228,41600,14500,18040,21850,2480,9810,37337,16750,16750,35740,10118,32047,54017,2675,7300,7300,2675,37955,48168,37653,209,22645,206,49207,40862,5626,15805,56188,5293,20203,5546,8915,8915,12805,2405,19117,54413,11440,45138,6543,20773,20793,40348,58995,49083,11088,49037,16835,37925,21560,21560,40205,40205,46987,22883,61182,51870,49927,1875,8308,22363,27508,41487,60258,6133,7733,20248,39798,47138,54788,51547,29515,780,31795,31795,37010,52155,250,737,4240,16515,4240,16515,251,737,4240,4240,24665,6785,8470,23300,23300,61243,5499,2555,5497,5496,5496,8914,5710,46310,55192,55563,27740,44407,3310,7445,16755,7445,36785,16755,33115,51347,3050,6860,43225,27300,44132,1860,10985,27533,7083,18918,24638,27513,27523,30513,33313,45850,10985,28350,44347,9050,17000,17645,21610,21610,15910,60702,7415,8048,18153,26613,26648,3528,4373,5828,16808,27503,28583,32923,33993,18883,27745,33515,22643,25568,28408,28473,31468,36913,36943,52463,61123,22650,25233,37015,37015,13895,5735,13895,5735,41848,4465,4465,50008,26275,23233,49697,40960,39952,11915,14505,47412,39350,61862,30185,12380,24195,54952,21240,40275,25285,25285,40275,4590,30715,9815,47197,51665,39695,39695,14993,61532,23783,17193,3743,6643,15143,23898,24298,40283,51003,56408,57248,58678,60543,61038,62378,49583,38128,20513,28738,28993,26568,31118,50303,26418,46668,17193,21278,17475,6310,42458,50653,10540,47517,10540,6311,7715,12515,23375,12515,23375,41680,36908,5541,35507,39355,53032,50768,27305,34508,56177,52438,14110,39190,59687,44115,31200,20295,28800,20295,28800,36255,44678,45827,28060,2556,5497,5496,5496,2283,34940,18548,35063,51298,23873,10513,13038,24148,29943,32748,15553,18433,29998,32773,42968,165,5592,12453,60122,27220,27220,29173,58562,2345,4201,4200,138,23678,29368,34858,38158,44453,53813,57488,57803,57843,57913,58013,59208,60338,15728,7753,60208,29568,13093,17810,48945,13958,39152,33023,37960,12860,47597,12860,35305,166,5592,29057,45652,46737,28060,28636,11094,25338,25772,17560,17560,545,11092,11091,11091,53017,47067,61587,29245,29245,2160,37088,17300,17300,47162,8906,8906,4355,22420,30315,28110,23618,43612,2680,53207,49677,28723,27650,29065,34357,22655,20808,24200,9175,49012,14923,34843,32395,27260,15148,42895,6158,2713,12063,37733,13950,22425,13950,22425,21768,22510,24390,7420,7420,4985,28636,49545,9055,9055,41210,39860,17480,59277,14495,14495,41215,43858,28635,24528,35220,56437,52592,49802,31205,4201,36790,47962,7955,8585,5545,8915,5546,8915,8915,8915,8919,103,52098,44397,22390,22390,50787,57367,56642,61305,42797,60442,35885,40620,35885,27375,40620,53887,54073,50922,30725,1605,8295,26135,8295,26135,53912,45207,11035,42457,28355,8760,43668,60923,60945,62123,41080,10268,3205,25948,27347,52112,1700,23718,1868,9523,9280,19885,16930,46303,56333,59007,59438,45052,44872,810,55962,57452,60078,57952,50883,54157,51157,46015,46015,810,54852,49557,56457,57067,53192,22885,20745,25872,32645,58183,55525,57727,61030,2645,52078,54837,59697,27850,1023,2723,4408,4753,7783,12708,13878,14513,17308,26568,33383,39668,49043,52943,61643,61948,34513,28425,4935,32915,15428,40667,25015,25020,18205,29330,17910,30620,17830,37805,25015,25020,18205,30620,17830,29330,17910,37805,5200,43123,33940,41220,61752,28595,3448,7450,45935,51207,23180,23180,18188,22868,37688,44092,58112,40980,57702,9173,9183,39078,42498,31585,56368,39145,31585,37312,39637,18505,18513,54563,48128,32815,27570,6,51,1430,65,566,4245,205,30,1431,51,565,13570,1950,51,1430,65,566,4245,205,30,1431,51,565,13570,1950,56553,9983,47883,12420,12420,38490,2995,33305,19775,43407,52277,39090,12170,1023,28535,9945,55057,59648,41932,34565,34565,2080,48017,25700,25470,21775,30595,18700,35745,23030,23030,52132,16723,18890,57853,38100,10130,10131,31140,14360,14360,47622,4360,4595,20168,19780,61202,31,14361,23390,38230,41678,61015,27005,528,15683,24338,58843,22438,56487,21340,24455,11708,52488,2005,57933,10210,53923,8603,40830,27655,21245,35000,19043,49178,8795,48760,8795,48760,60512,57718,56517,28867,43737,2355,42263,46562,14230,14230,5890,39062,1938,18058,920,36888,30885,30098,32413,23938,27010,18715,7045,21318,20915,12890,35357,14530,16570,43992,36720,46908,47922,42612,37477,1131,16262,1130,16262,9588,36973,4493,14333,22748,55663,1131,16262,12175,10275,44742,58433,11600,11260,40895,10915,55977,57772,60327,1570,44582,56597,37625,25975,21250,900,14780,21255,27855,20115,7680,900,20115,37625,37662,25975,21250,21255,14780,27855,7680,59057,46315,19823,3115,48337,33853,11485,11485,11780,45715,31068,12838,57197,44932,12620,43007,24235,6578,52812,26183,37423,44988,10113,51298,61250,1603,3288,6323,23398,17005,34543,21253,27543,58398,59558,44387,19515,26290,26295,26295,1705,53837,20615,20615,22660,47612,9748,12093,12963,39333,39602,40198,46593,48013,53453,56288,57518,60793,27213,10683,35503,20858,12733,5113,96,29327,4645,54398,62368,133,4778,26962,96,47222,948,1098,3013,3033,5478,12398,13078,13238,14968,17408,17493,19423,21078,22248,23483,31118,33013,42423,47478,49013,54578,57378,10758,33048,5963,19970,19305,22198,27963,7720,7720,30730,27453,45967,55757,58152,43705,50793,27885,6135,17403,33398,52608,53028,47213,13273,593,7228,4128,7120,41868,7120,51453,29132,53657,45960,31586,31586,29823,30648,31728,35213,36728,37408,40568,50023,50373,51568,52203,57243,57348,57398,58588,59373,60638,61493,8203,37428,15498,56108,2258,6668,8383,15593,54548,42338,30303,53383,60433,60613,23708,60473,27473,26808,40563,57413,3103,10838,23233,25948,33383,40968,6398,54893,45843,39818,60208,103,17718,42408,50098,60738,61403,4658,58053,33073,49638,32113,57223,57793,57808,22673,4998,41743,36970,36970,2615,28980,2615,28980,27225,32553,10425,2275,8808,11835,1043,4158,5418,10588,11338,12883,13123,13783,18163,18358,18528,18838,20968,26298,28138,32693,32888,35583,35648,35668,37373,38183,38263,40718,40738,40768,40778,42998,43048,45593,45743,45788,47653,48217,48252,48278,48283,48308,51227,51233,51273,54678,54693,57992,58103,58203,43487,31127,15142,18160,14955,6680,12475,16023,5016,51372,6335,48007,20585,14965,26432,38147,38092,32687,13140,4223,42592,57932,4825,54727,31982,54992,2548,3725,10160,21090,5335,8050,47462,35763,60552,60542,54547,45287,48152,27047,40592,5016,18160,14955,6680,12475,6335,20585,14965,13140,4825,3725,10160,21090,5335,8050,4968,45757,58003,58117,6876,6876,13195,12828,1043,1655,26788,44733,47943,49388,53378,54903,22428,526,526,45612,56802,49382,378,558,743,1583,2553,2813,3333,6378,10218,14898,21238,26303,42942,45783,2198,8563,29213,34868,37523,12093,12091,22800,20565,22801,39360,333,9555,23031,60950,53997,43713,53417,9210,55457,46127,53072,42047,19785,30125,6040,29077,20575,53457,15880,35433,48810,61222,685,2503,3785,5550,8920,8920,5551,8920,8920,12863,18208,18223,26713,29718,40528,50387,23973,18420,18420,15545,5551,8920,8920,48422,20695,61628,17868,8520,4238,36991,35033,42962,3625,51277,48287,36990,52647,9338,41793,47672,12180,25600,25600,29910,59673,16055,16098,16618,20018,28663,1315,1315,7510,36355,36355,7573,12103,25348,25843,27978,29793,31373,37438,39993,44533,45748,49793,53058,55148,55773,56703,58428,58783,61413,38038,36448,45548,47398,28663,32573,44088,4563,58308,40218,36213,3588,14418,40243,25638,53078,32863,47573,41903,6158,35433,48568,56973,20018,15423,58463,9928,50748,32368,54648,11733,56223,56558,18928,30363,45143,15303,17498,5090,35640,32920,32920,56637,43205,43085,30495,15455,21088,12335,4110,37722,28430,23690,29540,33803,8483,8408,23690,29540,35610,46530,31988,59577,52912,33430,49217,19650,6975,2430,29965,5453,46535,46535,60522,14535,30600,7810,7725,7725,7810,56867,25895,59097,23305,56687,34068,28000,23305,19565,15908,22810,22810,44442,16650,47593,850,4828,5568,56827,57942,29720,10100,36055,34697,34742,8045,2280,10215,17865,15270,29720,15270,10100,36055,2360,38848,18920,35972,8045,2280,10215,17865,47503,12120,37222,42758,3720,43345,60820,39942,27420,54482,47967,55462,18023,29115,35058,59120,50733,23617,58765,37973,52082,33645,33645,60770,33190,8100,30638,350,42937,57607,6568,24068,29443,35103,40363,42923,16445,42782,6790,59842,35465,31687,55688,38650,12935,60202,60807,40867,41618,16628,48743,7263,19273,37493,40493,27183,35253,30013,27543,47478,8073,42013,3388,6873,48327,1330,1330,5895,20725,20725,6950,13235,30190,30190,18710,16450,58212,41960,57558,34055,34055,57578,27310,36150,36150,27310,41977,52668,52907,5798,3250,11720,34610,7915,56397,4760,5790,62032,2561,22540,17160,12295,20245,20245,30350,8950,62057,42172,25900,25900,61667,22115,20292,44487,13223,13233,15728,41163,25940,42503,30980,8065,22305,39682,23278,4415,8525,43410,57047,56512,5230,40848,61282,35680,60762,15675,7000,21830,43428,10615,26615,1720,8620,1720,8620,26615,26545,5853,7563,19763,19798,31403,46220,34060,26895,59472,28640,3490,52762,1495,62207,44165,52010,8590,44343,7140,6935,3820,4210,4211,12080,11163,16088,806,16267,16266,51955,16266,805,16267,16266,16266,5395,25260,42532,47512,56617,35992,29070,29070,34765,34765,23797,26672,3950,12385,61517,3950,12385,30735,6670,35618,23185,23185,5601,34785,59783,27600,24345,13530,32707,20300,41528,30500,16760,61217,3095,49787,28255,28165,16840,9975,42353,13380,4008,26788,23983,37918,48302,125,2532,5595,5595,126,2532,5595,5595,425,757,7815,10430,10650,42552,6308,29073,61723,62077,8653,18965,37020,34255,39433,43350,41850,34255,43350,41850,52392,22930,22930,28115,6228,62313,28435,28715,40007,47312,53297,19708,36742,49967,49142,36155,29733,59053,14390,44832,21390,25308,44767,52325,11840,30860,40985,20250,12762,36290,46020,21703,30443,58018,29183,22063,27723,28623,33773,42713,47498,48883,48953,54273,54898,56733,59228,60243,20068,59033,21548,48653,25058,44758,49783,12973,23858,6128,42243,59187,60040,52708,18380,15400,47362,39997,40137,44852,38150,24160,40318,39722,16655,20805,20805,60722,6,51,1430,65,566,4245,205,30,1431,51,565,13570,1950,51,1430,65,566,4245,205,30,1431,51,565,13570,1950,6,51,1430,65,2656,566,4245,205,30,1431,51,565,13570,1950,51,1430,65,46102,1518,2038,2638,3498,3513,4178,9333,11503,2656,566,3483,4245,205,30,1431,5,51,1430,65,2656,566,4245,205,30,1580,1431,51,565,13570,2658,1950,51,1430,65,2656,566,4245,205,30,1580,1431,51,565,13570,51,1950,565,13570,1950,6,51,1430,65,566,4245,205,30,1431,51,565,13570,1950,51,1430,65,566,4245,205,30,1431,51,565,13570,1950,2410,3327,21515,13395,60587,27208,10738,24533,30395,6933,33025,10820,10820,33025,558,41797,19425,35790,25480,48162,4578,22743,49788,15810,14450,9950,18385,8870,18385,8870,2863,12508,59963,3308,16773,9203,59683,5070,17608,3840,26265,43113,41660,49517,1550,55982,10475,15815,40408,10475,15815,37352,60717,30985,26830,30985,26830,14820,55062,17085,17085,5508,35890,2785,2745,43983,12603,54023,26987,35750,52653,56072,7085,19740,54872,7085,19740,35128,60197,53778,10730,3125,15965,10970,42955,1345,15720,9725,52822,41465,20463,22310,21980,160,4252,7983,7993,161,4252,4733,1355,54728,14830,58400,1780,28641,4530,43385,47242,25980,25980,11785,52522,14890,2735,2735,43295,18830,39178,18045,23583,40402,53902,31977,28935,38235,52330,26675,38235,52330,26675,48815,55437,3055,3055,20848,22205,24478,32030,57447,50857,935,13333,18963,28133,49532,51918,54282,45495,22843,49572,45495,29495,4765,57627,25477,49088,28673,62007,46308,51687,39015,39015,54883,61918,49657,55282,62047,61622,45017,38890,62197,38890,38403,40638,40968,43273,57860,18425,60880,376,561,1936,376,561,24285,1936,28641,18895,5750,56048,9625,51930,48820,26140,30945,38760,61957,9208,33845,43555,43555,33845,22180,36732,40103,22120,38655,42665,51960,56653,61728,42900,730,1916,3292,1916,33775,21345,40777,24603,33780,43560,30890,33780,43560,30890,48642,58882,60955,31340,30895,60955,31340,30895,17370,17370,15985,16718,1060,19365,60830,48885,41375,34640,34640,52692,27810,43997,36430,36430,30530,17685,3130,6300,54848,44763,3405,11313,25053,25058,38738,38768,41428,2935,19455,36360,59722,2765,1983,7318,16613,25148,27958,27983,27988,27998,28018,28043,28053,28063,30928,30938,30958,30988,31018,31033,33848,33878,38798,38833,41493,41498,41513,41553,43788,43793,43808,61353,50778,26543,40443,25025,54692,21455,25025,21455,28835,33785,17650,38500,55215,55215,11156,58197,40845,40845,61772,18850,30040,22805,22805,25290,41758,43418,42122,22590,22590,38895,39365,940,16272,1805,11068,37285,47573,41100,41100,14900,14900,20520,4680,4135,29188,54937,3730,3730,2523,13735,46320,46405,33790,32650,31738,35523,28645,19610,19610,7820,53842,30195,28645,61687,42770,17785,40662,48562,53462,24350,10655,24350,10655,1200,46410,36505,38765,36365,36435,36160,36505,38765,36365,36435,36160,8130,34692,59832,33520,24370,50522,41650,10240,45688,19195,61617,23395,34260,4030,41650,23395,10240,19195,34260,4030,38977,28646,8933,28646,41922,31723,13625,27500,27500,49847,36370,14798,41762,60157,26680,13955,26680,13955,57632,30625,24490,62157,45185,30090,35400,6398,9413,11063,16683,25298,31333,35558,41533,42828,45453,46542,54873,54893,55713,25973,53178,10503,2875,19143,52778,19388,45282,550,50312,29215,56830,40025,13368,62372,6500,22695,2436,38560,16958,47827,31960,25485,20808,20165,54397,27450,40317,23345,10280,6630,46080,20525,26405,7012,6735,12660,29650,47402,6545,37585,10050,32110,47942,37435,24750,8015,10170,12425,29478,11055,23698,43495,59802,38570,57077,2875,28440,35360,13145,61265,11920,28440,35360,13145,61265,11920,2100,47632,52050,34960,12767,23335,18130,41855,23335,18130,37527,41855,550,17775,26160,10045,10315,46415,29215,15055,1610,26305,1610,26305,56830,34672,17250,17250,29250,53827,53863,59922,7960,2720,14475,7960,2720,14475,643,37622,53802,40025,3143,57587,38900,30950,38900,30950,7920,59747,29845,6500,33320,23910,37988,8390,6700,8390,6700,12440,22695,33365,34700,40372,20165,42490,6630,30240,2436,20920,8210,46065,29850,29500,46065,29500,29850,17735,23340,60355,6465,35340,26220,27535,27535,26220,23280,32245,9665,40450,8370,40450,9665,8370,33405,32130,23835,32400,45628,32135,20170,25790,40075,38560,46420,27015,13445,46073,7115,49693,35980,31960,28170,28170,22185,58750,22185,58750,7825,7825,15460,25485,12400,26445,61270,47897,24428,31448,55587,60188,46075,29255,35495,60625,32180,40210,46075,35495,40210,29255,60625,32180,13200,41287,15110,10480,7773,12008,14528,19745,44563,50843,45605,38565,41380,6355,41380,6355,17740,18595,61722,18595,30955,30955,51875,51875,20925,8090,31983,27450,46425,42142,18335,49095,40145,15290,29970,42905,40080,4165,32730,42195,12915,47860,43265,12915,37930,47860,43265,5703,24015,56572,54337,15635,40747,24095,59692,57732,58502,23345,10280,6325,630,45092,59797,17928,56937,26325,23950,15860,15860,12340,52797,3760,46080,20525,24495,26405,10190,6800,10190,6800,17890,13577,48378,54722,21555,27575,41385,1095,1095,21555,27575,41385,29883,1660,49302,29210,29210,24745,57237,10447,12660,29650,6545,37585,10050,37435,12835,24105,57707,24105,12835,24750,8015,10170,32110,6735,12425,6600,48177,8555,44170,46025,26310,13365,13365,20465,46760,1290,57827,43912,6360,33525,27890,33525,11055,27890,21500,2865,24615,37750,54427,37520,37520,22995,52093,43495,38570,54042,48830,11155,7948,24395,47552,45632,29045,59972,17368,23465,48067,54117,35227,53467,60112,17010,46927,14715,36900,34647,17010,14715,36900,27848,38487,25030,18900,7685,47017,54847,18900,7685,25030,2685,11108,29195,32095,30408,27955,27955,31987,8120,14235,25170,22700,25220,52107,29220,17915,8150,17915,8150,22430,31747,42910,26450,10535,10535,42910,26450,3930,59777,26652,20175,20175,36060,43325,8940,28445,28445,25265,365,8853,16277,8851,8851,14320,1113,59827,52257,12345,25666,25666,17643,15585,28005,15585,28005,43725,43725,37265,42043,16695,49403,5760,43775,21115,13360,21115,13360,15230,21970,14805,39983,48598,50213,58087,22515,27265,41105,16580,34625,17375,21358,25175,38420,7640,23050,23050,41103,23605,40455,31290,29725,36165,36165,723,21958,10285,21260,44143,13900,7408,36510,61112,36905,19750,19750,36905,56167,20775,22668,59443,62273,25035,9120,32405,32405,47548,26165,18230,45190,26165,18230,18008,57468,40625,40625,45190,8105,56843,21660,21660,36515,4475,14655,55742,61300,58058,43353,51267,56452,57503,20133,23190,36960,61432,29545,8430,8430,21000,21483,24968,47082,25665,25665,43092,28985,11968,61477,58857,43367,43373,51567,14568,58917,38273,42037,55172,59643,38245,34330,38240,36260,7730,37985,6980,13150,38155,35973,9325,34330,38240,38245,36260,7730,32820,30425,37985,13150,38155,6980,9325,22735,25632,5150,2436,2966,2436,2966,24020,14115,10078,50377,9250,11870,49658,9415,8924,3294,44758,34805,54737,19996,46832,28671,1916,3292,34383,8143,47598,6200,58888,3255,53937,15295,2285,15295,2285,47618,19996,46832,28671,13345,59587,23405,11083,48568,42297,56137,1916,3292,1915,3292,34383,36850,49998,3635,15990,36375,56042,33700,5138,8873,36585,56372,28010,23460,15490,15550,15490,15550,38310,60637,44542,45392,22595,30655,581,581,47112,56098,583,51487,6110,6110,42463,59807,34010,9690,56297,28793,8695,38732,55733,57787,18033,30233,41027,23195,23195,40990,34,60618,61613,9883,22860,22860,25670,25671,59162,20180,47008,64,26,377,1435,561,5565,11210,60,105,106,5600,560,106,376,1435,561,5565,11210,60,105,106,5600,560,106,376,26,377,1435,561,5565,11210,60,105,106,5600,560,106,376,1435,561,5565,11210,60,105,106,5600,560,106,376,54612,26,377,1435,561,5565,11210,60,105,106,5600,560,106,376,1435,561,5565,11210,60,105,106,5600,560,106,376,25,377,903,1248,1723,2288,18078,1435,561,5565,11210,60,105,106,5600,560,106,376,1435,561,5565,11210,60,105,106,5600,560,106,376,27380,21910,42633,14918,2370,33345,3790,32142,10780,19310,52030,18630,54408,48297,12203,25998,23588,36458,34378,14365,14366,34378,19976,19976,51572,45843,7575,54762,49587,49117,42835,2023,3518,11508,14263,41893,12653,2403,19975,52888,50238,19975,32250,35138,53273,38718,46573,1399,22315,7948,26733,26,377,1435,561,5565,11210,60,105,106,5600,560,106,376,1435,561,5565,11210,60,105,106,5600,560,106,376,24940,51707,4550,4550,46773,52972,44067,42913,29718,33960,46138,19315,41392,5830,26455,29975,38425,48102,8215,45158,47538,5015,15375,57052,61552,26460,12030,12030,7335,4420,48958,53197,50710,31245,15948,35935,1220,14346,25193,3913,23168,15500,17575,17575,43645,13733,55242,25490,55102,56992,61232,36295,18905,5118,8607,23448,50593,40208,725,1395,1395,21463,1065,51258,45288,45838,54588,60333,36003,30068,37768,30573,18058,3883,35953,46453,6153,26053,38318,39213,51648,53443,61963,24523,44463,38618,32563,10825,44175,5300,13400,28681,43650,33705,43650,33705,8138,46702,43518,23200,30058,15693,3145,21520,63,44682,726,1395,1395,726,36923,39478,1395,7315,18635,1395,18635,7315,4650,55050,38143,41757,46753,45690,59837,26775,32433,40357,50978,1275,43062,3000,15640,12560,1275,3000,15640,12560,6220,50303,3985,24115,29178,35540,9670,55972,37158,25705,50027,9863,20120,31755,20120,31755,38002,3060,2290,23793,29543,11245,22260,46120,31640,39818,4735,9060,38530,40573,48405,33195,15040,42043,51463,60063,1433,11203,17975,4013,49392,39225,25378,51008,12875,1360,54733,58743,5103,29363,29963,60208,11190,25675,4175,17175,13060,32767,59082,10990,46722,11190,34435,41235,25675,4175,17175,385,16282,33643,30200,30200,386,16282,7278,19268,24928,30833,30858,46173,48647,13060,25305,3495,25305,3495,14480,59382,19570,31302,103,17230,6230,33710,7830,12085,20270,9695,12085,20270,7830,9695,43982,2590,7990,23915,7990,16845,21985,2590,23915,47027,10620,48083,58157,43655,38315,43300,38315,43300,53772,30280,21570,17705,45802,1850,298,578,2243,17718,39968,42408,42683,42763,47903,51678,52658,58368,59853,61363,61833,61828,48163,45003,49323,57128,59878,51408,14128,16908,18423,26418,29753,29993,30343,38173,42818,44748,48298,50963,55198,55283,55613,57178,57258,27385,36075,33435,24780,60802,48482,48470,27660,19395,18135,17015,14240,30660,28998,14370,52167,18855,21710,18855,21710,6175,30990,35310,61738,41560,48890,41560,48890,3610,25495,42840,26170,11755,14905,17020,38535,16700,16700,10975,27750,23920,23920,3543,11673,14308,17063,22713,28388,39523,25408,20036,714,61788,510,2537,16287,710,2536,710,2536,36265,11373,48735,5665,24945,24945,36910,12625,12840,36910,12625,12840,5755,13330,5740,5755,13330,5740,10980,61577,10905,51757,40658,14723,55595,40750,55595,31328,27200,57833,33803,50642,18170,33285,42965,18170,33285,42965,48950,48950,58715,33200,55807,33120,55260,31223,18765,34335,31543,34498,44983,50928,41810,60995,41810,60995,5733,5743,7378,9198,9223,9348,13908,25258,44607,34125,34125,55470,55470,22435,22435,59572,35840,45108,19790,5430,15383,29655,60282,16973,45845,34945,60960,34492,39285,61388,14718,38345,35845,42092,34185,21858,51093,53088,36795,34185,48975,19273,13535,5800,45500,26038,7655,46948,18430,15680,18430,15680,17180,13888,21635,29855,25118,25123,25138,2575,4920,19140,45112,19140,43252,6433,6438,23458,59943,44927,40125,40125,33945,33945,24090,45042,39050,17958,58872,20185,18805,5190,32525,9215,36660,36170,27505,51,28295,51,28295,36170,27505,24205,17895,17895,52562,2460,6913,27895,17380,15970,21865,55475,18233,57008,13305,27315,32485,24785,17385,26703,43780,21060,43780,21060,50052,22440,6798,18260,61423,34448,32825,5673,2940,5100,3395,36080,2940,5100,3395,5671,10245,16292,37577,24120,38575,1840,37540,37540,1135,51212,3035,40525,40525,28095,26720,33125,1841,24460,855,16297,29258,40222,42670,56387,50492,5900,22600,30740,33530,47822,21575,51470,41665,39172,56117,21580,2170,38350,14120,5835,14120,5835,22398,52122,15915,20370,19410,37025,39727,49627,51607,26620,12125,27510,26620,12125,27510,47787,56652,47050,47050,5905,33310,33310,37030,13290,28360,52432,55542,43443,16850,49147,60965,12360,41733,58827,58832,47527,62017,60092,45132,34707,39967,47902,59852,53942,1226,2238,3830,1226,3830,1226,19890,1226,3356,11790,12430,20530,20530,23358,950,16302,1796,1795,12993,26380,24465,40460,43212,2955,38905,18788,7688,31455,39890,4303,19200,4328,10133,17953,20273,20573,4326,4326,5680,25985,47968,30995,32530,30320,48930,51993,30745,8755,61298,6265,28015,47297,6265,28015,28265,54333,54333,37503,753,21915,40018,13220,6880,13220,32535,4105,34915,50878,17025,17025,52732,48895,39737,53012,18910,1115,17030,42112,28540,18910,1115,17030,28540,42442,50342,61792,49717,151,1442,150,1442,7813,7833,7863,23103,40900,53267,27285,151,1442,15335,58082,50613,40197,18050,39972,19320,3615,54353,57798,1740,3943,40433,34423,2325,35302,20643,50552,57320,57320,25365,50372,33030,57622,32022,45527,48587,45432,18265,14660,56092,38770,45975,26625,23765,26625,23765,47058,52482,52435,52435,25500,6563,1416,16935,46328,23285,10595,5155,5315,14975,31895,30493,54858,29860,56592,3210,13552,16940,37503,42597,27170,36175,53922,50793,57042,17120,15555,27170,36175,45797,8745,3540,20375,30800,8745,20375,3540,30800,17120,15555,32050,32050,32615,46,1932,1445,291,290,1445,291,290,32925,45,1932,1445,291,290,1445,291,290,373,3825,25540,10330,49422,50817,3945,24290,45742,21368,33330,8840,19148,11007,33370,33950,34153,50392,40823,50692,62048,54627,56973,5040,3140,5040,3140,14665,29915,30400,30400,54993,4045,53630,35405,3990,10293,3990,57353,40652,6505,6505,35410,18175,11605,58327,31730,59102,55825,61742,55825,32830,49908,23205,46230,6915,7998,8003,12308,14783,24865,34218,46765,37035,28668,42403,52833,8493,9540,45418,45333,48255,61738,56917,12565,53892,133,47467,28668,48592,26550,37990,56467,54643,58288,60548,45147,50733,57882,57953,60097,5285,11097,59497,11490,10121,10120,10120,5250,16307,47473,32418,26555,9373,10578,10898,14248,21613,29323,44263,60163,48208,14148,20883,54668,12943,34793,30963,18342,4963,41042,50697,50067,38110,1028,28915,44637,48937,2650,8530,13298,11365,35068,17035,41057,35513,19980,28193,54417,60402,35012,57577,34378,57892,35512,43927,41240,24210,8971,8300,38910,33350,8956,58572,21733,12640,8955,45388,60710,53963,235,4257,8927,26093,8926,8926,236,4257,8927,8926,8926,14748,34653,56508,36847,46813,41488,36520,36520,48835,40410,25545,37107,40225,22520,8635,16083,59907,2395,19981,24950,44045,37737,29228,8073,56883,58433,7885,7885,10930,10930,39375,3301,3301,55673,35618,13978,50577,49892,51862,20013,20018,25668,43710,43710,21008,35978,18733,15045,15045,39237,9495,20013,20018,25668,53607,40407,44947,13975,5985,40072,13975,5985,39867,35037,41262,29395,57542,50877,51437,533,20810,20125,49603,55432,31000,27455,20198,12713,45773,1350,21185,32835,32835,23840,18088,57592,61902,50888,20780,27638,53503,21590,6925,21468,42628,29920,58967,48485,16103,23210,41120,41120,24515,7455,29505,7018,33535,28413,34263,36903,39438,44138,790,14278,16312,12185,12185,791,16312,51302,32217,50793,16455,19795,16455,19795,4740,4740,40785,47578,12633,5783,14980,61767,16460,31005,31005,16460,62042,51243,43022,43187,54517,43182,6985,24755,17335,28122,37097,37130,49708,39343,52882,9755,52677,61075,57338,38115,11610,3299,37400,52160,9560,53407,47152,25370,25710,10125,10518,32638,45598,32613,33650,21352,45728,52782,34650,14153,34650,39802,8395,13653,33583,38633,49152,37040,44320,41470,18082,35158,52613,42702,59927,29745,31995,34920,21800,48145,34920,42880,31995,29745,6720,48372,15423,29633,27075,52147,12328,56593,46593,59167,61623,29800,44455,44455,28650,28651,50755,44657,27320,30665,29660,48537,37865,706,24400,12538,57072,3580,3580,12405,51432,37533,60318,37843,33915,35230,43023,35965,46235,58670,41605,36302,19348,46007,17435,7460,49762,55302,57043,16513,19205,41245,19205,41245,256,3297,7217,3296,3296,3296,3296,3296,3296,36180,50923,50918,55208,2798,13358,19895,19895,42192,46165,53227,39380,39385,39380,39385,24143,40688,58477,7853,57977,543,40470,4348,36185,255,3297,7217,3296,3296,3296,3296,3296,3296,49652,4868,26288,445,11217,44928,53573,17780,2218,4555,345,3302,3301,4260,3301,4260,28545,28545,26725,27460,49048,30380,5105,57963,3500,1145,16317,3500,1145,3735,50687,18210,45888,26560,32540,38380,13010,26945,57497,48460,26420,26560,42865,29400,31812,55912,52757,16568,7465,7465,39515,39515,38665,46112,18290,583,8830,8830,32490,62162,21395,21400,21395,21400,25878,32185,32655,32185,32655,26793,23350,53538,51097,37552,26200,24760,32930,24240,10725,48382,50947,47995,47995,30865,30430,30205,43270,43270,32545,32545,28920,28920,13740,33988,57552,49772,49812,30805,40487,28365,32697,47218,46240,46240,22786,34386,22821,19853,57778,9893,12248,14708,23268,435,7222,31820,31820,17145,17145,56777,56847,29665,17040,58753,47617,45153,55287,56942,40157,50222,6698,13205,46522,60567,36590,54403,23695,41272,54347,36590,13205,23695,62212,17040,17820,21655,14270,26145,8183,46062,53582,57837,30045,46072,47547,30045,10545,57082,50347,51368,53947,56787,34015,23255,42467,34015,23255,22705,58047,4295,25795,59217,25040,53653,44037,40012,57612,50717,28300,6115,26572,26838,53992,7933,9963,13323,14088,15018,28208,32442,40023,43888,43923,45018,46603,50098,50883,54158,57768,58812,61042,57812,54567,42507,37457,53602,40802,43122,46307,40102,54642,6655,45808,49017,59702,51377,6655,48072,40408,24245,4770,26410,31280,5032,45532,34130,19325,22465,43355,26217,1558,6113,7723,7728,7753,9743,9763,12088,14553,17413,25863,42108,44493,49783,54103,20273,47087,19772,25427,43642,61427,61857,4065,31345,36812,29647,108,12650,45417,753,35147,12090,23415,12645,35157,23415,4065,31345,12645,820,820,12650,54402,12090,44050,57087,32382,7840,7840,47977,61095,61367,32580,35113,53952,2548,43028,48893,59453,4818,17753,23363,26208,22718,44198,1168,23378,41098,12848,35318,13045,54062,32290,20785,62327,47047,62332,38840,54815,45377,18705,6565,12675,45317,18705,6565,12675,30605,40067,17870,45457,7303,11278,13668,19283,22068,23938,24843,30773,26998,1630,26028,58203,21463,31535,50662,61497,42523,37272,6368,37378,56983,21468,37498,19408,52537,31808,39458,56158,34782,34265,9140,33850,38385,41635,48095,29865,51140,51622,23845,34265,60375,32840,53967,60738,18435,60493,9140,26340,33850,15210,24085,49542,24753,42870,32845,35545,10805,53722,60970,40375,40030,2180,3728,29550,20815,48042,20840,583,5843,8018,9008,13313,27353,33183,33913,34188,37783,39648,43693,49163,49183,51748,53368,53908,55443,55738,57328,57568,57888,60588,43003,30103,43283,45038,28813,44798,6008,32978,6273,34633,10833,14548,14618,18483,35108,18393,18513,20133,24968,28793,25998,61788,18088,54468,37608,54473,29683,3688,59738,27783,59268,58358,6768,20313,44883,47178,10223,31723,37217,42358,46518,49273,61392,34270,61487,28740,17340,22003,25550,12350,49457,25588,4425,30505,23420,12055,61167,22320,61917,8135,31540,22665,53322,28550,20620,6070,31105,39595,45067,29100,58952,24735,34270,8135,59817,25550,12055,28740,17340,12350,6070,31105,46717,31540,4425,30505,23420,22320,56502,23290,22665,28550,20620,39595,29100,24735,60018,15165,32018,33920,17123,23645,12705,23645,12705,1966,13050,39095,49105,9130,42622,58605,56472,53447,50092,55792,52412,33440,12790,31947,28450,28450,19210,36148,41252,31835,14383,49518,1965,16493,60843,12168,44277,53263,5080,37598,40943,54073,19013,47743,50773,51935,43173,61642,9065,22393,37412,51935,9065,4208,56837,30355,30355,5980,40538,8891,7748,26150,30900,16465,36382,30900,16465,51790,8891,2030,2190,3332,7845,3331,7845,3331,39822,53392,40807,32000,57162,3375,38845,38845,3645,9828,3645,9700,9700,25158,51977,39895,33715,51252,18640,11195,11196,18183,115,537,10163,1045,536,536,16320,1045,536,35018,56277,23078,47208,36305,40128,536,16320,19215,38610,12772,54143,23925,43432,116,537,1045,536,536,16320,1045,536,536,16320,47437,51197,9500,37635,5235,60437,625,6353,29138,44988,45127,8898,10113,61912,49007,8190,34872,60152,26658,53277,18755,54468,28600,34687,25310,58852,30750,36915,42312,11760,60768,10995,22008,39533,56638,32620,58463,60237,52842,18215,54617,48465,35098,33355,32960,48927,436,7222,7630,48917,61027,7630,35857,56357,51713,38120,24415,21508,35788,27080,18540,39555,55512,36685,62112,15830,39040,8929,294,298,578,11099,9578,9848,9988,17078,24838,24898,25603,27993,28008,28398,28453,28568,28613,30798,31478,31828,33528,36358,39453,41863,49463,55558,61148,50587,39242,19330,23215,26250,7900,54242,52848,45298,15845,18000,45992,52007,52008,56152,13005,2210,61992,26425,8815,32190,50737,55312,50718,21065,12600,54022,23580,23585,35315,40942,8020,51072,11795,40280,37420,47540,38390,56422,15935,48163,8815,26425,32190,60010,35415,21065,40143,3920,12600,23580,23585,35315,12777,30130,8020,29900,11795,40280,37420,38390,47540,15935,25315,46602,9330,9330,36690,36690,28305,27860,55992,39667,46992,42022,7255,17305,17305,8976,19052,22605,56417,21665,53538,17485,7873,14633,23118,23143,25953,28908,39833,52512,56507,20435,20435,23610,36015,8833,45462,5240,945,945,29020,50675,8625,18600,18600,15340,54202,28075,6660,6660,12445,51827,23930,21405,32753,21588,27425,24025,98,34518,34663,47293,47908,20738,50458,12293,42923,14553,30905,22610,22610,31803,10875,10875,20305,17710,61547,44248,12500,33540,41187,18445,43785,22870,43785,13708,24955,61662,865,1725,1725,270,16327,271,16327,36570,271,16327,271,16327,271,271,271,16327,271,16327,17045,28605,47418,51530,14250,28543,52217,18860,17178,49110,61797,4895,23090,48693,62167,16470,16615,55252,29108,29167,3750,55318,51980,16470,20878,22583,23770,54238,59588,61813,9730,31802,56892,52682,59757,59787,57202,42052,60212,53852,10105,44072,55987,45063,25507,47692,26272,60787,32117,50932,35017,52570,16765,5910,556,47007,36920,25375,57177,14720,57007,42627,9760,40152,56622,42322,57247,39332,54272,6150,5840,29062,50437,39902,13893,47772,22470,44812,28940,10105,5503,3005,3005,25950,25950,51880,6550,16600,22240,556,14720,2855,5910,9760,52570,44842,22470,16765,23775,50232,29450,17440,56657,9730,36920,25375,42718,12235,51732,11615,45152,23428,59432,6150,5840,61977,28020,55667,54967,9505,36550,38915,22740,37342,6637,53397,57152,54653,45082,19755,6525,36595,14125,14125,22740,11660,45202,54048,10070,11140,16615,6530,50422,30630,43790,32255,6075,30630,43790,32255,6075,33855,35958,15385,15385,12520,40153,52102,20595,26385,10080,47092,5380,1370,10933,10938,16332,8970,13960,39020,55237,31942,23220,50127,34732,60127,11448,566,13573,5566,298,578,571,25095,5566,566,28455,571,33545,28750,28750,33012,1250,10375,61512,37380,10375,37380,32965,59977,50182,36623,18760,10273,15253,21783,32372,45153,57108,51682,17765,17800,19520,505,4020,2543,44877,5295,21992,2220,37367,31937,4490,6136,16625,22668,18785,19010,21585,26207,18770,6315,1845,8623,3270,5470,17400,10895,21613,2880,7875,3215,8987,22375,4690,17800,37170,24060,19520,505,4020,17765,5295,2220,2850,11172,220,7228,2750,12073,6280,4490,6136,16625,14860,18785,18730,18730,14686,19010,21585,18770,6315,18625,7171,1845,7170,60608,5470,10895,17400,3270,2880,15995,7875,3215,22375,1995,4690,33235,49282,23348,10283,24470,40042,55492,21975,12782,39670,180,11177,25845,57937,17633,40285,32295,32295,28655,39195,26685,39742,16145,38695,16146,955,21173,42483,16335,4815,26208,16335,4815,40478,56698,26518,29558,20190,20190,14540,11875,11875,12280,31692,14670,37317,7645,7645,45195,45195,49397,28555,28555,56067,45002,4090,11182,53672,59462,42128,23428,24500,57492,54772,54987,11495,53832,1813,51158,11495,43795,19800,23000,43795,5738,49427,13760,13760,24405,17445,660,7157,50582,12190,9335,12190,9335,19986,14130,20380,19986,46942,58862,53052,48840,56443,36190,39541,4501,4501,13075,13075,2330,19805,48675,24870,24545,14560,39787,48680,38700,30755,41565,36195,61447,57112,42845,19615,46607,45338,10935,20930,29455,62357,19615,42845,10935,20930,53848,18693,37537,29455,29460,58797,39932,62317,41255,44727,35958,200,7888,47253,47332,50028,34575,61498,8995,26248,60277,45302,60052,57377,13730,37842,24960,19985,19985,34575,8995,59613,10515,18140,10515,18140,37812,53752,58892,60057,13730,58107,24960,12530,12530,21670,24550,55150,62127,33900,42042,40398,14478,28945,37565,16863,11845,12390,14395,39560,25380,3693,25130,4615,11500,11500,39423,41640,62182,58802,24620,17525,38540,43987,11393,41085,37385,31350,27605,27605,47873,50055,61192,50987,37245,33900,28370,29465,14135,8545,8545,56252,46008,19693,22935,59112,35420,39561,42832,11665,35320,28743,61842,41395,56562,35245,17625,35245,17625,27465,59153,14415,14415,7433,9538,46538,59502,21258,731,20933,731,753,3878,57893,23480,23480,25045,36385,31418,7005,7005,8248,50937,6583,59452,45428,28852,6535,15705,20590,40230,2295,6633,19122,43108,45487,48077,48082,34478,20487,57167,55325,42232,34020,12313,50133,56603,32265,49157,58177,9510,34190,9510,34190,49491,8923,11148,49490,60652,46727,49687,60385,58132,41400,573,539,3304,57142,10088,19810,19810,49062,1778,2488,3073,7128,21063,26848,26868,29878,35478,35498,32355,8393,50992,54232,18325,43242,44712,3235,4128,8975,19052,44807,34580,8475,21093,28310,4083,2870,37372,291,7800,18725,2870,13300,291,7800,18725,24412,44472,57187,31250,19998,38320,3065,54367,19054,5504,44427,26630,37935,29617,57838,57852,46130,2960,56377,51940,50177,47727,27435,27435,47353,31010,48600,46030,48600,46030,16520,2815,16620,41333,50262,6058,48547,49212,1730,50077,9775,44782,9775,1000,7030,1000,61557,43570,28025,6235,43392,47627,47657,57037,60132,6235,13082,54682,10878,23428,59667,50477,42077,9145,33550,61607,26635,31560,34340,7735,43590,11925,7735,43590,11925,52402,11670,11670,50708,20538,34248,35993,47023,53713,6433,18818,15748,11800,59857,41853,31645,44327,44282,8535,10785,7305,33035,17185,4915,4915,21540,32085,34895,18773,44127,6940,41273,19243,3286,3286,18720,19083,37543,20385,61197,985,5338,8891,4095,8891,4095,986,8891,8891,23955,23983,37918,44538,34353,293,51027,34472,8710,43458,53943,44687,61502,56317,49817,56132,59237,61382,48447,34000,34000,31210,8715,52273,6243,53343,11620,31355,41645,61778,27630,770,16342,32738,19103,32625,45103,15000,15000,18440,35550,56318,19991,19991,32588,60885,42567,31927,19990,55762,19990,46615,17186,40952,6945,28573,12300,42205,490,245,2542,8053,9002,2540,2540,246,2542,9002,2540,2540,42210,43468,37077,48458,32335,56367,38545,39433,25608,44180,1973,55038,15740,34597,14675,14675,27755,45193,10380,3705,6318,7340,33655,11930,11930,53507,34275,54542,20413,53257,31565,27940,25850,3309,10810,4860,6560,6560,191,4266,190,3305,13555,4265,3306,240,5605,2561,2560,2561,241,60458,3305,13555,4265,3306,191,4266,241,190,4266,5605,2561,2560,2561,7965,240,13328,31272,47837,55632,4183,32360,38250,12195,19815,39392,52447,52472,18970,8023,34737,2375,28753,59148,61188,2138,6258,8033,44828,50218,50227,12358,9605,56427,37286,34748,7740,5805,34585,55727,46643,59758,60007,47255,52153,27230,51592,28460,45412,55078,16585,41937,38662,36440,36440,23055,23055,55112,49592,46565,5915,43835,52173,33965,58740,51985,58740,51985,62173,43833,1120,2658,2656,2656,27120,48307,37347,39045,8235,23700,4060,40192,60835,15950,38920,46197,15415,1005,16347,9163,47302,19470,19470,28560,15868,32495,8908,60292,44292,51162,7745,7745,6955,1210,31591,31590,33720,7203,2436,2436,54622,10135,8240,26855,8240,26855,10135,59982,42215,52848,11165,21952,40797,62092,56912,62097,58610,360,3352,5507,5506,5506,5506,5506,35963,58207,46083,46663,9928,20605,31918,53782,47652,19995,12285,44917,53057,19995,37640,53432,59583,27390,27390,12365,12365,37330,2000,58567,33170,6840,6840,33170,12285,45033,53422,39217,51113,39523,23427,18270,59822,57182,42915,29980,57012,21045,34345,19900,41895,34345,19900,41895,56672,29160,18270,17760,44948,47532,37440,37440,15170,2823,5320,56362,44267,12698,53867,20653,58680,9606,8683,43567,53152,16475,1140,19415,9985,36800,61942,1140,9985,36800,56227,30760,19415,59192,28030,3380,28030,3380,39700,39700,14295,14295,16475,22045,53362,52047,53287,5650,22745,25605,5650,25605,22745,43800,27765,59537,21792,41315,23225,23225,21140,12240,2673,19768,20368,21928,23183,36038,46683,1896,1896,58033,12205,12205,40530,32195,58652,1070,25760,25760,9545,9545,50007,45122,20113,19543,10715,59092,56623,5423,51643,21954,5509,44862,17310,47013,61592,58685,60975,22085,55122,48797,43715,19220,49192,13335,11725,14020,14020,11505,22710,39435,22710,39435,11505,39792,41475,20528,27128,22140,41405,20123,21488,33795,35075,27905,55293,37875,42850,27770,54075,35727,45250,55155,60628,20820,61115,28035,21265,42997,59647,35055,29730,15945,4960,57775,31805,8245,26120,37755,24030,40565,35005,37590,49355,23850,21835,20430,27900,27770,54075,37870,55155,33795,35075,10495,27905,61115,20820,37875,42850,45250,29730,15945,4960,51410,26230,43095,55220,25050,43095,55220,25050,26880,14255,50760,29670,15150,28035,21265,34900,18645,35895,35055,30155,18015,26800,35365,29985,40290,24310,57775,8400,31805,55087,8245,10450,5075,37715,26120,37755,24030,40565,35005,32630,10335,37692,32270,32270,43275,37590,36390,29805,8195,49355,53872,33040,41480,36605,19335,37965,51077,58257,13183,13155,38255,13155,38255,43042,58192,43698,51885,52027,42745,51965,48955,58367,46325,26860,27945,36630,35900,35900,51885,36630,42745,51965,48955,46325,26860,27945,9703,56798,34853,36758,46178,49588,55943,59338,61658,57743,21783,51717,14025,27910,43660,47262,52847,33725,31596,31595,9515,9515,31255,18315,27205,54687,18315,14325,27205,34197,49737,17050,27893,30918,36368,17050,29675,21740,10675,10675,46817,32970,13085,30073,39440,16945,39200,1951,35962,52247,34598,37645,51073,57767,61275,61275,33905,14678,54968,24875,17590,1,530,211,10,11,3355,9005,55,380,5610,13580,0,823,2898,8223,10238,15118,23643,35148,42688,530,211,6511,10,57353,11,3355,9005,55,380,5610,13580,530,211,6511,10,4163,12373,13363,17673,23313,61513,44352,45450,16545,45450,16545,36925,11,55897,40905,50688,19905,6488,12628,15073,15103,15128,15138,17898,20728,20743,26408,26453,29333,32213,32258,34928,37608,40298,47698,57388,61528,11472,19225,17953,4600,29123,3525,19225,4600,3525,55697,59532,17540,17540,3355,9005,55,380,5610,13580,15825,15955,530,211,1,530,211,10,11,3355,9005,55,380,5610,13580,47463,53522,530,211,10,11,31650,13700,3355,9005,55,380,5610,13225,33047,13580,10,47682,39077,11,53742,3355,9005,55,380,5610,13580,11458,46587,17255,42323,6080,7580,52967,50297,55617,53127,56722,42007,31460,22875,22875,18985,49753,52272,56257,49962,1907,6195,44330,6195,25990,44330,10250,44097,49187,11880,30435,21870,56497,46140,13810,11880,44055,30435,21870,46140,44722,9565,20500,47472,36805,49247,55957,56522,46892,13810,58733,61060,24880,38705,47602,34440,34440,44335,35940,16095,16095,48685,41362,6045,14043,21677,34763,35353,48172,18355,18355,56967,51217,5255,39445,14030,61290,20358,18245,44912,37820,18470,46977,42588,7013,51130,3025,27020,32680,27020,3025,32680,56922,40187,2195,28040,14972,2195,28040,33028,12150,17490,17490,4115,26175,10893,51795,33730,683,32902,13102,9705,9705,48798,61047,19460,55288,16323,13630,46913,32850,34135,57462,34135,32850,37302,34835,32660,21145,24165,18145,1768,1848,45047,46777,49872,41278,6210,39675,36200,43402,59367,33625,49022,4470,39055,31892,6703,9255,11445,11445,59332,9570,22940,55937,28720,25765,28720,28765,13320,28765,13320,12418,1530,16352,37327,25765,22533,34280,20983,23968,60323,16950,46668,32260,5556,1160,16357,23133,5555,21270,14605,6561,6561,52872,1510,19688,4685,58552,28523,22050,4798,20508,4720,60578,20390,11675,36205,8540,46245,44340,44340,10140,40263,29688,60422,32943,37612,38430,62247,273,16328,37045,46578,21150,40143,11798,6290,51408,49917,3995,37825,26510,35555,3070,35555,3070,1,530,211,10,11,3355,9005,55,380,5610,13580,530,211,10,11,3355,9005,55,380,5610,13580,16060,16060,54688,18103,2910,3798,34193,62087,1568,17055,17055,46847,17165,7803,47738,59413,61403,56322,6478,6508,17913,17918,29283,32203,32208,37588,40253,45198,57602,32183,40273,40278,45178,47863,53593,54013,54033,57323,42708,46707,3648,9828,42805,14610,52997,61212,4145,22060,22060,56017,12655,36085,54805,7788,30440,30440,26020,52650,52650,9518,19400,43825,8960,31065,1041,721,21955,46450,51990,16100,19405,19100,43830,1920,5690,46787,4658,29577,42417,56127,14740,43382,40995,9955,39155,6705,43805,14740,40995,9955,39155,6705,43805,21190,30135,31840,48745,24885,38670,34480,40630,16605,41410,19820,51890,41410,19820,8640,8513,8493,10628,12973,18368,24108,1028,26690,26888,41265,24670,41265,24670,341,1052,1937,5500,5501,5500,5501,51222,340,1052,1937,5500,5501,5500,5501,51890,44837,44627,44632,47062,12035,58620,51392,10625,19848,44157,10625,12288,30910,53323,46958,50967,28483,35763,50203,51352,42013,47722,40782,51117,46967,42675,4186,11102,59582,45447,58620,17260,25165,48120,38775,2690,20000,20000,44918,3670,3670,53567,32188,19525,4321,21795,16525,20001,20001,27430,39797,4320,19288,54997,53393,34667,11543,12543,33958,53668,33053,16613,18063,42082,15505,31545,40480,3963,8623,45593,37760,60840,60840,37760,6120,4186,11102,4185,11102,44732,4365,16000,30670,58137,15657,17658,37187,47642,29135,13265,13265,29135,24037,35020,60980,47102,19085,21958,53222,12945,12945,38210,19620,27775,41965,33735,58267,21690,13168,45278,56022,34773,44203,33175,39208,53762,54182,55278,8720,40790,9965,5020,27030,24675,43810,6605,41792,6930,26865,20495,2975,28868,37357,22150,42387,44572,47762,9368,48310,30210,36935,30255,54407,53132,35080,13645,6010,2980,6983,42630,38958,28273,29748,30193,32728,47072,48577,49317,27090,50102,54867,54637,41032,29570,27665,29405,51272,55712,53862,35097,1038,5098,6738,8433,29648,32178,45518,47167,47987,50352,23710,21470,50597,18065,37770,37830,40352,30000,10455,48165,61242,7080,18150,36940,30230,45885,9825,29105,15125,37775,17690,42742,8898,28758,37182,53357,55392,57662,58217,60602,22945,24790,48827,54928,59442,36538,60732,2300,7135,13490,51802,16495,5313,19947,26218,26863,35242,36498,43972,45908,46217,47387,49292,53623,55452,56607,3925,54462,30295,51137,50748,26485,47227,54422,13055,50627,40385,6585,23940,57817,60232,42573,59847,56727,56943,11538,37682,45227,45458,46353,47063,50152,42347,15235,19420,34025,35620,38163,583,33445,54672,25610,31845,37383,58807,51895,18220,60315,9575,1170,30050,17655,13635,42238,51767,59727,33375,55313,61417,12663,42157,44227,44817,44942,55127,56567,58937,6085,31110,21505,45320,57212,54435,58037,3595,34082,28713,35562,55922,39290,50462,13408,35425,18955,4520,12220,42362,46043,57512,5037,16480,35667,26123,12550,4865,3560,26910,46612,50912,3150,50828,51202,55702,54258,59918,32865,23110,27085,48282,11460,13275,42793,21120,6520,10630,12305,51832,29990,32735,5966,5966,19400,15710,60312,6570,12845,41860,42572,43117,50362,15930,53727,54177,57522,52397,56747,43575,22325,9340,24380,49202,12665,40705,54932,38030,27580,14845,27923,47107,35685,25555,35710,5966,5965,38925,49553,12108,47287,54322,60037,6390,53092,8740,15425,35140,50167,48018,5678,37322,9125,36930,43665,9855,28565,48787,18475,26730,43825,38675,33903,46002,32870,35755,23828,1555,12965,42557,50862,53767,57027,13015,2035,30055,26480,29147,59657,37223,12225,50258,3298,50647,53612,57847,10500,8435,1003,23095,53002,54222,51515,23528,48272,12680,26835,24375,49508,3273,5475,53957,48987,1033,18550,36827,38167,48125,52927,58362,45505,24040,58617,8918,53897,58907,59627,43932,43857,43937,21155,23453,31303,34083,36998,37758,46802,52827,61677,19825,4990,3845,40635,7995,50622,36998,15262,18555,7125,31308,9260,42173,56302,24215,20633,50368,54522,13230,51397,12040,52987,23485,50517,27515,8670,42017,59383,37275,34497,40755,60657,60147,37482,3298,13640,18650,19435,44762,16070,16071,52387,11065,15060,61157,20005,17090,8345,51988,12678,45318,61207,24890,27815,9393,15558,22615,11523,14183,22273,28553,29653,36987,42202,42642,49167,49277,57532,57982,58022,43960,58002,59672,56097,32665,25625,46155,19230,460,17745,37443,5473,6688,21458,25923,36398,43157,45362,54512,55227,55802,58227,30060,5940,12130,56242,22055,1255,5160,11510,20790,47137,31465,32770,20845,31015,21355,9860,7850,53572,12245,9960,15865,46957,8310,58700,42127,33555,613,1948,6208,6868,8993,9058,13153,16418,19738,24033,24413,27483,31998,38078,43177,45383,47403,48198,48437,51893,52597,53477,54342,54373,56987,57782,60178,61357,61537,14140,6548,25615,31570,11850,4035,40640,10790,43100,14455,20795,54410,54787,2710,8805,12200,60162,50887,2795,18180,4080,1765,37588,42237,54257,13475,6725,12787,32168,4900,28465,50783,59562,1515,55197,35475,35470,2200,46347,3398,8483,22983,32377,39987,42488,51847,55777,60827,10750,45337,2970,15885,11975,43422,9820,6450,45077,538,10053,19235,32055,34033,39657,28805,6990,24715,18185,35100,29355,7970,32980,60553,29080,51293,58027,45007,36543,8960,3561,2140,21805,31865,54767,60368,61952,54922,20010,21482,20011,20850,39782,57252,23780,17191,3743,6642,15143,23898,24295,40283,51002,56407,57248,58677,60543,61037,62377,49582,38125,20510,28735,28990,26565,31115,50302,26415,46667,17190,21275,18545,35063,51298,29170,138,23678,29367,34857,38158,44453,53812,57487,57802,57842,57912,58013,59207,60338,15725,7750,60207,29565,13090,37730,103,52097,37688,58842,22438,30095,32410,23935,31065,6575,26180,37423,44987,10110,9748,12093,12963,39333,40198,46593,48012,53453,56287,57517,60792,27210,10680,35500,20855,12730,5110,17403,33397,52607,53028,47212,13270,590,7225,4125,41865,29823,31728,35212,36728,37408,40568,50022,50373,51568,52202,57242,57348,57398,58587,59372,61492,8200,37427,15495,56107,2255,6665,8380,15590,54548,42337,30300,53382,60432,60612,23705,60472,27470,26805,40563,57412,3100,10835,23230,25947,33380,40965,6395,54892,45842,39817,60208,101,17715,42407,50097,60737,61402,4655,58052,33072,49637,32113,57222,57792,57808,22670,4995,1041,20965,35760,4965,1040,47943,49388,53377,54902,12091,61627,16618,20016,28661,7573,12103,25348,25843,27978,29793,31373,37438,39992,44532,45747,49792,53058,55148,55772,56703,58782,61412,38035,36445,45548,47397,28660,32572,44087,4560,58307,40217,36210,3585,14418,40242,25635,53077,32860,47572,41900,6155,35430,48567,56972,20015,15420,58462,9925,50747,32365,54647,11730,56222,56557,18925,30360,45142,15300,17495,33800,8480,8405,37970,55687,41617,48742,7260,19270,37492,40490,27180,35250,30010,27540,47477,8070,42010,3385,22063,27723,28622,33773,42713,47497,48882,48953,54273,54897,56732,59227,60242,20065,59032,21545,48652,25055,44757,49782,12970,23855,6125,42242,2860,12507,43417,720,21955,52887,35135,53272,38715,46570,5115,23448,50592,51257,45288,45837,54587,60332,36000,30065,37765,30570,18055,3880,35953,46450,6153,26052,38318,39212,51647,53442,61963,24520,44460,38615,32562,15690,11370,15380,16970,21855,51092,17955,61422,34445,51990,37502,57352,28665,42402,52832,8490,61737,28666,58287,60547,47473,32415,9373,10577,10898,14245,21613,29323,44262,48205,14145,20880,54667,12940,34790,30960,27638,53502,16100,14150,581,26025,58202,21460,42522,6368,37377,56982,21465,37497,19405,24753,583,5843,8018,9008,13313,27353,33183,33913,34188,37782,39647,43693,49162,49183,51747,53367,53907,55442,55737,57328,57567,57887,60588,43000,30100,43280,45037,28810,44797,6005,32975,6270,34630,10830,14545,14615,18480,35105,18390,18510,20130,24965,28790,25995,61787,18087,54467,37608,54472,29680,3688,59737,27780,59267,58357,6765,20310,44882,47177,40535,34662,47292,47908,20735,50457,12290,42920,14550,48690,17630,40478,56697,26515,29555,6580,43105,12310,50132,56602,20538,34248,35993,47022,53712,6430,18815,41273,19240,19100,62172,43830,27125,56797,34852,36758,46177,49588,55942,59337,61657,21780,47697,61527,29120,16323,40262,29685,54688,53592,11543,12543,33957,53667,33050,16610,18060,3960,45592,10173,51627,53932,11657,38930,24895,8350,43723,47797,14745,16490,50797,60062,24690,3953,29995,6320,1305,55717,53627,5796,28225,34223,5796,17675,24220,29560,32935,58102,27025,11070,13788,51147,12093,2883,16703,20623,29423,35008,40238,42992,62277,32985,31150,16590,37112,23035,15730,42392,27520,9180,22245,15745,30915,30070,61260,26640,14035,55627,6130,8498,15215,45437,2450,30215,62187,47807,46527,35372,3220,19127,8680,39705,62263,43492,51368,1920,1136,1136,1136,12028,25910,52582,37257,26780,55732,8410,44777,59652,23515,7755,28847,60607,57647,10840,24530,47543,38963,5961,5961,36842,5960,10298,5690,12480,42302,43263,27035,56977,23965,60322,25903,57132,50197,12795,11773,12428,19000,44497,48153,49957,50192,52262,57878,25820,2390,47562,15405,28950,27095,17315,46907,4010,20740,5385,31870,43957,55917,23650,9345,42267,43303,22155,30635,50272,33283,49617,49632,31735,14260,22982,61102,9765,16855,39450,54493,29925,19420,15235,34025,35620,33445,25610,31845,51895,18220,1170,60315,9575,30050,17655,13635,33375,31110,6085,21505,45320,54435,3595,35425,18955,4520,12220,16480,12550,4865,3560,26910,3150,6520,10630,12305,29990,32735,15710,6570,12845,41860,15930,9340,43575,22325,24380,40705,38030,27580,14845,38925,32408,14336,36930,9125,43665,9855,28565,18475,26730,53707,38675,24555,14336,49882,12965,1555,13015,30055,2035,26480,12225,42002,9710,59453,541,541,21155,4990,3845,19825,40635,7995,18555,7125,9260,24215,13230,12040,27515,37275,40755,15228,13640,18650,19340,22145,19435,16071,16485,11065,15060,20005,17090,8345,24890,27815,22615,32665,25625,43960,46155,28180,19230,460,17745,32855,58072,1255,30060,20790,5940,22055,15865,7850,8310,31465,9860,9960,12130,5160,20845,32770,31015,21355,12245,58700,11510,33555,12200,18180,14140,31570,11850,43100,10790,14455,20795,25615,4035,40640,8805,2795,4080,54410,2710,1765,13475,6725,4900,35470,35475,1515,2200,10750,2970,6450,19235,32055,29355,6990,24715,18185,35100,28805,12858,21038,24043,61268,61278,17265,721,21955,2140,21805,31865,20010,20850,23780,24295,31115,38125,21275,17190,28735,20510,28990,26565,26415,18545,13090,37730,11075,30095,23935,32410,6575,26180,10110,10680,27210,20855,12730,5110,35500,1040,36445,30360,4560,36210,38035,25635,41900,3585,32860,6155,17495,28660,20015,15420,9925,18925,32365,11730,35430,15300,8480,33800,8405,37970,7260,19270,27180,35250,42010,30010,40490,27540,8070,3385,20065,6125,21545,23855,25055,12970,2860,35135,11735,11735,38715,46570,8465,8465,5115,13020,30065,37765,30570,36000,3880,18055,24520,44460,38615,8313,20853,29853,35143,35473,35883,37983,38368,38373,38378,40628,18028,23748,26563,29458,29788,32368,38393,51518,18013,26518,26833,33173,28665,8490,14245,48205,20880,14145,12940,34790,30960,14150,26025,21460,21465,25995,29680,18510,30100,43280,10830,28810,32975,14545,20130,43000,6005,6270,34630,35105,14615,18480,18390,24965,28790,27780,6765,20310,40535,20735,12290,14550,42920,48690,17630,26515,29555,6580,43105,12310,6430,18815,19240,400,16362,27125,21780,29120,29685,33050,16610,18060,3960,8350,38930,24895,16490,14745,4905,29995,6320,1305,13605,5796,28225,5796,29560,32935,27025,11070,6130,39290,32865,27085,23110,11460,13275,21120,35685,25555,35710,5965,8740,35140,15425,6390,19005,32870,35755,24375,23485,8670,33175,9965,6605,40790,27030,6930,26865,24675,43810,8720,5020,20495,28465,15885,11975,9820,2975,22150,36935,48310,30210,30255,29170,15725,7750,29565,13270,4125,41865,590,7225,15495,6395,4995,2255,30300,8200,15590,22670,40965,8380,3100,10835,4655,27470,26805,6665,23705,23230,33380,101,17715,20965,35760,4965,13645,6010,35080,15215,2980,42630,49832,27090,29405,29570,27665,18065,37830,37770,37775,23710,18150,45885,21470,9825,10455,29105,17690,30000,48165,7080,36940,30230,15125,15690,24790,22945,2300,7135,16495,3925,30295,32415,26485,13055,4160,4160,40385,6585,23940,24690,17675,24220,8680,3220,10840,22155,30635,32550,8435,10500,23095,51515,26835,12680,5475,32550,7265,2450,30215,3075,3075,20498,50277,48125,18550,24040,45505,9085,12665,32980,7970,26013,61567,29080,11370,39705,42810,15380,16970,21855,50432,32300,17955,11935,34445,22245,16590,31150,26640,23035,15730,9180,30070,61260,32985,27520,15745,30915,14035,24525,48982,24525,25910,26780,8410,23515,7755,24530,5961,5960,12480,27035,23965,12795,19000,5385,31870,15405,4010,25820,28950,17315,2390,20740,27095,23650,9345,23945,34450,31735,14260,16855,39450,9765,3288,7855,2438,18655,45782,31885,43113,12850,16367,18485,12388,54080,45323,14485,59142,32740,49562,19015,27253,41570,3203,18793,27313,27393,11940,11805,31020,5920,20420,49213,20255,59247,25907,20540,11625,2335,8408,37050,11806,1485,13770,62178,15850,17680,45702,15005,28470,28470,30325,3440,45752,45492,48083,50682,15345,355,16372,25205,42535,40380,29063,32323,46018,62333,38040,15373,4775,50212,14850,14850,38040,30540,10035,53877,29358,4775,1575,12923,21300,24145,24145,3770,20753,50868,26853,44660,51750,4300,51750,4300,5165,42397,56612,2365,2366,2366,33335,2143,5045,3410,30898,32420,8000,4795,32420,8000,4795,47407,19465,10173,51628,53933,28863,44887,56718,55658,34200,34200,30220,42220,28995,28995,7123,20493,27808,32745,32745,765,1417,16377,766,1417,16377,41192,51502,53217,47418,18250,1280,51905,6003,29690,37778,32875,13260,32875,13260,34285,54648,8595,19245,60427,24355,24355,18493,29378,32143,32768,34893,35208,35358,37578,37668,40168,40223,43063,45113,45118,45163,45713,54023,54553,57118,57432,57708,59958,60283,60438,48202,54187,54532,58077,60032,47157,28323,35163,8337,32425,21840,2780,1185,49867,28570,39520,28570,39520,20715,39512,26735,36817,30405,30405,15030,10660,10660,7515,22178,62198,38395,36438,58703,45677,54702,44642,48032,17835,45117,36215,25060,60457,6365,6365,55547,51327,273,16328,271,16327,271,20020,42862,21030,19978,29225,29225,42635,20021,13873,35435,35435,48443,23005,27048,32668,42753,43438,36700,54912,31360,1540,31575,11811,9603,19963,25686,31601,11113,1820,24315,43872,50893,19978,59047,3180,35690,32880,9603,19963,8630,40810,27785,12800,35513,21383,43140,43140,59482,40158,14588,35797,47077,40540,43595,5275,43600,60077,20985,56792,5325,60458,13025,44822,3630,42723,11328,11333,13753,13813,33818,43743,46433,50168,54128,23970,23970,31655,38850,30547,11658,38933,24898,8353,17193,46480,18728,58222,7988,17628,48572,45510,26900,8342,43723,47798,14748,16493,27525,55997,17530,58947,54072,7690,27395,33095,60662,5810,22525,308,21968,19070,19070,44960,49607,55507,33450,10720,13163,34905,56027,25628,8250,55867,28725,2040,25288,25855,15333,9601,9601,9601,3571,3571,2455,53532,29347,34965,32122,30675,39317,6875,20090,23165,20090,23165,32125,28375,43065,13120,13120,40658,45557,42060,18350,1526,28670,44562,34475,1525,28670,42060,18350,34475,1525,1526,47702,59998,3650,3650,57672,62367,25385,40318,58377,58290,49360,21360,54483,52232,40202,11388,32100,11851,3505,36995,22813,31600,36995,27400,35175,28380,1595,32053,43310,10640,11851,19575,27530,19575,27530,54795,10885,16005,26840,61997,13838,27360,6345,23418,24795,55817,1880,23040,23040,13948,17125,2665,25390,34168,10485,23858,29568,53,7503,11643,19728,19753,28298,19830,51808,9580,9580,8270,12045,12045,41785,55175,62202,40418,18143,46338,54907,57957,59897,43010,17720,58017,51242,9160,34770,13405,20535,18320,43010,17720,13280,40733,41415,38935,41415,38935,8880,9940,48035,40575,48187,34810,20885,20885,9160,13405,20535,34770,21305,35695,4328,44867,50438,55797,34815,4325,46250,6350,28610,11330,13680,28610,4325,34815,46250,6350,11330,13680,18190,45102,16010,41125,20800,48018,61892,15645,24765,61872,13683,16548,22098,24963,38718,3885,32500,3885,32500,46330,61263,38400,38400,28145,28145,29190,25680,31928,7380,24505,44217,1190,44787,13325,610,19910,13325,7380,24505,19910,1190,23295,610,1903,1480,1460,55073,1461,1480,4130,9350,37695,55782,11980,32242,59567,38855,40702,44402,58053,3510,41275,13310,1075,27790,3510,41275,13310,1075,27790,21310,58580,33455,36090,47232,50798,60063,24693,3953,29998,6323,1308,3260,5468,25681,31025,2915,37667,48352,27177,42647,42477,46860,26030,23655,35920,38435,8415,40722,45920,13070,15603,27198,11733,17098,20970,20970,8708,13268,18618,18638,21378,21533,27188,30203,40523,18583,27223,30238,15750,21448,27163,30213,35733,23998,41130,5260,37487,170,5617,10203,171,5617,171,5617,57677,37498,23505,55718,3748,4870,37178,15598,11810,51238,27325,6068,7760,12818,43307,35830,19020,33460,53387,57747,32040,32040,30523,38720,25135,39455,25135,39455,19090,56402,53628,5085,12880,54352,12880,31,31,45910,24535,36020,30108,15650,54577,15650,29328,24360,6440,56192,27330,40583,43315,37593,39552,41420,7020,56223,5370,18418,27130,16065,57272,280,9012,13562,13063,32768,20935,51535,410,7193,5798,28228,34223,5798,17725,24625,52727,61072,21745,42252,9910,9910,14685,37282,20883,16066,27670,27670,3573,9601,9600,9600,58962,11740,27865,19386,19386,138,25685,59127,7226,713,1368,46085,101,21959,60853,11885,46827,6647,47057,34590,50632,54247,28998,34882,60680,16035,17678,24223,18395,20505,20505,18395,55180,25510,25510,31328,50173,25800,51527,60502,58147,47357,10865,5815,19857,36413,14825,34182,34350,34350,24540,43942,16705,13970,13905,16705,13970,13905,30963,14375,33925,16035,12378,26643,46053,27675,28045,9830,15510,53963,59752,22750,58252,4745,26085,44747,6073,7708,6675,55097,51970,18070,36803,28315,28315,14973,25410,55407,18930,43675,15273,4370,2305,4565,4370,11300,19345,11300,19345,10795,2305,31470,4570,9550,16790,3450,39295,31395,10300,7493,7943,9383,14123,17418,22508,34563,39393,39608,41878,42578,45873,48603,49578,49838,55763,58878,59078,61218,7288,16813,49497,21398,36343,54832,2925,37055,37055,14750,17840,37307,57508,38160,40415,42263,6225,6225,38160,40415,33240,21785,7610,20135,30330,16660,33360,24720,10255,24720,10255,31260,39243,36310,7520,39160,45915,121,2547,2546,121,2547,2546,2546,2546,120,2547,6658,2546,2546,5350,10870,19915,20220,59293,17320,29563,38465,32938,58103,27028,21403,27883,58088,5838,6388,9923,11558,19698,22933,34848,39858,44698,45878,46033,47243,52448,52578,52588,52988,55768,55863,62358,16955,52442,16955,4635,50037,37060,10705,45722,14155,21315,30105,21315,30105,44465,8185,11040,26283,9720,28996,28996,28815,33660,53372,15735,54037,38505,12648,16121,12646,12646,10385,33560,19733,48362,29623,47982,15515,54473,61578,4940,59132,11073,38265,3850,18155,45768,39460,405,1412,19473,1425,60412,55913,10685,43027,15595,10685,15595,37893,50407,57697,31660,26282,31030,20750,50867,31030,20750,6245,7050,30575,50743,54602,56663,57217,28575,13450,2755,39525,52977,37533,24688,32670,46430,10060,46430,27962,46972,52368,56558,11765,11765,25153,34140,34140,30005,11630,13788,51148,16120,61573,1641,1640,34913,40213,3955,61643,18400,12423,31665,37065,43983,16635,57372,6090,61080,50878,27023,12093,21320,48292,5205,44997,898,16133,5796,5795,5796,5795,5798,61762,23365,41868,40172,28580,28580,51315,24250,37087,56877,61407,17450,13490,9875,37742,35658,5170,13103,34798,37693,37888,45093,47518,47948,52773,57368,57753,59793,50667,55378,57927,36637,378,558,743,2553,47592,45687,56842,50612,53962,50792,62307,22210,20560,39165,5966,5966,24725,2883,16703,20623,29423,35008,40238,42993,55563,62278,32988,31153,16593,37113,23038,15733,42393,27523,9183,22248,15748,30918,30073,61263,26643,14038,55628,10442,19430,20378,33073,37447,62018,37835,37835,36610,21653,49638,13978,19988,31605,13976,13976,31670,12648,9591,24125,60383,11821,37276,5845,16070,12533,40162,45108,59387,56627,37462,57117,20330,15570,44602,32990,31606,13976,13976,19988,24300,23590,6133,4120,35255,53437,3548,3561,20011,17191,12091,20016,28661,720,21955,15435,15440,14400,28666,581,9780,31722,3883,17518,18928,44952,50502,42527,51693,5948,9598,20003,20028,25663,28648,31588,39548,43393,47628,47658,57038,60133,54758,5930,49442,48695,11250,23660,56337,60643,3293,49307,44665,41970,700,16382,49877,3308,40107,25140,10460,46882,21648,54748,51308,58187,33245,15065,13385,30810,60985,34145,45662,1136,1136,1136,22153,30878,41143,20940,5961,39465,29093,55253,12525,35283,8255,10390,54488,58435,33465,30470,13478,1034,50828,16960,18975,14376,3015,25515,11400,44592,29580,11008,33220,22125,54447,3003,7328,9228,21713,23023,26653,27108,28698,38018,40838,41013,43938,45723,48703,51283,51398,52008,53298,55348,55543,58148,60323,60448,61338,61798,62128,15520,15175,29930,5210,45697,44003,573,11255,16498,22018,33558,36153,52642,8498,11256,6095,49358,22755,30245,12590,31875,20600,3550,281,9012,13562,281,9012,13562,11104,55682,45972,56483,29478,43395,54800,4933,13500,39827,5695,12865,41232,5388,6128,21663,28933,30358,30363,42128,17502,9845,9845,28050,28050,62222,25825,25825,16710,46872,39870,22808,35985,13990,15025,35850,32873,56878,39300,32080,17535,54007,39767,43237,44838,28820,15218,29683,27948,33708,36348,38813,46193,54742,58397,44707,195,5620,13236,5620,13236,196,31883,21964,29300,45595,45595,25065,185,9017,13567,21960,21960,7890,57712,186,9017,13567,21960,186,9017,13567,21960,21960,21960,52787,9898,12263,39903,47298,4955,57293,55747,27040,52220,14681,14680,14555,13500,38940,44372,14338,46833,34381,34381,34381,34381,53588,29585,23860,5265,6805,4043,4700,36220,6373,26287,34862,13350,13350,37975,24260,38107,58487,48457,52662,40177,37557,42452,47042,11450,25395,25395,31400,31400,6810,35945,18243,49952,45808,34775,10025,40695,6590,18273,18283,6728,32608,32277,45438,31108,34878,12788,10505,13995,23070,23070,47747,12740,12740,18063,23763,14160,13820,27275,25715,39605,39605,57717,35303,7015,7015,4058,4058,34205,28887,30623,34455,51688,25720,52542,2453,30218,62188,9835,12208,47267,29590,1285,41335,42735,28676,28675,34573,47808,31900,46528,35373,3223,19128,8683,40910,15643,52737,17196,17195,3080,968,1033,1613,2118,2203,3418,3673,3688,3733,4448,7188,7828,9623,10413,11933,12358,12368,12548,12743,14153,14298,14943,15003,15388,16973,17088,17423,17428,19848,20083,20548,20963,21123,22553,22878,23153,24323,26768,27928,31413,31963,34448,34648,34733,36783,39578,44158,44318,44898,47718,62323,7213,6408,3771,12378,10770,3771,20025,20025,10770,56,54197,3135,3135,20710,2340,16387,19132,22380,48510,470,16392,9420,9420,45072,13585,13585,57313,12378,1695,49972,56292,37070,8790,35975,32750,43110,15600,15600,35975,32750,43110,6420,6420,47557,6905,23100,23100,35625,54857,45223,22950,303,20095,8030,12415,20095,8030,12415,61467,54592,14985,60757,46952,33860,18810,56423,5050,33865,34093,20395,20395,39610,48960,20070,22808,49487,25690,31623,39598,44308,47840,98,47182,21598,60027,52042,20733,52035,40930,46137,48847,19025,23533,29248,32153,34923,60033,6595,44432,52632,6050,6050,10130,10131,2725,21600,16118,4330,28663,43230,49577,55862,32113,35028,381,54377,57597,41905,28055,7288,13688,14038,16813,19638,27858,28418,39123,9888,20428,23258,34538,34371,32658,21125,39065,27950,31405,16105,34178,36333,46263,51540,48085,17220,48085,17220,42243,3455,16397,19633,34370,24003,18515,19073,22816,22815,10768,1273,8155,40978,25691,24420,10645,3306,3306,645,23623,35617,26090,26090,40118,17595,50417,5951,24005,29510,29510,24005,11003,38550,2885,26338,54172,34970,22265,52313,59707,3710,15130,7878,24560,18275,7895,59523,16111,21160,39708,62263,20233,23188,53542,55932,47187,9840,43493,31675,55838,46887,5986,27335,33805,50893,43728,62142,41227,39685,39685,51357,48357,45068,15147,15143,20732,15123,45267,45183,47848,35110,35110,54002,56857,15605,29750,15605,29750,55497,4535,22863,11680,4536,11680,4536,39615,57137,26695,15465,40427,39177,50572,51112,32563,26645,37980,26645,37980,35172,23308,45428,12575,41620,29103,1078,3388,5643,5648,7253,9068,11243,13623,16428,16463,16468,27728,33498,36163,36168,36228,36383,36433,35,3383,13648,43558,540,5625,296,295,570,571,21035,540,21035,5625,296,295,570,571,8413,10580,41910,41910,59222,36315,26810,41915,55357,20990,9265,34655,29870,21640,32505,35835,28475,49177,22065,28475,22065,51550,8893,16508,31873,48778,53218,53822,53928,57873,1735,34290,39470,9425,51910,25400,32305,38680,8485,35152,53253,45767,53022,665,22675,10086,10085,13030,56552,36887,21075,43427,41425,14565,46770,32430,26700,6795,40433,34150,21005,13650,22715,22530,32940,36395,48197,36725,27635,8495,21650,54487,24110,21075,1735,26000,11945,39470,9425,51910,35440,32305,38680,8485,20860,34290,25400,665,10086,10085,21650,6795,46770,21005,22715,22530,14565,32940,36725,22675,12135,10760,13030,32430,5120,60452,41425,47777,18665,26700,34150,13650,55207,3218,8988,36395,27635,8495,49932,60990,18605,41047,51338,35162,35173,24110,19850,18280,19850,18280,56978,22955,6055,32205,15938,60747,49347,53698,15180,18345,32635,39530,32200,23995,36945,39530,32200,32635,23995,36945,22955,6055,22330,32205,9905,41332,40420,10200,35025,10200,35025,53212,38893,8765,27687,2595,55203,13095,32887,40495,8440,29757,13240,17942,40312,20400,17833,34712,9520,9520,50467,29760,20473,16110,56112,39205,22270,39205,22270,2504,8675,4375,58507,45272,35158,35925,31680,28763,20026,20026,18195,45870,45875,45870,45875,21165,16500,1390,41997,22475,970,7162,2500,2501,2500,2501,21410,35768,53427,46035,46035,51632,12870,23235,53562,12573,15048,17878,54970,2905,5613,36095,62082,17095,17095,5925,59298,16715,16715,29133,46145,7925,41280,27365,26055,43493,57097,9726,57822,50813,48317,54047,39433,20733,31710,6160,59743,17558,61397,39957,59547,10690,9913,42257,8355,8725,10040,3400,24150,39232,20335,9726,31950,31303,43482,50487,29810,14460,45058,8110,40073,36400,61987,4085,4085,4385,1105,47202,42928,25520,25520,22768,316,4272,51247,316,4272,29695,315,4272,17223,59738,3890,3890,14265,42162,6143,59542,28955,37260,28955,37260,5215,32090,55872,13893,26255,59257,23817,7525,19920,7525,19920,52227,34747,9990,25320,33205,56943,47773,42607,34038,22960,10225,12638,12636,26490,35180,12636,2045,7765,15135,15135,31710,48900,26490,7530,13868,616,1037,1036,5630,1036,1036,5630,1036,615,1037,7738,17373,1036,39395,5630,1036,1036,39395,5630,1036,50082,5308,3515,14040,14040,3515,5820,46260,49120,5820,46260,17455,19660,39070,44063,13065,5220,36270,9865,39712,33130,316,4272,156,1907,2552,1955,1906,2551,1955,155,1907,2552,1955,1906,2551,1955,1906,2551,1906,2551,57897,3085,46652,45143,35383,38363,28585,40388,25070,48402,27270,51368,27270,5480,46448,9090,39018,43840,35770,48322,38945,9715,60517,11045,7448,15430,35957,29410,42137,28960,28960,38045,37663,25560,544,6663,34375,34375,34802,7270,53732,10565,8700,17100,5873,45997,7790,30610,1173,14903,15363,17758,26213,32013,49040,16530,49040,16530,1015,1923,50357,34295,1909,156,1907,2552,1955,1906,2551,1955,1906,2551,11515,34376,34376,60532,48493,22773,31581,1039,27689,34380,39627,57457,35480,42885,18095,35185,50847,15525,36100,30285,33473,55032,17875,17875,55577,50720,30510,30510,7425,9355,13263,14338,23198,6750,36,540,5625,296,295,570,571,540,5625,296,295,570,571,36,540,5625,296,295,570,571,540,5625,296,295,570,571,46095,23240,37900,15575,21475,54708,10260,32168,12843,13583,37997,52352,31365,31365,7385,35775,431,7232,430,7232,12188,25983,28963,4033,6815,47577,15530,45627,15530,11455,34037,11455,37478,61,61,40975,30335,40975,59952,47717,30053,43118,1138,1138,1138,20031,20030,20933,29558,13540,13541,45548,17473,4945,14523,21438,62298,3778,12563,3298,17863,26358,36005,23523,49723,16778,17093,17113,19913,25593,25608,28548,28558,31243,36996,36996,17060,17060,11058,21695,25915,12410,12028,25913,60218,36615,1586,1585,23380,7535,21605,54572,58578,31228,1136,24070,33135,60667,22335,38440,41703,18775,8855,8855,19030,43510,40935,51770,51775,44965,33015,10920,49482,14933,12465,43628,46243,21563,53923,53117,32890,54717,32890,50507,48802,49767,50725,29815,37512,34385,17693,24113,42317,46508,31147,9150,9150,48227,16125,16553,58547,34845,14950,60288,26950,46335,26950,46335,34845,34467,17201,8820,17130,17130,27795,17135,55628,12710,12710,30365,17563,8153,32063,14175,10823,47677,34028,46573,23443,26308,8173,30780,43268,26483,3758,47638,29493,29503,32348,1528,2060,5968,8965,27783,20200,34065,39475,6435,26093,4868,26288,52170,34193,17658,22811,9898,16115,9888,20428,23258,16505,5873,22820,51107,20225,35963,6063,34155,14175,16965,14490,36625,22445,34568,52583,53243,34982,15863,33595,34003,39103,39108,61847,2730,31700,20035,52587,2843,4903,12538,45078,57073,55002,31760,59268,16505,38258,24565,6885,30780,16795,33740,7060,33055,39475,8965,19625,22820,20225,61943,4620,6435,47567,24910,49370,4575,4575,20700,2468,22008,37258,61582,26783,55733,8413,3420,31008,4000,42512,30515,30515,58322,49018,716,716,20660,22190,41980,34820,29893,32683,40623,11463,22480,28175,2060,5968,46932,33565,39305,36405,21750,51995,10815,10815,44012,39757,42065,42065,56547,51555,52602,31695,20945,12228,31610,39113,45448,57213,57223,57793,58358,58977,59242,59993,31790,35115,51015,11815,57407,25830,43460,22825,35345,62342,15303,58712,39268,52308,19588,19593,25565,23715,35032,43372,6698,23968,60323,28480,45277,46352,54372,35950,55378,4055,46243,46507,35115,11815,31120,43460,35345,23665,11340,62352,4055,51015,25830,22825,23715,18610,18780,27100,4800,36602,60477,14420,50823,25565,41060,18690,18690,35085,60352,47910,23550,27680,29415,29595,28480,35950,55562,37092,42468,15920,58900,4056,4056,47147,20195,61908,20195,53147,47915,31410,20200,31410,1333,21278,58592,26628,10510,45155,36225,10510,45155,56812,47192,58695,36225,33870,46357,7075,32678,62117,22458,49797,23048,34065,4970,22450,39915,62308,52355,38980,19250,4553,6013,20118,60850,60850,52867,52170,59232,2145,53107,43378,51578,52000,22811,23318,11268,30015,28220,49712,33385,3583,11828,44333,16783,19613,22473,34058,13983,41773,41783,16115,29230,46670,7320,22378,28173,31173,55467,29700,41015,18820,18820,10845,52450,57477,58777,45792,20040,59077,52577,45413,14045,7470,46040,46040,28508,9360,33665,9360,33665,33978,36633,39732,9095,13705,13705,10563,56782,57808,22385,23275,22385,23275,27135,5715,51007,54030,54030,60458,7105,52747,1380,9022,9020,9020,600,16402,39118,25225,25225,13858,16758,50002,13800,58732,36230,20405,17200,31905,19860,27610,59327,17900,30893,52932,60507,43845,1760,40593,38405,581,580,581,580,583,581,581,5428,581,581,41988,52712,27800,48702,27800,36025,12050,11109,99,37743,51693,53332,53523,58953,47968,6400,29177,10988,38178,46348,61518,62198,11050,9220,11050,9220,22393,61372,4625,52360,56577,18980,18980,29017,14620,35603,5225,41000,23768,23555,49567,46057,8858,21965,21965,21965,21965,49125,61120,61120,23918,50972,15323,34953,42658,48008,1230,19865,19865,52877,59282,23010,37100,23010,37100,22830,54562,7055,56852,44778,59653,23518,1970,1970,26235,56077,27915,33570,16103,7758,28848,59527,43865,62067,16,742,11185,95,741,755,135,136,741,96,1036,11185,95,741,755,135,136,741,96,1036,16,742,11185,95,741,755,135,136,741,96,1036,11185,95,741,755,135,136,741,96,1036,44567,11405,9225,11405,9225,60608,54297,57648,10843,9653,12118,14573,31833,18660,38262,16,742,11185,95,741,755,135,136,741,96,1036,11185,95,741,755,135,136,741,96,1036,2093,2108,2738,6078,7038,9708,12148,17398,23073,37118,16,742,11185,95,741,755,135,136,741,96,1036,11185,95,741,755,135,136,741,96,1036,15,742,2113,11185,2111,95,741,426,757,821,135,136,741,96,1036,11185,2111,95,741,426,821,135,136,741,96,1036,44772,17498,19580,16,742,11185,2111,95,741,755,821,135,136,741,96,1036,11185,2111,95,741,755,821,135,136,741,96,1036,16,742,11185,95,741,755,135,136,741,96,1036,11185,95,741,755,135,136,741,96,1036,50223,6845,14363,22783,17610,23865,1470,16407,27185,27185,60087,42282,40330,23437,44813,26005,34390,8860,8860,2470,19145,19145,33378,21280,8945,36705,34070,1081,16533,27818,30788,30803,43593,46153,46158,58623,1080,22083,21755,21113,23063,32238,42708,48498,56148,48163,9430,9435,13340,41007,41012,8928,31483,44958,38780,22258,51582,15123,45268,9970,37468,26125,7390,45932,43473,24738,52627,14050,14050,25725,23698,26323,57227,61383,30920,23260,19665,2010,13370,10635,6768,24533,9525,17065,13655,3865,70,2088,576,575,716,715,576,575,716,715,71,576,575,716,715,14465,576,575,9648,11878,14438,14443,22923,25763,25768,37103,716,715,31070,22230,44185,33250,31475,27805,31475,27805,22673,41858,6340,16770,16770,14165,8810,30538,13713,48767,52235,61172,36948,34600,27545,11305,53857,28890,17140,43768,38860,24970,708,46485,22965,36235,26733,17070,61757,2966,2966,2308,2973,8348,2965,8353,2966,2258,20533,37808,40448,37202,6470,53037,26095,40368,25075,28385,25075,28385,46897,17600,9185,9185,17600,36620,36620,18343,57547,53352,54052,45137,49602,60177,29028,3555,46687,34160,10850,48865,48705,36938,20445,620,16412,33810,29218,2465,22005,20975,2465,22005,8438,37700,37507,21415,18092,10145,421,4277,6018,7678,9698,12213,47278,6033,7668,7683,11903,11923,11928,17288,20178,31758,44443,47038,420,4277,17303,47543,50512,4998,23503,57582,62287,60857,2310,10570,23670,10570,2310,44692,19350,45550,36320,46792,25243,23670,10165,17960,38963,49222,24643,41022,30290,53402,11745,25583,43498,59803,38573,17390,41290,11114,4190,11112,11111,11111,4191,11112,11111,11111,1770,3010,21170,21170,3010,58982,35973,62382,27475,52267,31370,31370,9980,42357,9980,47002,7660,47307,60692,795,21175,21180,46038,13910,34087,39372,56307,5963,5963,36843,5963,36450,36737,10955,10955,36450,10773,51422,48192,56492,33875,45032,33875,15085,7475,2790,27273,58837,55845,55845,39568,22215,44982,22215,22160,33390,10198,52617,28825,9635,52667,59147,55837,6165,28825,9635,14413,39310,59557,41987,17565,13660,7795,27357,49837,3655,49367,19380,28187,9590,10298,46257,46712,46743,51583,52242,52923,52948,54252,59062,60847,61597,14170,53157,10295,52717,35537,11635,54752,44502,4391,51167,11890,29125,61125,51902,45940,56237,12715,48142,57002,49502,7585,1106,8500,42432,37905,34075,43132,32035,14625,11525,23105,43850,60107,44792,62237,42743,60362,9270,53497,17225,32310,51102,8305,60257,17605,56047,59642,42462,61612,25405,57832,61387,26037,55672,39342,32017,44247,42482,32587,43467,61187,51113,35352,50202,45515,26218,45905,53623,50367,6865,8992,16417,32165,42487,60367,23675,60335,29820,56702,27350,43720,29420,26010,55657,11640,19630,48495,30537,12213,47277,52922,52947,60347,60342,10295,11890,29125,28680,4050,52807,61125,49722,53198,7585,1106,8500,37905,11125,28390,5485,11126,32035,11525,14170,11635,41575,4391,45940,14625,12715,34075,11640,19630,25405,58232,14640,49027,13410,23105,19355,43850,55907,718,46502,19370,14920,7860,13665,30235,10765,2085,19370,2085,14920,7860,13665,30235,10765,21420,25805,49667,5368,14728,51617,56182,58262,49692,43172,46642,46052,53587,54307,56767,60752,21645,21645,9270,44617,41612,17225,40545,32310,26442,30250,35445,8305,59427,29018,33880,24045,35190,21920,31850,19035,17605,46435,51022,52672,25696,25695,17937,39962,42377,43243,44922,45542,46047,47382,50062,53232,53527,56737,22275,26060,36950,11320,29600,54820,12140,30765,25955,44647,34540,11310,25145,24425,53027,30520,36410,54747,48490,33470,54820,30765,22275,36950,11320,29600,25955,30520,12140,41135,30680,34540,11310,25145,24425,36410,26060,48490,33470,19870,58897,11685,11685,56327,36105,15610,43017,49752,54552,46597,58237,16015,19260,24900,33580,16510,27920,59272,56102,19255,41320,19260,33575,24900,2315,13278,38950,15785,47342,33580,16510,27920,33475,6865,32165,27350,43720,7110,23675,60335,29820,45515,45905,26010,29420,30227,1890,38292,13480,24800,49242,13670,52502,27820,28877,30410,35325,48495,11950,13353,31713,58958,59932,14425,22895,62177,14425,22895,55247,11160,11160,31075,29000,40550,40550,51670,25640,22791,22791,9440,3620,48427,55487,28320,28320,55787,3265,41913,20313,4430,38785,5693,12483,42303,43263,83,27038,2501,56978,23968,60323,2501,21050,38865,13,4875,44883,5948,9598,20003,20028,25663,28648,31588,39548,5655,22783,1471,16407,20041,38725,43680,36855,55067,11820,50893,4498,30770,30770,4693,25525,20673,30775,15265,37250,39843,9328,28263,33648,18935,58317,49862,37283,56052,31035,42183,32005,28485,41300,27140,25903,57133,50198,12798,861,860,45340,51187,29352,11773,12428,19003,44498,48153,49958,50193,52263,57878,38355,25823,2393,47563,15408,28953,27098,17318,46908,4013,20743,5388,31873,38355,53757,15090,48763,27793,43958,55918,23653,9348,990,35758,42268,43303,60142,22158,30638,46473,2105,2105,35330,7480,20865,12720,33590,33150,57385,57385,30445,59942,22823,13285,39120,39120,16860,16860,20315,49662,9530,41685,55090,57418,37150,37150,19961,19961,34391,1520,17660,59703,30615,20075,46917,17053,2985,39535,7770,7770,59010,8753,31040,55230,4305,7508,44383,19961,19961,15163,32273,47178,9585,36525,59307,34485,34485,9585,40002,2205,44220,42930,20950,42930,20950,26870,2933,29433,33163,33168,35903,9070,10538,35338,45533,51108,60348,6652,34391,41430,58772,719,6920,6843,52571,36998,35657,5948,9598,20003,20028,25663,28648,31588,39548,22806,22806,25676,31611,4191,11112,11111,11111,4503,21968,11123,19048,373,1526,1526,1526,1526,1526,21968,11123,19048,7748,16958,38510,50273,60343,19105,8730,8730,16029,8981,16027,30110,4975,8980,16027,44377,27585,56323,24358,22535,11955,9445,59027,21070,19106,47453,34300,28490,33210,32958,31817,52175,14053,13355,44002,13355,19658,34305,53112,41870,33283,49618,49633,31738,14263,22983,61103,9768,16858,39453,25860,25860,45167,61225,52407,44190,28495,33215,32025,52957,2515,31765,7775,7775,4580,26031,28730,23265,28730,23265,20438,50137,55607,11520,11520,41695,14470,45945,19875,55612,9728,56392,22340,14785,17293,43472,7540,3690,3690,20228,44478,49747,26905,40692,52557,54332,59758,34210,39773,49740,49740,10940,45982,37135,2509,33255,46510,38688,61462,1400,2507,2506,2506,16075,11960,34572,39880,16076,60383,33260,24225,32435,27590,29427,31393,1400,2507,2506,2506,1401,2507,2506,2506]`,
-"rowCount": 12478
+"postings": `[41803,52548,49213,2115,2115,3928,36198,17393,57922,49675,22000,12575,49675,22000,12575,21965,46680,13576,45162,48352,2015,35833,63092,23980,23980,47238,45358,30900,3028,46618,49223,61453,3303,36503,55518,27588,20186,8735,24630,56240,27775,49180,10500,58928,44207,41355,24690,21230,885,21805,4070,2425,5310,5305,21805,4070,2425,2237,1340,5310,5305,40293,46198,61843,61687,49075,33765,29255,14890,20160,32470,32470,20160,12615,27785,8548,55627,33702,25295,58802,20795,20795,15110,58767,55363,58852,48897,55192,41705,3965,44410,17850,36850,41705,3965,44410,17850,36850,13285,40013,3415,3415,8748,4025,27250,35258,3468,5823,8868,9368,9393,9413,9558,11523,11588,11793,14213,16003,16973,16983,19068,19978,23028,25248,28353,31453,31463,40613,52808,5125,11913,14478,20313,20343,32808,48358,54283,1825,26045,37865,26045,37865,3660,10308,27998,29973,49228,6718,7088,9455,2406,19322,2406,39358,23440,30250,35100,890,1438,1436,1436,21605,39282,39287,34173,40318,54888,55308,56403,8723,41903,9978,5023,27853,25278,44968,6608,42948,6933,27673,20743,55603,55693,26785,51742,10415,31235,10810,4835,46917,30213,49987,28845,28845,56107,22525,34080,20520,17190,41870,41870,54943,53843,2978,11103,15945,61377,26115,22633,31828,34673,35293,32778,43223,26573,32763,35543,40813,40818,63373,17420,32773,30255,29803,38468,45035,59642,49887,5435,28745,5435,28745,36603,39148,36183,976,16225,16225,976,16225,16225,975,16225,16225,39333,3935,16230,16230,14910,29715,49538,28123,60827,1899,11841,26863,28480,44440,15835,30655,58867,44168,27790,23685,18250,27790,23685,18250,39175,22278,33305,49640,31707,16495,10410,42780,22005,49905,11155,11155,2873,9620,28090,42295,28090,42295,37970,11280,11280,18385,58772,45637,1475,22322,2245,1085,19508,22678,25673,25683,25718,25723,25768,26923,31888,34683,34693,42573,6715,53737,6715,52645,14040,12845,10698,31028,33803,33858,33883,39143,41818,49343,13248,26718,54303,1645,30905,9370,22673,47295,30905,1645,9370,47295,53897,32408,48267,14475,62917,47735,14475,47735,14690,26810,43442,49910,49910,53927,11425,30673,2600,22327,22798,22205,22205,47485,47485,4563,51242,52723,46018,670,36550,54062,57797,54187,58177,43543,45718,56832,29118,42538,16800,16800,26510,36695,29615,25495,43652,25495,13455,30985,40357,2760,35328,57242,9925,38657,3520,10513,48903,22935,7330,7330,13820,13820,13865,40510,19815,41412,42590,21248,20070,1325,24923,39348,55577,28015,28015,29546,20290,29545,22598,31360,390,16237,44125,21765,44125,21765,39983,9373,13010,49448,31178,38048,54372,391,16237,15545,23488,36260,38955,49198,22693,57877,23080,37565,37565,25708,37558,31228,6285,57822,995,1895,1895,37930,14396,39325,24880,18720,36630,37570,22590,62452,37570,22590,28025,10350,24268,46963,27970,24680,33985,24880,22209,47035,32755,50040,27120,51793,19461,19461,13015,18035,25845,25845,3573,11555,11663,11560,11565,11560,11565,11235,21838,29720,9745,32768,43228,45618,62603,28570,3570,28570,3570,28578,49770,9743,25713,29748,32788,4280,27413,43182,9678,14745,32200,11248,40493,41163,41423,45168,46463,46693,53323,56598,62023,3575,20670,19805,3575,925,25875,29680,19805,20670,18255,10745,42645,12850,6015,18255,10745,42645,12850,6015,50868,32907,22155,44643,39180,9788,21285,23510,12015,37068,46623,50878,50938,55488,59755,12385,52930,8645,18605,4830,14455,14455,12385,52930,45406,28048,55342,30180,15245,21025,5825,44895,5825,44895,13955,13955,175,488,5503,7152,486,486,486,486,488,488,19145,6855,44158,38340,27870,18125,39240,52437,52447,58858,55533,24115,23020,62962,43145,43145,48872,53492,51367,54258,36148,13688,6013,13855,53188,6455,59182,21475,15318,37385,706,706,42768,49397,33508,43912,21095,56378,148,35600,1710,3855,2983,6983,43788,14473,23433,27545,48722,39053,60377,450,2527,5577,30023,38523,3285,3286,3285,3286,451,2527,5577,3285,3286,3285,3286,39245,5970,42925,42925,11140,29173,25500,9135,32113,21980,21980,15550,42300,50222,40068,29203,30698,31158,33718,48218,49713,50453,62933,27913,51233,55993,55763,42143,30523,28538,30353,52398,56838,54988,36163,49550,30997,27370,51927,515,35416,35415,62857,41980,42980,8208,14118,54722,60897,60907,40088,1038,5098,6738,8433,30598,33168,46663,48313,49128,51478,52143,24268,21753,51723,18213,38883,38943,41463,30968,10468,49303,62358,7083,18303,38053,31203,47033,9838,30043,15188,38888,17793,43898,13870,12545,26475,378,28428,23085,23085,2320,37220,3795,14625,3795,14625,58008,43887,8898,29698,38293,54483,56518,58778,59333,61718,23488,25393,49963,56053,60558,13545,26270,25778,25170,17490,25170,17490,1738,36157,11118,24825,52407,15080,37648,44003,61848,28985,19905,38582,14983,45405,20238,60167,38897,40065,40065,20238,4205,2238,3833,55267,27888,36040,36040,34750,27478,36785,2303,36353,7138,13533,59017,33935,52928,16573,5313,20183,26973,27668,36308,37608,45128,47053,47363,48533,50428,54748,56578,57728,3928,55588,1036,31268,52263,1036,24120,44590,62427,44590,52157,46615,46615,29120,30825,29120,30825,30910,44603,51873,1215,19312,6250,44595,6250,44595,57182,3289,1985,16242,22212,1986,16242,22212,22214,26885,12770,23920,55682,27273,48373,55548,24275,31068,27913,38538,30328,47213,9230,5945,9230,5945,17830,26965,26965,24248,6748,44088,61198,29160,40095,6730,21480,875,61182,10553,30555,910,61138,56395,56395,20586,20585,20643,27375,15215,31063,30307,4605,8505,8685,39900,5358,13588,34803,34135,42233,7025,25472,10203,41288,46232,51668,32712,18980,31378,34605,13495,17440,13098,51753,41498,23768,44142,12705,36143,7842,31033,14095,35732,14920,53808,24565,44648,52542,58953,51932,25123,17935,33200,33200,7355,1728,4525,55878,7350,11885,11480,5440,9685,4708,17663,26808,39405,36970,1670,49063,15203,38063,19820,16950,50522,15735,36712,17678,56147,5038,31530,46778,29325,61382,29325,5027,59397,40088,59177,40118,5720,3460,35348,455,7177,11430,8010,3695,10693,2876,19353,62005,19418,52743,12353,26338,48467,48543,14188,52940,44190,33580,55617,46587,51392,2990,14685,2990,14685,3800,33585,15250,34475,51997,43272,14353,62842,52187,34095,28460,47097,13533,38680,38680,51052,5765,60873,25605,41780,4068,49027,59860,44655,62918,32030,24180,40135,18510,6393,8158,10148,16783,33048,42250,15258,52775,41507,4310,22332,19230,13960,27305,38835,35403,6588,10315,15307,54777,59837,26620,23655,26620,23655,11340,32995,32995,11340,14758,26625,25393,20930,42788,50078,56398,17608,13875,13875,24498,23555,48203,20385,38990,598,22363,30260,23690,23690,20590,50857,6480,9783,25280,17060,34890,3195,23025,23025,25030,2260,18978,49587,60562,51067,14630,2715,61882,15370,18313,18311,18311,10185,41242,17868,1165,12955,1165,12955,4195,51825,55588,11925,38225,31770,38225,31770,39468,466,16247,53268,26978,7620,4610,45648,45537,60887,60903,18708,33978,36753,49448,9290,19858,3225,58318,466,16247,465,3298,16247,16805,62653,47040,15840,585,9128,11333,11338,16252,19588,22688,22708,25783,31928,31938,34758,37553,37563,44843,49993,53048,53063,23553,47045,33500,2943,18560,24425,24425,46643,52183,20253,8450,20543,18130,46452,8375,8425,8360,24543,27125,26705,58933,34100,14908,63007,17271,1835,24430,6330,56887,62430,49017,59032,47600,11843,9893,63412,62912,20450,20450,3888,24185,30333,39445,8850,17890,17890,8850,218,1438,2563,2563,49963,48847,49808,22800,56432,38085,10475,44438,1260,53420,1240,6573,8298,22337,32138,12985,1750,58622,8775,34142,42955,5635,6825,24075,24075,13550,13551,17295,47585,2445,47505,40963,10447,32035,25850,31670,1398,38065,5993,23458,50272,44840,5375,19995,9375,44840,5375,19995,9375,30148,13880,37750,45170,21143,17908,59038,533,58067,37095,2945,47237,19235,50372,32065,28130,61062,50402,2058,3578,20185,29593,55427,54942,23445,51577,51662,45290,48882,7875,54972,35940,23445,45290,7875,35940,47802,51443,30878,43242,39948,21565,41827,19235,59287,36715,14798,43402,54192,35105,41057,1335,38333,4790,45363,45723,8610,23860,8610,23860,40515,17605,17605,44402,46047,34675,16955,10873,12588,14793,44298,51233,55783,12480,20895,57602,24177,12480,20895,15573,38488,45862,2820,12400,43742,10205,2820,12400,12787,58652,21165,17515,39470,39470,17515,21165,48082,54117,57122,58237,14340,5850,7935,11290,32810,27695,11795,14340,27695,32810,7935,5850,11290,11795,26995,6463,10240,10205,46973,17065,15280,24235,34085,3201,21385,30850,30850,15280,24235,15335,34085,3201,21385,19283,55223,63308,37225,20685,3200,47605,3200,19360,58022,4393,56542,52293,28828,34755,34755,34680,42310,16500,42310,34680,16500,53903,5511,11090,11090,13210,40140,19020,39695,51043,45732,61925,61975,7533,49845,608,18350,43972,35388,27735,63162,28885,50713,41985,49532,19365,11488,51713,42502,44600,44600,43932,33705,20525,52967,62400,57702,45047,56232,52937,24695,49338,24605,8320,8320,7490,29080,34175,34175,42452,17900,48727,28610,32955,61348,43728,43208,52302,11995,35990,48182,11995,35990,51527,9100,23090,50572,40360,59457,56418,49247,20820,8145,6370,48777,20820,8145,6370,29556,37975,29555,48587,43252,38320,61912,57652,1810,1810,19275,60882,52605,41032,47838,55902,56942,50987,56647,59840,16795,16795,23810,40145,2070,3360,22342,4395,37390,39520,41610,8130,41198,22805,52727,9105,46118,32360,60047,85,1927,3058,8468,12983,745,371,370,18945,16960,20573,12345,745,57432,371,21410,370,18945,27510,61328,13460,520,16257,40235,2580,35110,52387,39730,39730,30513,33383,38878,5055,60963,63112,8332,6960,34405,38960,41663,55732,44538,57843,58058,11923,11563,38793,46373,46603,47498,48208,51283,43503,15298,19638,35048,26683,51107,34410,25175,26050,15965,53408,34260,35607,25790,29330,24065,24530,58552,5510,11090,14420,14420,24280,50387,11090,16875,59572,41925,9295,36688,39273,5511,11090,11090,14700,43337,583,30063,581,581,51237,41022,27773,34443,55798,57552,33563,40498,51433,58047,26313,26120,1535,15130,33140,26120,1535,33140,15130,30315,28890,12543,20828,40428,50363,45567,43772,43307,50102,39845,3775,39845,3775,35368,62927,35270,35270,17715,58217,9268,12063,12078,23593,29373,45243,54158,17520,17520,45362,55648,8723,41252,49915,1265,22347,30553,533,47668,40520,47778,27975,42080,18950,57782,3240,1918,3293,29967,46633,1029,16160,16160,23457,29378,32153,56467,40210,40210,54762,5855,29620,17670,37870,39625,51202,3365,19490,37573,21158,16668,34703,34773,44808,53013,53023,33895,20345,57322,50552,26940,38500,42650,38500,26940,42650,11715,44605,13313,15610,51977,225,19025,10530,38997,4155,54662,4155,46242,58457,46368,20990,83,20103,32833,59760,16880,7275,16880,7275,5515,6710,39238,52067,35817,59282,12720,52413,38900,60403,1545,22352,32703,11020,44733,27795,38785,8650,42205,41360,39475,27795,38785,39475,41360,8650,42205,3160,18753,36640,46527,23843,29737,31232,46183,52737,44770,58392,8560,23905,46952,25285,25285,44770,8560,23905,47410,48907,42025,59960,20063,23498,16,742,11200,95,741,755,135,136,741,96,1036,11200,95,741,755,135,136,741,96,1036,47695,16625,38493,59923,53023,18373,61433,9588,1173,22478,31018,17758,47695,24830,28105,16625,42495,881,16262,880,16262,13678,34220,56172,14845,10193,23030,16855,16855,26815,21845,61747,50192,22940,22940,23155,40583,26098,11603,19913,37575,311,4227,50,50,53,310,4227,50,50,23660,32115,62010,26518,62323,53502,23095,33,5520,22217,5521,22217,6850,46063,43393,52893,60843,34373,56438,58523,62533,8845,13983,19860,19860,5521,22217,16630,63103,43522,42528,56382,63217,62557,58213,8060,23695,43302,36428,18063,34285,44845,56325,44845,56325,48537,29260,23100,32290,29260,23100,32290,5445,5445,55993,22885,26015,23370,35670,13885,7360,46965,61522,20660,50307,19892,42988,60037,37848,41292,17960,31555,31555,53977,15095,60572,561,22880,62938,26480,56977,54,12698,43313,45383,45963,46088,56253,57688,60053,6088,32098,21788,46468,58328,2538,40872,3165,15898,33770,14183,18675,19603,41903,44238,31800,19695,40365,25595,32250,55563,59153,7100,54297,45667,7940,6410,15018,20845,19370,1560,21330,26710,19880,54087,54733,59500,1855,10968,31413,42108,55948,17070,45440,61897,10165,41723,5943,35313,54218,45692,13965,35383,9300,27680,27060,36995,50045,60327,29265,2501,44370,12953,18260,43917,15770,1385,62243,52160,27550,1618,8565,42703,58563,53883,26258,25795,16740,6740,930,8460,50788,21900,54872,55362,46362,56137,53612,58617,43947,49047,52817,18825,33940,29125,48718,2523,44278,5570,29625,29625,62200,20950,40898,47700,54292,9235,134,21141,21141,36780,51372,23615,23615,4448,17645,39740,39740,31805,31463,57282,19665,30990,52905,62742,45445,42862,25920,25920,31450,16885,31450,16885,53332,13845,49997,39918,52780,31810,44908,22770,10560,35562,9165,30583,62572,9433,11570,4880,35007,1505,25505,75,17738,216,131,215,216,131,130,216,131,215,216,131,130,33555,40677,76,216,131,215,216,131,130,216,131,215,216,131,130,8043,9968,9978,18725,57930,76,216,131,215,216,131,130,216,131,215,216,131,130,76,216,131,215,216,131,130,216,131,215,216,131,130,21905,17995,11575,34965,230,3337,8887,60402,3336,8886,31815,11930,3336,8886,31815,11930,56762,27165,39020,24340,41965,31105,7980,21808,52483,55763,38223,31365,34990,7495,11580,7495,11580,45557,26485,53632,4780,47967,56607,57007,26458,40680,30415,30775,29430,48107,3598,25435,21485,57262,24355,36865,18890,29678,47848,18895,62015,51432,22738,25803,41365,38250,38250,38345,3430,40590,56703,38400,43567,14810,60877,44107,23160,5640,5640,52357,13215,18098,38527,42785,25800,19070,43657,13825,34995,42785,25800,34995,19070,13825,22923,23870,10705,42320,22775,22775,27823,47372,49142,53028,59782,63037,22595,23430,55222,55352,51957,61507,26470,5180,59387,58542,61187,47662,61512,51962,38782,40730,43613,51892,14370,48642,42317,51967,10085,52088,41125,133,26850,55227,46442,32400,51832,62887,56202,43862,56402,5675,24000,14220,28345,3740,38517,58462,58512,41672,28895,56272,43867,58442,35275,35857,35145,13725,20715,9905,6060,11850,36015,12175,22600,57267,4495,58532,10085,26350,26470,22595,23430,35145,5180,50587,16505,62262,16505,40730,25610,44775,3390,14370,37670,37230,49740,60042,22530,22530,42548,9895,9895,35782,56527,41125,26850,32400,39980,45295,39980,45295,9795,15155,5675,24000,14220,28345,3740,28895,35275,7550,5660,13725,20715,6060,9905,11850,36015,12175,22600,4495,13788,28953,34788,37618,39988,44938,45015,53038,37692,1500,7473,23165,37942,23105,59505,28140,54932,15748,46705,39555,1021,1021,1023,3503,293,12020,12020,31280,39410,62807,49525,48462,25900,10955,18990,18990,29830,45367,59712,61078,60792,29695,29695,11318,12163,15073,19578,43503,45757,47088,54918,57358,57657,60148,52412,46778,20350,47957,22715,43507,52043,52417,52432,48287,20350,22715,2633,45073,19375,2950,8325,53832,52945,31950,22010,22010,40525,44988,35150,39850,15690,21370,53447,53467,50153,60137,14100,20078,38988,46377,43602,58062,54407,32493,57318,7555,39415,59533,43332,44230,18680,10720,27927,18680,25490,23110,7295,9460,10320,10320,18445,35138,26035,5450,5450,29643,45533,20530,4540,231,3337,8887,3336,8886,3336,8886,63278,37778,47510,17235,54978,1975,37763,37875,51687,3805,6423,15375,51112,4503,40650,40530,40530,51727,18685,39292,36628,7783,29270,9025,35288,37880,23296,40430,56067,54327,57532,19700,55272,53642,9750,9750,16798,53252,9690,28560,11435,60272,34638,63212,42285,42285,32333,9380,9385,9385,14218,42977,25230,37928,42968,37980,11935,25960,26356,42258,26355,42857,14225,6053,7848,9803,25925,45753,57153,57363,32700,32700,17300,40742,23450,23450,16652,11505,14815,140,3342,11116,11115,11116,11115,23153,26123,40508,57382,50650,48382,20075,20075,3565,16267,16266,16266,20390,2620,760,760,60292,52022,32150,32150,374,47325,56627,13555,12753,22153,5438,5448,5458,8863,13473,13958,15998,19033,19058,25173,25183,25188,31433,19100,57043,62463,49927,13630,14623,45055,18565,16115,16116,62020,19480,62020,19480,40403,51588,42655,11585,42655,11585,1421,51037,675,1027,4217,5582,36585,1026,1026,36585,1026,1026,37755,31820,40435,63077,13465,10005,37185,32155,32155,34895,49240,15970,3566,16267,16266,16266,22219,5498,24190,17365,42160,40762,13250,21753,47330,49662,7595,4075,23295,34685,42325,63042,39630,39630,42330,50422,41603,51453,52582,51782,2475,12125,40998,32140,8780,51277,9030,62205,48932,29130,4506,22357,22356,22356,35000,4505,22357,22356,22356,13448,47415,14105,28615,17098,5000,32160,42265,28275,37640,21513,41823,28620,33945,33945,11094,45947,26020,34760,28085,15455,27310,2625,15380,8165,61582,19305,61757,18900,25080,15910,57752,3680,35812,54432,54462,60602,42987,37130,10118,10100,25985,25985,36325,19705,29862,12185,22015,16810,27463,50202,36870,44350,4563,13398,24435,27315,20890,36493,24730,19115,19115,4660,22170,57067,24940,11763,36875,29586,53692,31675,31680,34610,34180,11365,62822,28625,7300,14045,34065,45387,21645,21645,26103,13480,51122,57303,46608,9305,12280,24555,24555,33630,3590,11240,60457,56547,595,22362,5770,595,5770,27203,15830,12520,11890,11245,22685,11245,22685,17610,8889,55777,61842,62932,38333,51042,51287,60517,43462,61857,51447,57307,63382,54212,48092,45682,60527,29797,51302,35592,56312,42660,42660,42868,9240,8785,10750,63128,7428,31525,43427,25930,25930,7945,45842,7945,5745,12260,40685,40685,50462,59567,48012,60182,54427,4665,9245,29137,17438,20453,23568,23578,26548,26568,26578,29743,29753,29768,38253,38263,40808,43213,43218,45593,45603,48198,50873,54043,22368,1431,22930,22930,51337,37923,9755,9755,19380,52087,45228,529,24440,46778,8080,285,3317,7182,525,525,45060,53982,33505,10570,33505,10570,25440,25440,14013,42922,62587,54207,27280,8818,12725,45420,26130,35060,46457,49130,9190,26253,53153,5700,14333,5700,1715,33298,5360,28505,8750,8613,41873,193,4268,193,3308,13598,24738,4268,3308,24360,15663,18693,25323,27793,27798,28443,28448,33828,33888,8750,5360,61607,26545,22365,26545,22365,25770,34050,18905,36725,55822,42175,42175,15845,61410,22175,28505,5568,15865,13200,13200,23448,53847,41087,59277,35995,37528,32600,32600,53462,12525,39165,6380,11590,50182,5860,32952,14110,15975,51682,53212,61903,49278,9605,26945,9605,6255,6255,60108,35777,35450,48057,9650,41232,6020,20295,60407,23785,7388,4840,7503,37862,43432,26820,49547,32145,29010,32145,29010,49653,51597,56697,10615,59632,15340,29015,59520,6088,57283,56292,29630,31910,31910,50727,51017,49747,19113,7065,33775,30478,33403,31915,33780,50237,18830,1830,38302,980,18730,22610,38335,23515,57087,9390,9390,9035,20000,20000,55337,30560,32475,27740,32735,16965,59557,46810,24285,53458,12730,27130,27130,60100,32270,12730,9465,61597,58878,62373,6610,37958,61683,42665,42665,2175,3718,59587,43257,47070,61417,15808,28050,39353,60532,11490,11250,58042,31560,44008,60537,34225,39855,10040,62457,42595,42595,40370,43835,23910,40370,43835,23910,41648,7280,49892,8743,12465,57827,6683,12855,27285,55662,52362,51947,62997,46428,39295,37580,29865,29865,32480,7670,7670,59537,13290,45072,63247,1990,56572,5060,52617,57228,57253,59423,12090,12090,30383,8225,8225,24020,40922,43187,53497,40595,14820,40595,14820,35577,27800,46542,46957,478,5043,8303,30483,33318,51093,58118,6548,25108,43878,28485,14825,57467,24045,24045,49850,48127,1615,11228,8510,54637,1615,51652,26515,44515,6375,44515,26515,6375,52122,811,49757,31685,31685,55402,7400,7400,8510,43082,46418,38110,24620,38110,24620,10535,4343,12513,13683,16098,20758,41328,48827,58098,18690,57618,23405,36107,15020,24515,63327,38965,49032,19655,38762,4236,57277,12130,41227,23300,14375,1300,8690,6870,8690,6870,60472,18690,23405,46082,41710,47637,54077,4670,29635,38965,4236,41430,58537,24610,23300,35065,23620,24515,44280,13220,44280,13220,28490,49652,33990,9860,21790,9940,50633,36185,49067,30325,30420,46478,30325,30420,36515,19655,50862,60208,57152,7785,35567,32865,54377,7785,32865,54747,39120,36128,12945,55558,21360,21360,9155,15020,6100,59487,43940,39187,21650,23960,56717,13815,54367,15870,41155,41155,15870,19838,6145,12173,12130,15300,20695,32405,32405,41615,14375,55217,56522,16270,30127,16270,26855,17128,23123,29640,11295,32770,18040,58372,50682,32770,59237,18040,28082,29640,20565,51457,5653,7263,13678,16513,16533,16548,16558,19438,19448,22573,28693,28723,31693,31753,37248,37283,37288,37323,39733,39793,42313,42353,42403,42423,47288,61973,49838,2065,33710,61002,51857,4993,61612,15255,15255,35580,24635,54677,10960,50957,54702,31690,29335,31690,29335,23625,33375,4523,46875,13635,5775,7315,20955,13355,60637,56952,2415,10870,10870,45652,15135,47250,36330,55412,39190,55112,36265,17965,8488,55482,37100,37100,1405,19195,19195,44317,57618,58422,62222,14345,29340,29340,14345,5340,55793,49477,44618,7095,30865,57807,39300,54437,44632,16970,16970,2485,30735,2485,30735,62025,17685,1038,34277,56267,48157,49185,22090,30077,24125,22535,40332,50007,42670,30225,39480,30225,42670,39480,34765,13890,46355,55203,23880,49402,42335,45793,60552,5018,29033,40603,1490,53267,27555,12253,13970,50688,20508,2740,14750,22275,4206,8961,16173,3940,36272,3940,8655,6445,61072,46363,27002,57872,12530,1175,22275,4206,8230,26275,36335,38927,43957,8961,13975,32207,13975,52827,37075,15415,51777,59122,53892,58797,41620,46567,18480,21705,32295,2393,15558,15563,33703,49358,52303,21895,58672,6910,18888,23115,5423,52767,27843,21875,5425,21895,51407,49762,61,30205,50397,23115,7166,6910,8285,45943,56497,17895,15055,16050,52165,31661,57462,21170,3230,21875,3871,45235,5425,55952,43975,56132,51032,60223,40600,14560,58582,45350,40600,45350,14560,52207,18390,18390,45397,54172,59062,41147,36940,46170,10125,10125,46170,23220,12620,49010,49010,48472,55517,24655,24655,15140,59770,58757,30120,30120,59635,265,4222,40623,15790,36793,4221,40690,42202,14230,14230,25805,25805,9395,9395,30375,30375,28100,25510,49157,58732,24365,24365,47420,55935,15790,4221,19910,9655,19910,9655,32513,7560,29900,29900,61017,3870,2258,5130,36218,44235,27875,44235,27875,11300,19495,19495,27570,27570,46512,53867,12960,62370,62370,16715,35885,5455,32210,5455,32210,52,4435,22890,47103,34480,47610,27170,57387,24345,50597,34820,29345,29345,24345,34820,19750,41785,7700,2490,13830,54267,41417,7593,61980,50228,62267,4340,4340,31855,28190,27930,31558,61367,15358,24790,3895,10163,20853,59242,27030,41200,42898,37240,31425,47515,24835,34615,31775,20220,44900,63057,39605,41990,35628,51177,59627,6008,10675,33968,30470,46572,7235,51247,55353,16815,56503,12735,1800,10355,37350,35455,6668,36555,19755,4100,52587,23700,553,43518,47188,58628,5038,16558,36733,23408,13500,31040,1108,1960,6770,59607,7090,57392,9800,9800,11395,11025,36108,55262,35613,35633,60658,62613,35157,14115,14115,21490,51288,45185,21710,52498,4345,13895,4345,13895,58507,10828,12990,5175,31345,51142,9900,9900,49365,42808,63122,29985,29053,51417,50467,60492,5865,34825,60622,48277,825,50777,16890,17168,18515,22615,18515,22615,57857,17680,41680,15160,41690,41680,15160,41690,18450,34150,39633,48747,43548,845,6338,22303,43872,26667,7873,17370,62115,62115,44128,40190,42845,42675,49522,16635,52572,39382,59357,51958,15420,32913,49087,17375,52960,10025,37585,14635,4400,11440,41695,60643,14120,47827,43095,48952,62922,58857,13207,59717,22095,58782,27620,33590,58347,48272,6555,11708,60832,18062,31955,24173,10302,12667,3875,15385,27448,36440,41445,46437,50012,50512,34640,12930,27380,25515,54642,33435,17195,17195,31955,41715,3875,30425,1028,6273,24958,42143,42383,49097,51272,55918,58478,22140,26280,22895,57452,35930,63422,1980,14640,6065,2135,2135,22140,26280,14640,44905,34645,44905,34645,22895,35930,1980,11895,6065,32485,25235,43030,30570,29435,32485,43030,25235,30570,29435,20720,3675,28790,30078,15398,55152,63032,8600,41587,8600,21290,52277,28750,4480,22040,29440,26320,34830,30830,1245,1245,30830,23255,61053,5400,29520,14645,8290,27650,36795,27650,36795,15385,21030,37395,32165,21145,52317,3970,19317,10420,10420,41313,48203,6615,29072,27578,46492,60607,49855,37685,43000,50537,55052,49855,37685,43000,38710,12760,44485,38690,10360,4015,41502,39580,16895,10935,10935,11370,11370,42598,59820,62182,47772,56872,7070,35280,24563,39008,3900,62747,55277,16975,52032,20945,20945,20910,16745,6405,6405,26878,51657,12588,4868,1625,50167,52802,53277,56502,42643,52822,56138,56552,60107,40623,38627,53202,50317,28630,28630,42962,51442,46633,46063,51452,46477,52017,60717,49213,57337,59547,56007,46148,50457,58242,60992,52532,49218,23170,23170,19385,19660,541,29817,32727,38307,40827,51507,57047,31455,22045,27450,5645,27450,31455,22045,5645,59172,51628,63352,51552,650,5587,6563,10388,651,5587,57987,59452,61162,39692,46102,61282,7705,23363,39305,14830,48662,38642,54807,48647,20728,16980,16980,37190,29140,29138,29140,13980,13980,19915,46497,35900,18220,23865,18220,35900,23865,41822,17925,17925,12935,52212,11503,47792,40772,9545,11400,9545,11400,14050,655,39905,39905,62073,56727,33160,29165,25540,20595,19030,19030,32928,16803,61307,3465,5245,36230,3445,5135,25840,40215,5245,3465,5135,36230,3445,25840,40215,39395,3563,27733,47758,34072,59980,59542,5780,19760,44530,5780,19760,39910,44530,19590,34835,62122,26025,26025,2250,22372,52722,47013,4585,11720,44013,61602,17330,10160,20853,25520,10160,25520,25665,38277,16670,31920,25525,16670,31920,25525,60797,39153,37985,44322,7435,7435,11725,9470,20395,57108,26860,61137,14350,5990,33380,39915,8040,54917,30380,20725,44010,46387,50655,20875,18405,46407,2238,43035,2890,27135,47025,5935,17735,49190,15875,20330,10065,58472,34010,10275,4750,7565,11070,43980,18150,15075,32900,20915,44850,18065,19920,33165,24080,6685,6205,24450,23995,38715,3685,44415,12890,33310,48985,55832,20935,47615,2930,29805,33380,20165,14925,50602,23305,23305,47640,39915,8040,49290,8660,30380,44010,44887,27455,50655,11670,26580,8665,26860,14350,50607,5990,47130,52975,47025,11070,43980,15075,32900,20725,40605,49190,15875,10065,34010,12890,33310,48985,15005,18853,61487,3700,4845,20875,60287,18110,27385,2125,36190,8185,43732,6385,2090,6385,2125,36190,8185,2090,18405,43035,2890,31500,27135,5935,11940,36590,17735,29835,46710,20330,22690,14755,30145,21715,6238,13415,5065,8383,16233,61642,36340,22690,10540,5270,895,16207,5270,895,7240,4953,36413,55512,3975,18735,3975,18735,5140,10595,10595,62125,62125,56142,56972,4350,63242,44910,4710,44910,32070,40583,14755,30145,53377,53407,13785,47315,13785,47315,7610,30025,30025,47425,43482,45267,35285,39560,56335,42680,53040,28900,25810,56682,7285,31860,44780,39560,56335,35285,25810,42680,53040,28900,7285,31860,44780,8503,33545,7500,7500,4910,27065,41277,4910,34690,34690,27065,41720,47335,41720,47335,21035,1638,4073,15683,18618,22593,22758,25638,32328,34143,38788,39208,42872,47877,51438,55953,59528,61083,63293,63453,40290,35290,25775,12350,25180,42865,10425,12025,57202,30385,23380,61302,60727,19885,32605,30163,42865,35290,12350,40290,30385,25775,25180,10425,12025,23380,19885,32605,14355,61027,27745,27655,39125,33665,27655,27745,39125,33665,21715,52457,10275,4750,62030,32215,17560,49092,30780,7565,39130,40862,13255,18150,40535,38237,20570,36925,7950,9930,20570,36925,9930,7950,35460,47263,50547,55007,55442,34770,10190,31460,39985,37775,37525,59775,24445,41545,30835,19575,60977,36020,60667,5995,12485,9170,54902,44670,36130,10280,6240,48877,13790,23990,36402,34770,10190,31460,39985,37775,37525,24445,5995,30835,59775,41545,36020,12485,10280,23990,19575,9170,44670,36130,6240,13790,30430,46583,31350,59465,20760,33330,14940,20915,44850,61792,18065,4510,52992,19920,6685,6205,24450,23995,38715,3685,33165,48675,48675,24080,44415,30915,5345,32170,37060,44915,10785,51797,25935,54672,58875,57997,56415,36345,58875,56415,36345,24290,11775,28008,61785,30475,33335,33335,30475,2380,7985,14760,7985,14760,20935,47940,47615,2930,4755,7570,53412,31615,15070,27080,6415,4890,15033,15070,42178,49317,16000,39005,29025,21495,37435,27015,33440,53307,4925,56787,27590,24535,9195,24005,12355,2215,21810,3545,24085,37440,11255,61107,39005,29025,21495,16000,12355,33440,4925,2215,3545,27015,21810,24005,37435,24085,27590,24535,9195,37440,11255,27080,6415,20800,30685,42505,40802,53317,29170,19925,29170,19925,56512,36937,51127,17615,17615,25240,25240,26135,23935,52038,9475,21375,21375,15555,18520,18520,15555,6820,10253,24098,24103,32300,38683,15220,63432,12405,12405,18135,15220,21770,8570,36582,13900,21655,21655,33715,33715,36520,24885,49375,3120,3588,14463,61733,56537,3153,51953,52328,56828,91,3322,1940,80,81,1940,80,81,90,3178,3322,6993,10833,1940,80,81,1940,80,81,500,27878,10710,10710,2428,46122,59203,15850,55383,61033,33858,23653,27908,49418,11478,13318,30715,33183,36568,10293,12593,5410,18835,18835,716,61732,15363,30458,13165,41877,27320,48818,61338,46962,39252,11730,53613,1270,55987,1270,18995,44760,31825,62687,31825,59932,22540,14480,53417,14480,40752,5975,60213,21008,37807,56152,39860,13755,46137,6775,38317,6140,6140,31830,21898,57948,11730,35465,35048,47718,50205,11405,11405,4630,57292,20475,20475,31315,31315,47520,35610,35610,45882,8235,46398,63413,43100,20300,25245,13470,25245,13470,54378,23035,17803,9945,61052,22830,22830,57317,45767,57177,50665,58112,54452,49577,30085,46827,59212,21128,13640,18553,25703,48143,7955,17240,54107,8170,37760,35572,7575,37760,7575,29200,29700,29700,29200,2920,24152,49567,43588,43948,50475,2845,15028,22377,23993,27073,15026,15026,32365,62762,42930,15668,55673,36765,36765,690,16277,12095,4005,4005,8420,61508,63372,53437,36445,30840,36445,30840,19240,21500,39018,44573,43040,42685,43040,15515,42685,44130,37530,14235,51718,51723,27460,42600,13835,62035,58990,27460,62035,58990,42600,13835,33145,33150,24540,12995,24540,12995,34635,34635,10405,48067,23420,23420,41835,43717,23040,19930,23040,19930,32760,32760,50982,16985,26670,16705,20403,53747,63072,11305,51358,43728,43582,2150,12383,59413,26982,15390,46850,68,108,218,748,1048,1428,1448,1943,1958,4243,4263,4268,5598,5633,7213,8998,13148,16228,16413,19348,48177,63132,218,32133,47753,51937,61332,19810,19810,15855,61762,8445,29052,45122,59497,21100,13938,49730,49730,10330,19199,28075,46872,16720,11285,42880,42880,26230,24455,49687,46167,43757,18435,25530,41725,55452,24735,24735,30660,37820,40945,3905,15775,4545,45582,44613,32488,60312,17565,47777,34320,34485,39572,23260,26347,42690,19743,25670,56160,25670,56160,56817,29205,50362,53585,53585,46787,37990,11360,32075,13475,13475,57565,915,41138,21505,45392,31958,7405,32565,27560,57502,775,19035,2020,19035,2020,52887,55042,58322,52007,49252,52077,28303,48703,49678,51578,53045,59527,17795,47525,8150,33210,18170,35975,53045,17795,35975,47525,8150,33210,18170,58137,42510,42510,61197,59828,28905,28905,21985,22143,35688,14055,4405,39920,23460,34155,14055,34155,4405,39920,23460,39135,4850,22863,62782,14315,14315,33900,57582,43840,43840,12135,12135,57662,10335,13760,61985,40445,25675,32410,2230,27208,2155,39195,28350,6180,28350,6180,8365,761,15260,508,32080,39563,44518,39387,33785,10365,48892,52878,25185,22458,34490,25185,34490,30282,2630,1865,2630,1865,42180,21398,4023,6523,10643,12338,24890,45742,5785,58872,440,16282,2805,58377,24375,61287,47620,17425,60927,17445,22125,43625,44855,61387,48568,57132,8385,26140,20900,8575,36647,11310,59778,35225,37645,40070,37645,40070,34900,13560,22222,62135,2520,2521,2521,40075,3425,44970,59852,22740,13805,37667,9110,44355,22293,59848,3275,52958,18225,43888,12792,44675,6025,8178,8183,20883,54958,62448,43920,41932,36832,7188,12580,12580,30095,28635,2188,2835,4913,4918,6428,10133,43683,51583,10865,10865,31240,17450,4805,50332,13145,13145,3530,27750,46208,46202,5525,52635,62992,29028,2605,22382,9280,35098,25535,23310,35498,26943,35878,1450,16553,32765,15608,31083,37887,45673,50432,56433,62892,63473,63232,62477,22990,22990,20353,52845,54742,54862,55622,57327,61677,32765,17143,20163,26473,14985,14985,48807,55232,1295,15473,30845,23225,19935,17160,19935,17160,59082,60997,46388,1150,34495,15930,40950,40950,28473,30958,33728,25578,35950,11595,24052,23525,22995,14380,16640,28640,21660,16640,28640,40955,56248,40100,49990,24380,49990,24380,21660,40105,27100,7187,10195,7185,35957,27085,7185,27085,2565,60202,61652,5968,5968,19618,13535,31768,534,31117,44288,531,1675,36163,21775,45657,41037,23573,23308,53672,46907,52018,45590,45590,47118,22810,36700,6620,33445,55183,33215,35370,33137,44680,58172,13715,52980,56283,56662,32498,56747,32415,29275,11735,15365,24448,24478,33473,33493,36313,36318,38948,41563,58077,32098,20480,42990,50187,9738,62292,19453,41880,18740,10268,41353,10430,59657,47000,40695,40798,63362,55883,42605,18070,61117,41405,41405,32490,32490,8100,26208,24025,605,605,6890,45100,27003,55882,300,13170,59362,300,49790,45450,60522,45450,20505,26630,20505,26630,41222,44685,44827,58807,46500,15788,51732,32085,61428,6573,12883,43018,43728,24295,3848,8853,17893,54802,55652,3370,46815,58642,25965,22100,5415,44273,5415,47995,11600,25880,11600,25880,11605,7365,16900,57157,23585,23585,53643,62040,10428,54307,31925,1680,31925,1680,6760,581,581,27588,20920,18323,1635,44347,10230,5095,1041,581,3640,49357,10230,581,1635,1041,12630,8615,22296,22296,43805,5095,16750,583,16920,12553,19040,57352,56507,32282,40110,17305,49860,6185,6185,23120,14125,14125,23120,36118,36650,36350,6460,4950,44045,4950,36350,6460,49265,41162,1600,36945,36945,1600,33565,12978,212,260,4232,27473,30210,49195,27575,39025,20905,17770,21255,30265,15425,8175,49195,27575,30210,15425,17770,8175,39025,20905,21255,30265,35070,8894,17078,63337,37947,53657,59948,42885,42885,32353,10843,43537,60848,51488,36930,47005,34695,52850,22458,16008,54853,55303,11855,33790,11713,24048,25940,63402,57012,42997,9400,22224,56487,62442,28645,28645,488,1368,19390,47430,9480,48567,44423,28850,60718,13905,13905,52170,52297,21898,39437,48497,54767,12140,35295,43493,6275,48482,60427,43322,50227,14565,5405,4695,34075,33868,28280,31273,11030,5685,7335,57072,20400,20400,53762,11375,2498,13536,13536,32783,26587,50742,42480,62637,12000,61217,53677,59257,32305,27255,7640,29793,35675,10970,2901,2901,59297,60002,62352,26390,46320,46320,36355,17970,3048,3078,3993,9833,14233,35183,37573,38043,58943,63438,39050,31430,43877,58402,58447,58397,46402,50642,49022,51902,51897,55268,45595,38795,58922,24300,56197,51867,46325,58987,14570,3755,33227,55487,14240,61252,31430,61422,6215,12920,41708,39050,27565,52250,44030,46325,3755,3810,41457,58415,1055,58557,33510,33023,44102,55212,36135,13020,48942,50612,52175,46667,47260,39745,47260,39745,4885,38795,24300,18745,45595,27625,14570,30230,36052,9668,58587,55182,43852,6305,17855,43810,32465,34160,6305,18315,34160,17855,29248,54838,39700,26145,38388,45818,53582,43810,32465,61990,48808,26715,54302,48397,26715,59937,50887,32975,33745,38928,54617,47102,53782,58912,39002,9660,9660,9485,55978,1110,7505,7505,9665,9665,1110,58638,53523,57863,44733,22863,9348,48522,35232,57887,38672,29057,1903,13408,63483,18045,46913,18375,42890,29175,7910,33795,2900,2901,54417,26030,49007,40987,55102,14005,19138,29210,32175,2800,40268,38560,20325,20325,5758,16828,19798,28355,44653,60918,111,308,11215,11216,1945,42147,43340,11215,45608,23560,23560,11216,2618,306,22900,306,1945,37948,17075,17075,31835,52192,27268,2440,8892,36845,27360,24053,32535,35470,110,308,11215,306,11216,1945,11215,306,11216,1945,58287,6503,35690,43672,55602,16990,20805,61393,49298,16990,20510,51377,28403,35828,43663,60373,33315,55915,12860,55915,12860,33315,54287,53312,35515,53812,62123,48990,4440,54222,14548,54017,7790,7990,7790,7990,5460,45512,50658,15740,36733,13650,44300,2095,22387,20785,29350,41375,31045,55507,1091,16297,8900,8900,42695,53552,62462,24963,43487,53182,50907,8045,7810,47722,6708,32690,14683,28098,7693,59157,27980,27980,17823,37373,18020,43388,21175,56072,56052,24545,38905,28748,21235,21235,43553,3040,30523,41548,30480,30480,34840,59412,24815,41577,52137,30068,3105,26235,4785,58663,62128,38972,49213,46448,1898,38000,1310,48262,24460,4410,56207,53877,23665,51027,38407,18000,3780,61132,30287,4140,9760,25085,45507,55567,14980,38568,50130,14980,50130,30330,30330,58427,46833,36360,47692,8265,8800,50593,60297,59102,58677,33887,13025,680,18647,13025,680,14930,50338,19395,6895,41550,24700,41550,24700,3470,9880,35160,45412,35160,47820,35365,35365,3475,8865,8865,45583,20190,6030,20190,6030,54262,22050,42138,22050,57207,25680,25680,40373,42897,60518,4335,26825,34290,20600,20600,34290,52710,32148,12030,59548,18633,54607,7638,61337,45972,49692,36043,39683,22211,22211,2775,50567,25340,14650,37780,4810,15430,45562,58012,46117,13030,2025,2543,46023,53050,26365,26365,55097,27880,47435,47440,39925,51072,40995,22143,62252,32495,11675,29445,31465,55983,40995,32495,29445,11675,17650,22650,26150,26150,34265,26055,55967,59992,23215,23215,31465,11553,62253,32498,59417,35698,40543,35760,57647,50407,39930,22368,145,40655,145,40655,41665,23348,42222,1195,13628,16273,2056,52245,2055,2055,46317,58837,35300,35300,32370,61213,23710,21498,960,16287,50075,14020,50075,14020,12703,41818,40882,36735,34700,42350,34700,42350,5390,34935,35890,42185,36880,42610,27858,53973,56413,486,5503,47837,49752,15980,19940,47895,13335,4180,23670,45357,35220,713,1365,40375,44920,7510,9695,33095,486,47895,19940,23670,40763,15980,48922,56058,39143,28448,37355,14903,28843,13335,37675,4180,46392,35220,1365,40375,44920,7510,29408,17335,17335,485,485,11330,19500,11330,19500,486,1398,486,10010,16015,46483,43815,46532,7145,395,62277,16995,40857,45583,46762,51462,10113,45300,39170,59077,52700,52700,8930,8930,63392,31013,56287,49865,44785,39635,40048,7675,61812,21295,19945,29450,29450,2050,1258,20138,40598,14343,17218,20158,23233,26283,31435,37765,31440,37785,60057,34845,800,16292,801,16292,32473,40628,45373,26293,29455,40887,9075,35115,29725,35557,35787,28360,50952,15050,15050,26675,28755,52527,59672,53822,51877,31390,6260,16035,15728,44227,6625,48142,6755,31548,56255,56657,48253,36753,26258,36778,5968,5968,40038,50683,1901,1901,37703,12138,26318,35843,38628,43903,48433,54167,55448,59597,61153,6393,54218,8743,15493,36208,51298,49153,42825,55237,52687,12035,38267,12035,55757,58938,61712,52018,31565,30690,45257,36655,18650,44202,56102,62863,56932,17348,8580,40220,40220,17703,1010,8897,8896,8896,8896,8896,40610,40610,44735,40700,58497,22105,42877,8899,84,16755,45042,16755,28983,62467,41555,41555,19765,59147,38507,34500,39253,8904,9310,19710,19710,25110,30720,9040,43045,43045,19715,1090,16297,53003,8900,8900,47887,56997,42615,57138,7245,15460,18213,14950,14950,14935,17165,17165,39573,52507,49635,22620,53215,53215,13150,44490,9405,23315,39993,40043,23315,18525,63497,9805,4485,10370,61362,16905,3480,18175,3480,18175,51412,50210,50365,15760,53942,23983,62362,8825,56048,8515,19720,29085,59742,57022,11495,26338,5678,2660,38433,45455,59858,12703,9128,38043,44823,9868,29498,43210,43210,63342,4445,4445,45493,34335,43043,30838,25905,19725,15695,39258,5530,45105,32917,5378,10920,19150,21570,49923,25885,29060,29060,19825,55843,18840,21610,18455,10938,14245,26288,18633,27538,29263,53507,25685,51938,53070,44983,32610,3653,46792,53075,47950,8210,25190,34620,7853,48317,1125,7190,1125,7190,54227,4328,18068,20518,20823,1870,54203,61577,25035,17266,28575,9891,9891,58072,15655,36768,58403,19505,40115,22755,11350,34915,40115,22755,19505,11350,34915,48953,61513,12500,39788,34908,54787,56073,23715,48022,26465,26465,25300,18610,21380,28760,40240,5950,29905,29906,29905,41092,60512,37216,60982,29073,54597,13765,46715,54310,23465,25870,29005,45815,45815,60632,8875,12256,4640,3601,3601,3600,8888,25195,36660,42063,29145,23565,23565,47148,33863,36823,24383,27390,43382,15283,4170,16302,31620,31620,13505,43148,62792,62977,19578,1558,13003,39565,43713,51988,54893,58143,13058,2038,31023,27268,19770,28543,49612,39392,22745,49382,61562,54842,30083,60773,38333,33052,28510,51117,19408,19478,10910,49372,61743,49655,12258,22625,14320,29673,62552,44495,57338,20133,53617,20170,35165,62928,32558,46002,50215,60072,29712,57083,50215,29772,42735,29975,32518,17200,12360,46612,27290,28415,9736,9736,43105,60590,19865,50267,17233,62257,14430,9115,55722,42307,9045,37105,42030,42408,16860,19295,3893,7870,5023,7870,6035,24305,1118,48427,9890,9890,29090,23600,23600,54508,56475,50447,24310,53263,46745,34775,34775,16099,1745,10488,51383,14250,3298,51773,54738,58963,10513,8438,14385,5183,60707,1621,15023,16097,54908,1621,16096,1621,16096,46348,1003,23638,54128,55348,52643,24083,49408,12718,27643,30725,24918,44375,50168,24953,50638,51863,59872,34270,528,8770,51663,3273,5478,3758,17928,48778,48833,60978,62045,49858,27028,4428,50055,1366,1366,243,2128,4728,5608,6253,6268,7968,8018,14823,2563,2563,2563,29963,243,5298,22308,1180,22392,51933,19950,19950,43853,55083,26520,32840,19253,22236,22255,3155,5963,20211,42603,206,206,27983,37445,26060,19600,25690,7978,12323,41038,2408,19323,24783,30920,5946,5946,2313,38738,53337,6105,18838,17500,31195,17500,31195,4380,13993,29143,26490,38190,35308,9490,10610,905,2223,52133,32542,2385,50105,50123,10323,56338,47010,47010,39440,39585,26950,27853,38883,25370,42225,53542,17798,14255,9023,39590,39590,18140,46975,4675,9253,23653,57428,23648,14868,39705,56368,37118,39693,61903,2435,8733,4088,15873,18863,42740,21818,1033,18708,37938,39278,49263,12158,26633,54053,22945,6510,11091,59388,59478,46653,24598,59733,21093,12768,61692,19280,19280,47958,35573,49795,8918,11160,9778,4603,43463,54922,39990,53262,39990,63017,38575,38575,12295,59612,19713,2165,10245,10245,25305,44187,20940,46307,60412,60462,20605,62947,42935,42935,43737,835,22397,41755,12190,29888,60477,32220,32220,21355,58448,46620,18615,5730,46620,18615,5730,59427,35475,3008,36302,18180,35475,2658,58543,26560,48193,34560,18165,18165,3288,61568,33800,2810,33800,2810,21720,291,291,56002,58382,27175,18655,46857,22160,56968,37438,58970,20948,63047,16820,41450,26558,63377,43262,38287,23320,20700,48632,50752,31320,840,22402,49225,49225,47842,36803,61737,45697,48163,55528,27595,9410,25615,32310,6475,30740,17380,27595,9410,6475,45008,52102,25615,32310,30740,17380,41790,36023,60027,28795,56042,30730,29940,30215,58398,55287,58128,58517,51978,41947,43227,29910,45822,7710,7710,29910,55392,38943,1785,2368,16307,18503,59043,52492,62165,7653,9648,11878,11883,38113,38168,11881,55023,17910,42520,60023,60743,58663,61672,38763,42830,42830,2420,49478,49807,56438,53827,5280,28582,53472,49928,13655,14,45088,45013,45093,5506,5506,16138,34953,56422,47345,33108,23366,21438,41017,60582,14598,22545,63407,24003,24518,32288,35138,38108,38868,47948,53953,61223,62788,20063,4993,3848,41748,8003,51748,45847,50053,50053,9910,33450,38108,22720,51292,46782,5508,9593,50582,3605,25278,26893,10758,19775,42355,60132,31688,48622,28990,63273,49613,15323,18713,7128,27140,3860,51077,56082,24965,37123,10030,1885,31608,32293,39668,47223,9268,11410,27885,31080,27885,31080,56462,8550,53147,320,7197,53900,53900,321,7197,51393,16593,8963,21315,35305,40225,40225,35305,28855,37237,56442,29945,63302,52058,55313,55658,59193,58432,39310,56948,1898,52592,58687,53192,61102,30235,22550,6485,6485,29065,41165,41158,35480,27083,33288,55782,6900,23675,31125,30185,2770,22407,14780,14780,43328,57423,51843,20195,20195,14428,23383,23438,29668,2658,2655,60267,15175,15175,2655,43110,32500,2825,26155,26612,9780,17570,9780,17570,58262,45132,13985,13985,22943,45052,2840,36665,2840,36665,61918,43845,13430,19955,28420,61077,23950,44273,58002,41598,43880,36450,48852,24778,21415,24905,38005,42065,27598,20898,45118,51493,55648,13273,52523,54827,31535,8090,61733,61733,35808,44292,4725,5705,4725,5705,35753,54148,33853,32315,7410,32315,7410,12073,54113,24038,51643,55247,28383,37245,4730,19960,19960,37245,4730,4038,46158,51018,1193,6358,6418,4705,4705,63328,61007,20,10143,706,4235,705,7200,101,100,101,706,4235,705,7200,100,101,101,14995,27810,8030,35803,6690,31483,34043,44283,8280,32895,46052,36740,61707,53187,11176,22232,7035,31130,21510,8705,21510,8705,12718,7035,35662,61548,12240,12240,11,870,30030,10075,37857,32845,8248,8673,60252,62447,11228,9500,61188,21,706,4235,705,7200,101,100,101,706,4235,705,7200,100,101,101,21,706,4235,705,7200,101,100,101,706,4235,705,7200,100,101,101,21,706,4235,705,7200,101,100,101,706,4235,705,7200,100,101,101,21,706,4235,705,7200,101,100,101,706,4235,705,7200,100,101,101,21,706,4235,705,7200,101,100,101,706,4235,705,7200,100,101,101,44305,43173,52218,60498,38388,35553,3185,31245,2503,41868,709,21180,63447,22180,44475,52910,18533,61773,61728,25593,43863,38767,20878,54027,11099,60688,275,7207,11097,23888,60668,21105,41047,20655,20655,22555,48577,51537,60152,8180,30435,8180,30435,20305,9640,26468,8120,1205,16312,17455,11390,3765,22412,45232,25250,36800,36800,55837,52577,1685,48047,59647,53443,18955,42745,1793,21163,45938,48073,53547,57767,60737,61208,21040,41458,62837,62937,57562,55252,12670,61402,12670,7040,28213,62817,21040,21185,81,49453,15895,32377,15895,26865,17000,62412,12285,12040,55437,57597,59127,22630,22630,31780,31780,50135,39935,9810,12045,37938,50937,2240,46692,51692,46625,33270,38815,40380,2240,14785,3968,45473,51762,58968,20455,53425,20975,30045,48492,33340,37825,43697,46653,36975,27755,49717,59087,19965,19965,50772,26760,26760,2901,61342,2901,15345,5005,25477,208,325,8907,16317,39485,39485,6295,46472,47155,51952,6490,1690,11222,16212,11220,11220,43447,30390,35375,13803,2130,42460,43527,56777,41463,49072,32615,63348,54822,48597,19097,30092,38272,39737,55107,59582,59652,59752,41197,47663,43287,28225,40960,35615,40965,40960,35615,40965,55332,54772,16510,58477,45622,16510,37748,48972,19970,12290,12290,19970,18086,2901,18086,54812,2901,30978,330,5365,330,5365,35420,20825,20825,60432,30438,30448,33338,45305,2903,19856,19856,39330,39330,23973,41205,14965,54442,24263,41625,48517,57332,12940,57402,54067,17505,12100,17505,12100,30785,45702,29788,2585,54577,60117,52423,52422,41840,24055,24055,41840,36112,44968,12105,48602,51907,35737,8085,12673,7141,38230,61513,59543,37450,28800,37450,28800,47530,15525,36195,27325,36195,27325,46720,40195,1318,11678,28425,42700,37115,1790,3030,21515,18770,18570,3030,28425,42700,37115,18770,1790,18570,21515,45662,61263,38593,3298,13683,49112,9495,17118,31540,6995,19266,43497,15265,19265,19266,19266,3291,35421,3291,17803,17801,17801,44925,32420,42658,1650,24740,48000,29840,29840,42705,42705,54728,28910,28910,49800,35413,47350,26845,41380,24315,41380,24315,18808,29448,31493,23680,61032,46042,27110,2265,5010,23680,27110,30968,52762,35820,35820,61112,55907,38108,45502,63472,39335,48713,4980,20485,23301,44068,18408,36455,29782,55292,37590,13233,18265,4743,10375,37535,57127,27600,42055,6183,6188,7888,9868,12223,23688,26763,29903,29918,36928,1908,28538,8909,28650,53463,55707,48625,32940,1235,22417,21960,19400,25815,19653,28915,28915,2830,53430,53430,52462,17340,56153,56692,27260,60187,20203,23325,38478,46403,3917,49162,47782,36460,21725,21725,44323,18775,12865,31625,46408,2238,10680,39203,28018,10015,11203,40295,62812,61858,33455,531,43038,44612,35380,35380,51607,48802,31960,12425,12425,11118,45908,42750,54682,26285,26285,39450,3835,11223,3836,21730,7440,40247,48512,61822,14850,53197,14850,19000,52180,15560,18850,52180,18850,15560,44210,41170,19953,51217,52107,12050,59902,35585,51382,43428,56012,39865,6425,6425,51252,31285,20205,55787,24895,24895,3110,5195,31085,10975,15298,41753,30598,23875,36083,34295,27108,538,536,536,1100,22422,35120,16148,60987,18096,12506,18096,12506,57472,12508,20960,60317,51567,42898,4315,35010,35010,53590,17870,12640,12640,36595,14855,12145,12145,50542,59392,33275,23530,1320,16148,43592,45992,51448,53513,61297,62657,41470,40542,46920,41470,52553,24240,3223,19338,31268,40917,25040,52307,17525,17525,37595,14260,50485,44790,15000,15000,30790,20405,49270,8065,7600,62597,54612,35170,14130,2893,29215,13225,56492,54537,21828,63257,33750,39995,31840,31840,49667,2635,25200,2635,25200,27240,418,1128,1143,1148,2678,2700,4468,4538,5998,14273,16393,17113,17338,20048,23128,23148,23453,26223,416,7193,416,2695,416,418,1528,2063,5968,26403,53698,32798,56677,2670,5870,2670,5870,19510,12488,27018,30058,7008,25620,60752,5118,18468,27663,10583,15510,29561,29560,5875,108,568,32923,30353,36148,34592,7605,25205,32120,16155,16155,62942,45460,45460,51317,5773,37790,42360,50818,27890,7250,7250,12300,63428,10020,43577,13750,13750,9080,46278,56447,55387,5880,47807,45217,60732,63262,53783,29845,37890,37890,13795,27210,55137,54817,11078,7370,25045,10215,20175,20175,13910,13910,56962,60087,14135,17530,56802,14485,26790,45527,14485,23265,531,695,36778,41913,43702,10803,15123,46802,34310,7885,7885,19730,12645,37693,18758,41,557,1902,1420,1901,751,750,751,1901,1901,556,1420,1901,62273,20253,17178,750,751,751,1901,1901,556,1910,2497,2496,2496,1911,2497,2496,2496,1911,2497,2496,2496,26910,36117,32505,8348,41,557,1902,1420,1901,751,750,751,1901,1901,556,1420,1901,750,751,751,1901,1901,556,22655,39710,40,557,1902,13613,1420,1901,7341,751,750,751,1901,1901,556,1420,1901,7341,750,751,751,1901,1901,556,33443,9233,62113,41,557,1902,1420,1901,751,750,751,1901,1901,556,1420,1901,750,751,751,1901,1901,556,49765,13075,2895,13075,2895,23218,62247,53113,9413,11588,19978,35025,24840,44258,27985,27985,35025,33220,39757,28682,39797,32425,7375,34415,31695,56085,59207,12713,46463,62323,25578,28738,16760,25310,23173,53320,53320,42972,62757,32510,32510,39728,9398,15633,23153,39715,9315,56723,61697,30745,34420,18270,22213,26703,45793,3535,16610,60857,59747,48603,45177,60712,47447,25330,15950,52622,53242,11610,34625,38568,49482,26680,26680,11548,14223,22793,29483,30603,38098,43358,43798,50303,50413,58648,59098,59138,45118,59118,60788,57218,33658,26328,47303,39748,39750,60507,52602,41962,52512,34058,46958,26160,33080,17975,41475,17975,41475,52552,24865,15182,5623,2400,2400,44348,59532,55317,37600,21830,3170,26553,41995,50832,4285,14575,14575,28515,18715,39673,61800,27935,15395,6695,15395,6695,30153,43898,61082,58222,37110,28995,39055,19443,21575,463,17848,38553,39160,46157,43905,43905,44328,46828,1911,2497,2496,2496,11096,11096,3090,33678,33460,3045,27515,18155,4040,27515,3045,18155,4040,13175,13183,10765,13175,10765,60222,35323,62233,39117,5473,6688,21738,26668,27138,37508,44313,46508,55638,56353,56923,59343,31028,5943,12163,57363,22573,1258,5163,11538,21063,48283,32453,33763,21118,32003,21638,9873,7858,54698,12278,9973,15943,48103,8318,59818,43283,34553,531,531,613,1948,6208,6868,8993,9058,13193,16493,19973,24588,25013,28348,32983,39188,44333,46528,48548,49333,49573,53018,53723,54603,55468,55498,58103,58898,61293,62473,62653,14183,6548,26318,32558,11878,4038,41753,10803,44258,14503,21068,55538,55913,2713,8808,12233,61278,52013,2798,18333,4083,1768,38698,43393,55383,13518,6728,12823,33158,4903,17043,27145,38968,47927,46207,3980,34293,23385,46367,34105,61232,13155,46153,45077,21300,17510,20338,47028,33690,475,475,29398,1908,27990,41437,51908,60678,61532,1518,56323,36543,24195,36538,33595,2203,47493,24195,33595,3020,3398,52567,33028,63457,33465,27700,8483,23523,33368,41098,43643,52973,56898,61943,10763,46483,8928,2973,14325,3245,15963,34940,12008,44578,9833,6453,38115,46223,60548,538,10063,19448,42810,16515,33538,15700,59447,49502,38090,48572,38091,1904,29078,12055,12055,12028,33043,20080,20080,46037,33995,2121,19345,19345,5938,7625,22905,24920,24920,53600,5023,5273,5355,13587,24990,19693,5355,24990,26153,40615,14705,44660,16055,44445,13510,39525,36980,5363,61892,7630,16218,25990,58017,38725,60747,51147,45672,17460,17460,55582,36635,3485,41630,41630,2121,11208,19345,19345,57792,2120,19345,19345,13915,9200,14140,13915,9200,11615,25945,56472,25945,29220,17765,59877,62170,2121,19345,45897,19345,47355,38255,14765,6608,56260,1813,14265,25695,13730,53622,58207,14895,54362,12245,12245,3665,54387,30220,25255,24090,31395,51522,2270,17655,17655,57977,6970,15438,42543,39940,39940,48592,8015,29962,8015,55417,63367,19780,4223,29893,35768,42718,51328,59338,60777,61478,32225,32225,57113,42308,56167,31135,28765,28765,32180,14655,48417,26635,1538,12023,12088,20438,23583,35558,43268,51963,57158,15635,16165,11620,45277,49788,35125,36770,23316,23316,63137,35052,16850,16850,23175,11010,23175,11010,37250,10688,3175,1775,3175,1775,13525,45032,56772,30022,58568,10380,39945,39945,33843,30240,55143,18523,38855,668,33688,44253,44740,35053,40768,29748,6993,25318,18338,36168,30303,47535,13565,32378,19605,37650,47590,47590,37650,2185,2185,19870,7655,53917,40250,8295,8295,42255,42255,45182,40942,13735,23390,45795,28958,31000,29858,48968,32948,11145,25700,25700,52487,17385,17385,24745,62622,17740,17740,1138,1528,2061,5968,26401,26401,1138,1528,2061,5968,26401,26401,47540,56767,45197,32320,42710,35175,29460,14330,14330,23790,44953,52860,14025,29180,57367,635,16322,22227,43748,34505,21140,52052,21140,57937,3815,2350,22243,10480,4820,22165,3978,13295,61588,24095,17800,41347,24095,17800,21615,58412,21143,52027,24715,27395,22229,23605,45722,47528,1455,26290,9415,26290,9415,30925,30925,62567,6745,3910,6745,17390,50837,17390,3910,36127,58307,23361,8935,14673,29708,27693,52283,13035,38540,57867,12590,4930,12590,4930,50472,12305,28020,28020,37135,11445,18638,30335,32815,47305,25260,15705,41847,32815,27150,9278,27400,41795,27815,15285,8455,36525,27400,41795,27815,39060,15285,33055,19515,52467,25375,4715,48787,51672,47545,2225,29190,29190,17738,43053,61518,131,131,15475,54132,8153,11800,44913,46932,15167,640,640,17720,46725,47902,10868,59378,61193,52785,7130,4450,20115,2499,10306,10306,38086,19210,906,906,38783,28338,32040,28573,58568,48392,52042,4098,26165,49193,816,4158,3280,62050,60437,36053,49463,56073,58468,58638,7978,33973,61668,14503,28145,14490,36885,35163,35193,40378,53433,15893,27613,25210,32620,3138,41673,830,22427,45933,59022,1465,22432,21343,21548,44153,2903,58968,63172,31278,4855,35015,21068,22695,33047,2843,22695,45260,38648,59462,14063,7380,7380,58528,1278,11423,19013,23103,27748,41458,42118,43958,44408,45928,46453,48458,49383,51993,53558,55413,61618,53133,54623,36173,61930,5494,4521,2510,5492,19808,19813,42883,45088,47728,50288,53308,62183,24203,5535,55257,13978,32208,8835,11018,62435,28305,40080,62143,27520,63182,7415,56707,32430,32430,37255,37255,9320,16615,7445,19106,13178,13183,13198,41893,5163,52423,5248,27908,27913,27918,31053,33973,61668,49418,52398,58982,60627,20178,30018,52418,59143,25318,25050,56640,18258,21228,24368,38873,55348,2993,8373,18283,21168,27408,33413,36233,49138,52068,15640,25075,59692,20193,50643,62055,38503,31050,49412,31050,16105,480,5562,8323,10468,24100,21150,15312,24100,21150,18460,4455,5888,9523,5886,23395,8968,4150,36953,44413,22185,1623,1023,2408,19323,25075,31110,9428,19938,23213,26188,29073,46173,47453,58132,62987,51667,25780,2538,29030,5420,266,4222,4221,32515,1620,10755,53440,30150,15435,481,5562,22311,6540,1021,41130,20355,10900,37605,6000,7680,44695,40120,47767,25780,1021,1620,29030,30150,15435,6000,10755,6540,41130,5420,266,4221,53440,481,22311,32515,53962,20355,10900,37605,7680,1021,2406,19322,44080,1021,2406,44080,29928,12248,12253,17643,26773,29913,29933,17080,56457,50127,36280,5330,13920,44700,44975,40385,32045,24998,46252,7715,22298,22313,31140,55802,7403,15438,55783,18088,8270,15523,42000,10890,15878,56043,56053,55178,20333,2570,16508,25498,28633,2571,26295,22310,46153,41850,11878,10763,37653,8963,27630,49033,20251,46380,13925,13925,21910,1590,35853,815,1158,1156,1156,14018,26403,20735,20735,19105,10668,10673,13188,28430,34055,34055,3293,37655,4206,4206,19460,19460,9606,9606,49467,20221,20191,371,371,3563,23306,23306,4511,23311,11125,11125,11130,19202,11131,19202,11131,19202,11131,11131,14381,26391,16120,2508,19204,55178,31660,42260,7641,2901,7165,42260,16215,16215,7636,45421,2056,26366,26366,40656,40656,23346,17261,25410,12650,48995,58752,306,416,5886,1021,5671,25540,9325,59243,15315,15315,306,416,5886,5671,24385,14390,1021,28265,48957,1665,36890,46880,49423,17323,57707,54042,47982,13478,36057,38742,60365,25466,25466,11450,31865,4928,10098,11218,23598,24750,26213,29908,32603,35198,43058,60333,60467,5571,4500,20221,305,415,5885,1020,50178,62753,5670,10098,12605,5571,4500,20221,305,415,5885,5670,1020,13080,55632,14870,12605,26723,14395,2556,5497,5496,5496,25890,2640,42900,27820,39205,27820,39205,23330,59112,4515,33060,23331,308,418,5571,4501,306,416,5886,1021,5671,12606,5571,4501,306,416,5886,1021,5671,25468,12606,17005,9050,10068,18548,33113,20705,33600,48362,51347,3205,33600,62145,20705,4246,47892,9348,11063,14058,16843,16943,25273,49753,56733,22950,39278,1031,965,1032,7210,1031,965,7210,46767,41767,5113,20460,9120,62802,5291,8912,5290,5290,10105,42465,5955,32783,1755,30582,31458,58452,39820,11740,1021,7290,42513,42568,44773,47398,7915,45315,15915,6495,62677,32260,30577,16673,53987,44718,47727,13660,13660,34395,52563,13073,30485,36670,910,12490,63082,41952,32435,40733,54478,61497,6408,51622,22003,6515,10565,8798,32223,34283,35028,35038,37803,39593,47698,37200,52835,17260,25855,21665,38128,60232,57002,42905,405,1425,52835,56392,50800,3745,3745,36000,12570,12570,5145,4330,5185,54912,335,1683,16327,24238,33303,58597,55178,30322,6190,15615,14391,18620,53142,59868,38350,22053,42138,60157,46552,15745,33470,33470,15745,47985,47986,27760,6830,28655,44137,53683,30585,38910,18275,27418,46517,61168,5540,16125,51172,54303,5725,22833,59562,9670,58147,32595,32775,15995,9738,51162,35485,57203,6835,13930,13930,9205,9205,40455,27090,38472,30590,9600,49512,24157,9625,50392,56847,1648,33213,12643,24208,24228,27278,2075,52263,39317,2143,11035,51572,17916,17916,13415,495,3347,6803,10643,13058,18543,21378,24658,30665,30665,15568,10141,1375,16332,19215,14450,50703,62283,14145,16765,251,737,4240,4240,1908,6198,2705,785,11538,9815,5913,17413,42035,4516,4290,22835,52865,28703,60722,62492,52228,6170,41935,40390,4390,4460,18115,37360,5465,5465,39030,45627,59213,43417,3190,52082,22088,32853,36078,55893,61483,63063,56048,20258,11,11,15793,24938,36793,21763,50637,24130,6965,20258,10600,33682,10620,42525,37455,42525,37455,59907,13230,13230,58272,2610,37610,37688,25625,28575,37460,54472,14790,14790,12965,11040,44692,25545,21995,52632,17620,38820,24900,12780,21270,46730,3101,21393,21123,50812,58473,43198,40858,48242,54247,8901,59807,1483,22493,26388,3435,22437,27960,38077,17010,54022,6780,49940,9630,9630,54467,44705,25970,60417,40893,58368,3303,33320,53652,31145,1815,8693,14970,14970,36060,41542,10848,21815,21815,46547,58393,1158,1228,2111,10713,30708,41858,44173,49347,49428,59188,29972,59037,3715,55557,60847,14865,39667,1155,27720,23845,55857,1225,38707,48562,57832,48563,23850,58407,2110,14865,23845,3715,1155,1225,23850,2110,27720,38108,50972,19220,28310,35568,37668,39800,12195,20610,1565,12195,20610,1565,62827,38373,63147,593,2593,5708,9143,9153,9188,11373,13838,19633,19658,22858,25918,29013,37633,42663,42673,47488,50133,53093,56343,56348,62118,62728,7228,42755,14550,18185,22130,2480,9820,38447,16825,16825,36805,10128,33032,55142,2675,7305,7305,2675,39065,49303,38763,209,23180,206,50342,41972,5626,15880,57308,5293,28055,25405,20448,5546,8915,8915,12840,2405,19322,31665,55538,11455,46283,6543,21043,21063,41458,60110,50218,11098,50172,16910,39035,21840,21840,41315,41315,48132,23423,62297,52995,51057,1875,8313,22898,28373,42642,61373,6133,7738,20493,40908,48283,55913,52672,30465,780,32780,32780,38120,53280,250,737,4240,16590,4240,16590,251,737,4240,4240,25265,6785,8470,23840,23840,62358,5499,2555,5497,5496,5496,8914,5710,47455,56317,56688,28660,45552,3310,7450,16830,7450,37895,16830,34110,52472,3050,6860,44380,28150,45287,1860,10995,28398,7083,19073,25238,28378,28388,31488,34308,46995,10995,29280,45492,9050,17085,17745,21890,21890,15985,61817,7420,8053,18303,27403,27438,3528,4373,5828,16883,28368,29513,33913,35013,19038,28665,34510,23178,26268,29338,29403,32453,38023,38053,53588,62238,23185,25923,38125,38125,13935,5735,13935,5735,43003,4465,4465,51138,27035,23773,50827,42070,41062,11945,14555,48557,40460,62972,31150,12410,24755,56077,21520,41385,25975,25975,41385,4590,31700,9825,48342,52790,40805,40805,15053,62647,24338,17283,3743,6643,15203,24453,24858,41393,52128,57528,58363,59793,61658,62153,63488,50713,39238,20758,29673,29928,27353,32103,51428,27193,47813,17283,21558,17575,6310,43613,51778,10550,48657,10550,6311,7720,12550,23925,12550,23925,42835,38018,5541,36572,40465,54157,51893,28155,19285,35563,57297,53563,14150,40300,60802,45270,32185,20540,29740,20540,29740,37365,45823,46972,28980,31275,2556,5497,5496,5496,2283,36005,18703,36128,52423,24428,10523,13078,24708,30908,33738,15628,18588,30963,33763,44123,165,5592,12483,61237,28060,28060,30113,59677,2345,4201,4200,138,24233,30313,35918,39268,45598,54938,58603,58918,58958,59028,59128,60323,61453,15803,7758,61323,30518,13133,17920,50080,13998,40262,34013,39070,12895,48737,12895,36370,166,5592,29992,46797,47882,28980,29566,11104,26028,26507,17660,17660,545,11102,11101,25416,11101,25416,54142,48212,62702,30190,30190,2160,38198,17395,17395,48307,8906,8906,31275,4355,22955,31290,29035,24173,44767,2680,54332,50807,29653,28520,30000,35412,23190,21078,24760,9175,50147,14978,35903,33385,28110,15208,44050,6158,2713,12093,38843,13990,22960,13990,22960,22048,23045,24980,7425,7425,4985,29566,50675,9055,9055,42365,40970,17580,60392,14545,14545,42370,45013,29565,25128,36285,57557,53717,50932,32190,4201,37900,49102,7960,8585,5545,8915,5546,8915,8915,8915,8919,103,53223,45542,22925,22925,51912,58482,57762,62420,43952,61557,36950,41730,36950,28230,41730,55012,55198,52047,31710,1605,8300,26890,8300,26890,55037,46352,11045,43612,29285,8760,44823,62038,62060,63233,42190,10278,3205,25482,26693,28197,53237,1700,24273,1868,9533,9285,20120,17015,47448,57453,60122,60553,46197,46017,810,57082,58567,61193,59067,52008,55282,52282,47160,47160,810,55977,50687,57577,58182,54317,23425,21015,26617,33635,59298,56650,58842,62145,2645,53203,55962,60812,28770,1023,2723,4408,4753,7788,12743,13918,14563,17403,27353,34378,40778,50178,54068,62753,63058,35568,29355,4935,33905,15493,41777,25705,25710,18355,30275,18025,31595,17945,38915,25705,25710,18355,31595,17945,30275,18025,38915,5200,44278,34945,42375,62862,29525,3448,7455,47080,52332,23720,23720,18338,23408,38798,45247,59227,42090,58817,9173,9183,40188,43653,32570,57488,40255,32570,38422,40747,18660,18668,55688,49263,33805,28435,6,51,1430,65,566,4245,205,30,1431,51,565,13610,1950,51,1430,65,566,4245,205,30,1431,51,565,13610,1950,19268,57673,9993,49023,12450,12450,39600,2995,34300,20010,44562,53402,40200,12200,1023,29465,9955,56182,60763,43087,35620,35620,2080,49152,26430,26170,22055,31570,18855,36810,23570,23570,53257,16798,19045,58968,39210,10140,10141,32125,14400,14400,48762,4360,4595,20413,28565,20015,62317,31,14401,23940,39340,42833,62130,27825,528,15758,24898,59958,22973,57607,21620,25055,11733,53613,2005,59048,10220,55048,8603,41940,28525,21525,36065,19198,50313,8795,49895,8795,49895,61627,58833,57637,29802,44892,2355,43418,47707,14270,14270,5890,40172,1938,18203,920,37998,31870,31063,33403,24493,27830,18870,7045,21598,21190,12925,36422,14580,16645,45147,37830,48053,49062,43767,38587,1131,16337,1130,16337,9598,38083,4493,14373,23283,56788,1131,16337,12205,10285,45887,59548,11625,11275,42005,10925,57097,58887,61442,1570,45727,57717,38735,26720,21530,900,14835,21535,28775,20360,7685,900,20360,38735,38772,26720,21530,21535,14835,28775,7685,60172,47460,20058,3115,22442,49472,34858,11500,11500,11805,46860,32053,12873,58312,46077,12655,44162,24795,6578,53937,26938,38533,46133,10123,52423,62365,1603,3288,6323,23948,17090,35598,21533,28408,59513,60673,45532,19735,27050,27055,27055,1705,54962,20880,20880,23195,48752,9758,12123,12998,40443,40712,41308,47738,49148,54578,57408,58633,61908,28048,10693,36568,21128,12768,5113,96,30272,4645,55523,63478,133,4778,27782,96,48367,948,1098,3013,3033,5478,12428,13118,13278,15028,17503,17593,19638,21353,22468,22768,24033,32103,34003,43578,48618,50148,55703,58493,10768,34038,5963,20210,17940,19520,22718,28883,7725,7725,31715,28318,47112,56877,59267,44860,51918,28805,6135,17498,34393,53733,54153,48358,13313,593,7228,4128,7120,43023,7120,52578,30067,54782,47105,32571,32571,19253,30773,31623,32713,36278,37838,38518,41678,51153,51498,52693,53328,58358,58463,58513,59703,60488,61753,62608,8208,38538,15573,57228,2258,6668,8383,15668,55673,43493,31273,54508,61548,61728,24263,61588,28338,27613,41673,58528,3103,10848,23773,26693,34378,42078,6398,56018,46988,40928,61323,103,17818,43563,51228,61853,62518,4658,59168,34063,50768,33103,58338,58908,58923,23208,4998,42898,38080,38080,2615,29915,2615,29915,28065,22315,33543,10435,2275,8808,11860,1043,4158,5418,10598,11353,12918,13163,13823,18313,18508,18683,18993,21243,27058,28608,29063,33683,33878,36648,36713,36733,38483,39293,39373,41828,41848,41878,41888,44153,44203,46738,46888,46933,48793,49352,49387,49413,49418,49443,52352,52358,52398,55803,55818,59107,59218,59318,44642,32112,15202,18310,15015,6680,12510,16098,5016,52497,6335,22302,27445,20850,15025,27207,39257,39202,33677,13180,4223,43747,59047,4825,55852,32967,56117,2548,3725,10170,27490,21365,27365,5335,8055,26870,36828,61667,61657,55672,46432,49287,27867,41702,5016,18310,15015,6680,12510,6335,27445,20850,15025,13180,4825,3725,10170,27490,21365,27365,5335,8055,26870,4968,24993,46902,59118,59232,6876,6876,13235,12863,27723,1043,1655,27593,45878,49083,50523,54503,56028,22963,526,526,46757,57917,50517,378,558,743,1583,2553,2813,3333,6378,10228,14953,21518,27068,44097,46928,2198,8563,30158,35933,38633,12123,12121,23335,20815,23336,40470,333,9565,23571,62065,20948,55122,20946,20946,44868,54542,9210,56582,47272,54197,43202,20020,30460,31090,6040,30012,20840,54582,15955,36498,49945,62337,685,2503,3785,5550,8920,8920,5551,8920,8920,12898,18358,18373,27518,30668,41638,51512,24528,18575,18575,15620,5551,8920,8920,49557,20965,62738,17983,8520,4238,38101,36098,44117,3625,52402,49422,38100,53772,9343,42948,48812,12210,26300,26300,30870,60788,16130,16173,16693,20263,29593,1315,1315,7515,37465,37465,7578,12133,26048,26588,28898,30743,32358,38548,41103,45678,46893,50923,54183,56273,56893,57818,59543,59898,62528,39148,37558,46693,48543,29593,33563,45243,4563,59423,41328,37323,3588,14463,41353,26338,54203,33853,48713,43058,6158,36498,49703,58088,20263,15488,59578,9938,51873,33358,55773,11758,57343,57678,19083,31338,46288,15363,17598,5090,36705,33910,33910,57757,44360,44240,31470,15530,21363,12365,4110,38832,29360,24245,30490,34808,8483,8408,24245,30490,36675,47675,32973,60692,54037,34425,50352,19875,6975,2430,30930,5453,47680,47680,61637,14585,31575,7815,7730,7730,7815,57982,26640,60212,23855,57802,35088,28920,23855,19785,15983,23345,23345,45587,16725,48733,850,4828,5568,57942,59057,30670,10110,37120,35752,35802,8050,2280,10225,17980,15330,30670,15330,10110,37120,2360,39958,19075,37037,8050,2280,10225,17980,48643,12150,38332,43913,3720,44500,61935,41052,28285,55607,49107,56587,18168,30050,36123,60235,51858,24172,59880,39083,53207,34650,34650,61885,34185,8105,31613,350,44092,58722,6568,24623,30388,36168,41473,44078,16520,43937,6790,60957,36530,32672,56813,39760,12970,61317,61922,41977,42773,16703,49878,7263,19488,38603,41603,28008,36318,30978,28408,48618,8078,43168,3388,25458,6873,49462,1330,1330,5895,20995,20995,6950,13275,31155,31155,18865,16525,59327,43115,58673,35075,35075,58693,28160,37260,37260,28160,43132,53793,54032,5798,3250,11745,35665,7920,57517,4760,5790,63142,6,51,1430,65,566,4245,205,30,1431,51,565,13610,1950,51,1430,65,566,4245,205,30,1431,51,565,13610,1950,2561,22250,23075,17245,12325,20490,20490,31325,8950,63167,43327,26645,26645,62777,22635,20537,45632,13263,13273,15803,42318,26685,43658,31965,8070,22840,40792,23818,4415,8525,44565,58162,57632,5230,41958,62397,36745,61877,15750,7000,22110,44583,10625,27405,1720,8620,1720,8620,27405,27330,5853,7568,19998,20033,32388,47365,35080,27705,60587,29570,3490,53887,1495,63317,45320,53135,8590,45488,7140,6935,3820,4210,4211,12110,11173,16163,25443,806,16342,16341,53080,16341,805,16342,16341,16341,5395,25950,43687,48652,57737,37057,30005,30005,35825,35825,24352,27467,3950,12415,62632,3950,12415,31720,6670,36683,23725,23725,5601,11183,35845,60898,28465,24910,13570,33697,20545,42683,31475,16835,62332,3095,50917,29185,29095,16915,9985,43508,13420,4008,27593,24538,39028,49437,125,2532,5595,5595,126,2532,5595,5595,425,757,7820,10440,10660,43707,6308,30008,62833,63187,8653,19120,38130,35310,40543,44505,43005,35310,44505,43005,53517,23470,23470,29040,6228,63423,29365,29645,41117,48457,54422,19943,37852,51097,50277,37265,30683,60168,14435,45977,21670,25998,45912,53450,11865,31845,42095,20495,12797,37400,47165,21983,31418,59133,20838,30123,22578,28643,29553,34778,43868,48638,50018,50088,55398,56023,57848,60343,61358,20313,60148,21828,49788,25748,45903,50913,13008,24413,6128,43398,60302,61155,16921,53833,18535,15465,48507,41107,41247,45997,39260,24720,41428,40832,16730,21075,21075,61837,6,51,1430,65,566,4245,205,30,1431,51,565,13610,1950,51,1430,65,566,4245,205,30,1431,51,565,13610,1950,6,51,1430,65,2656,566,4245,205,30,1431,51,565,13610,1950,51,1430,65,47247,1518,2038,2638,3498,3513,4178,9338,11528,2656,566,3483,4245,205,30,1431,5,51,1430,65,2656,566,4245,205,30,1580,1431,51,565,13610,2658,1950,51,1430,65,2656,19855,566,4245,205,30,1580,1431,51,565,13610,51,1950,565,13610,1950,6,51,1430,65,566,4245,205,30,1431,51,565,13610,1950,51,1430,65,566,4245,205,30,1431,51,565,13610,1950,2410,3327,22447,21795,13435,61702,28043,10748,25133,31370,6933,34015,10830,10830,34015,558,42952,19640,36855,26180,49297,4578,23278,50918,15885,14495,9960,18540,8870,18540,8870,2863,12543,61078,3308,31198,16848,9203,60798,5070,17708,3840,27020,44268,42815,50647,1550,57102,10485,15890,41518,10485,15890,38462,61832,31970,27635,31970,27635,14875,17918,56187,17170,17170,22580,5508,36955,2785,2745,45138,12638,55148,27807,36815,53778,57192,7085,19975,55997,7085,19975,36193,61312,54903,10740,3125,16040,10980,44110,1345,15795,9735,53947,42620,20708,22845,22280,160,4252,7988,7998,161,4252,4733,1355,55853,14885,59515,1780,29571,4530,44540,48387,26725,26725,11810,53647,14945,2735,2735,44450,18985,40288,18190,24138,41512,55027,32962,29870,39345,53455,27470,39345,53455,27470,49950,56562,3055,3055,21118,22725,25078,34970,33015,58562,51982,935,13373,19118,29058,50662,53043,55407,46640,23383,50702,46640,30440,4765,58742,26177,50223,29603,63117,47453,52812,40125,40125,56008,63028,50787,56407,63157,62732,46162,40000,63307,40000,39513,41748,42078,44428,58975,18580,61995,376,561,1936,376,561,24845,1936,29571,19050,5750,57168,9635,53055,49955,26895,31930,39870,63067,9208,34850,44710,44710,34850,22700,37842,41213,22640,39765,43820,53085,57773,62838,44055,730,1916,3292,1916,34780,21625,41887,25203,34785,44715,31875,34785,44715,31875,49777,59997,62070,32325,31880,62070,32325,31880,17465,17465,16060,16793,1060,19580,61945,50020,42530,35695,35695,53817,28730,45152,37540,37540,31505,17785,3130,6300,55973,45908,3405,11328,25743,25748,39848,39878,42583,2935,19675,37470,60837,2765,22452,28587,1983,7323,16688,25838,28878,28903,28908,28918,28938,28963,28973,28983,31913,31923,31943,31973,32003,32018,34853,34883,39908,39943,42648,42653,42668,42708,44943,44948,44963,62468,51903,27328,41553,25715,55817,21735,25715,21735,29775,34790,17750,39610,56340,56340,11166,59312,41955,41955,62882,19005,31005,23340,23340,25980,42913,44573,43277,23125,23125,40005,40475,940,16347,1805,11078,38395,48713,42210,42210,14955,14955,20765,4680,4135,30128,56062,3730,3730,2523,13775,47465,47550,34795,33640,32723,36588,29575,19830,19830,7825,54967,31160,29575,62797,43925,17885,41772,49697,54587,24915,10665,24915,10665,1200,47555,37615,39875,37475,37545,37270,37615,39875,37475,37545,37270,8135,35747,60947,34515,24945,51647,42805,10250,46833,19405,62727,23945,35315,4030,42805,23945,10250,19405,35315,4030,40087,29576,8933,29576,43077,32708,13665,28365,28365,50977,37480,14853,42917,61272,27475,13995,27475,13995,58747,31600,25090,63267,46330,31055,36465,6398,9418,11073,16758,25988,32318,36623,42688,43983,46598,47687,55998,56018,56838,26718,54303,10513,2875,19353,53903,19603,26455,46427,550,51437,30160,57945,41135,13408,63482,6500,23230,2436,39670,17043,48967,32945,26185,21078,20410,55522,28315,41427,23895,10290,6630,47225,20770,27180,7012,6735,12695,30600,48547,6545,38695,10060,33100,49082,38545,25350,8020,10180,12455,30423,11065,24253,44650,60917,39680,58192,2875,29370,36425,13185,62380,11950,29370,36425,13185,62380,11950,2100,26455,48772,53175,36025,12802,23885,18280,43010,23885,18280,38637,43010,550,17875,26915,10055,10325,47560,30160,15115,1610,27070,1610,27070,57945,35727,17345,17345,30195,54952,54988,61037,7965,2720,14525,7965,2720,14525,643,38732,54927,41135,3143,58702,40010,31935,40010,31935,7925,60862,30795,6500,34315,24465,39098,8390,6700,8390,6700,12470,23230,34360,35755,41482,20410,43645,6630,31210,2436,21195,8215,47210,30800,30445,47210,30445,30800,17835,23890,61470,6465,36405,26975,28400,28400,26975,23820,33235,30140,9675,41560,8370,41560,9675,8370,34400,33120,24390,33390,46773,33125,20415,26525,41185,39670,47565,27835,13485,47218,7115,50823,37045,32945,29100,29100,22705,59865,22705,59865,7830,7830,15535,26185,12430,27220,62385,49037,25028,32433,56712,61303,47220,30200,36560,61740,33170,41320,47220,36560,41320,30200,61740,33170,13240,42442,15170,10490,7778,12038,14578,19980,45708,51968,46750,39675,42535,6355,42535,6355,17840,18750,62832,18750,31940,31940,53000,53000,21200,8095,32968,28315,47570,43297,18485,50230,41255,15350,30935,44060,41190,4165,33720,43350,12950,49000,44420,12950,39040,49000,44420,5703,24570,57692,55462,15710,41857,24650,60807,58847,59617,23895,10290,6325,630,46237,60912,18043,58052,27095,24505,15935,15935,12370,53922,3760,47225,20770,25095,27180,10200,6800,10200,6800,18005,13617,49513,55847,21835,28440,42540,1095,1095,21835,28440,42540,30833,1660,50437,30155,30155,25345,58352,10457,12695,30600,6545,38695,10060,38545,12870,24660,58822,24660,12870,25350,8020,10180,33100,6735,12455,6600,49312,8555,45325,47170,27075,13405,13405,20710,47905,1290,58942,45067,6360,34520,28810,34520,11065,28810,21780,2865,25215,27245,38860,55552,38630,38630,23535,53218,44650,39680,55167,49965,11165,7953,24985,48692,46777,29980,61087,17463,24015,49202,55242,36292,54592,61227,17095,48072,14770,38010,35702,17095,14770,38010,28768,39597,25720,19055,7690,48162,55972,19055,7690,25720,2685,11118,30135,33085,31383,28875,28875,32972,8125,14275,25860,23235,25910,53232,30165,18030,8155,18030,8155,22965,32732,44065,27225,10545,10545,44065,27225,3930,60892,27442,20420,20420,37125,25445,44480,8940,29375,29375,25955,365,8853,16352,8851,8851,14360,1113,60942,53382,12375,26376,26376,17743,15660,28925,15660,28925,44880,44880,38375,43198,16770,50538,5760,44930,21390,13400,21390,13400,15290,22260,14860,41093,49733,51343,59202,23050,28115,42215,16655,35680,17470,21638,25865,39530,7645,23590,23590,42213,24160,41565,32275,30675,37275,37275,723,22238,10295,21540,45298,13940,7413,37620,62227,38015,19985,19985,38015,57287,21045,23203,60558,63383,25725,9120,33395,33395,48688,26920,18380,46335,26920,18380,18153,58583,41735,41735,46335,8110,57958,21940,21940,37625,4475,14710,56862,62415,59173,44508,52392,57572,58618,20378,23730,38070,62547,30495,8430,8430,21275,21763,25658,48227,26375,26375,44247,29920,11998,62592,59972,44522,44528,52692,14618,60032,39383,43192,56297,60758,39355,35385,39350,37370,7735,39095,6980,13190,39265,37038,9330,35385,39350,39355,37370,7735,33810,31400,39095,13190,39265,6980,9330,23270,26332,5150,22285,2436,2966,2436,2966,24575,14155,10088,51502,9255,11900,50788,9420,8924,3294,45903,35865,55862,20241,47977,29601,1916,3292,35438,42270,8148,17893,48738,17891,17891,6200,60003,3255,55062,15355,2285,15355,2285,48758,20241,47977,29601,13385,60702,23955,11093,49703,43452,57257,1916,3292,1915,3292,35438,37960,51128,3635,16065,37485,57162,34705,5138,8873,37695,57492,28930,24010,15565,15625,15565,15625,39420,61752,45687,46537,23130,31630,581,581,48257,57218,583,52612,6110,6110,43618,60922,35030,9700,57417,29733,8695,39842,42270,56853,58902,18178,31203,42137,23735,23735,42100,34,61733,62723,9893,23400,23400,26380,26381,60277,20425,48153,64,26,377,1435,1436,561,5565,11225,60,105,106,5600,11180,560,106,376,1435,1436,561,5565,11225,60,105,106,5600,11180,560,106,376,26,377,1435,1436,561,5565,11225,60,105,106,5600,11180,560,106,376,1435,1436,561,5565,11225,60,105,106,5600,11180,560,106,376,55737,26,377,1435,1436,561,5565,11225,60,105,106,5600,11180,560,106,376,1435,1436,561,5565,11225,60,105,106,5600,11180,560,106,376,25,377,903,1248,1723,2288,18223,1435,1436,561,5565,11225,60,105,106,5600,11180,560,106,376,1435,1436,561,5565,11225,60,105,106,5600,11180,560,106,376,28240,22190,43788,14973,2370,34340,3790,33132,10790,19525,53155,18785,55533,49432,12233,26743,24143,37568,35433,14405,14406,35433,20216,20216,37175,52697,46988,7580,55887,50717,50252,43990,11510,2023,3518,11533,14303,43048,12688,2403,20215,54013,23848,20215,33240,36203,54398,39828,47718,1399,22850,7953,27538,26,377,1435,1436,561,5565,11225,60,105,106,5600,11180,560,106,376,1435,1436,561,5565,11225,60,105,106,5600,11180,560,106,376,26,377,1435,1436,561,5565,11225,60,105,106,5600,11180,560,106,376,1435,1436,561,5565,11225,60,105,106,5600,11180,560,106,376,25630,52832,4550,4550,47918,54097,45222,44068,30668,34980,47283,19530,42547,5830,27230,30940,39535,49237,8220,46303,48678,5015,15440,58167,62667,27235,12060,12060,7340,4420,50093,54322,51835,32230,16023,37000,1220,14386,25883,3913,23708,15575,17675,17675,44800,13773,56367,26190,56227,58107,62347,37405,19060,5118,8607,23998,51718,41318,725,1395,1395,21743,1065,52383,46433,46983,55713,61448,37068,31033,38878,31548,18203,3883,37018,47598,6153,26798,39428,40323,52773,54568,63073,25123,45608,39728,33553,10835,45330,5300,13440,29611,44805,34710,44805,34710,8143,47847,44673,26040,23740,31023,15768,3145,21800,63,45827,726,1395,1395,726,38033,40588,1395,7320,18790,1395,18790,7320,4650,56175,39253,42912,47898,46835,60952,27580,27480,33423,41467,52103,1275,44217,3000,15715,12595,1275,3000,15715,12595,6220,51428,3985,24670,30118,36605,9680,57092,38268,26435,51157,9873,20365,32740,20365,32740,39112,3060,2290,24348,30493,11260,22780,47265,32625,40928,4735,9060,39640,28200,41683,49540,34190,15100,43198,52588,61178,1433,11218,25431,18120,4013,50527,40335,26078,52133,12910,1360,55858,59858,5103,30308,30928,61323,11205,26385,4175,17265,13100,33757,60197,11000,47867,11205,35490,42390,26385,4175,17265,385,16357,34648,31165,31165,386,16357,7278,19483,25618,31818,31843,47318,49782,13100,25995,3495,25995,3495,14530,60497,19790,32287,103,17325,6230,34715,7835,12115,20515,9705,12115,20515,7835,9705,45137,2590,7995,24470,7995,16930,22295,2590,24470,48172,10630,35920,49218,59272,44810,25431,39425,44455,39425,44455,54897,31250,21850,17805,46947,1850,298,578,2243,17818,41078,43563,43838,43918,49043,52803,53783,59483,60968,62478,62943,62938,49298,46148,50458,58243,60993,52533,14168,16993,18578,27193,30703,30958,31318,39283,43973,45893,49433,52088,56323,56408,56738,58293,58373,28245,37140,34430,25380,61917,49617,49605,25430,25431,28530,19610,18285,17100,14280,31635,29933,26396,14410,53292,19010,21990,19010,21990,6175,31975,36375,62848,42715,50025,42715,50025,3610,26195,43995,26925,11780,14960,17105,39645,35133,16775,16775,10985,28670,24475,24475,3543,11698,14348,17148,23248,29318,40633,26108,20281,714,62898,510,2537,16362,710,2536,710,2536,37375,11388,49870,5665,25635,25635,38020,12660,12875,38020,12660,12875,5755,13370,5740,5755,13370,5740,10990,62692,10915,52882,18088,41768,14778,56720,41860,56720,32313,28030,58948,34808,51767,18320,34280,44120,18320,34280,44120,50085,50085,59830,34195,56927,34115,56385,32208,18920,35390,32528,35553,46128,52053,42965,62110,42965,62110,5733,5743,7383,9198,9223,9353,13948,25948,20830,45752,35180,35180,56595,56595,22970,22970,60687,36905,46253,20025,5430,15448,30605,61397,17058,46990,36010,62075,35547,40395,62503,14773,39455,36910,43247,35240,22138,52218,54213,37905,35240,50110,19488,13575,5800,46645,26783,7660,48093,18585,15755,18585,15755,17270,13928,21915,30805,25808,25813,25828,2575,4920,19350,46257,19350,44407,6433,6438,24008,61058,46072,41235,41235,34950,34950,24645,46187,40160,18103,59987,20430,18960,5190,33515,9215,37770,37280,28370,51,29225,51,29225,37280,28370,24765,18010,18010,53687,2460,6913,28815,17475,16045,22145,56600,18383,58123,28270,13345,28165,33475,25385,17480,27508,44935,21335,44935,21335,51182,22975,6798,18410,62538,35503,33815,5673,2940,5100,3395,37145,2940,5100,3395,5671,10255,16367,38687,24675,39685,1840,38650,38650,1135,52337,3035,41635,41635,29020,27525,34120,1841,25060,855,16372,30203,41332,43825,57507,51617,5900,23135,31725,34525,48962,21855,52595,42820,40282,57237,21860,2170,39460,14160,5835,14160,5835,22933,53247,15990,20615,19625,38135,40837,50757,52732,27410,12155,28375,27410,12155,28375,48927,57772,48195,48195,5905,34305,34305,38140,13330,29290,53557,56667,44598,16935,50282,62080,12390,42888,59942,59947,48667,63127,61207,46277,35767,41077,49042,60967,55067,1226,2238,3830,1226,3830,1226,20125,1226,3356,11815,12460,20775,20775,23908,950,16377,1796,28592,1795,13028,28592,27155,25065,41570,44367,2955,40015,18943,7693,32440,41000,4303,19410,22457,22456,22456,4328,10143,18068,20518,20823,4326,4326,5680,26730,49108,31980,33520,31295,50065,53118,31730,8755,62413,6265,28935,48442,6265,28935,29195,55458,55458,38613,753,22195,41128,13260,6880,13260,33525,4105,35980,52003,17110,17110,53857,50030,40847,54137,19065,1115,17115,43267,29470,19065,1115,17115,29470,43597,51467,62902,50847,151,1442,150,1442,7818,7838,7868,23643,42010,54392,28135,151,1442,15400,59197,51738,41307,18195,41082,151,1442,19535,3615,55478,58913,1740,3943,41543,35478,2325,36367,20908,51677,58435,58435,26065,51497,34020,58737,33007,46672,49722,46577,18415,14715,57212,39880,47120,27415,24320,27415,24320,48203,53607,53560,53560,26200,6563,1416,17020,47473,23825,10605,5155,5315,15035,32880,31468,55983,30810,57712,3210,13592,17025,38613,43752,27995,37285,55047,51918,58157,17205,15630,27995,37285,46942,8745,3540,20620,31785,8745,20620,3540,31785,17205,15630,33035,33035,33605,46,1932,1445,291,290,1445,291,290,33915,45,1932,1445,291,290,1445,291,290,373,3825,26240,27713,10340,50557,51942,3945,24850,46887,21648,34325,8840,19358,11017,34365,34955,35208,51517,41933,51817,63158,55752,58088,5040,3140,5040,3140,14720,30880,31375,31375,56118,4045,54755,36470,3990,10303,3990,58468,41762,6505,6505,36475,18325,11630,59442,32715,60217,56945,62852,56945,33820,51038,23745,47375,29660,6915,8003,8008,12338,14838,25550,35273,47910,38145,29598,43558,53958,8493,9550,46563,46478,49390,62848,58032,12600,55017,133,26853,48607,29598,49727,27335,39100,57587,55768,59403,61663,46292,51858,58997,59068,61212,5285,11107,18075,60612,11515,10131,10130,10130,5250,16382,48613,33408,27340,9378,10588,10908,14288,21893,30268,45418,61278,49343,14188,21158,55793,12978,35853,31948,18492,4963,42152,51822,51197,39220,1028,29850,45782,50072,2650,8530,13338,25415,11380,36133,17120,42167,36578,20225,29123,55542,61517,36077,58692,35433,59007,36577,45082,42395,24770,8971,8305,40020,34345,8956,59687,22013,12675,8955,46533,61825,55088,235,4257,8927,26838,8926,8926,236,4257,8927,8926,8926,14803,35708,57628,37957,47958,42643,37630,37630,49970,41520,26245,38217,41335,23055,8635,16158,61022,2395,20226,25640,45200,38847,30173,8078,57998,59548,7890,7890,10940,10940,40485,3301,3301,56798,36683,14018,51702,51022,52987,20258,20263,26378,44865,44865,21283,37043,18888,15105,15105,40347,9505,20258,20263,26378,54732,26555,26400,26550,41517,23375,46092,29690,26405,14015,5985,41182,14015,5985,26555,26400,26550,40977,23375,29690,36102,26405,42417,30340,58657,52002,52562,533,21080,20370,50733,56557,31985,28320,20443,12748,46918,1350,21465,33825,33825,24395,18238,58707,63012,52013,21050,28503,54628,21870,6925,21748,43783,30885,60082,49620,16178,23750,42230,42230,25115,7460,30450,7018,34530,29343,35318,38013,40548,45293,790,14318,16387,12215,12215,791,16387,52427,33207,51918,16530,20030,16530,20030,4740,4740,41895,48718,12668,5783,15040,62877,16535,31990,31990,16535,63152,52368,44177,44342,55642,44337,6985,25355,17430,29047,38207,38240,50838,40453,54007,9765,53802,62190,58453,39225,11635,3299,19670,38510,53285,9570,54532,48297,26070,26440,10135,10528,33628,46743,33603,34655,21632,46873,53907,35705,14193,35705,40912,8395,13693,34588,39743,50287,38150,45465,42625,17918,18232,36223,53738,43857,61042,30695,32980,35985,22080,49280,35985,44035,32980,30695,6720,49507,15488,30583,27895,53272,12358,57713,47738,60282,62733,30750,45600,45600,29580,29581,51880,45802,28170,31640,30610,49672,38975,706,25000,12573,58187,3580,3580,12435,52557,38643,61433,38953,34920,36295,44178,37030,47380,59785,42760,37412,19563,47152,17535,7465,50892,56427,58158,16588,19415,42400,19415,42400,256,3297,7217,3296,3296,3296,3296,3296,3296,37290,52048,52043,56333,2798,13398,20130,20130,43347,47310,54352,40490,40495,40490,40495,24703,41798,59592,7858,59092,543,41580,4348,37295,255,3297,7217,3296,3296,3296,3296,3296,3296,50782,4868,27048,445,11232,46073,54698,17880,2218,4555,345,3302,3301,4260,3301,4260,29475,29475,27530,28325,1023,50183,31355,5105,59078,3500,1145,16392,3500,1145,3735,51812,18360,47033,27345,33530,39490,13050,27765,58612,49595,27195,27345,44020,30345,32797,57032,53882,16643,7470,7470,40625,40625,39775,47257,18440,583,8830,8830,33480,63272,21675,21680,21675,21680,26623,33175,33645,33175,33645,27598,23900,54663,52222,38662,26955,25360,33920,24800,10735,49517,52072,49135,49135,31850,31405,31170,44425,44425,33535,33535,29855,29855,13780,35008,24975,58667,50902,50942,31790,41597,29295,33687,48363,47385,47385,23321,35441,23356,20088,58893,9903,12278,14763,23808,435,7222,32805,32805,17230,17230,57892,57962,30615,17125,59868,48757,46298,56412,58057,41267,51352,6698,13245,47667,61682,37700,55528,24250,42427,55472,37700,13245,24250,63322,17125,17930,21935,14310,26900,8188,47207,54707,58952,31010,47217,48687,31010,10555,58197,51472,52493,55072,57902,35035,23795,43622,35035,23795,23240,59162,4295,26530,60332,25730,54778,45192,41122,58727,51842,29230,6115,27357,27643,55117,7938,9973,13363,14128,15078,29138,33432,41133,45043,45078,46163,47748,51228,52008,55283,58883,59927,62157,58927,55692,43662,38567,54727,41912,44277,47452,41212,55767,6655,46953,50152,60817,52502,6655,49207,41518,24805,4770,27185,32265,5032,46677,35185,19540,23000,44510,26972,1558,6113,7728,7733,7758,9753,9773,12118,14603,17508,26608,43263,45638,50913,55228,20518,48232,20007,26127,44797,62542,62967,4065,32330,37922,30597,108,17915,12685,46562,753,36212,12120,23965,12680,36222,23965,4065,32330,17915,12680,20835,820,20835,820,12685,55527,12120,45205,58202,33372,7845,7845,49117,62210,62482,33570,36178,55077,2548,44183,50028,60568,4818,17853,23913,26963,23253,45353,1168,23928,42208,12883,36383,13085,55187,33280,21055,63437,48192,63442,39950,55940,46522,18860,6565,12710,46462,18860,6565,12710,31580,41177,17985,46602,7308,11293,13708,19498,22588,24493,25528,31758,27818,1630,26773,59318,21743,32520,51787,62612,43678,38382,6368,38488,58098,21748,38608,19623,53662,32793,40568,57278,35842,35320,9140,34855,39495,42790,49230,30815,52265,52747,24400,35320,61490,33830,55092,61853,18590,61608,9140,27115,34855,15270,24640,50672,25353,44025,33835,36610,10815,54847,62085,41485,41140,2180,3728,30500,21085,49177,21110,583,5843,8023,9008,13353,28208,34178,34918,35243,38893,40758,44848,50298,50318,52873,54493,55033,56568,56858,58443,58683,59003,61703,44158,31068,44438,46183,29753,45943,6008,33968,6273,35688,10843,14598,14673,18638,36173,18548,18668,20378,25658,29733,26743,62898,18238,55593,38718,55598,30633,3688,60853,28703,60383,59473,6768,20558,46028,48323,10233,32708,38327,43513,47663,50408,62507,35325,62602,29675,17435,22368,26250,12380,50592,26288,4425,31480,23970,12085,62282,22855,63027,8140,32525,23200,54447,29480,20885,6070,32090,40705,46212,30035,60067,25335,35325,8140,60932,26250,12085,29675,17435,12380,6070,32090,47862,32525,4425,31480,23970,22855,57622,23830,23200,29480,20885,40705,30035,25335,61133,15225,33003,34925,17208,24200,12740,24200,12740,1966,13090,40205,50240,9130,43777,59720,57592,54572,51222,56912,53537,34435,12825,32932,29380,29380,19420,37258,42407,32820,14423,50648,1965,16568,61958,12198,45427,54388,5080,38708,42053,55198,19168,48883,51898,53060,44328,62752,9065,22928,38522,53060,9065,4208,57952,31330,31330,5980,41648,8891,7753,26905,31885,16540,37492,31885,16540,52915,8891,2030,2190,3332,7850,3331,7850,3331,40932,54517,41917,32985,58277,3375,39955,39955,3645,9838,3645,9710,9710,25848,53102,41005,34720,52377,18795,11210,11211,18333,115,537,10173,1045,536,536,16395,1045,536,36083,57397,23618,48353,37415,41238,536,16395,19425,39720,12807,55268,24480,44587,116,537,1045,536,536,16395,1045,536,536,16395,48582,52322,9510,38745,5235,61552,625,22462,6353,30073,46133,46272,8898,10123,63022,50142,8195,35937,61267,27453,54402,18910,55593,29530,35742,26000,59967,31735,116,537,1045,536,536,16395,1045,536,536,16395,38025,43467,11785,61883,11005,22523,40643,57758,33610,59578,61352,53967,18365,55742,49600,36163,34350,33950,50062,436,7222,7635,50052,62142,7635,36922,57477,52838,39230,25015,21788,36853,27900,18695,40665,56637,37795,63222,25465,25466,25466,15905,40150,8929,294,298,578,11109,9588,9858,9998,17163,25523,25583,26303,28913,28928,29328,29383,29498,29543,31783,32463,32813,34523,37468,40563,43018,50598,56683,62263,51712,40352,19545,23755,27005,7905,55367,53973,46443,15920,18145,47137,53132,53133,57272,13045,2210,63102,27200,8815,33180,51862,56437,51843,21340,12635,55147,24135,24140,36380,42052,8025,52197,11820,41390,38530,48680,39500,57542,16010,49298,8815,27200,33180,61125,36480,21340,41253,3920,12635,24135,24140,36380,12812,31095,8025,30855,11820,41390,38530,39500,48680,16010,26005,47747,9335,9335,37800,37800,29235,28780,57112,40777,48137,43177,7255,17400,17400,8976,19207,23140,57537,21945,54663,17585,7878,14688,23658,23683,26698,29843,40943,53637,57627,20680,20680,24165,37080,8833,46607,5240,945,22467,945,29955,51800,8625,18755,18755,15405,55327,29000,6660,6660,12475,52952,24485,21685,33743,21868,28290,24580,98,35573,35718,48438,49048,21008,51583,12323,44078,14603,31890,23145,23145,32788,10885,10885,20550,17810,62662,45403,12535,34535,42342,18600,44940,23410,44940,13748,25645,62772,865,1725,1725,270,16402,271,16402,37680,271,16402,271,16402,271,271,271,16402,271,16402,271,16402,17130,29535,48563,52655,14290,29473,53342,19015,1903,17268,22823,50245,62907,4895,23630,49828,63277,16545,16690,56377,30043,30107,3750,56443,53105,16545,21153,23118,24325,55363,60703,62923,9740,32787,58007,53807,60872,60902,58317,43207,61327,54977,10115,45227,57107,46208,26207,48832,27027,61902,33107,52057,36082,53695,16840,5910,556,48152,38030,26075,58292,14775,58122,43782,9770,41262,14621,57742,43477,58362,40442,55397,6150,5840,29997,51562,41012,13933,48912,23005,14990,45957,29875,10115,5503,3005,3005,26695,26695,53005,6550,16675,22760,34975,556,14775,2855,5910,9770,14621,53695,45987,23005,16840,24330,51362,30395,17540,57777,9740,38030,26075,43873,12265,52857,11640,46297,23978,60547,6150,5840,63087,28940,56792,56092,14990,9515,37660,40025,23275,38452,6637,54522,58267,55778,46227,19990,6525,37705,14165,14165,23275,11685,46347,55173,10080,11150,16690,6530,28597,51547,31605,44945,33245,6075,31605,44945,33245,6075,34860,37023,15450,15450,12555,41263,53227,20860,27160,10090,48237,5380,1370,10943,10948,16407,23378,8970,14000,40130,56362,32927,23760,51257,35792,61242,11463,566,13613,5566,298,578,571,25785,5566,566,29385,571,34540,29685,29685,34002,1250,10385,62627,38490,10385,38490,33955,61092,51312,37733,18915,10283,15313,22063,33362,46298,58223,52807,17865,17905,30875,19740,505,4020,28095,2543,46022,5295,22307,2220,38477,32922,24995,4490,6136,16700,23203,18940,19165,21865,26962,18925,6315,1845,8623,3270,5470,17495,10905,21893,2880,19327,7880,3215,8987,22910,4690,17905,30875,38280,24615,19740,505,4020,28095,17865,5295,2220,2850,11187,220,7228,2750,12103,24995,6280,4490,6136,16700,14915,18940,18885,18885,14741,19165,21865,18925,6315,18780,7171,1845,7170,61723,5470,10905,17495,3270,2880,16070,7880,3215,22910,1995,28600,4690,34230,50417,23898,10293,25070,41152,56617,22265,12817,40780,180,11192,26590,59052,17733,41395,33285,33285,29585,40305,27485,40852,16220,39805,16221,955,21453,43638,16410,4815,26963,16410,4815,41588,57813,27303,30508,20435,20435,14590,11905,11905,12310,32677,14725,38427,7650,7650,46340,46340,50532,29485,29485,57187,46147,4090,11197,54797,60577,43283,23978,25100,58607,55897,56112,11520,54957,1813,52283,11520,44950,20035,23540,44950,5738,50562,13800,13800,25005,17545,660,7157,51707,12220,9340,12220,9340,20231,14170,20625,20231,48087,59977,54177,49975,57563,19261,19261,37300,40651,4501,4501,19260,19261,27493,13115,13115,2330,20040,49810,25555,25145,14610,40897,49815,39810,31740,42720,37305,62562,58227,44000,19835,47752,46483,10945,21205,30400,63467,19835,44000,10945,21205,54973,18848,38647,30400,30405,18080,59912,41042,63427,42410,45872,37023,200,7893,48398,48477,51158,35630,62613,8995,27003,61392,46447,61167,58492,13770,38952,25650,20230,20230,35630,8995,60728,10525,18290,10525,18290,38922,54877,60007,61172,13770,59222,25650,12565,12565,21950,25150,56275,63237,34905,43197,41508,14528,29880,38675,16948,11870,12420,14440,40670,26080,3693,25820,4615,11525,11525,40533,42795,63292,59917,25220,17625,39650,45142,11408,42195,38495,32335,28470,28470,49013,51185,62307,52112,38355,34905,29300,30410,14175,8545,8545,57372,47153,19928,23475,60227,36485,40671,43987,11690,36385,29678,62952,42550,57682,36310,17725,36310,17725,28330,60268,14460,14460,7438,9548,47683,60617,21538,731,21208,731,753,3878,59008,24030,24030,25735,37495,32403,7005,7005,8253,52062,6583,60567,46573,29792,6535,15780,20855,41340,2295,6633,19332,44263,46632,49212,49217,35533,20732,58282,56450,21408,43387,35040,12343,51263,57723,33255,50292,59292,9520,35245,9520,35245,50626,8923,11158,50625,61767,47872,50817,61500,59247,42555,573,539,3304,58257,10098,20045,20045,50197,1778,2488,3073,7128,21338,27653,27673,30828,36543,36563,33345,8393,52117,55357,18475,44397,45857,3235,4128,8975,19207,45952,35635,8475,21368,29240,4083,2870,38482,21405,291,7805,18880,2870,13340,21405,291,7805,18880,25012,27368,45617,58302,32235,17258,20243,17256,39430,3065,55492,19209,5504,45572,27420,39045,30567,58953,58967,47275,2960,57497,53065,51307,48867,28300,28300,48498,31995,49735,47175,49735,47175,16595,2815,16695,42488,51387,6058,49682,50347,1730,51207,9785,45927,35130,9785,35130,1000,7030,1000,62672,44725,28945,6235,44547,48767,48797,58152,61247,6235,13122,55807,10888,23978,60782,51602,43232,9145,34545,62717,27425,32545,35395,7740,44745,11955,7740,44745,11955,53527,11695,11695,51833,20783,35303,37058,48168,54838,6433,18973,15823,11825,60972,43008,32630,45472,45432,8535,10795,7310,34025,17275,4915,4915,21820,33070,35960,18928,45282,6940,42428,19453,3286,3286,18875,19238,38653,20630,62312,985,5338,8891,4095,8891,4095,986,8891,8891,24510,24538,39028,45683,35408,293,52152,35527,8710,44613,25450,55068,45832,62617,57437,50947,57252,60352,62497,49582,35020,35020,32195,8715,53398,6243,54468,11645,32340,42800,62888,28495,770,16417,33728,19293,33615,46248,15060,15060,18595,36615,57438,20236,20236,33578,62000,43722,32912,20235,56882,20235,47760,17276,42062,6945,29503,12330,43360,490,245,2542,8058,9002,2540,2540,246,2542,9002,2540,2540,43365,44623,38187,49593,33325,57487,39655,40543,26308,45335,1973,56163,15815,35652,14730,14730,28675,46338,10390,3705,6318,7345,34660,11960,11960,54632,35330,55667,20658,54382,32550,28860,26595,3309,10820,4860,6560,6560,191,4266,190,3305,13595,4265,3306,240,5605,2561,2560,2561,241,61573,3305,13595,4265,3306,191,4266,241,190,4266,5605,2561,2560,2561,7970,240,13368,32257,48977,56757,4183,33350,26361,39360,12225,20050,40502,53572,53597,19125,8028,35797,2375,29688,60263,62303,2138,6258,8038,45973,51348,51357,12388,9615,34088,57547,38396,35808,7745,5805,26371,26371,26370,35640,47788,60873,61122,48400,53278,28070,52717,29390,46557,56203,16660,43092,39772,37550,37550,23595,23595,56237,50722,47710,5915,44990,53298,34985,59855,53110,59855,53110,63283,44988,1120,2658,2656,2656,27940,49442,38457,14620,40155,14621,14621,8240,24255,4060,41302,61950,16025,40030,47342,15480,1005,16422,9163,48447,19690,19690,29490,15943,33485,8908,61407,45437,52287,7750,7750,6955,1210,32576,32575,34725,7203,2436,2436,55747,10145,8245,27660,8245,27660,10145,61097,43370,53973,11175,22232,41907,1,530,211,10,11,3355,9005,55,380,5610,13620,63202,58027,63207,530,211,59725,10,360,3352,5507,5506,5506,5506,5506,11,37028,3355,9005,55,380,5610,13620,59322,47228,47808,9938,20870,32903,54907,48792,20240,12315,46062,54182,20240,38750,54557,60698,28250,28250,12395,12395,38440,2000,22472,59682,34165,6840,6840,34165,12315,46178,54547,40327,52238,40633,23977,18420,60937,58297,44070,30945,58127,21320,35400,20135,43050,35400,20135,43050,57787,30100,18420,17860,46093,48672,38550,38550,15230,2823,5320,57482,26360,12733,54992,20918,59795,9616,8683,44722,54277,16550,1140,19630,9995,37910,63052,1140,9995,37910,57347,31745,19630,60307,28950,3380,28950,3380,40810,40810,14335,14335,16550,22560,54487,53172,54412,5650,23280,26305,5650,26305,23280,44955,28685,60652,22072,42470,23765,23765,21420,12270,2673,20003,20613,22208,23723,37103,47828,1896,1896,59148,12235,12235,41640,33185,59767,1070,26495,26495,9555,9555,51137,46267,20358,19763,10725,60207,57743,5423,52768,22234,5509,46007,17405,48158,62707,59800,62090,22605,56247,49932,44870,19430,50327,13375,11750,14060,14060,11530,23245,40545,23245,40545,11530,40902,42630,20773,27948,22660,42560,20368,21768,34800,36140,28825,56418,38985,44005,28690,55200,36792,46395,56280,61743,21090,62230,28955,21545,44152,60762,36120,30680,16020,4960,58890,32790,8250,26875,38865,24585,41675,36070,38700,50490,24405,22115,20675,28820,28690,55200,38980,56280,34800,36140,10505,28825,62230,21090,38985,44005,46395,30680,16020,4960,52535,26985,44250,56345,25740,44250,56345,25740,27685,14295,51885,30620,15210,28955,21545,35965,18800,36960,36120,31120,18160,27605,36430,30950,41400,24870,58890,8400,32790,56212,8250,10460,5075,38825,26875,38865,24585,41675,36070,33620,10345,38802,33260,33260,44430,38700,37500,30755,8200,50490,54997,34030,42635,37715,19550,39075,52202,59372,13223,13195,39365,13195,39365,44197,59307,44853,53010,53152,43900,53090,50090,59482,47470,27665,28865,37740,36965,36965,53010,37740,43900,53090,50090,47470,27665,28865,9713,57913,35913,37868,47323,50718,57063,60453,62768,58858,22063,52842,14065,28830,44815,48407,53972,34730,32581,32580,9525,9525,32240,18465,28040,55812,18465,14365,28040,35252,50867,17135,28813,31903,37478,17135,30625,22020,10685,10685,47962,33960,13125,31038,40550,17030,40310,1951,37027,53372,35653,38755,52198,58882,62390,62390,34910,14733,56093,25560,29693,17690,1,530,211,10,11,3355,9005,55,380,5610,13620,0,823,2898,8228,10248,15178,24198,36213,43843,530,211,6511,10,58468,11,3355,9005,55,380,5610,13620,530,211,6511,10,4163,12403,13403,17773,23863,62628,45497,46595,16620,46595,16620,38035,11,57017,2901,42015,51813,24958,20140,2901,2903,6488,12663,15133,15163,15188,15198,18013,20998,21013,27183,27228,30278,33203,33248,35993,38718,41408,48838,58503,62643,11487,19435,18068,4600,30058,3525,19435,4600,3525,56822,60647,17640,17640,3355,9005,55,380,5610,13620,15900,16030,530,211,1,530,211,10,11,3355,9005,55,380,5610,13620,26873,54647,530,211,10,11,32635,13740,3355,9005,55,380,5610,13265,34037,13620,10,48822,40187,11,54867,3355,9005,55,380,5610,13620,11473,47732,17350,43478,6080,7585,54092,51422,56742,54252,57837,43162,32445,23415,23415,19140,50883,53397,57377,51092,1907,6195,45475,6195,26735,45475,10260,45252,50322,11910,31410,22150,57617,47285,13850,11910,45210,31410,22150,47285,45867,9575,20745,48612,37915,50382,57077,57642,48037,13850,59848,62175,25565,39815,48742,35495,35495,45480,37005,16170,16170,49820,42517,6045,14083,21957,35823,36418,49307,18505,18505,58082,52342,5255,40555,14070,62405,20603,18395,46057,38930,18625,48122,43743,7013,52255,3025,27840,33670,27840,3025,33670,58037,41297,37200,2195,28960,15032,2195,28960,34018,12180,17590,17590,4115,26930,10903,52920,34735,683,33892,13142,9715,9715,49933,62162,19680,56413,16398,13670,48058,33840,35190,58577,35190,33840,38412,35895,33650,21425,24725,18295,1768,1848,46192,47922,51002,42433,6210,40785,37310,44557,60482,34630,50157,4470,40165,32877,6703,9260,11460,11460,60447,9580,23480,57057,29650,26500,29650,29705,13360,29705,13360,12448,1530,16427,38437,26500,23068,35335,21258,24523,61438,17035,47813,33250,5556,1160,16432,23673,5555,21550,14660,42288,6561,6561,53997,1510,19923,4685,59667,29453,22565,4798,20753,4720,61693,20635,11700,37315,8540,47390,45485,45485,10150,41373,30638,61537,33933,38722,39540,63357,273,16403,38155,47723,21430,41253,11823,6290,52533,51047,3995,38935,27295,36620,3070,36620,3070,1,530,211,10,11,3355,9005,55,380,5610,13620,530,211,10,11,3355,9005,55,380,5610,13620,16135,16135,55813,18253,2910,3798,35248,63197,1568,17140,17140,47992,17250,7808,48878,60528,62518,57442,6478,6508,18028,18033,30228,33193,33198,38698,41363,46343,58717,33173,41383,41388,46323,49003,54718,55138,55158,58438,43863,47852,3648,9838,43960,14665,54122,62327,4145,22575,22575,57137,12690,37150,55930,7793,31415,31415,26765,53775,53775,9528,19615,44980,25455,8960,32050,1041,721,22235,47595,53115,16175,19620,19290,44985,1920,5690,47932,4658,30527,43572,57247,14795,44537,42105,9965,40265,6705,44960,14795,42105,9965,40265,6705,44960,21470,31100,32825,49880,25570,39780,35535,41740,16680,42565,20055,53015,42565,20055,8640,8513,8493,10638,13008,18518,24663,1028,13040,27495,27698,42420,25270,42420,25270,341,1052,1937,5500,5501,5500,5501,52347,340,1052,1937,5500,5501,5500,5501,53015,45982,45772,45777,48207,12065,59735,52517,10635,20083,45312,10635,12318,31895,54448,48103,52092,29413,36828,51333,52477,43168,48862,41892,52242,48112,43830,4186,11112,60697,46592,59735,17355,25855,49255,39885,2690,20245,20245,46063,3670,3670,54692,33178,19745,4321,22075,16600,20246,20246,28295,40907,4320,19503,56122,54518,35722,11568,12578,34963,54793,34043,16688,18208,43237,15580,32530,41590,3963,8623,46738,38870,61955,61955,38870,6120,4186,11112,4185,11112,45877,4365,16075,31645,59252,15732,17758,38297,48782,30070,13305,13305,30070,24592,36085,62095,48247,19245,22238,54347,12980,12980,39320,19840,28695,43120,34740,22815,59382,21970,13208,46423,57142,35833,45358,34170,40318,54887,55307,56403,8720,41900,9975,5020,27850,25275,44965,6605,42947,6930,27670,20740,2975,29803,38467,22670,43542,45717,48902,9373,49445,31175,38045,31225,55532,54257,36145,13685,6010,2980,6983,43785,40068,29203,30698,31158,33718,48217,49712,50452,27910,51232,55992,55762,42142,30520,28535,30350,52397,56837,54987,36162,1038,5098,6738,8433,30598,33168,46663,48312,49127,51477,24265,21750,51722,18210,38880,38940,41462,30965,10465,49300,62357,7080,18300,38050,31200,47030,9835,30040,15185,38885,17790,43897,8898,29698,38292,54482,56517,58777,59332,61717,23485,25390,49962,56053,60557,37648,61847,2300,7135,13530,52927,16570,5313,20182,26973,27668,36307,37608,45127,47053,47362,48532,50427,54748,56577,57727,3925,55587,31265,52262,51873,27270,48372,55547,13095,51752,41495,6585,24495,58932,61347,43728,60962,57842,58058,11563,38792,46372,46603,47498,48208,51282,43502,15295,19635,35045,36685,39273,583,34440,55797,26310,32830,38493,59922,53020,18370,61430,9585,1170,22477,31015,17755,13675,43393,52892,60842,34370,56438,62532,12698,43312,45382,45962,46087,56252,57687,60052,6085,32095,21785,46465,58327,55560,59152,3595,35137,29643,36627,57042,40400,51587,13448,36490,19110,4520,12250,43517,47188,58627,5037,16555,36732,26878,12585,4865,3560,27730,47757,52037,3150,51953,52327,56827,55383,61033,33855,23650,27905,49417,11475,13315,43948,21395,6520,10640,12335,52957,30955,33725,5966,5966,19615,15785,61427,6570,12880,43015,43727,44272,51487,16005,54852,55302,58637,53522,57862,44730,22860,9345,24960,50337,12700,41815,56057,39140,28445,14900,28843,48252,36750,26255,36775,5966,5965,40035,50683,12138,48432,55447,61152,6390,54217,8740,15490,36205,51297,49153,5678,38432,9125,38040,44820,9865,29495,49922,18630,27535,44980,39785,34908,47147,33860,36820,24383,1555,13000,43712,51987,54892,58142,13055,2035,31020,27265,30082,60772,38333,12255,51383,3298,51772,54737,58962,10510,8435,1003,23635,54127,55347,52640,24083,49407,12715,27640,24950,50638,3273,5475,55082,50122,1033,18705,37937,39277,49260,54052,59477,46650,24595,59732,8918,55022,60022,60742,45087,45012,45092,21435,24003,32288,35138,38108,38868,47947,53952,62787,20060,4990,3845,41745,8000,51747,38108,15322,18710,7125,32293,9265,43328,57422,24775,20898,51493,55647,13270,52522,12070,54112,24035,51642,28380,8670,43172,60498,38385,35552,41865,18530,61772,61262,38592,3298,13680,18805,19650,45907,27105,16145,16146,53512,11075,15120,62272,20250,17175,8345,53113,12713,46463,62322,25575,28735,9398,15633,23150,11548,14223,22793,29483,30603,38097,43357,43797,50302,50412,58647,59097,59137,45115,59117,60787,57217,33655,26325,47300,19440,460,17845,38553,5473,6688,21738,26668,37508,44312,46507,55637,56352,56922,59342,31025,5940,12160,57362,22570,1255,5160,11535,21060,48282,32450,33760,21115,32000,21635,9870,7855,54697,12275,9970,15940,48102,8315,59815,43282,34550,613,1948,6208,6868,8993,9058,13193,16493,19973,24588,25013,28348,32983,39188,44332,46528,48548,49333,49572,53018,53722,54602,55467,55498,58102,58897,61293,62472,62652,14180,6548,26315,32555,11875,4035,41750,10800,44255,14500,21065,55535,55912,2710,8805,12230,61277,52012,2795,18330,4080,1765,38698,43392,55382,13515,6725,12822,33158,4900,29395,51908,60677,1515,56322,36540,36535,2200,47492,3398,8483,23523,33367,41097,43643,52972,56897,61942,10760,46482,2970,15960,12005,44577,9830,6450,46222,538,10063,19445,33040,35053,40767,29745,6990,25315,18335,36165,30300,7975,33970,61668,30015,52418,59142,46152,37653,8960,3561,2140,22085,32850,55892,61483,63062,56047,20255,24935,21762,20256,21120,40892,58367,24335,17281,3743,6642,15203,24453,24855,41393,52127,57527,58363,59792,61658,62152,63487,50712,39235,20755,29670,29925,27350,32100,51427,27190,47812,17280,21555,18700,36128,52423,30110,138,24233,30312,35917,39268,45598,54937,58602,58917,58957,59027,59128,60322,61453,15800,7755,61322,30515,13130,38840,103,53222,38798,59957,22973,31060,33400,24490,32050,6575,26935,38533,46132,10120,9758,12123,12998,40443,41308,47738,49147,54578,57407,58632,61907,28045,10690,36565,21125,12765,5110,17498,34392,53732,54153,48357,13310,590,7225,4125,43020,30773,32713,36277,37838,38518,41678,51152,51498,52693,53327,58357,58463,58513,59702,60487,62607,8205,38537,15570,57227,2255,6665,8380,15665,55673,43492,31270,54507,61547,61727,24260,61587,28335,27610,41673,58527,3100,10845,23770,26692,34375,42075,6395,56017,46987,40927,61323,101,17815,43562,51227,61852,62517,4655,59167,34062,50767,33103,58337,58907,58923,23205,4995,1041,21240,36825,4965,1040,49083,50523,54502,56027,12121,62737,16693,20261,29591,7578,12133,26048,26588,28898,30743,32358,38548,41102,45677,46892,50922,54183,56273,56892,57818,59897,62527,39145,37555,46693,48542,29590,33562,45242,4560,59422,41327,37320,3585,14463,41352,26335,54202,33850,48712,43055,6155,36495,49702,58087,20260,15485,59577,9935,51872,33355,55772,11755,57342,57677,19080,31335,46287,15360,17595,34805,8480,8405,39080,56812,42772,49877,7260,19485,38602,41600,28005,36315,30975,28405,48617,8075,43165,3385,25455,22578,28643,29552,34778,43868,48637,50017,50088,55398,56022,57847,60342,61357,20310,60147,21825,49787,25745,45902,50912,13005,24410,6125,43397,2860,12542,44572,720,22235,54012,36200,54397,39825,47715,5115,23998,51717,52382,46433,46982,55712,61447,37065,31030,38875,31545,18200,3880,37018,47595,6153,26797,39428,40322,52772,54567,63073,25120,45605,39725,33552,15765,11385,15445,17055,22135,52217,18100,62537,35500,53115,38612,58467,29595,43557,53957,8490,62847,29596,59402,61662,48613,33405,9378,10587,10908,14285,21893,30268,45417,49340,14185,21155,55792,12975,35850,31945,28503,54627,16175,14190,581,26770,59317,21740,43677,6368,38487,58097,21745,38607,19620,25353,583,5843,8023,9008,13353,28208,34178,34918,35243,38892,40757,44848,50297,50318,52872,54492,55032,56567,56857,58443,58682,59002,61703,44155,31065,44435,46182,29750,45942,6005,33965,6270,35685,10840,14595,14670,18635,36170,18545,18665,20375,25655,29730,26740,62897,18237,55592,38718,55597,30630,3688,60852,28700,60382,59472,6765,20555,46027,48322,41645,35717,48437,49048,21005,51582,12320,44075,14600,49825,17730,41588,57812,27300,30505,6580,44260,12340,51262,57722,20783,35303,37058,48167,54837,6430,18970,42428,19450,19290,34088,63282,44985,27945,57912,35912,37868,47322,50718,57062,60452,62767,22060,48837,62642,30055,16398,41372,30635,55813,54717,11568,12578,34962,54792,34040,16685,18205,3960,46737,10183,52752,55057,11682,40040,25580,8350,44878,48937,14800,16565,51922,61177,25290,3953,30960,6320,1305,56842,54752,5796,29155,35278,5796,17775,24780,30510,33925,59217,27845,11080,13828,52272,12123,2883,16778,19328,20888,30368,36073,41348,44147,63387,33975,32135,16665,38222,23575,15805,43547,28385,9180,22765,15820,31900,31035,62375,27430,14075,56752,6130,8498,15275,46582,2450,31180,63297,48947,47672,36437,3220,19337,8680,40815,63373,44647,52493,1920,1136,1136,1136,12058,26655,53707,38367,27585,56852,8410,45922,60767,24070,7760,29787,61722,58762,10850,25130,48683,40073,5961,5961,37952,5960,10308,5690,12515,43457,44418,27855,58092,24520,61437,26648,58247,51327,12830,11798,12458,19155,45642,49288,51087,51322,53387,58993,26565,2390,48702,15470,29885,27915,17410,48052,4010,21010,5385,32855,45112,57037,24205,9350,43422,44458,22675,31610,51397,34278,50747,50762,32720,14300,23522,62217,9775,16940,40560,55618,30890,19635,15295,35045,36685,34440,26310,32830,53020,18370,1170,61430,9585,31015,17755,13675,34370,32095,6085,21785,46465,55560,3595,36490,19110,4520,12250,16555,12585,4865,3560,27730,3150,6520,10640,12335,30955,33725,15785,6570,12880,43015,16005,9345,44730,22860,24960,41815,39140,28445,14900,40035,33398,14376,38040,9125,44820,9865,29495,18630,27535,54832,39785,25155,14376,51012,13000,1555,13055,31020,2035,27265,12255,43157,9720,60568,541,541,21435,4990,3845,20060,41745,8000,18710,7125,9265,24775,13270,12070,28380,38385,41865,18530,15288,13680,18805,19555,22665,19650,27105,16146,16560,11075,15120,20250,17175,8345,25575,28735,23150,33655,26325,45115,47300,29110,19440,460,17845,33845,59187,1255,31025,21060,5940,22570,15940,7855,8315,32450,9870,9970,12160,5160,21115,33760,32000,21635,12275,59815,11535,34550,12230,18330,14180,32555,11875,44255,10800,14500,21065,26315,4035,41750,8805,2795,4080,55535,2710,1765,13515,6725,4900,36535,36540,1515,2200,10760,2970,6450,19445,33040,30300,6990,25315,18335,36165,29745,12893,21313,24598,62383,62393,17360,721,22235,2140,22085,32850,20255,24935,21120,24335,24855,32100,39235,21555,17280,29670,20755,29925,27350,27190,18700,13130,38840,11085,31060,24490,33400,6575,26935,10120,10690,28045,21125,12765,5110,36565,1040,37555,31335,4560,37320,39145,26335,43055,3585,33850,6155,17595,29590,20260,15485,9935,19080,33355,11755,36495,15360,8480,34805,8405,39080,7260,19485,28005,36315,43165,30975,41600,28405,8075,3385,20310,6125,21825,24410,25745,13005,2860,36200,11760,11760,39825,47715,8465,8465,5115,13060,31030,38875,31545,37065,3880,18200,25120,45605,39725,8318,21123,30803,36208,36538,36948,39093,39478,39483,39488,41738,18173,24303,27348,30403,30738,33358,39503,52643,18158,27303,27638,34168,29595,8490,14285,49340,21155,14185,12975,35850,31945,14190,26770,21740,21745,26740,30630,18665,31065,44435,10840,29750,33965,14595,20375,44155,6005,6270,35685,36170,14670,18635,18545,25655,29730,28700,6765,20555,41645,21005,12320,14600,44075,49825,17730,27300,30505,6580,44260,12340,6430,18970,19450,400,16437,27945,22060,30055,30635,34040,16685,18205,3960,8350,40040,25580,16565,14800,4905,30960,6320,1305,13645,5796,29155,5796,30510,33925,27845,11080,6130,40400,33855,27905,23650,11475,13315,21395,36750,26255,36775,5965,8740,36205,15490,6390,19160,33860,36820,24950,24035,8670,34170,9975,6605,41900,27850,6930,27670,25275,44965,8720,5020,20740,29395,15960,12005,9830,2975,22670,38045,49445,31175,31225,30110,15800,7755,30515,13310,4125,43020,590,7225,15570,6395,4995,2255,31270,8205,15665,23205,42075,8380,3100,10845,4655,28335,27610,6665,24260,23770,34375,101,17815,21240,36825,4965,13685,6010,36145,15275,2980,43785,50962,27910,30350,30520,28535,18210,38940,38880,38885,24265,18300,47030,21750,9835,10465,30040,17790,30965,49300,7080,38050,31200,15185,15765,25390,23485,2300,7135,16570,3925,31265,33405,27270,13095,4160,4160,41495,6585,24495,25290,17775,24780,8680,3220,10850,22675,31610,33540,8435,10510,23635,52640,27640,12715,5475,33540,7265,2450,31180,3075,3075,20743,51402,49260,18705,24595,46650,9085,12700,33970,7975,26758,62682,30015,11385,40815,43965,15445,17055,22135,51557,33290,18100,11965,35500,22765,16665,32135,27430,23575,15805,9180,31035,62375,33975,28385,15820,31900,14075,25125,50117,25125,26655,27585,8410,24070,7760,25130,5961,5960,12515,27855,24520,12830,19155,5385,32855,15470,4010,26565,29885,17410,2390,21010,27915,24205,9350,24500,35505,32720,14300,16940,40560,9775,3288,7860,2438,18810,46927,32870,44268,12885,16442,18640,12418,55205,46468,14535,60257,33730,50692,19170,28093,42725,3203,18948,28163,28253,11970,11830,32005,5920,20665,50348,20500,60362,26652,20790,11650,2335,8408,38160,11831,1485,13810,63288,15925,17780,46847,15065,29400,29400,31300,3440,22482,46897,46637,49218,51807,15410,355,16447,25895,43690,41490,29998,33313,47163,63443,39150,15438,4775,51342,14905,14905,39150,31515,10045,55002,30303,4775,1575,12958,21580,24705,24705,3770,21023,51993,27658,45805,52875,4300,52875,4300,5165,43552,57732,2365,2366,2366,34330,2143,5045,3410,31883,33410,8005,4795,33410,8005,4795,48552,19685,10183,52753,55058,29798,46032,57833,56783,35255,35255,31185,43375,29930,29930,7123,20738,28728,33735,33735,765,1417,16452,766,1417,16452,42347,52627,54342,48563,18400,1280,53030,6003,16928,30640,38888,33865,13300,33865,13300,35340,55773,8595,19455,61542,24925,24925,18648,30323,33133,33758,35958,36273,36423,38688,38778,41278,41333,44218,46258,46263,46308,46858,55148,55678,58233,58547,58823,61073,61398,61553,49337,55312,55657,59192,61147,48302,29253,36228,8337,33415,22120,2780,1185,50997,29500,40630,29500,40630,20985,40622,27540,37927,31380,31380,15090,10670,10670,7520,22698,63308,39505,37548,59818,46822,55827,45787,49167,17950,46262,37325,25750,61572,6365,6365,56672,52452,273,16403,271,16402,271,20265,44017,21305,20218,30170,30170,43790,20266,13913,36500,36500,49578,23545,27868,33658,43908,44593,37810,56037,32345,1540,32560,11836,9613,20198,26416,32586,11123,1820,24875,45027,52018,20218,60162,3180,36755,33870,9613,20198,8630,41920,28705,12835,36578,21663,44295,44295,60597,41268,14643,36862,48222,41650,44750,5275,44755,61192,21260,57907,5325,61573,13065,45967,3630,43878,11343,11348,13793,13853,34823,44898,47578,25420,51298,55253,24525,24525,32640,39960,31522,11683,40043,25583,8353,17283,47625,18883,59337,7993,17728,49707,46655,27715,8342,44878,48938,14803,16568,28390,57117,17630,60062,55197,7695,28255,34090,61777,5810,23060,308,22248,19225,19225,46105,50737,56632,34445,10730,13203,35970,57147,26328,8255,56987,29655,2040,25978,26600,15398,9611,9611,9611,3571,3571,2455,54657,30292,36030,33112,31650,40427,6875,26408,20335,23705,20335,26406,23705,33115,29305,44220,13160,13160,41768,46702,43215,18500,1526,29600,45707,35530,1525,29600,43215,18500,35530,1525,1526,48842,61113,3650,3650,58787,63477,26085,41428,59492,59405,50495,21640,55608,53357,41312,11403,33090,11876,3505,38105,23348,32585,38105,28260,36240,29310,1595,22487,33038,44465,10650,11876,19795,28395,19795,28395,55920,10895,16080,27645,63107,13878,28215,6345,23968,25395,56937,1880,23580,23580,13988,17210,2665,26090,35223,10495,24413,30518,53,7508,11668,19963,19988,29228,20065,52933,9590,9590,8275,12075,12075,42940,56300,63312,41528,18293,47483,56032,59072,61012,44165,17820,59132,52367,9160,35830,13445,20780,18470,44165,17820,13320,41843,42570,40045,42570,40045,8880,9950,49170,41685,49322,35870,21160,21160,9160,13445,20780,35830,21585,36760,4328,37215,46012,51563,56917,35875,4325,47395,6350,29540,11345,13720,29540,4325,35875,47395,6350,11345,13720,18340,22290,46247,22290,16085,42235,21070,49153,63002,15720,25365,62982,37211,13723,16623,22618,25653,39828,3885,33490,3885,33490,47475,62378,39510,39510,29075,29075,30130,26410,32913,7385,25105,45372,1190,45932,13365,610,20145,13365,7385,25105,20145,1190,23835,610,1903,1480,22492,1903,22820,1460,56198,1461,22458,1480,22820,4130,9355,38805,56902,12010,33232,60682,39965,41812,45547,59168,3510,42430,13350,1075,28710,3510,42430,13350,1075,28710,21590,59695,34450,37155,48377,51923,61178,25293,3953,30963,6323,1308,3260,5468,26411,37210,32010,2915,38777,49487,28002,43802,43632,19888,48005,26775,24210,36985,39545,8415,41832,47065,13110,15678,28023,11758,17183,21245,21245,8708,13308,18773,18793,21658,21813,28013,31168,41633,18738,28063,31208,15825,21728,27988,31178,36798,24553,42240,5260,38597,170,5617,10213,171,5617,171,5617,58792,38608,24060,56843,3748,4870,38288,15673,11835,52363,28175,6068,7765,12853,44462,36895,19175,34455,54512,58862,33025,33025,31498,39830,37180,19251,19250,19251,19250,25825,40565,25825,40565,19255,57522,54753,5085,12915,55477,12915,31,31,47055,25135,37085,31073,15725,55702,15725,30273,42275,24930,6440,57312,28180,41693,44470,38703,40662,42575,7020,57343,5370,18573,27950,28508,16140,58387,280,9012,13602,13103,33758,21210,52660,410,7193,5798,29158,35278,5798,17825,25225,53852,62187,22025,43407,9920,9920,14740,38392,21158,16141,28540,28540,3573,9611,9610,9610,60077,11765,28785,19601,19601,138,26415,60242,7226,713,1368,47230,101,22239,61968,11915,47972,6647,48202,35645,51757,55372,29933,35947,61795,16110,17778,24783,18550,20750,20750,18550,56305,26210,26210,32313,51303,26535,52652,61617,59262,48502,10875,5815,20092,37523,14880,35237,35405,35405,25140,45097,16780,14010,13945,16780,14010,13945,31948,14415,34930,16110,12408,17313,27433,47198,28545,28965,9840,15585,55088,60867,23285,59367,4745,26830,45892,6073,7713,6675,56222,53095,18215,37913,29245,29245,15033,26110,56532,19085,44830,15333,4370,2305,4565,4370,11315,19560,11315,19560,10805,2305,32455,4570,9560,16865,3450,22497,40405,32380,10310,7498,7948,9388,14163,17518,23043,35618,40503,40718,43033,43733,47018,49738,50708,50968,56883,59993,60193,62333,7288,16888,26395,21678,37453,55957,2925,38165,38165,14805,17955,38417,58623,39270,41525,43418,6225,6225,39270,41525,34235,22065,7615,20380,31305,16735,34355,25320,10265,25320,10265,32245,40353,37420,7525,40270,47060,121,2547,2546,121,2547,2546,2546,2546,120,2547,6658,2546,2546,5350,10880,42290,20150,20465,60408,17415,30513,39575,33928,59218,27848,21683,28803,59203,5838,6388,9933,11583,19933,23473,35908,40968,45843,47023,47178,48388,53573,53703,53713,54113,56888,56983,63468,17040,53567,17040,4635,51167,24040,38170,10715,46867,14195,21595,31070,21595,31070,45610,8190,11050,27043,9730,29931,29931,29755,34665,54497,15810,55162,39615,12683,16196,12681,12681,10395,34555,19968,49497,30573,49122,15590,55598,30860,62693,4940,60247,11083,39375,3850,18305,46913,40570,405,1412,19693,1425,61527,57033,10695,44182,15670,10695,15670,39003,51532,58812,32645,27042,32015,21020,51992,32015,21020,6245,7050,31550,23853,51868,55727,58332,29505,13490,2755,40635,54102,38643,25288,33660,47575,10070,47575,28882,48117,53493,57678,11790,11790,25843,35195,35195,30970,11655,13828,52273,16195,62688,1641,22502,1640,22502,35978,41323,3955,62753,18555,12453,32650,38175,45138,16710,58487,6090,62195,52003,27843,12123,21600,49427,5205,46142,898,16208,37195,5796,18085,5795,5796,18085,5795,5798,19463,62872,23915,43023,41282,29510,29510,52440,24810,38197,57992,62522,17550,13530,9885,38852,36723,5170,13143,35858,38803,38998,46238,48658,49088,53898,58483,58868,60908,51792,56503,59042,37747,378,558,743,2553,48732,46832,57957,51737,55087,51917,63417,22730,20810,40275,5966,5966,25325,2883,16778,19328,20888,30368,36073,41348,44148,56688,63388,33978,32138,16668,38223,23578,15808,43548,28388,9183,22768,15823,31903,31038,62378,27433,14078,56753,10452,19645,20623,34063,38557,63128,38945,38945,37720,21933,50768,14018,20233,32590,14016,14016,32655,12683,9601,24685,61498,11846,38386,5845,16145,12568,41272,46253,60502,57747,38572,58232,20575,15645,45747,33980,32591,14016,14016,20233,24860,24145,6133,4120,36320,54562,3548,3561,20256,17281,12121,20261,29591,720,22235,19271,15500,15505,14445,29596,581,9790,32707,3883,17618,19083,46097,51627,43682,52818,5948,9608,20248,20273,26368,29578,32573,40658,44548,48768,48798,58153,61248,55883,5930,50577,49830,11265,24215,25460,25461,57457,61758,3293,50442,45810,43125,700,16457,51007,3308,41217,25830,10470,48027,21928,55873,52433,59302,34240,15125,13425,31795,62100,35200,46807,1136,1136,1136,22673,31863,42298,21215,19270,5961,40575,30028,56378,12560,36348,8260,10400,55613,59550,34460,31445,13518,1034,51953,17045,19130,14416,3015,26215,11415,45737,30530,11018,34215,22645,25585,55572,3003,7333,9228,21993,23563,27443,27928,29628,39128,41948,42123,45093,46868,49838,52408,52523,53133,54423,56473,56668,59263,61438,61563,62453,62908,63238,15595,15235,30895,5210,46842,45158,573,11270,16573,22533,34553,37263,53767,8498,11271,6095,50493,23290,31215,12625,32860,20865,3550,281,9012,13602,281,9012,13602,281,9012,13602,11114,56807,47117,57603,30423,44550,55925,4933,13540,40937,5695,12900,42387,5388,6128,21943,29868,31333,31338,43283,17602,9855,9855,28970,28970,63332,26570,26570,16785,48017,40980,23343,37050,14030,15085,36915,33863,57993,40410,33065,17635,55132,40877,44392,45983,29760,15278,30633,28868,34713,37458,39923,47338,55867,59512,45852,195,5620,13276,5620,13276,196,32868,22244,30245,46740,46740,25755,185,9017,13607,22240,22240,7895,58827,186,9017,13607,22240,186,9017,13607,22240,22240,22240,53912,9908,12293,41013,48443,4955,58408,56867,27860,53345,14736,14735,14605,13540,40050,45517,14378,47978,35436,35436,35436,35436,54713,30535,24415,5265,6805,4043,4700,37330,6373,27047,35927,13390,13390,39085,24820,39217,59602,49592,53787,41287,38667,43607,48187,11465,26095,26095,32385,32385,6810,37010,18393,51082,46953,35835,10035,41805,6590,18423,18433,6728,33598,16925,16925,33267,46583,32093,35943,12823,10515,14035,23610,23610,48887,12775,12775,18208,24318,14200,13860,28125,26445,40715,40715,58832,36368,7015,7015,4058,4058,35260,29822,37206,37205,31598,35510,52813,26450,53667,2453,31183,63298,9845,12238,48412,30540,1285,42490,43890,29606,29605,35628,48948,32885,47673,36438,3223,19338,8683,42020,15718,53862,17286,17285,3080,968,1033,1613,2118,2203,3418,3673,3688,3733,4448,7188,7833,9633,10423,11963,12388,12398,12583,12778,14193,14338,15003,15063,15453,17058,17173,17523,17528,20083,20328,20798,21238,21398,23088,23418,23693,24883,27573,28848,32398,32948,35503,35703,35793,37893,40688,45313,45463,46043,48858,63433,7213,6408,3771,12408,10780,3771,20270,20270,10780,56,55322,3135,3135,20980,2340,16462,19342,22915,49645,470,16467,9425,9425,46217,13625,13625,58428,12408,1695,25487,51102,57412,38180,8790,37040,33740,44265,15675,15675,37040,33740,44265,6420,6420,48697,6905,23640,23640,36690,55982,46368,23490,303,20340,8035,12445,20340,8035,12445,62582,55717,15045,61872,48097,34865,18965,57543,5050,34870,35148,20640,20640,40720,50095,20315,23343,50622,26420,32608,40708,45453,48980,98,48327,21878,18090,61142,53167,21003,53160,42040,47282,49982,19180,24088,30193,33143,35988,61148,6595,45577,53757,6050,6050,28235,10140,10141,2725,21880,16193,4330,25425,29593,44385,50707,56982,33103,36093,381,55502,58712,43060,28975,7288,13728,14078,16888,19863,28778,29348,40233,9898,20673,23798,35593,35426,33648,21400,40175,28870,32390,16180,35233,28035,37443,47408,52665,49220,17315,49220,17315,43398,3455,16472,19853,35425,24558,18670,19228,23351,23350,10778,1273,8160,42088,26421,25020,10655,3306,3306,645,24178,36682,26835,26835,41228,17695,51542,5951,24560,30455,30455,24560,11013,39660,2885,27113,55297,36035,22785,53438,60822,3710,15190,7883,25160,18425,7900,60638,16186,21440,40818,63373,20478,23728,54667,57052,48332,9850,44648,32660,56958,48032,5986,28185,34810,52018,44883,63252,42382,40795,40795,52482,49492,46213,15207,15203,21002,15183,46412,46328,48988,36175,36175,55127,57972,15680,30700,15680,30700,56622,4535,23403,11705,4536,11705,4536,40725,58252,27500,15540,41537,40287,51697,52237,33553,27435,39090,27435,39090,36237,23858,46573,12610,42775,30038,1078,3388,5643,5648,7253,9068,11258,13663,16503,16538,16543,28648,34493,37273,37278,37338,37493,37543,35,3383,13688,44713,540,5625,296,295,570,571,21310,540,21310,5625,296,295,570,571,8413,10590,43065,43065,60337,37425,27615,43070,56482,21265,9270,35710,30820,21920,33495,36900,29405,50312,22585,29405,22585,52675,8893,16583,32858,49913,54343,54947,55053,58988,1735,35345,40580,9430,53035,26100,33295,39790,8485,36217,54378,46912,54147,665,27690,23210,10096,10095,13070,57672,37997,21350,44582,42580,14615,47915,33420,27505,6795,41543,27710,35205,21280,13690,17916,23250,23065,33930,37505,49332,37835,28500,8495,21930,55612,24665,21350,1735,26745,11975,40580,9430,53035,36505,33295,39790,8485,21130,35345,26100,665,10096,10095,21930,6795,47915,21280,23250,23065,14615,33930,37835,23210,12165,10770,27690,13070,33420,5120,61567,42580,48917,18820,27505,27710,35205,13690,17916,56332,3218,8988,37505,28500,8495,51062,62105,18760,42157,52463,36227,36238,24665,20085,18430,20085,18430,58093,23495,6055,33195,16013,61862,50482,54823,15240,18495,33625,40640,33190,24550,38055,40640,33190,33625,24550,38055,23495,6055,22865,33195,9915,42487,41530,10210,36090,10210,36090,54337,40003,8765,28557,2595,56328,13135,33877,41605,8440,30707,13280,18057,41422,20645,17948,35772,9530,9530,51592,30710,20718,16185,57232,40315,22790,40315,22790,17918,2504,8675,4375,59622,46417,36223,36990,32665,29703,20271,20271,18345,47015,47020,47015,47020,21445,16575,1390,22507,43152,23010,970,7162,2500,2501,2500,2501,21690,36833,54552,47180,47180,52757,12905,23775,54687,12608,15108,17993,56095,2905,5613,37160,63192,17180,17180,5925,60413,16790,16790,30068,47290,7930,42435,28220,26800,44648,58212,9736,58937,51938,49452,55172,40543,21003,32695,6160,60858,17658,62512,41067,60662,10700,9923,43412,8355,8725,10050,3400,24710,40342,20580,9736,32935,32288,44637,51612,30760,14510,46203,8115,41183,37510,63097,4085,4085,4385,1105,48347,44083,26220,26220,23303,316,4272,52372,316,4272,30645,315,4272,17318,60853,3890,3890,14305,43317,6143,60657,29890,38370,29890,38370,5215,33075,56992,13933,27010,60372,24372,7530,20155,7530,20155,53352,35807,10000,26010,34200,58058,48913,43762,35058,23500,10235,12673,12671,27275,36245,12671,2045,7770,15195,15195,32695,50035,27275,7535,13908,616,1037,1036,5630,1036,1036,5630,1036,615,1037,7743,17468,1036,40505,5630,1036,1036,40505,5630,1036,51212,5308,3515,14080,14080,3515,5820,47405,50255,5820,47405,17555,19895,40180,45218,13105,5220,37380,9875,40822,34125,316,4272,156,1907,2552,1955,1906,1906,2551,1955,155,1907,2552,1955,1906,1906,2551,1955,1906,1906,2551,1906,1906,2551,59012,3085,47797,46288,36448,39473,29515,41498,25760,49537,28120,52493,28120,5480,47593,9090,40128,44995,36835,49457,40055,9725,61632,11055,7453,15495,37022,30355,43292,29895,29895,39155,38773,26260,544,6663,35430,35430,35862,7270,54857,10575,8700,17185,5873,47142,7795,31585,1173,14958,15428,17858,22478,26968,32998,50175,16605,50175,16605,1015,22512,1923,51482,35350,1909,156,1907,2552,1955,1906,1906,2551,1955,1906,1906,2551,11540,35431,35431,61647,49628,23308,32566,1039,28559,35435,40737,58572,36545,44040,18245,36250,51972,15600,37165,31255,34468,56157,17990,17990,56702,51845,31485,31485,7430,9360,13303,14378,23738,6750,36,540,5625,296,295,570,571,540,5625,296,295,570,571,36,540,5625,296,295,570,571,540,5625,296,295,570,571,36,540,5625,296,295,570,571,540,5625,296,295,570,571,47240,23780,39010,15650,36,540,5625,296,295,570,571,540,5625,296,295,570,571,21755,55833,10270,33158,12878,13623,39107,53477,32350,32350,7390,36840,431,7232,430,7232,12218,26728,29898,12505,12506,12506,4033,6815,48717,15605,46772,15605,11470,35057,11470,38588,61,61,42085,31310,42085,61067,48857,31018,44273,1138,1138,1138,20276,20275,21208,30508,13580,13581,46693,17573,4945,14573,21718,63408,3778,12598,3298,17978,27133,37070,24078,50853,16853,17178,17198,20148,26293,26308,29478,29488,32228,38106,38106,17145,17145,11068,21975,26660,12440,12058,26658,61333,37725,1586,1585,23930,7540,21885,55697,59693,32213,1136,24625,34130,61782,22870,39550,42858,18930,8855,8855,19185,44665,42045,52895,52900,46110,34005,10930,50617,14988,12495,44783,47388,21843,55048,54242,33880,55842,33880,51632,49937,50897,51850,30765,38622,35440,17793,24668,43472,47653,32132,9150,9150,49362,16200,16628,59662,35905,15010,61403,27770,47480,27770,47480,35905,35522,17291,8820,17215,17215,28715,17220,56753,12745,12745,31340,17663,8158,33048,14215,10833,48817,35048,47718,23993,27073,8178,31765,44423,27268,3758,48778,11880,14425,30438,30448,33338,20200,1528,2060,5968,8965,28703,20445,35085,40585,6435,26838,4868,27048,17255,53295,35248,17758,23346,17310,9908,16190,9898,20673,23798,16580,5873,23355,52232,20470,37028,6063,35210,14215,17050,14540,37735,22980,35623,53708,54368,36047,15938,34600,35023,40213,40218,62957,2730,32685,20280,53712,2843,4903,12573,46223,58188,56127,32745,60383,16580,39368,25165,6885,31765,16870,34745,11880,14425,20200,7060,34045,40585,8965,17310,19845,23355,20470,63053,4620,6435,48707,25600,50505,4575,4575,20970,2468,22523,38368,62697,27588,56853,8413,3420,31993,4000,43667,31490,31490,59437,50153,716,716,20925,22710,43135,35880,30843,33673,41733,11478,23015,29105,2060,5968,48077,34570,40415,37515,22030,53120,10825,10825,45167,40867,43220,43220,57667,52680,53727,32680,21220,12258,32595,40223,46593,58328,58338,58908,59473,60092,60357,61108,32775,36180,52140,11840,58522,26575,44615,23360,36410,63452,15363,59827,40378,53433,19808,19813,15520,26265,24270,36097,44527,6698,24523,61438,29410,46422,47497,55497,37015,56503,4055,47388,47652,36180,11840,32105,44615,36410,24220,11355,63462,4055,52140,26575,23360,24270,15520,18765,18935,27920,4800,37712,61592,14465,51948,26265,42170,18845,18845,36150,61467,49050,24105,28550,30360,30545,29410,37015,56687,38202,43623,15995,34565,60015,4056,4056,48292,20440,63018,20440,54272,49055,32395,20445,32395,1333,21558,59707,27418,10520,46300,37335,10520,46300,57927,48337,59810,37335,34875,47502,7075,33668,63227,22993,50927,23588,35085,4970,22985,41025,63418,53480,40090,19465,4553,6013,14505,20363,61965,61965,53992,17255,53295,60347,2145,54232,44533,52703,53125,23346,23868,11283,30980,29150,50842,34380,3583,11853,45478,16858,19833,23008,35078,14023,42928,42938,16190,30175,47815,7325,22913,29103,32158,56592,30650,42125,18975,18975,10855,53575,58592,59892,46937,20285,60192,53702,46558,14085,7475,47185,47185,29438,9365,34670,9365,34670,34998,37743,40842,9095,13745,13745,10573,57897,58923,22920,23815,22920,23815,27955,5715,52132,55155,55155,61573,7105,53872,1380,9022,9020,9020,600,16477,40228,25915,25915,13898,16833,51132,13840,59847,37340,20650,17290,32890,20095,28475,60442,18015,31878,54057,61622,45000,1760,41703,39515,581,580,581,580,583,581,581,5428,581,581,43143,53837,28720,49837,28720,37090,12080,11119,99,38853,52818,54457,54648,60068,49108,6400,30117,10998,14993,39288,47493,62633,63308,11060,9220,11060,9220,22928,62487,4625,53485,57697,19135,19135,29952,14675,36668,5225,42110,24323,24110,50697,47202,8858,22245,22245,22245,22245,50260,62235,62235,24473,52097,15388,27448,36018,43813,1230,20100,20100,54002,60397,23550,38210,23550,38210,23365,55687,7055,57967,45923,60768,24073,1970,1970,26990,57197,28835,34575,16178,7763,29788,24970,60642,45020,63177,16,742,11200,95,741,755,135,136,741,96,1036,11200,95,741,755,135,136,741,96,1036,16,742,11200,95,741,755,135,136,741,96,1036,11200,95,741,755,135,136,741,96,1036,45712,11420,9225,11420,9225,61723,55422,58763,10853,9663,12148,14628,32818,18815,39372,16,742,11200,95,741,755,135,136,741,96,1036,11200,95,741,755,135,136,741,96,1036,2093,2108,2738,6078,7038,9718,12178,17493,23613,38228,16,742,11200,95,741,755,135,136,741,96,1036,11200,95,741,755,135,136,741,96,1036,15,742,2113,11200,1908,2111,95,741,426,757,821,135,136,741,96,1036,11200,2111,95,741,426,821,135,136,741,96,1036,45917,17598,19800,16,742,11200,2111,95,741,755,821,135,136,741,96,1036,11200,2111,95,741,755,821,135,136,741,96,1036,16,742,11200,95,741,755,135,136,741,96,1036,11200,95,741,755,135,136,741,96,1036,51353,6845,14403,23318,17710,24420,1470,16482,28010,28010,61202,43437,41440,23987,45958,26750,35445,8860,8860,2470,19355,19355,34373,21560,8945,37815,35090,1081,22517,16608,28738,31773,31788,44748,47298,47303,59738,1080,22517,22603,22035,21388,23603,33228,43863,49633,57268,49298,9435,9440,13380,42117,42122,8928,32468,46103,39890,22778,52707,15183,46413,9980,38578,26880,7395,47077,44628,25338,53752,14090,14090,26460,24253,27088,27090,58342,62498,31905,23800,19900,2010,13410,10645,6768,25133,9535,17150,13695,3865,70,2088,576,575,716,715,576,575,716,715,71,576,575,716,715,14515,576,575,9658,11908,14483,14488,23463,26498,26503,38213,716,715,32055,22750,45340,34245,32460,28725,32460,28725,23208,43013,6340,16845,16845,14205,8810,31513,13753,49902,53360,62287,38058,35655,28410,11320,54982,29825,17225,44923,39970,25660,708,47630,23505,37345,27538,17155,62867,2966,2966,2308,2973,8348,2965,8353,2966,2258,20778,38918,41558,38312,6470,54162,26840,41478,22270,25765,29315,25765,29315,48042,17700,9185,9185,17700,37730,37730,18493,58662,54477,55177,46282,50732,61292,29963,3555,47832,35215,10860,50000,49840,38048,20690,620,16487,34815,30163,28605,2465,22520,28605,21250,2465,22520,8438,38810,38617,21695,18242,10155,421,4277,6018,7683,9708,12243,48423,6033,7673,7688,11933,11953,11958,17383,20423,32743,45588,48183,420,4277,17398,48683,51637,4998,24058,58697,63397,61972,2310,10580,24225,10580,2310,45837,19565,46695,37430,47937,25933,24225,10175,42280,18105,40073,50357,25243,42132,31260,54527,11770,26283,44653,60918,39683,17485,42445,11124,4190,11122,11121,11121,4191,11122,11121,11121,1770,3010,21450,21450,3010,60097,37038,63492,28340,53392,32355,32355,9990,43512,9990,48147,7665,48452,61807,795,21455,21460,47183,13950,35142,40482,57427,5963,5963,37953,5963,37560,37847,10965,10965,37560,10783,52547,49327,57612,34880,46177,34880,15145,7480,2790,28123,59952,56965,56965,40678,22735,46127,22735,22680,34385,10208,53742,29765,9645,53792,60262,56957,6165,29765,9645,14458,40420,60672,43142,17665,13700,7800,28212,50967,3655,50502,19595,29117,9600,10308,47402,47857,47888,52708,53367,54048,54073,55377,60177,61962,62712,14210,54282,10305,53842,36602,11660,55877,45647,4391,52292,11920,30060,62240,18095,53027,47085,57357,12750,49277,58117,50632,7590,1106,8500,43587,39015,35095,44287,33020,14680,11550,9250,23645,45005,61222,45937,63347,43898,61477,9275,54622,17320,33300,52227,8310,61372,17705,57167,60757,43617,62722,26105,58947,62502,26782,56797,40452,33002,45402,43637,33577,44622,62302,52238,24955,36417,51332,46660,26973,47050,54748,51492,6865,8992,16492,33155,43642,61482,24230,61450,30770,57817,28205,44875,30365,26755,56782,11665,19850,49630,31512,12243,48422,54047,54072,61462,61457,10305,11920,30060,29610,4050,53932,62240,18095,50852,54323,7590,1106,8500,39015,11135,29320,5485,11136,33020,11550,14210,11660,42730,4391,47085,14680,9250,12750,35095,11665,19850,26105,59347,14695,50162,13450,23645,19570,45005,57027,718,47647,19585,14975,7865,13705,31205,10775,2085,19585,2085,14975,7865,13705,31205,10775,21700,26540,50797,5368,14783,52742,57302,59377,50822,44327,47787,47197,54712,55432,57882,61867,21925,21925,9275,45762,42767,17320,41655,33300,27217,31220,36510,8310,60542,29953,34885,24600,36255,22200,32835,19190,17705,47580,52147,53797,26426,26425,18052,41072,43532,44398,46067,46687,47192,48527,51192,54357,54652,57852,22795,26805,38060,11335,30550,55945,12170,31750,26700,45792,35595,11325,25835,25025,54152,31495,37520,55872,49625,34465,55945,31750,22795,38060,11335,30550,26700,31495,12170,42245,31655,35595,11325,25835,25025,37520,26805,49625,34465,20105,60012,11710,11710,57447,37170,15685,44172,50882,55677,47742,59352,16090,19475,25590,34585,16585,28840,60387,57222,19470,42475,19475,34580,25590,2315,13318,40060,24955,15860,48487,34585,16585,28840,34470,6865,33155,28205,44875,7110,24230,61450,30770,46660,47050,26755,30365,31192,1890,39402,13520,25400,50377,13710,53627,28740,29812,31385,36390,49630,11980,13393,32698,60073,61047,14470,23435,63287,14470,23435,56372,11170,11170,32060,29935,41660,41660,52795,26340,23326,23326,9445,3620,49562,56612,29250,29250,56907,3265,43068,20558,4430,39895,5693,12518,43458,44418,83,27858,2501,58093,24523,61438,2501,21325,39975,13,4875,46028,5948,9608,20248,20273,26368,29578,32573,40658,5655,23318,1471,16482,20286,39835,44835,37965,56192,11845,52018,4498,31755,31755,4693,26225,20938,31760,15325,38360,40953,9333,29193,34653,19090,59432,50992,38393,57172,32020,43338,32990,29415,42455,27965,26648,58248,51328,12833,861,860,46485,52312,30297,11798,12458,19158,45643,49288,51088,51323,53388,58993,39465,26568,2393,48703,15473,29888,27918,17413,48053,4013,21013,5388,32858,39465,54882,15150,49898,28713,45113,57038,24208,9353,990,36823,43423,44458,61257,22678,31613,47618,2105,2105,36395,7485,21135,12755,34595,34145,58500,58500,31420,61057,23358,13325,40230,40230,16945,16945,20560,50792,9540,42840,56215,58533,38260,38260,20196,20196,35446,1520,17760,60818,31590,20320,48062,17138,2985,40645,7775,7775,60125,8753,32025,56355,4305,7513,45528,20196,20196,15223,33263,48323,9595,37635,60422,35540,35540,9595,41112,2205,45375,22825,44085,21225,44085,21225,27675,2933,30378,34158,34163,36968,9070,10548,36403,46678,52233,61463,6652,35446,42585,59887,719,6920,6843,53696,38108,36722,5948,9608,20248,20273,26368,29578,32573,40658,23341,23341,26386,16,742,11200,95,741,755,135,136,741,96,1036,11200,95,741,755,135,136,741,96,1036,32596,71,576,575,716,715,576,575,716,715,4191,11122,11121,11121,4503,22248,11133,19203,373,1526,1526,1526,1526,1526,22248,11133,19203,7753,17043,39620,51398,61458,19300,8730,8730,16104,8981,16102,30853,31075,4975,8980,16102,45522,28450,57443,24928,23070,11985,9450,60142,21345,19301,48598,35355,29420,34205,33948,32802,53300,14093,13395,45157,13395,19893,35360,54237,43025,34278,50748,50763,32723,14303,23523,62218,9778,16943,40563,26605,26605,46312,62340,53532,45345,29425,34210,33010,54082,2515,32750,7780,7780,4580,26776,29665,23805,29665,23805,20683,51267,56732,11545,11545,42850,14520,47090,20110,56737,9738,57512,22875,14840,17388,44627,7545,3690,3690,20473,45623,50877,27725,41802,53682,55457,60873,35265,40883,50870,50870,10950,47127,38245,2509,34250,47655,39798,62577,1400,2507,2506,2506,16150,11990,35627,40990,16151,61498,34255,24785,33425,28455,30372,32378,1400,2507,2506,2506,1401,2507,2506,2506]`,
+"rowCount": 12700
 };
 export const AREA_INDEX = {
 "keys": `abruzzen
@@ -23242,6 +23955,7 @@ amalfitana
 an
 ancona
 ancone
+and herzegovina
 andria trani
 ao
 aosta
@@ -23273,6 +23987,7 @@ avellino
 azur
 azzurra
 ba
+ba
 badia
 bari
 barletta andria trani
@@ -23283,6 +23998,7 @@ basilikata
 bat
 bavaria
 belluno
+benatky
 benevent
 benevento
 bergame
@@ -23295,8 +24011,12 @@ bn
 bo
 bologna
 bologne
+bolonha
 bolonia
 bolzano
+bosnia
+bosnia and herzegovina
+bosniaandherzegovina
 bozen
 br
 brescia
@@ -23327,6 +24047,7 @@ catania
 catanzaro
 cb
 ce
+ceca
 cesena
 ch
 ch
@@ -23370,6 +24091,10 @@ ct
 cuneo
 cusio ossola
 cz
+cz
+czech republic
+czechia
+czechrepublic
 de
 deutschland
 dolomites
@@ -23389,6 +24114,7 @@ en
 engadin
 engadina
 enna
+es
 fassa
 fc
 fe
@@ -23401,6 +24127,7 @@ firenze
 florenca
 florence
 florencia
+florencja
 florenz
 fm
 foggia
@@ -23445,8 +24172,11 @@ gorz
 gr
 grosseto
 haut adige
+herzegovina
 hr
 hrvatska
+hu
+hungary
 iglesias
 im
 imperia
@@ -23560,6 +24290,7 @@ mc
 me
 medio campidano
 mediocampidano
+mediolan
 messina
 messine
 mi
@@ -23584,6 +24315,7 @@ naples
 napoles
 napoli
 neapel
+neapol
 no
 novara
 novare
@@ -23605,6 +24337,7 @@ pa
 padoue
 padova
 padua
+padwa
 palerme
 palermo
 parma
@@ -23631,6 +24364,7 @@ piemonte
 pisa
 pise
 pistoia
+piza
 plaisance
 pn
 po
@@ -23664,11 +24398,15 @@ reggiocalabria
 reggiodemilie
 reggiodicalabria
 reggionellemilia
+repubblica ceca
 repubblica san marino
+repubblicaceca
 repubblicadisanmarino
+republic
 rg
 ri
 rieti
+rim
 rimini
 riviera
 riviera
@@ -23727,6 +24465,8 @@ south tyrol
 southsardinia
 southtyrol
 sp
+spagna
+spain
 spezia
 sr
 ss
@@ -23743,6 +24483,7 @@ svizzera
 switzerland
 syracuse
 syrakus
+syrakuzy
 ta
 taranto
 tarent
@@ -23786,7 +24527,9 @@ trieste
 trst
 ts
 turijn
+turim
 turin
+turyn
 tuscany
 tv
 tyrol
@@ -23796,6 +24539,7 @@ udin
 udine
 umbria
 umbrien
+ungheria
 urbino
 va
 va
@@ -23862,7 +24606,9 @@ viterbe
 viterbo
 vr
 vt
-vv`,
-"postings": `[1,1,1,0,83,173,104,101,101,100,109,105,106,646,171,171,83,171,171,511,511,513,114,110,111,143,594,93,591,91,591,91,91,591,93,593,124,61,61,309,305,119,115,291,120,120,125,129,639,635,636,134,130,653,653,139,173,135,140,140,5,6,6,141,646,145,151,150,156,155,159,164,160,149,154,169,165,166,166,170,171,184,175,383,180,179,144,174,189,146,185,11,10,483,190,15,16,543,195,386,541,541,358,200,201,206,205,210,199,204,273,219,644,261,526,215,511,311,311,683,194,244,224,513,221,221,326,221,326,220,328,241,225,651,516,651,516,511,511,651,651,234,230,231,655,656,656,235,229,209,240,608,214,649,646,146,171,571,146,171,571,331,488,20,20,488,21,21,249,641,641,245,573,274,259,250,255,256,269,264,260,261,261,261,261,254,265,270,270,279,654,650,651,176,651,651,651,26,26,25,25,275,26,516,178,573,618,176,571,616,173,266,284,281,281,280,281,646,645,28,289,286,286,285,286,294,290,83,659,656,543,299,295,304,386,158,178,300,656,36,36,138,183,11,16,239,656,221,326,176,571,616,156,176,391,596,606,391,221,326,176,571,616,156,176,391,391,596,606,221,326,176,571,616,156,176,391,596,606,391,221,326,176,571,616,156,176,391,596,606,391,241,305,310,315,31,30,329,324,320,325,331,334,664,660,35,36,36,330,331,339,335,41,40,41,41,319,344,6,340,341,345,393,598,608,371,351,350,351,45,46,291,678,46,355,355,360,384,349,669,369,541,541,365,366,374,371,371,370,371,354,379,375,376,50,665,380,381,380,359,364,389,386,386,386,385,386,394,390,391,399,395,396,396,516,516,86,404,528,400,393,608,636,516,414,406,405,406,411,410,415,416,420,421,444,409,439,386,386,426,425,430,430,435,429,449,440,123,56,56,55,445,446,450,441,459,469,455,460,61,419,465,666,666,666,666,431,454,434,60,61,424,464,479,470,471,475,476,484,489,480,485,486,480,486,481,485,676,676,474,494,490,495,38,653,504,499,509,501,500,23,23,501,505,676,501,514,181,321,511,510,675,675,66,65,543,66,543,66,515,520,521,641,223,328,529,674,71,70,71,525,526,526,530,71,670,671,671,671,679,518,539,535,388,541,83,171,541,171,314,310,534,519,544,540,540,81,171,81,171,641,524,641,640,531,531,549,545,546,546,554,518,550,555,313,641,641,574,564,560,75,76,76,569,559,143,565,571,571,81,81,571,80,81,81,81,80,81,81,81,570,576,575,571,581,580,581,584,561,561,76,579,83,173,589,586,585,85,86,433,599,684,91,571,171,526,91,571,526,623,171,90,590,136,181,90,590,136,181,91,591,91,591,93,593,616,536,595,681,680,680,681,609,614,606,604,601,601,96,96,601,96,95,601,600,28,601,601,606,605,605,611,610,615,616,341,629,620,620,626,625,631,630,619,634,624]`,
-"rowCount": 137
+vv
+wenecja
+werona`,
+"postings": `[1,1,1,0,83,173,104,101,101,100,109,105,106,656,171,171,83,171,171,511,511,513,114,110,111,643,143,594,93,591,91,591,91,91,591,93,593,124,61,61,309,305,119,115,291,120,120,125,129,639,635,636,134,130,668,668,139,644,173,135,140,140,5,6,6,141,656,145,601,151,150,156,155,159,164,160,149,154,169,165,166,166,166,170,641,640,640,171,184,175,383,180,179,144,174,189,146,185,11,10,483,190,15,16,543,195,386,541,541,358,200,201,206,205,210,199,204,653,273,219,649,261,526,215,511,311,311,703,194,244,224,513,221,221,326,221,326,220,328,241,225,666,516,666,516,511,511,666,666,234,230,231,670,671,671,235,229,209,240,608,214,654,651,650,651,659,656,146,171,571,146,171,571,331,488,20,20,488,21,21,249,646,646,245,664,573,274,259,250,255,256,269,264,260,261,261,261,261,261,254,265,270,270,279,669,665,666,176,666,666,666,26,26,25,25,275,26,516,178,573,618,176,571,616,173,266,284,281,281,280,281,656,655,28,289,286,286,285,286,294,290,83,643,674,671,679,675,543,299,295,304,386,158,178,300,671,36,36,138,183,11,16,239,671,221,326,176,571,616,156,176,391,596,606,391,221,326,176,571,616,156,176,391,391,596,606,221,326,176,571,616,156,176,391,596,606,391,221,326,176,571,616,156,176,391,596,606,391,241,305,310,315,31,30,329,324,320,325,331,334,684,680,35,36,36,330,331,339,335,41,40,41,41,319,344,6,340,341,345,393,598,608,371,351,350,351,45,46,291,698,46,355,355,360,384,349,689,369,541,541,371,365,366,374,371,371,370,371,354,379,375,376,50,685,380,381,380,359,364,389,386,386,386,385,386,386,394,390,391,399,395,396,396,516,516,86,404,528,400,393,608,636,516,414,406,405,406,406,411,410,415,416,420,421,444,409,439,386,386,426,425,430,430,435,429,449,440,123,56,56,55,445,446,450,446,441,459,469,455,460,61,419,465,686,686,686,686,431,454,434,60,61,424,464,479,470,471,475,476,484,489,480,485,486,480,486,481,485,651,696,651,696,653,474,494,490,501,495,38,668,504,499,509,501,500,23,23,501,505,696,501,514,181,321,511,510,695,695,66,65,543,66,543,66,515,520,521,646,223,328,529,694,71,70,71,525,526,526,530,71,690,691,691,691,699,518,539,535,388,541,83,171,541,171,314,661,660,310,534,519,544,540,540,81,171,81,171,646,524,646,645,531,531,531,549,545,546,546,554,518,550,555,313,646,646,574,564,560,75,76,76,569,559,143,565,571,571,81,81,571,80,81,81,81,80,81,81,81,570,576,575,571,581,580,581,584,561,561,561,561,76,579,83,173,589,586,585,85,86,676,433,599,704,91,571,171,526,91,571,526,623,171,90,590,136,181,90,590,136,181,91,591,91,591,93,593,616,536,595,701,700,700,701,609,614,606,604,601,601,96,96,601,96,95,601,600,28,601,601,606,605,605,611,610,615,616,341,629,620,620,626,625,631,630,619,634,624,601,616]`,
+"rowCount": 141
 };

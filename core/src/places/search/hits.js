@@ -1,6 +1,7 @@
 // A hit says that a run of the query's words, `from` up to `to`, is a name in some row of an index.
 import { COVER, ROLE, lookUp, lookUpMisspelt } from './key-index.js';
 import { PART } from './query.js';
+import { COMMON_WORDS } from './vocabulary.js';
 
 const MAX_NAME_WORDS = 8;
 const MAX_MISSPELT_WORDS = 4;
@@ -11,14 +12,25 @@ const MIN_LETTERS_FOR_UNFINISHED_TYPO = 5;
 /** The words `from` up to `to` as a bit mask. */
 export const maskOf = (from, to) => (1 << to) - (1 << from);
 
+// "Porto di Casamicciola" is not Porto Cervo, though "Borgo TN" may be Borgo Valsugana.
+function isCommonWordAmongOthers(words, from, to) {
+  const run = words.slice(from, to).filter(({ key }) => key);
+  if (run.length !== 1 || !COMMON_WORDS.has(run[0].key)) return false;
+  return words.some((word, i) => (i < from || i >= to) && word.key.length > 2);
+}
+
 function collector(hits, words, from, to, unfinished) {
   const mask = maskOf(from, to);
+  const needsWholeName = isCommonWordAmongOthers(words, from, to);
   return {
     unfinished: unfinished && to === words.length,
     visit(row, role, cover, edits) {
       if (role === ROLE.code && (edits > 0 || cover !== COVER.all)) return;
+      if (needsWholeName && (role === ROLE.laterWords || cover !== COVER.all)) return;
       if (role === ROLE.laterWords && edits > 0 && cover !== COVER.all) return;
-      hits.push({ row, role, cover, edits, from, to, mask });
+      // "San Vito lo" ends on a whole word, though the key that it runs into has no spaces.
+      const endsOnWord = cover === COVER.letters && to - from > 2 && !words[to - 1].key;
+      hits.push({ row, role, cover: endsOnWord ? COVER.words : cover, edits, from, to, mask });
     },
   };
 }
@@ -61,6 +73,8 @@ export function findHits(index, words) {
       // "Via Reggio, Parma" is not Viareggio.
       const mayJoin = first.part !== PART.opener || to === words.length || !word.key;
       const joinedFound = mayJoin && joined !== key && lookUp(index, joined, options);
+      // A last "e" or "al" may be the start of Emilia or Alessio.
+      if (key && !word.key && to === words.length) lookUp(index, `${key} ${word.text}`, options);
       if (!keyFound && !joinedFound) break;
     }
   });
@@ -94,14 +108,42 @@ export function findMisspeltHits(index, words, wanted) {
   return hits;
 }
 
-/** A last resort for a query that is one name: two wrong letters, or one and a misplaced space. */
-export function findGarbledHits(index, words) {
-  const hits = [];
-  const joined = words.map((word) => word.text).join('');
+// The words run together, or nothing when they are more than one name.
+function joinedName(words) {
   const isOneName = words.every(
     (word) => word.clause === 1 && !isInLabel(word) && !isNumeric(word),
   );
-  if (!isOneName || joined.length < MIN_LETTERS_FOR_EDITS[2]) return hits;
+  return isOneName ? words.map((word) => word.text).join('') : '';
+}
+
+// "Iskia" and "Jenova" are Italian sounds in another language's spelling.
+const ITALIAN_SPELLING = [
+  [/k(?=[ei])/g, 'ch'],
+  [/k/g, 'c'],
+  [/j(?=[ei])/g, 'g'],
+  [/sh/g, 'sc'],
+  [/ph/g, 'f'],
+  [/y/g, 'i'],
+];
+
+/** The hits of a one-name query spelt by ear, with at most one more slip. */
+export function findHitsByEar(index, words) {
+  const hits = [];
+  const joined = joinedName(words);
+  const respelt = ITALIAN_SPELLING.reduce((text, rule) => text.replace(...rule), joined);
+  if (respelt === joined || joined.length < MIN_LETTERS_FOR_EDITS[1]) return hits;
+  const { visit } = collector(hits, words, 0, words.length, false);
+  const counted = { visit: (row, role, cover, edits) => visit(row, role, cover, edits + 1) };
+  lookUp(index, respelt, counted);
+  if (joined.length >= MIN_LETTERS_FOR_EDITS[2]) lookUpMisspelt(index, respelt, 1, counted);
+  return hits;
+}
+
+/** A last resort for a query that is one name: two wrong letters, or one and a misplaced space. */
+export function findGarbledHits(index, words) {
+  const hits = [];
+  const joined = joinedName(words);
+  if (joined.length < MIN_LETTERS_FOR_EDITS[2]) return hits;
   lookUpMisspelt(index, joined, 2, collector(hits, words, 0, words.length, false));
   return hits;
 }

@@ -10,10 +10,15 @@ const CONNECTIVES = wordSet(
 const SAINTS = wordSet('s saint sainte san sankt sant santa santi santo ss st sta ste');
 
 const SHORT_FORM = /\b(?:v\.le|p\.(?:zz?a|le)|c\.(?:so|da|le)|l\.go|b ?& ?b)\b/;
+// "M.te" for Monte, "B.mo" for Balsamo. An "S." is a saint, so it is left out.
+const CONTRACTION = /\b[b-df-hl-nprtv]\.(?:c[ao]|[lnt][aeo]|m[aeo]|mare|[rs]e)\b/;
 const HOUSE_NUMBER = /\d+\/[a-z\d]{1,2}\b/;
 // Latin letters, their combining accents, and digits.
 const LETTERS = /[a-z\d\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u024f\u0300-\u036f]+/;
-const WORD = new RegExp(`${SHORT_FORM.source}|${HOUSE_NUMBER.source}|${LETTERS.source}`, 'gi');
+const WORD = new RegExp(
+  [SHORT_FORM, CONTRACTION, HOUSE_NUMBER, LETTERS].map(({ source }) => source).join('|'),
+  'gi',
+);
 const NOT_ASCII = /[^ -~]/;
 
 /** Lower case with no accents. */
@@ -41,6 +46,9 @@ export const slug = (name) =>
   fold(name)
     .match(/[a-z\d]+/g)
     .join('-');
+
+/** Whether a word is a contraction such as "m.te", other than those of streets and stations. */
+export const isContraction = (word) => word[1] === '.' && !SHORT_FORM.test(word);
 
 export const isSaint = (word) => SAINTS.has(word);
 

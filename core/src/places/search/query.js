@@ -1,12 +1,22 @@
 import { isSaint, keyWord, splitWords } from './normalise.js';
-import { FILLER_WORDS, STREET_WORDS, VENUE_WORDS, kindBegunBy, kindNamedBy } from './vocabulary.js';
+import {
+  FILLER_WORDS,
+  STREET_WORDS,
+  VENUE_WORDS,
+  kindBegunBy,
+  kindNamedBy,
+  speltOut,
+} from './vocabulary.js';
 
 const MAX_LENGTH = 300;
 const MAX_WORDS = 30;
 const SEPARATOR = /[,;()[\]\n|·]/;
 const POSTCODE = /^\d{5}$/;
 const FOREIGN_POSTCODE = /^\d{4}$/;
-const NUMBER = /^(\d|t\d$|snc$)/;
+// House numbers, and those of terminals, roads and flights.
+const NUMBER = /^([a-z]{0,3}\d|snc$)/;
+const TERMINAL = /^(terminal|t\d)$/;
+const POSSESSIVE = /^d/;
 
 /** The part that a word seems to play, judged before any place is looked up. */
 export const PART = {
@@ -45,6 +55,16 @@ const isStreetWithoutNumber = (clause) =>
   clause.some(({ text }) => STREET_WORDS.has(text)) &&
   clause[clause.length - 1].part !== PART.number;
 
+// The second opener in "Via del Corso" or "Via Ospedale 5" is the street's name.
+const namesStreet = (clause, opener, i) =>
+  clause[i].part === PART.opener &&
+  STREET_WORDS.has(clause[opener]?.text) &&
+  (clause[i - 1].part === PART.connective || clause[i + 1]?.part === PART.number);
+
+// A word after "di" or "da", as in "Via Leonardo da Vinci", goes on with the name before it.
+const goesOnWithName = (previous) =>
+  previous.part === PART.connective && POSSESSIVE.test(previous.text);
+
 // Marks the street or hotel in one comma-separated clause.
 function markStreetLine(clause, isLast) {
   // Alone, Viale and Contrada are municipalities.
@@ -53,13 +73,15 @@ function markStreetLine(clause, isLast) {
   const opener = clause.findIndex(
     (word, i) => word.part === PART.opener && clause[i - 1]?.part !== PART.postcode,
   );
-  const name = clause.findIndex((word, i) => i > opener && isNameWord(word));
+  const name = clause.findIndex(
+    (word, i) => i > opener && (isNameWord(word) || namesStreet(clause, opener, i)),
+  );
   if (name === -1) return;
   const number = clause.findIndex((word, i) => i > name && word.part === PART.number);
   if (opener === -1) {
     // "Borgo San Jacopo 14, …" has no telling word, but "Malpensa Terminal 1" is no street.
     const isAddress = number !== -1 && (!isLast || number < clause.length - 1);
-    if (isAddress && !clause.some((word) => word.kind || word.text === 'terminal')) {
+    if (isAddress && !clause.some((word) => word.kind || TERMINAL.test(word.text))) {
       mark(clause.slice(0, number), PART.label);
     }
   } else if (!clause.slice(opener, name).some((word) => STREET_WORDS.has(word.text))) {
@@ -70,7 +92,9 @@ function markStreetLine(clause, isLast) {
     mark(clause.slice(opener, number), PART.street);
   } else {
     mark(clause.slice(opener + 1, name + 1), PART.street);
-    const rest = isLast ? [] : clause.slice(name + 1);
+    const rest = clause.filter(
+      (_, i) => i > name && (!isLast || (i === name + 2 && goesOnWithName(clause[i - 1]))),
+    );
     // Two letters are rather a province, as in "Piazza Armerina EN, Italy".
     mark(
       rest.filter((word) => isNameWord(word) && word.text.length > 2),
@@ -87,7 +111,8 @@ export function readQuery(text) {
   if (typeof text !== 'string' || text.length > MAX_LENGTH) return [];
   const clauses = [];
   const found = splitWords(text).slice(-MAX_WORDS);
-  const words = found.map(({ text: word, start, end }, i) => {
+  const words = found.map(({ text: typed, start, end }, i) => {
+    const word = speltOut(typed);
     const isSeparated = i === 0 || SEPARATOR.test(text.slice(found[i - 1].end, start));
     const part =
       isSeparated && FOREIGN_POSTCODE.test(word) && found[i + 1] ? PART.postcode : partOf(word);

@@ -24,12 +24,16 @@ const POINTS = {
   partialQualifierBefore: -30,
   afterPostcode: 15,
   postcodeAgrees: 25,
+  // "Sorrento Hotel Excelsior Vittoria" is not in Vittoria.
+  beforeStreetLine: 25,
   terminalNotAskedFor: -8,
   terminalInAddress: -45,
   nameInLabel: -48,
   // Above the gap between a village and a city, so that "Vallepietra, Roma" is the village.
   wordLeftBefore: -54,
   wordLeftAfter: -62,
+  // "San Pietro di Positano" begins as San Pietro in Casale does, but goes on otherwise.
+  nameGoesOnOtherwise: -30,
   // Enough for "Isola d'Asti" to beat Asti.
   fillerLeft: -22,
   letterLeft: -10,
@@ -126,8 +130,18 @@ function chargeForWordsLeft(reading, words) {
   }
 }
 
+function goesOnOtherwise({ hit, unexplained }, words) {
+  const isWeak =
+    hit.cover !== COVER.all || hit.role === ROLE.laterWords || hit.role === ROLE.minorName;
+  if (!unexplained || !isWeak) return false;
+  const next = words.findIndex((word, i) => i >= hit.to && word.key);
+  return words[next]?.clause === words[hit.from].clause && Boolean(unexplained & (1 << next));
+}
+
 const isAddressWord = ({ part }) =>
   part === PART.street || part === PART.label || part === PART.postcode;
+
+const opensStreetLine = (word, { clause }) => word?.part === PART.opener && word.clause === clause;
 
 function read(hit, words, qualifiers, isAddress) {
   const { place, weight } = recordAt(hit.row);
@@ -135,6 +149,9 @@ function read(hit, words, qualifiers, isAddress) {
   const first = words[hit.from];
   if (hit.role === ROLE.code && first.capitals) reading.points += POINTS.codeInCapitals;
   if (first.part === PART.label) reading.points += POINTS.nameInLabel;
+  if (hit.from === 0 && isWholeName(hit) && opensStreetLine(words[hit.to], first)) {
+    reading.points += POINTS.beforeStreetLine;
+  }
   if (isTerminal(place) && !takeKindWords(reading, words)) {
     if (isAddress) reading.points += POINTS.terminalInAddress;
     else if (!isWholeName(hit)) reading.points += POINTS.terminalNotAskedFor;
@@ -142,6 +159,7 @@ function read(hit, words, qualifiers, isAddress) {
   if (hit.to - hit.from < words.length) {
     takeQualifiers(reading, qualifiers);
     chargeForWordsLeft(reading, words);
+    if (goesOnOtherwise(reading, words)) reading.points += POINTS.nameGoesOnOtherwise;
   }
   return reading;
 }

@@ -1,6 +1,6 @@
 import { recordAt } from '../directory.js';
 import { findBroadHits } from './broad-hits.js';
-import { findGarbledHits, findHits, findMisspeltHits, maskOf } from './hits.js';
+import { findGarbledHits, findHits, findHitsByEar, findMisspeltHits, maskOf } from './hits.js';
 import { areaIndex, placeIndex } from './indexes.js';
 import { isWholeName, rank } from './ranking.js';
 
@@ -32,6 +32,7 @@ export function readingsOf(words) {
   } else if (!isBeyondDoubt(best)) {
     add(findMisspeltHits(index, words, (mask) => mask === best.hit.mask || mask === everyWord));
   }
+  if (!best || !isBeyondDoubt(best)) add(findHitsByEar(index, words));
   if (!readings[0] || readings[0].unexplained) add(findGarbledHits(index, words));
 
   return readings.filter(({ points }) => points >= readings[0].points - MAX_POINTS_BEHIND);

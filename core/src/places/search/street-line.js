@@ -1,3 +1,4 @@
+import { COVER } from './key-index.js';
 import { PART } from './query.js';
 
 function isInStreetLine(words, i, { used, hit }) {
@@ -5,6 +6,9 @@ function isInStreetLine(words, i, { used, hit }) {
   // The name in "Grand Hotel Tremezzo" tells the town, but is still part of the hotel's.
   if (part === PART.label && words[hit.from].part === PART.label) return true;
   if (used & (1 << i)) return false;
+  // The rest of a shortened name, as in "Cinisello B.mo (MI)".
+  if (i === hit.to && part === PART.plain && text.length === 1 && hit.cover !== COVER.all)
+    return false;
   if (text === 'terminal') return words[i + 1]?.part === PART.number;
   // The article in "Le Sirenuse, Positano".
   if (part === PART.connective)

@@ -1,19 +1,22 @@
 // The words of a query that name no place, in Italian, English, German, French and Spanish.
 
+import { isContraction } from './normalise.js';
+
 const list = (words) => words.split(' ');
 
 const KIND_WORDS = {
   airport: list(
     'aeroporto aereoporto areoporto aeroporti aeroport aeropuerto aereo airport airports airpot ' +
-      'aiport arport aeroprto aerporto aeropoto apt flughafen international internazionale intl',
+      'aiport arport aeroprto aerporto aeropoto aerop apt flughafen luchthaven lotnisko ' +
+      'international internazionale intl volo flight flug aviazione aviation',
   ),
   station: list(
-    'stazione stazzione stazone station staion bahnhof hauptbahnhof hbf gare estacion train ' +
-      'treno treni railway rail ferroviaria fs centrale c.le central main',
+    'stazione staz stn stazzione stazone station staion bahnhof hauptbahnhof hbf gare estacion train ' +
+      'treno treni railway rail ferroviaria fs centrale c.le central main trenitalia italo frecciarossa',
   ),
   port: list(
     'porto port puerto hafen harbour harbor cruise cruises crociere crociera ferry traghetti ' +
-      'traghetto aliscafi molo pier dock imbarco marittima ship',
+      'traghetto aliscafi molo pier dock imbarco imbarcadero marittima ship aliscafo hydrofoil',
   ),
 };
 
@@ -35,11 +38,33 @@ export const kindNamedBy = (word) => kindByWord.get(word);
 /** The kind of place that an unfinished word such as "aerop" may ask for. */
 export const kindBegunBy = (word) => kindByBeginning.get(word);
 
+const SPELT_OUT = new Map([
+  ['m.te', 'monte'],
+  ['m.na', 'marina'],
+  ['p.ta', 'porta'],
+  ['p.te', 'ponte'],
+  ['p.to', 'porto'],
+  ['t.me', 'terme'],
+  ['t.re', 'torre'],
+  ['c.mare', 'castellammare'],
+]);
+
+/** A word in full. A contraction of many words, as "M.se" is, counts as its first letter. */
+export const speltOut = (word) => (isContraction(word) ? (SPELT_OUT.get(word) ?? word[0]) : word);
+
+/** Words that so many names share that they point to none of them. */
+export const COMMON_WORDS = new Set(
+  list(
+    'baia borgo cala capo casa castel castello colle costa golfo lago lido marina monte passo ' +
+      'ponte porta porto punta stazione terme torre val valle',
+  ),
+);
+
 /** Words that open a street's name. */
 export const STREET_WORDS = new Set(
   list(
     'via viale vicolo vico corso cso piazza pza pzza piazzale piazzetta largo strada stradone ' +
-      'salita discesa traversa calle fondamenta lungarno lungotevere circonvallazione ' +
+      'streda rua ruga sestiere rampa salita discesa traversa calle fondamenta lungarno lungotevere circonvallazione ' +
       'v.le p.za p.zza p.le c.so l.go rue avenue boulevard quai',
   ),
 );
@@ -57,7 +82,7 @@ export const VENUE_WORDS = new Set(
 export const FILLER_WORDS = new Set(
   list(
     'italia italy italien italie it ita provincia province prov regione region comune citta ' +
-      'metropolitana metropolitan city town centro centre center storico downtown zentrum ' +
+      'metropolitana metropolitan capitale capital cap city town centro centre center storico downtown zentrum ' +
       'frazione fraz localita loc isola island terminal arrivi arrivals partenze departures',
   ),
 );
