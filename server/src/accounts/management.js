@@ -5,8 +5,9 @@ import { conflict, notFound } from '../platform/errors.js';
 import { route, SIGNED_IN } from '../platform/http.js';
 import { readPage } from '../platform/paging.js';
 import { matching } from './searchWords.js';
+import { lockUser } from './sessions.js';
 import { markDeleted, markRestored, markSuspended } from './standing.js';
-import { isActive, lockAccount, lockUser, showUser } from './users.js';
+import { isActive, lockAccount, showUser } from './users.js';
 
 // Finding, suspending, restoring and deleting accounts. The other modules do their part through
 // hooks, in the same transaction.
@@ -57,6 +58,8 @@ export async function deleteAccount(context, userId) {
     const before = await lockUser(trx, userId);
     const user = await markDeleted(context, trx, before);
     for (const hook of context.hooks.deleted) await hook(trx, user, before);
+    // Last, since the hooks may have waited for a booking that queued mail about this user.
+    await context.outbox.discardFor(trx, before);
   });
   // The account is gone whether or not this works.
   await dropDeletedCopies(db).catch((err) => log.warn({ err }, 'Could not empty the write log'));

@@ -2,8 +2,8 @@ import { hash, verify } from '@node-rs/argon2';
 import { MINUTE } from '#core';
 import { transact } from '../platform/database/index.js';
 import { ApiError, badField, conflict, notSignedIn } from '../platform/errors.js';
-import { cameFromRecentCode, digest, endSessions, startSession } from './sessions.js';
-import { insertUser, lockUser, openAccount, updateUser, userByEmail, userById } from './users.js';
+import { cameFromRecentCode, digest, endSessions, lockUser, startSession } from './sessions.js';
+import { insertUser, openAccount, updateUser, userByEmail, userById } from './users.js';
 
 const WRONG_PASSWORDS = {
   max: 20,
@@ -61,8 +61,10 @@ export async function changePassword(context, caller, { currentPassword, passwor
   }
   const passwordHash = await hashPassword(password);
   return transact(context.db, async (trx) => {
-    if ((await lockUser(trx, caller.id)).passwordHash !== found.passwordHash) throw notSignedIn();
-    await endSessions(context, trx, caller.id);
+    await lockUser(trx, caller.id);
+    const ended = await endSessions(context, trx, caller.id);
+    // The token may have ended since the call began, as when the address's owner proves it.
+    if (!ended.includes(caller.tokenHash)) throw notSignedIn();
     return startSession(context, trx, await updateUser(trx, caller.id, { passwordHash }));
   });
 }

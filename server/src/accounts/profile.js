@@ -1,6 +1,7 @@
 import { transact } from '../platform/database/index.js';
 import { badField, conflict } from '../platform/errors.js';
-import { lockUser, showUser, updateUser } from './users.js';
+import { lockUser } from './sessions.js';
+import { showUser, updateUser } from './users.js';
 
 export const editProfile = ({ db, hooks }, caller, { inviteCode, ...changes }) =>
   transact(db, async (trx) => {

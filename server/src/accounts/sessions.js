@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { batched, isAmong, prepared } from '../platform/database/index.js';
 import { ApiError, notSignedIn } from '../platform/errors.js';
-import { showUser } from './users.js';
+import { lockAccount, showUser } from './users.js';
 
 export const digest = (secret) => createHash('sha256').update(secret).digest('base64url');
 
@@ -29,6 +29,14 @@ export function refuseSuspended({ suspensionReason }) {
 export async function authenticate(db, token) {
   if (typeof token !== 'string') throw notSignedIn();
   const user = await findSession(db, digest(token));
+  if (!user) throw notSignedIn();
+  refuseSuspended(user);
+  return user;
+}
+
+/** `lockAccount` for the caller, who may have been suspended or deleted since the call began. */
+export async function lockUser(trx, id) {
+  const user = await lockAccount(trx, id);
   if (!user) throw notSignedIn();
   refuseSuspended(user);
   return user;
@@ -65,12 +73,14 @@ export async function endSession({ db, realtime }, { tokenHash }) {
   realtime.disconnect(db, tokenHash);
 }
 
-/** Ends the tokens that a user holds now, and closes their sockets. */
+/** Ends the tokens that a user holds now, closes their sockets, and gives their hashes. */
 export async function endSessions({ realtime }, executor, userId) {
   const ended = await executor
     .deleteFrom('sessions')
     .where('userId', '=', userId)
     .returning('tokenHash')
     .execute();
-  for (const { tokenHash } of ended) realtime.disconnect(executor, tokenHash);
+  const hashes = ended.map(({ tokenHash }) => tokenHash);
+  for (const tokenHash of hashes) realtime.disconnect(executor, tokenHash);
+  return hashes;
 }

@@ -26,6 +26,5 @@ export async function markDeleted(context, trx, user) {
   });
   await endSessions(context, trx, user.id);
   await trx.deleteFrom('signInCodes').where('email', '=', user.email).execute();
-  await context.outbox.discardFor(trx, user);
   return deleted;
 }

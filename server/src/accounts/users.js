@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isoTime } from '../platform/clock.js';
 import { lockRows } from '../platform/database/index.js';
-import { notSignedIn } from '../platform/errors.js';
 import { indexUser } from './searchWords.js';
 
 export const DELETED_NAME = 'Deleted user';
@@ -29,13 +28,6 @@ export const userById = (executor, id) =>
 
 /** A user's row, if there is one, held against suspension, deletion and edits until `trx` ends. */
 export const lockAccount = (trx, id) => userById(trx, id).$call(lockRows(trx)).executeTakeFirst();
-
-/** The same for the caller, who may have been deleted since the call began. */
-export async function lockUser(trx, id) {
-  const user = await lockAccount(trx, id);
-  if (!user) throw notSignedIn();
-  return user;
-}
 
 /** The new user's row, or undefined when the address is taken. */
 export async function insertUser({ clock }, executor, fields) {

@@ -1,6 +1,6 @@
 import { transact } from '../platform/database/index.js';
 import { notFound } from '../platform/errors.js';
-import { lockAccount, lockUser, refuseSuspended } from '../accounts/index.js';
+import { lockAccount, lockUser } from '../accounts/index.js';
 
 /** Profiles joined to their users. A deleted driver has none to show. */
 export const selectDrivers = (executor) =>
@@ -37,7 +37,7 @@ export const updateProfile = (executor, driverId, changes) =>
 /** Runs `work(trx)` for the driver who is calling. */
 export const asDriver = ({ db }, driverId, work) =>
   transact(db, async (trx) => {
-    refuseSuspended(await lockUser(trx, driverId));
+    await lockUser(trx, driverId);
     return work(trx);
   });
 

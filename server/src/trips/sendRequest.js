@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, LIMITS } from '#core';
-import { lockUser, refuseSuspended } from '../accounts/index.js';
+import { lockUser } from '../accounts/index.js';
 import { prepared, transact } from '../platform/database/index.js';
 import { conflict } from '../platform/errors.js';
 import { describeTrip } from './describeTrip.js';
@@ -36,7 +36,6 @@ export const sendRequest = (context, caller, body) =>
     const { clock, limits, realtime } = context;
     // The lock makes a double tap wait for the first, and a suspension wait for both.
     const passenger = await lockUser(trx, caller.id);
-    refuseSuspended(passenger);
     const now = clock.now();
     const [sent] = await findSent(trx, { passengerId: passenger.id, clientKey: body.clientKey });
     if (sent) return readRequest(trx, passenger, sent.id, now);
