@@ -60,7 +60,7 @@ export async function buildApp(settings, options = {}) {
       suspended: [],
       restored: [],
       deleted: [],
-      // (trx, driverId)
+      // (trx, driverId), for a driver who was approved
       driverRejected: [],
       // (trx, driverId, vehicleId), which throws to keep the vehicle
       removingVehicle: [],

@@ -3,6 +3,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { after, afterEach, before, test } from 'node:test';
+import { ProtocolError } from '../src/demo/paypal/errors.js';
 import { createClient } from './support/client.js';
 import { bookWithPayNow } from './support/payments.js';
 import { startServer } from './support/server.js';
@@ -212,4 +213,39 @@ test('two orders captured at once through two processes charge once', async (t) 
     assert.equal(await trip.state(), 'paid');
     assert.equal((await trip.charges()).length, 1);
   }
+});
+
+test('orders that PayPal will not show do not keep the hourly job from the others', async (t) => {
+  const trips = await Promise.all([1, 2, 3, 4, 5].map(() => bookWithPayNow(server)));
+  for (const trip of trips) await trip.approvedOrder();
+  const reads = t.mock.method(paypal.book, 'find');
+  for (const nth of [0, 1, 2]) {
+    reads.mock.mockImplementationOnce(() => {
+      throw new ProtocolError(422, 'PERMISSION_DENIED');
+    }, nth);
+  }
+  await server.runHourlyJob();
+  const states = await Promise.all(trips.map((trip) => trip.state()));
+  assert.ok(states.filter((state) => state === 'paid').length >= 2, states.join());
+});
+
+test('rejecting an approved driver warns their passenger once, and blocks the payment', async () => {
+  const { passenger, driver, order } = await bookWithPayNow(server);
+  const admin = await server.admin();
+  const socket = await passenger.connect();
+  const reject = () => admin.post(`/admin/drivers/${driver.id}/reject`, { reason: 'No licence' });
+  await reject();
+  await assert.rejects(order(), { status: 409, code: 'driver_unavailable' });
+  await socket.waitFor('request:update', ({ change }) => change === 'stranded');
+
+  await driver.post('/driver/submit');
+  await reject();
+  const warnings = (await server.mails()).filter(
+    ({ to, subject }) => to === passenger.email && subject.includes('no longer available'),
+  );
+  assert.equal(warnings.length, 1);
+
+  await driver.post('/driver/submit');
+  await admin.post(`/admin/drivers/${driver.id}/approve`);
+  assert.ok((await order()).approvalUrl);
 });

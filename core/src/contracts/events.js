@@ -24,7 +24,7 @@ export const SERVER_EVENTS = {
   'quote:update': quoteEvent.extend({ closedReason: z.string().nullable() }),
   /**
    * `status` goes to the passenger and every recipient, `seen` to the passenger, and `payment` to
-   * both parties. `stranded` tells one party that the other was suspended or deleted.
+   * both parties. `stranded` tells one party that the other is no longer available.
    */
   'request:update': z.object({
     requestId: id,

@@ -68,10 +68,11 @@ export const approveDriver = (context, driverId, seenDocumentIds) =>
     await setStatus(context, trx, driverId, 'approved');
   });
 
-/** An approved driver can be rejected too, which takes back their live quotes. */
+/** An approved driver can be rejected too, which ends their trips as a suspension does. */
 export const rejectDriver = (context, driverId, { reason }) =>
-  decide(context, driverId, async (trx) => {
+  decide(context, driverId, async (trx, status) => {
     await setStatus(context, trx, driverId, 'rejected', reason);
+    if (status !== 'approved') return;
     for (const hook of context.hooks.driverRejected) await hook(trx, driverId);
   });
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { formatItalianTime, HOUR, PAYPAL_CANCEL_PATH, PAYPAL_RETURN_PATH } from '#core';
-import { lockRows } from '../platform/database/index.js';
+import { lockAccount } from '../accounts/index.js';
 import { notFound } from '../platform/errors.js';
 import { findEarlierCapture } from './capture.js';
 import { changePayment, failed } from './changes.js';
@@ -19,12 +19,7 @@ const EARLIER_TRIES_KEPT = 2;
 const chooseOrder = (context, { id, driverId }) =>
   changePayment(context, id, async (_payment, { trx, setOrder }) => {
     // Holding the driver's row keeps a deletion from missing the PayPal ID that is copied below.
-    await trx
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', driverId)
-      .$call(lockRows(trx))
-      .execute();
+    await lockAccount(trx, driverId);
     const payment = await findPayment(context, trx, 'id', id);
     const refusal = orderRefusal(payment);
     if (refusal) throw refusal;
@@ -39,8 +34,9 @@ const chooseOrder = (context, { id, driverId }) =>
     if (isUnfinished && now - latest.createdAt < REUSE_WITHIN) return latest;
 
     const kept = usable.slice(0, EARLIER_TRIES_KEPT);
-    for (const order of live)
+    for (const order of live) {
       if (!kept.includes(order)) await setOrder(order, { status: 'closed' });
+    }
     return trx
       .insertInto('paypalOrders')
       .values({

@@ -101,7 +101,7 @@ export function createPaypalClient({ clientId, clientSecret, baseUrl, timeoutMs 
     readOrder: (id) =>
       call('getOrder', { id }).catch((error) => {
         if (error.status === 404) return null;
-        throw new PaypalUnavailable(error.message);
+        throw new PaypalUnavailable(error.message, { cause: error });
       }),
 
     /** The app and the return page often ask at the same moment, and then share one call. */

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { requestStatusAt } from '#core';
-import { isActive } from '../accounts/index.js';
 
 // An order's `status` is one of:
 //   new        its PayPal-Request-Id is stored, and PayPal has not answered yet
@@ -48,19 +47,18 @@ const withTrips = (executor) =>
 /** The payment with this `id` or `quoteId`, with its trip, its driver and its orders, newest first. */
 export async function findPayment({ clock }, executor, column, value) {
   const row = await withTrips(executor)
-    .innerJoin('users', 'users.id', 'quotes.driverId')
-    .leftJoin('driverProfiles', 'driverProfiles.userId', 'quotes.driverId')
+    .innerJoin('driverProfiles', 'driverProfiles.userId', 'quotes.driverId')
     .selectAll('payments')
     .select(['quotes.requestId', 'quotes.driverId', 'driverProfiles.paypalId'])
     .select(['requests.passengerId', 'requests.departAt', 'requests.status as storedStatus'])
-    .select(['users.suspendedAt', 'users.deletedAt'])
+    .select('driverProfiles.status as driverStatus')
     .where(`payments.${column}`, '=', value)
     .executeTakeFirst();
   if (!row) return undefined;
   return {
     ...row,
     requestStatus: requestStatusAt({ ...row, status: row.storedStatus }, clock.now()),
-    driverAvailable: isActive(row),
+    driverAvailable: row.driverStatus === 'approved',
     orders: await executor
       .selectFrom('paypalOrders')
       .selectAll()

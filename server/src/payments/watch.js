@@ -1,5 +1,5 @@
 import { readBack } from './capture.js';
-import { PaypalUnavailable } from './paypalClient.js';
+import { PaypalRefusal, PaypalUnavailable } from './paypalClient.js';
 import { findPayment, isSettled, WATCHED } from './records.js';
 
 /** After this many payments in a row without an answer, the job leaves the rest to its next run. */
@@ -45,7 +45,8 @@ export async function readBackEverything(context, { stopping }) {
     } catch (err) {
       if (!(err instanceof PaypalUnavailable)) throw err;
       context.log.warn({ err, paymentId }, 'Could not read an order back');
-      failures += 1;
+      // A refusal is about one order, and would stop every run at the same place.
+      if (!(err.cause instanceof PaypalRefusal)) failures += 1;
     }
   }
 }

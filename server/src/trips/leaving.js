@@ -38,8 +38,9 @@ async function warnOtherParties(context, trx, user, now) {
 }
 
 /**
- * For suspension and deletion: cancels a user's open requests, rejects their live quotes, and gives
- * the other party to each upcoming booking a notice and an e-mail. `user` has `id` and `role`.
+ * For suspension, deletion and lost approval: cancels a user's open requests, rejects their live
+ * quotes, and gives the other party to each upcoming booking a notice and an e-mail. `user` has `id`
+ * and `role`.
  */
 async function closeTripsOf(context, trx, user) {
   const now = context.clock.now();
@@ -81,6 +82,6 @@ export function followLeavers(context) {
   const closeTrips = (trx, user) => closeTripsOf(context, trx, user);
   hooks.suspended.push(closeTrips);
   hooks.deleted.push(closeTrips, (trx, user) => eraseTripTextOf(trx, user.id), eraseWordsOf);
-  hooks.driverRejected.push((trx, driverId) => rejectQuotesOf(context, trx, driverId));
+  hooks.driverRejected.push((trx, driverId) => closeTrips(trx, { id: driverId, role: 'driver' }));
   hooks.removingVehicle.push((trx, ...vehicle) => keepVehicleInUse(context, trx, ...vehicle));
 }

@@ -71,7 +71,7 @@ const STRANDED = {
   driver: { who: 'passenger', advice: 'Do not count on this trip going ahead.' },
 };
 
-/** For the party that is left when the other is suspended or deleted. It names no person. */
+/** For the party that is left when the other is no longer available. It names no person. */
 export function strandedMail(settings, reader, request) {
   const { who, advice } = STRANDED[reader.role];
   return {
