@@ -132,3 +132,13 @@ test('an object that looks like text is refused, not called', () => {
   assert.ok(reviewBody.safeParse({ stars: 5, text: { trim: 1 } }).error);
   assert.ok(profileBody.safeParse({ phone: { trim: 1 } }).error);
 });
+
+test('a departure may leave out its seconds, but not its offset', () => {
+  const reads = (departAt) => requestBody.safeParse({ ...transfer, departAt });
+  for (const departAt of ['2027-07-10T10:00+02:00', '2027-07-10T08:00Z']) {
+    assert.equal(Date.parse(reads(departAt).data.departAt), Date.parse(transfer.departAt));
+  }
+  for (const departAt of ['2027-07-10T10:00', '2027-02-30T10:00Z', 5]) {
+    assert.equal(reads(departAt).error.issues[0].message, 'Choose a date and time');
+  }
+});

@@ -1,6 +1,16 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { clearable, email, id, instant, orElse, phone, requiredText, text } from './fields.js';
+import {
+  clearable,
+  email,
+  id,
+  instant,
+  orElse,
+  pageQuery,
+  phone,
+  requiredText,
+  text,
+} from './fields.js';
 
 export const DRIVER_STATUSES = ['draft', 'pending', 'approved', 'rejected', 'suspended'];
 
@@ -37,12 +47,15 @@ export const codeVerifyBody = z.object({
     .pipe(z.string().regex(/^\d{6}$/, 'Enter the six-digit code')),
 });
 
-/** The role can be set only while it is null; `inviteCode` counts only together with it. */
+/**
+ * Null clears the phone and leaves the others as they are. The role can be set only while there is
+ * none, and `inviteCode` counts only together with it.
+ */
 export const profileBody = z.object({
-  displayName: displayName.optional(),
+  displayName: displayName.nullish(),
   phone: clearable(phone),
-  kind: userKind.optional(),
-  role: role.optional(),
+  kind: userKind.nullish(),
+  role: role.nullish(),
   inviteCode,
 });
 /** What the role screen asks for. */
@@ -50,10 +63,7 @@ export const roleChoiceBody = z.object({ role, displayName, phone, kind: userKin
 /** `currentPassword` is needed when the account has one, unless it has just signed in by code. */
 export const passwordBody = z.object({ currentPassword: orElse(typedPassword, null), password });
 export const reasonBody = z.object({ reason: requiredText(LIMITS.reason, 'Give a reason') });
-export const userSearchQuery = z.object({
-  q: orElse(text(100), ''),
-  cursor: orElse(text(200), null),
-});
+export const userSearchQuery = pageQuery.extend({ q: orElse(text(100), '') });
 
 export const userReply = z.object({
   id,

@@ -27,7 +27,7 @@ const paypalId = z
   .refine((value) => isMerchantId(value) || email.safeParse(value).success, NOT_A_PAYPAL_ID);
 
 export const driverProfileBody = z.object({
-  notes: text(LIMITS.driverNotes).optional(),
+  notes: text(LIMITS.driverNotes).nullish(),
   paypalId: clearable(paypalId),
 });
 export const areasBody = z.object({
@@ -51,11 +51,11 @@ export const documentFields = z.object({
   expiresOn: orElse(day, null),
 });
 /** `documentIds` are those that the administrator saw, so that no later one is verified unseen. */
-export const approvalBody = z.object({ documentIds: z.array(id).optional() }).nullish();
+export const approvalBody = z.object({ documentIds: z.array(id).nullish() }).nullish();
 /** `size=small` gives a picture's version for lists. */
 export const fileQuery = z.object({ size: z.enum(['small', 'full']).default('full') });
 
-/** `verified` is what an administrator decided; the badge also depends on the day (`hasBadge`). */
+/** `verified` is what an administrator decided. On a public profile it also ends with expiry. */
 export const documentReply = z.object({
   id,
   driverId: id,
@@ -76,7 +76,7 @@ export const vehicleReply = z.object({
   luggage: z.int(),
   photos: z.array(z.string()),
 });
-export const areaReply = z.object({
+const areaReply = z.object({
   id,
   driverId: id,
   level: areaLevel,

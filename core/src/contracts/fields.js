@@ -33,7 +33,16 @@ export function wholeNumber(min, max, message = `Enter a whole number from ${min
 
 export const id = z.string('Missing id').regex(/^[\w.:-]{1,80}$/, 'Not a valid id');
 export const clientKey = z.guid('clientKey must be a UUID').toLowerCase();
-export const instant = z.iso.datetime({ offset: true, error: 'Choose a date and time' });
+const NOT_AN_INSTANT = 'Choose a date and time';
+export const instant = z.iso.datetime({ offset: true, error: NOT_AN_INSTANT });
+/** ISO 8601 lets a caller leave out the seconds. */
+export const givenInstant = z.union(
+  [
+    instant,
+    z.iso.datetime({ offset: true, error: NOT_AN_INSTANT, precision: z.TimePrecision.Minute }),
+  ],
+  NOT_AN_INSTANT,
+);
 export const day = z.iso.date('Enter a valid date');
 
 const NOT_AN_EMAIL = 'Enter an e-mail address such as name@example.com';
@@ -55,7 +64,6 @@ export const phone = z
     return z.NEVER;
   });
 
-export const idParams = z.object({ id });
 export const pageQuery = z.object({ cursor: orElse(text(200), null) });
 export const pageOf = (item) =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() });

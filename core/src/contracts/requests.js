@@ -4,11 +4,20 @@ import { LIMITS } from '../limits.js';
 import { MAX_HOURS, MIN_HOURS } from '../trip.js';
 import { userKind } from './accounts.js';
 import { AREA_LEVELS, reviewReply } from './drivers.js';
-import { clientKey, id, instant, orElse, phone, text, wholeNumber } from './fields.js';
+import {
+  clientKey,
+  givenInstant,
+  id,
+  instant,
+  orElse,
+  pageQuery,
+  phone,
+  text,
+  wholeNumber,
+} from './fields.js';
 import { paymentReply } from './payments.js';
 import { comparedQuoteReply, quoteReply } from './quotes.js';
 
-const serviceType = z.enum(['transfer', 'time'], 'Choose Transfer or Time-based');
 const target = z.enum([...AREA_LEVELS, 'favourites'], 'Choose who receives the request');
 
 const BAD_DURATION = `Choose ${MIN_HOURS} to ${MAX_HOURS} hours, in half hours`;
@@ -49,7 +58,7 @@ const anyRequest = tripDetailsBody.extend({
   clientKey,
   fromPlaceId: id,
   fromDetail: streetLine,
-  departAt: instant,
+  departAt: givenInstant,
   ...recipients,
 });
 /** The rules that need the directory or the clock are `routeProblem` and `departureProblem`. */
@@ -64,14 +73,12 @@ export const requestBody = z.discriminatedUnion(
 export const reachBody = z.object({ ...party, ...recipients });
 
 /** Upcoming (open or booked) runs soonest first, past latest first, and neither newest first. */
-export const requestListQuery = z.object({
+export const requestListQuery = pageQuery.extend({
   when: orElse(z.enum(['upcoming', 'past']), null),
   q: orElse(text(100), ''),
-  cursor: orElse(text(200), null),
 });
-export const offerListQuery = z.object({
+export const offerListQuery = pageQuery.extend({
   filter: orElse(z.string().toLowerCase().pipe(z.enum(OFFER_STAGES)), null),
-  cursor: orElse(text(200), null),
 });
 
 export const reachReply = z.object({ drivers: z.int(), fitting: z.int() });
@@ -81,7 +88,7 @@ const maybeText = z.string().nullable();
 const trip = z.object({
   id,
   passengerId: id,
-  type: serviceType,
+  type: z.enum(['transfer', 'time']),
   fromPlaceId: id,
   fromName: z.string(),
   fromDetail: maybeText,

@@ -3,10 +3,12 @@ import { badField, conflict } from '../platform/errors.js';
 import { lockUser } from './sessions.js';
 import { showUser, updateUser } from './users.js';
 
-export const editProfile = ({ db, hooks }, caller, { inviteCode, ...changes }) =>
+export const editProfile = ({ db, hooks }, caller, { inviteCode, phone, ...changes }) =>
   transact(db, async (trx) => {
     const before = await lockUser(trx, caller.id);
-    const { role, displayName, phone, kind } = { ...before, ...changes };
+    const role = changes.role ?? before.role;
+    const displayName = changes.displayName ?? before.displayName;
+    const kind = changes.kind ?? before.kind;
     if (before.role && role !== before.role) {
       throw conflict('role_fixed', 'The role of an account cannot be changed');
     }

@@ -16,7 +16,7 @@ export const changeProfile = (context, driverId, change) =>
 export const editProfile = (context, driverId, { notes, paypalId }) =>
   changeProfile(context, driverId, async (trx) => {
     if (notes === undefined && paypalId === undefined) return;
-    await updateProfile(trx, driverId, { notes, paypalId });
+    await updateProfile(trx, driverId, { notes: notes === null ? '' : notes, paypalId });
   });
 
 export const setPhoto = (context, driverId, file) =>

@@ -1,4 +1,4 @@
-import { AREA_LEVELS, DOCUMENT_TYPES, missingForReview } from '#core';
+import { AREA_LEVELS, DOCUMENT_TYPES, hasBadge, italianDay, missingForReview } from '#core';
 import { fileUrl } from '../platform/files/index.js';
 import { listReviews, ratingSpreadOf } from '../reviews/index.js';
 import { findDriver, findVisibleDriver } from './records.js';
@@ -100,7 +100,8 @@ const latestThread = (db, passengerId, driverId) =>
     .executeTakeFirst();
 
 /** `publicDriverReply`. The driver and administrators get what a passenger would. */
-export async function readPublicProfile({ db }, caller, driverId) {
+export async function readPublicProfile({ db, clock }, caller, driverId) {
+  const today = italianDay(clock.now());
   const details = await readDetails(db, await findVisibleDriver(db, caller, driverId));
   const reviews = await listReviews(db, driverId);
   const favourite = await db
@@ -110,7 +111,9 @@ export async function readPublicProfile({ db }, caller, driverId) {
     .executeTakeFirst();
   return {
     ...details,
-    documents: details.documents.filter(({ type }) => DOCUMENT_TYPES[type].public),
+    documents: details.documents
+      .filter(({ type }) => DOCUMENT_TYPES[type].public)
+      .map((document) => ({ ...document, verified: hasBadge(document, today) })),
     ratingSpread: await ratingSpreadOf(db, driverId),
     reviews: reviews.items,
     reviewsCursor: reviews.nextCursor,

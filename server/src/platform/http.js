@@ -78,7 +78,8 @@ export async function guardRoutes(app, { settings, authenticate }) {
   });
   await app.register(rateLimit, {
     global: false,
-    keyGenerator: (request) => request.user?.id ?? request.ip,
+    // One IPv6 subscriber has a whole network of addresses, which count as one.
+    keyGenerator: (request) => request.user?.id ?? rateLimit.normalizeIP(request.ip),
     errorResponseBuilder: (_request, { after }) => tooMany(`Too many tries. Try again in ${after}`),
   });
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { LIMITS } from '#core';
+import { DAY, italianDay, LIMITS } from '#core';
 import { createClient } from '../support/client.js';
 import { createDriver, createPassenger, ROMA, SALOON, signUp } from '../support/people.js';
 import { startServer } from '../support/server.js';
@@ -190,4 +190,33 @@ test('an invite link names its driver, and credits them for drivers who join by 
   const stray = await (await newDriver({ inviteCode: 'NOBODY' })).get('/driver');
   assert.equal(stray.invitedBy, null);
   await assert.rejects(anyone.get(`/invites/${stray.inviteCode}`), { status: 404 });
+});
+
+test('passengers see an expired document as no longer verified', async () => {
+  const passenger = await createPassenger(server);
+  for (const [days, verified] of [
+    [1, true],
+    [-1, false],
+  ]) {
+    const expiresOn = italianDay(server.clock.now() + days * DAY);
+    const driver = await createDriver(server, { expiresOn });
+    const { documents } = await passenger.get(`/drivers/${driver.id}`);
+    assert.deepEqual(
+      documents.map((document) => document.verified),
+      Array(3).fill(verified),
+    );
+  }
+});
+
+test('null in an edit clears an optional value, and keeps a required one', async () => {
+  const driver = await newDriver({ kind: 'professional', phone: '333 123 4567' });
+  const me = await driver.patch('/me', { displayName: null, role: null, kind: null, phone: null });
+  assert.deepEqual(
+    [me.displayName, me.role, me.kind, me.phone],
+    ['New', 'driver', 'professional', null],
+  );
+
+  await driver.patch('/driver', { notes: 'Some notes' });
+  assert.equal((await driver.patch('/driver', { paypalId: null })).notes, 'Some notes');
+  assert.equal((await driver.patch('/driver', { notes: null })).notes, '');
 });

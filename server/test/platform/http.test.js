@@ -58,3 +58,14 @@ test('sign-in is limited for each network address', async (t) => {
   for (const n of [1, 2, 3]) await refused(attempt(n), 401);
   await refused(attempt(4), 429, 'too_many');
 });
+
+test('the IPv6 addresses of one network share a sign-in limit', async (t) => {
+  const settings = { RATE_LIMIT_SCALE: 0.01, TRUST_PROXY: 'loopback' };
+  const server = await serverFor(t, { settings, alone: true });
+  const statuses = [];
+  for (const address of ['1::1', '1::2', '1::3', '1::4', '2::1']) {
+    const headers = { 'x-forwarded-for': `2001:db8:${address}` };
+    statuses.push((await fetch(`${server.url}/auth/login`, { method: 'POST', headers })).status);
+  }
+  assert.deepEqual(statuses, [400, 400, 400, 429, 400]);
+});

@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import test from 'node:test';
 import { MINUTE } from '#core';
 import { createJobs } from '../../src/platform/jobs.js';
 import { createOutbox } from '../../src/platform/mail/outbox.js';
+import { mailFolder } from '../../src/platform/mail/transport.js';
 import { book } from '../support/people.js';
 import { mailServer } from '../support/smtp.js';
 import { serverFor } from '../support/suite.js';
@@ -36,4 +39,19 @@ test('two senders on one outbox send each mail once', async (t) => {
   );
   await Promise.all(outboxes.map((outbox) => outbox.sendDue()));
   assert.deepEqual(inbox.recipients(), readers.sort());
+});
+
+test('a saved mail keeps its short lines whole, for reading without a mail program', async (t) => {
+  const server = await serverFor(t);
+  const { outbox, db, settings } = server.context;
+  const facts = Array.from({ length: 20 }, (_, n) => [
+    `Fact ${n}`,
+    `Forlì at 10:00 ${'x'.repeat(n)}`,
+  ]);
+  await outbox.queue(db, { to: 'reader@example.com', subject: 'Hi', intro: 'Hi', facts });
+  await server.sendMail();
+
+  const [name] = await readdir(mailFolder(settings));
+  const saved = await readFile(join(mailFolder(settings), name), 'utf8');
+  assert.equal(saved.match(/^Fact \d+: Forl=C3=AC at 10:00.*[^=]\r$/gm).length, facts.length);
 });

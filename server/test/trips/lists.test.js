@@ -17,6 +17,12 @@ async function walk(person, path) {
   return seen;
 }
 
+test('a cursor beyond every row gives the first page', async (t) => {
+  const { a, request } = await openRequest(t);
+  const far = Number.MAX_SAFE_INTEGER;
+  assert.deepEqual(idsOf(await a.get(`/offers?cursor=${far}~${far}`)), [request.id]);
+});
+
 test('lists are paged without gaps or repeats, in the order of each view', async (t) => {
   const { server, passenger, a, request } = await openRequest(t);
   const ids = [request.id];

@@ -4,6 +4,9 @@ import nodemailer from 'nodemailer';
 
 const SMTP_TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 15_000, socketTimeout: 30_000 };
 
+/** The encoder knows only CRLF as the end of a line, and would break short ones at random. */
+const withCrlf = (body) => body.replace(/\r?\n/g, '\r\n');
+
 export const mailFolder = (settings) => join(settings.dataDir, 'mail');
 
 /** A function that delivers one outbox row: over SMTP, or else as a file in the mail folder. */
@@ -21,8 +24,8 @@ export function createTransport(settings) {
       // A mail that is sent again after a crash keeps its id, so mail programs show it once.
       messageId: `<${id}@private-driver>`,
       subject,
-      text,
-      html,
+      text: withCrlf(text),
+      html: withCrlf(html),
     });
     if (settings.smtpUrl) return;
 
