@@ -51,7 +51,9 @@ export const documentFields = z.object({
   expiresOn: orElse(day, null),
 });
 /** `documentIds` are those that the administrator saw, so that no later one is verified unseen. */
-export const approvalBody = z.object({ documentIds: z.array(id).nullish() }).nullish();
+export const approvalBody = z.object({
+  documentIds: orElse(z.array(id, 'List the documents that you saw'), null),
+});
 /** `size=small` gives a picture's version for lists. */
 export const fileQuery = z.object({ size: z.enum(['small', 'full']).default('full') });
 

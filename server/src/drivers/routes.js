@@ -122,7 +122,7 @@ function adminRoutes(app, context) {
   app.post(
     '/admin/drivers/:userId/approve',
     forAdmin(ownDriverReply, { body: approvalBody }),
-    ({ params, body }) => approveDriver(context, params.userId, body?.documentIds),
+    ({ params, body }) => approveDriver(context, params.userId, body.documentIds),
   );
   app.post(
     '/admin/drivers/:userId/reject',
