@@ -1,4 +1,4 @@
-export * from './comparison.js';
+export * from './comparison/index.js';
 export * from './contracts/index.js';
 export * from './lifecycle/index.js';
 export * from './limits.js';

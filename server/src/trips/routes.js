@@ -22,7 +22,7 @@ import { followLeavers } from './leaving.js';
 import { listRequests } from './listRequests.js';
 import { acceptQuote, takeBackQuote } from './moveQuote.js';
 import { listOffers, openOffer } from './offers.js';
-import { countReach } from './recipients.js';
+import { countReach } from './reach.js';
 import { readRequestDetail } from './requestDetail.js';
 import { sendQuote } from './sendQuote.js';
 import { sendRequest } from './sendRequest.js';

@@ -5,7 +5,8 @@ import { prepared, transact } from '../platform/database/index.js';
 import { conflict } from '../platform/errors.js';
 import { describeTrip } from './describeTrip.js';
 import { readRequest } from './listRequests.js';
-import { addRecipients, findRecipients, recipientsSoFar } from './recipients.js';
+import { findRecipients } from './reach.js';
+import { addRecipients, recipientsSoFar } from './recipients.js';
 import { indexRequest } from './search.js';
 import { showOffer, showRequest } from './views.js';
 

@@ -1,0 +1,3 @@
+export { liveQuotes, QUOTE_SORTS, quoteBadges, rankQuotes } from './ranking.js';
+export * from './shortlist.js';
+export * from './table.js';
