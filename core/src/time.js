@@ -6,7 +6,7 @@ import { isBefore } from 'date-fns/isBefore';
 
 // An instant is anything that `new Date` reads. A day is "2027-07-10", a clock time "10:00".
 
-export const ITALY_ZONE = 'Europe/Rome';
+const ITALY_ZONE = 'Europe/Rome';
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;

@@ -5,7 +5,6 @@ import {
   offerStanding,
   QUOTE_MOVES,
   QUOTE_STATUSES,
-  quoteMovesFor,
   quoteRefusal,
   quoteStatusUnder,
   REQUEST_STATUSES,
@@ -29,6 +28,11 @@ const ALLOWED_WHILE_OPEN = [
   ['driver', 'accepted', 'confirm', 'booked'],
   ['passenger', 'sent', 'accept', 'accepted'],
 ];
+
+const quoteMovesFor = (role, state) =>
+  Object.keys(QUOTE_MOVES).filter(
+    (name) => QUOTE_MOVES[name].actor === role && !quoteRefusal(name, state),
+  );
 
 test('every role has exactly its moves in every state', () => {
   for (const state of EVERY_STATE) {

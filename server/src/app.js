@@ -1,12 +1,13 @@
 import { serverInfoReply } from '#core';
 import { authenticate, registerAccounts } from './accounts/index.js';
 import { registerChat } from './chat/index.js';
-import { registerPayments } from './payments/index.js';
 import { registerDrivers } from './drivers/index.js';
 import { registerFavourites } from './favourites/index.js';
+import { registerPayments } from './payments/index.js';
 import { systemClock } from './platform/clock.js';
 import { openDatabase } from './platform/database/index.js';
 import { claimDatabase } from './platform/database/purpose.js';
+import { createHooks } from './platform/hooks.js';
 import { ANYONE, createHttpServer, guardRoutes, route } from './platform/http.js';
 import { createJobs } from './platform/jobs.js';
 import { createLimits } from './platform/limits.js';
@@ -51,20 +52,7 @@ export async function buildApp(settings, options = {}) {
     onCode,
     jobs: createJobs(log),
     authenticate: (token) => authenticate(db, token),
-    // Modules add to these. Each runs inside the transaction of the change that it follows.
-    hooks: {
-      // (trx, user, inviteCode)
-      roleChosen: [],
-      // (trx, user, the user's row before)
-      kindChanged: [],
-      suspended: [],
-      restored: [],
-      deleted: [],
-      // (trx, driverId), for a driver who was approved
-      driverRejected: [],
-      // (trx, driverId, vehicleId), which throws to keep the vehicle
-      removingVehicle: [],
-    },
+    hooks: createHooks(),
   };
   context.limits = createLimits(context);
   context.outbox = createOutbox(context);

@@ -14,7 +14,7 @@ export const QUOTE_MOVES = {
   reject: { actor: 'system', from: LIVE_QUOTE_STATUSES, to: 'rejected' },
 };
 
-export const BOOKED_BY_ANOTHER = 'Already booked by another driver';
+const BOOKED_BY_ANOTHER = 'Already booked by another driver';
 
 const WHY_NOT = {
   none: 'There is no quote yet',
@@ -48,12 +48,6 @@ export function quoteRefusal(moveName, { requestStatus, quoteStatus = null }) {
   if (from.includes(quoteStatus)) return null;
   return { code: 'wrong_state', message: WHY_NOT[quoteStatus ?? 'none'] };
 }
-
-/** The moves open to a role. Screens derive their buttons from it. */
-export const quoteMovesFor = (role, state) =>
-  Object.keys(QUOTE_MOVES).filter(
-    (name) => QUOTE_MOVES[name].actor === role && !quoteRefusal(name, state),
-  );
 
 export const OFFER_STAGES = ['open', 'quoted', 'accepted', 'booked', 'closed'];
 

@@ -10,7 +10,8 @@ export const REQUEST_MOVES = {
   complete: { actor: 'system', from: 'booked', to: 'completed', afterDeparture: DAY },
 };
 
-const TIMED_MOVES = Object.values(REQUEST_MOVES).filter((move) => 'afterDeparture' in move);
+/** The moves that time makes. */
+export const TIMED_MOVES = Object.values(REQUEST_MOVES).filter((move) => 'afterDeparture' in move);
 
 /** A request's true status at `now` (ms), whether or not the hourly job has stored it yet. */
 export function requestStatusAt({ status, departAt }, now) {

@@ -2,6 +2,7 @@ import { managedUserReply, pageOf, reasonBody, userSearchQuery } from '#core';
 import { isoTime } from '../platform/clock.js';
 import { dropDeletedCopies, transact } from '../platform/database/index.js';
 import { conflict, notFound } from '../platform/errors.js';
+import { runHooks } from '../platform/hooks.js';
 import { route, SIGNED_IN } from '../platform/http.js';
 import { readPage } from '../platform/paging.js';
 import { matching } from './searchWords.js';
@@ -39,7 +40,7 @@ function suspend(context, caller, userId, { reason }) {
   if (caller.id === userId) throw conflict('own_account', 'You cannot suspend your own account');
   return manage(context, userId, async (trx, before) => {
     const user = await markSuspended(context, trx, userId, reason);
-    if (isActive(before)) for (const hook of context.hooks.suspended) await hook(trx, user, before);
+    if (isActive(before)) await runHooks(context.hooks.suspended, trx, user, before);
     return user;
   });
 }
@@ -48,7 +49,7 @@ export const restoreAccount = (context, userId) =>
   manage(context, userId, async (trx, before) => {
     if (isActive(before)) return before;
     const user = await markRestored(context, trx, userId);
-    for (const hook of context.hooks.restored) await hook(trx, user, before);
+    await runHooks(context.hooks.restored, trx, user, before);
     return user;
   });
 
@@ -57,7 +58,7 @@ export async function deleteAccount(context, userId) {
   await transact(db, async (trx) => {
     const before = await lockUser(trx, userId);
     const user = await markDeleted(context, trx, before);
-    for (const hook of context.hooks.deleted) await hook(trx, user, before);
+    await runHooks(context.hooks.deleted, trx, user, before);
     // Last, since the hooks may have waited for a booking that queued mail about this user.
     await context.outbox.discardFor(trx, before);
   });

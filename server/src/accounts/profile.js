@@ -1,5 +1,6 @@
 import { transact } from '../platform/database/index.js';
 import { badField, conflict } from '../platform/errors.js';
+import { runHooks } from '../platform/hooks.js';
 import { lockUser } from './sessions.js';
 import { showUser, updateUser } from './users.js';
 
@@ -15,8 +16,7 @@ export const editProfile = ({ db, hooks }, caller, { inviteCode, phone, ...chang
     if (role && !displayName) throw badField('displayName', 'Enter your name');
 
     const user = await updateUser(trx, caller.id, { role, displayName, phone, kind });
-    if (role !== before.role)
-      for (const hook of hooks.roleChosen) await hook(trx, user, inviteCode);
-    if (kind !== before.kind) for (const hook of hooks.kindChanged) await hook(trx, user, before);
+    if (role !== before.role) await runHooks(hooks.roleChosen, trx, user, inviteCode);
+    if (kind !== before.kind) await runHooks(hooks.kindChanged, trx, user, before);
     return showUser(user);
   });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isoTime } from '../platform/clock.js';
 import { lockRows } from '../platform/database/index.js';
+import { runHooks } from '../platform/hooks.js';
 import { indexUser } from './searchWords.js';
 
 export const DELETED_NAME = 'Deleted user';
@@ -44,7 +45,7 @@ export async function insertUser({ clock }, executor, fields) {
 /** `insertUser`, and then what the other modules keep for a user of that role. */
 export async function openAccount(context, trx, fields, inviteCode) {
   const user = await insertUser(context, trx, fields);
-  for (const hook of user?.role ? context.hooks.roleChosen : []) await hook(trx, user, inviteCode);
+  if (user?.role) await runHooks(context.hooks.roleChosen, trx, user, inviteCode);
   return user;
 }
 

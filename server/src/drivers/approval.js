@@ -1,4 +1,5 @@
 import { conflict, notFound } from '../platform/errors.js';
+import { runHooks } from '../platform/hooks.js';
 import { changeProfile } from './profile.js';
 import { refreshQueue } from './queue.js';
 import { onDriver, updateProfile } from './records.js';
@@ -73,7 +74,7 @@ export const rejectDriver = (context, driverId, { reason }) =>
   decide(context, driverId, async (trx, status) => {
     await setStatus(context, trx, driverId, 'rejected', reason);
     if (status !== 'approved') return;
-    for (const hook of context.hooks.driverRejected) await hook(trx, driverId);
+    await runHooks(context.hooks.driverRejected, trx, driverId);
   });
 
 export async function verifyDocument(context, id) {

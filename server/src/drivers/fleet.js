@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS } from '#core';
 import { conflict, notFound } from '../platform/errors.js';
 import { fileUrl, removeFiles, storeFile } from '../platform/files/index.js';
+import { runHooks } from '../platform/hooks.js';
 import { PHOTO } from './files.js';
 import { refreshQueue } from './queue.js';
 import { asDriver } from './records.js';
@@ -39,18 +40,15 @@ export const addVehicle = (context, driverId, fields) =>
   });
 
 export const editVehicle = (context, driverId, id, changes) =>
-  changeVehicle(context, driverId, id, (trx, { make }) =>
-    trx
-      .updateTable('vehicles')
-      .set({ make, ...changes })
-      .where('id', '=', id)
-      .execute(),
-  );
+  changeVehicle(context, driverId, id, async (trx) => {
+    if (!Object.keys(changes).length) return;
+    await trx.updateTable('vehicles').set(changes).where('id', '=', id).execute();
+  });
 
 export const removeVehicle = (context, driverId, id) =>
   asDriver(context, driverId, async (trx) => {
     await findVehicle(trx, driverId, id);
-    for (const hook of context.hooks.removingVehicle) await hook(trx, driverId, id);
+    await runHooks(context.hooks.removingVehicle, trx, driverId, id);
     for (const table of ['documents', 'vehiclePhotos']) {
       await removeFiles(trx, trx.selectFrom(table).select('fileId').where('vehicleId', '=', id));
     }

@@ -30,8 +30,15 @@ export const setPhoto = (context, driverId, file) =>
 function areaRow(driverId, { level, placeCode }) {
   const area = findArea(level, placeCode);
   if (!area) throw badField('areas', `There is no ${level} with the code ${placeCode}`);
-  const { name, region, province = null } = { ...area, [level]: area.code };
-  return { id: randomUUID(), driverId, level, placeCode, name, region, province };
+  return {
+    id: randomUUID(),
+    driverId,
+    level,
+    placeCode,
+    name: area.name,
+    region: level === 'region' ? area.code : area.region,
+    province: level === 'province' ? area.code : (area.province ?? null),
+  };
 }
 
 /** Replaces the driver's service areas. One that is named twice counts once. */

@@ -1,8 +1,8 @@
-import { cancelRefusal, QUOTE_MOVES, REQUEST_MOVES, requestStatusAt } from '#core';
+import { cancelRefusal, QUOTE_MOVES, REQUEST_MOVES, requestStatusAt, TIMED_MOVES } from '#core';
 import { lockRows, transact } from '../platform/database/index.js';
 import { notFound, refuseIf } from '../platform/errors.js';
 import { announceQuote, announceStatus } from './events.js';
-import { driverName, literals, TIMED_MOVES } from './fragments.js';
+import { driverName, literals } from './fragments.js';
 import { readRequest } from './listRequests.js';
 
 const JOB_BATCH = 20;

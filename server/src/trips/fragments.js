@@ -1,13 +1,10 @@
 import { sql } from 'kysely';
-import { REQUEST_MOVES } from '#core';
+import { TIMED_MOVES } from '#core';
 
 // Pieces of SQL that several of the module's queries share.
 
 /** A list of our own constants, written into the SQL so that the planner can see it. */
 export const literals = (values) => sql`(${sql.join(values.map((value) => sql.lit(value)))})`;
-
-/** The moves that time makes. */
-export const TIMED_MOVES = [REQUEST_MOVES.expire, REQUEST_MOVES.complete];
 
 /**
  * Whether a request's true status at `now`, as `requestStatusAt` gives it, is among `statuses`. As
