@@ -14,7 +14,8 @@ export async function mailServer(t, fault = null) {
     fault,
     mails: [],
     password: PASSWORD,
-    recipients: () => inbox.mails.map(({ to }) => to.text).sort(),
+    recipients: () =>
+      inbox.mails.flatMap(({ rcptTo }) => rcptTo.map(({ address }) => address)).sort(),
     async open() {
       smtp = new SMTPServer({
         disabledCommands: ['STARTTLS'],
@@ -25,8 +26,8 @@ export async function mailServer(t, fault = null) {
         },
         onAuth: ({ username, password }, _session, done) =>
           done(null, { user: password === PASSWORD && username }),
-        async onData(stream, _session, done) {
-          inbox.mails.push(await simpleParser(stream));
+        async onData(stream, { envelope: { rcptTo } }, done) {
+          inbox.mails.push({ ...(await simpleParser(stream)), rcptTo });
           done();
         },
       });
