@@ -4,6 +4,7 @@ export * from './lifecycle/index.js';
 export * from './limits.js';
 export * from './money.js';
 export * from './papers.js';
+export * from './phone.js';
 export * from './places/index.js';
 export * from './terms.js';
 export * from './time.js';
