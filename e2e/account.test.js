@@ -53,7 +53,7 @@ journey('a passenger edits the profile and changes the password', async ({ serve
   await tap(page, 'Professional', 'radio');
   await inspect(page, 'edit-profile');
   await tap(page, 'Save');
-  await see(page, '+39061234567');
+  await see(page, '+39 06 123 4567');
 
   await tap(page, 'Change password');
   await fill(page, 'Current password', 'not the password');

@@ -22,6 +22,10 @@
       #root {
         display: flex;
       }
+      ::selection {
+        background: #c9a84c;
+        color: #000;
+      }
       :focus-visible {
         outline: 2px solid #e8c76b;
         outline-offset: -2px;

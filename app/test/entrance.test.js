@@ -34,7 +34,7 @@ test('signing up asks for a role, and the sign-in survives a restart', async () 
 
   await restartApp({ path: 'account' });
   await see('new@example.com');
-  await see('+393331234567');
+  await see('+39 333 123 4567');
 });
 
 test('a wrong password shows the message of the server', async () => {

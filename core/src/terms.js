@@ -11,7 +11,7 @@ export const inclusionsOf = ({ tollsIncluded, waitingMinutes, childSeats, kmIncl
     tollsIncluded && 'Tolls and parking',
     waitingMinutes && `${waitingMinutes} min free waiting`,
     childSeats && counted(childSeats, 'child seat'),
-    kmIncluded && `${kmIncluded} km`,
+    kmIncluded && `Up to ${kmIncluded} km`,
   ].filter(Boolean);
 
 /** Said aloud, since tolls are the usual surprise on the bill. */

@@ -1,3 +1,4 @@
+import { formatPhone } from '@private-driver/core/phone';
 import { View } from 'react-native';
 import { ContactButtons } from './ContactButtons';
 import { Fact } from './Fact';
@@ -6,7 +7,7 @@ import { Text } from './Text';
 /** How to reach the other party to a booking. `party` names their role. */
 export function BookingContacts({ party, binding, ...contacts }) {
   const lines = [
-    ['call-outline', contacts.phone],
+    ['call-outline', formatPhone(contacts.phone)],
     ['mail-outline', contacts.email],
   ].filter(([, text]) => text);
 

@@ -8,8 +8,9 @@ import { Text } from './Text';
 export function Dialog({ title, message, onClose, actions, children }) {
   return (
     <Overlay label={title} onClose={onClose} className="justify-center px-5">
-      <View className="my-8 w-full max-w-sm shrink gap-4 rounded-dialog border border-edge bg-sheet p-5">
+      <View className="my-4 w-full max-w-sm shrink gap-4 rounded-dialog border border-edge bg-sheet p-5">
         <ScrollView
+          tabIndex={0}
           className="grow-0"
           contentContainerClassName="gap-3"
           keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
-import { Button } from './Button';
 import { Callout } from './Callout';
+import { EmptyState } from './States';
 
 const STANDINGS = {
   draft: {
@@ -24,20 +24,22 @@ const STANDINGS = {
   suspended: { tone: 'danger', title: 'Your account is suspended' },
 };
 
-/** Where a driver who is not approved stands. `onContinue` adds a button that leads to the profile. */
+/**
+ * Where a driver who is not approved stands. With `onContinue` it takes the place of a list, and its
+ * button leads to the profile.
+ */
 export function DriverStanding({ driver: { status, statusReason }, onContinue }) {
   if (status === 'approved') return null;
-  const { action, message = statusReason, ...look } = STANDINGS[status];
+  const { tone, icon = 'alert-circle', title, message = statusReason, action } = STANDINGS[status];
+  if (!onContinue) return <Callout tone={tone} icon={icon} title={title} message={message} />;
+
+  const variant = status === 'pending' ? 'secondary' : 'primary';
   return (
-    <Callout {...look} message={message}>
-      {onContinue && action && (
-        <Button
-          compact
-          variant={status === 'pending' ? 'neutral' : 'primary'}
-          label={action}
-          onPress={onContinue}
-        />
-      )}
-    </Callout>
+    <EmptyState
+      icon={`${icon}-outline`}
+      title={title}
+      message={message}
+      action={action && { label: action, variant, onPress: onContinue }}
+    />
   );
 }

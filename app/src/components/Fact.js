@@ -6,10 +6,10 @@ import { Text } from './Text';
 export function Fact({ icon, tone = 'muted', children }) {
   return (
     <View className="max-w-full flex-row gap-2">
-      <View className="pt-0.5">
+      <View className="h-5 justify-center web:h-[1.25rem]">
         <Icon name={icon} size={16} tone={tone} />
       </View>
-      <Text tone={tone === 'danger' ? 'danger' : 'ink'} className="shrink">
+      <Text tone={tone === 'danger' ? 'danger' : 'ink'} className="min-w-0 shrink">
         {children}
       </Text>
     </View>

@@ -9,8 +9,8 @@ import { Text } from './Text';
 const useOutline = lazyModuleHook(() => import('./map/OutlineMap'));
 const useBestMap = loadGoogleMap ? lazyModuleHook(loadGoogleMap) : useOutline;
 
-// The distance, and above a sheet the way back too, lie over this much of the top.
-const TOP_STRIP = { card: 36, aboveSheet: 52 };
+// Above a sheet, the way back and the distance lie over this much of the top.
+const TOP_STRIP = 52;
 
 function pinsOf(trip) {
   const pin = (end, tone) => ({
@@ -44,25 +44,32 @@ function Canvas({ module, ...props }) {
   );
 }
 
-/**
- * The ends of a request or offer on a map, with the distance between them. `covered` is how much
- * of its bottom edge lies under a sheet; without that it is a card of its own.
- */
-export function RouteMap({ trip, height, covered = 0 }) {
+/** The ends of a request or offer on a card, over the distance between them. */
+export function RouteMap({ trip, height }) {
   const pins = pinsOf(trip);
   return (
-    <View
-      className={covered ? undefined : 'overflow-hidden rounded-card border border-hairline'}
-      style={{ height }}
-    >
-      <Canvas
-        module={useBestMap()}
-        pins={pins}
-        inset={{ top: covered ? TOP_STRIP.aboveSheet : TOP_STRIP.card, bottom: covered }}
-      />
+    <View className="overflow-hidden rounded-card border border-hairline bg-sheet">
+      <View style={{ height }}>
+        <Canvas module={useBestMap()} pins={pins} inset={{ top: 0, bottom: 0 }} />
+      </View>
+      {pins.length === 2 && (
+        <Text variant="small" tone="ink" className="px-3 py-1.5 text-center">
+          {straightLine(pins)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** The same map from edge to edge. `covered` is how much of its bottom lies under a sheet. */
+export function MapAboveSheet({ trip, height, covered }) {
+  const pins = pinsOf(trip);
+  return (
+    <View style={{ height }}>
+      <Canvas module={useBestMap()} pins={pins} inset={{ top: TOP_STRIP, bottom: covered }} />
       {pins.length === 2 && (
         <View className="ml-16 mr-3 mt-3 self-end rounded-pill border border-hairline bg-sheet px-3 py-1">
-          <Text variant="small" tone="ink">
+          <Text variant="small" tone="ink" maxFontSizeMultiplier={1.5}>
             {straightLine(pins)}
           </Text>
         </View>

@@ -49,6 +49,8 @@ export function Screen({
 export function Body({ children }) {
   return (
     <ScrollView
+      // A page with nothing to tap must still scroll from a keyboard.
+      tabIndex={0}
       className="flex-1"
       contentContainerClassName="grow gap-5 p-5"
       keyboardShouldPersistTaps="handled"

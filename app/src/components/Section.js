@@ -6,7 +6,7 @@ export function Section({ title, action, children }) {
   return (
     <View className="gap-3">
       <View className="flex-row items-center justify-between gap-3">
-        <Text variant="label" role="heading" aria-level={2} className="shrink">
+        <Text variant="label" role="heading" aria-level={2} className="min-w-0 shrink">
           {title}
         </Text>
         {action}

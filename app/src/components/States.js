@@ -26,7 +26,7 @@ export function EmptyState({ icon, title, message, action }) {
         {title}
       </Text>
       {Boolean(message) && (
-        <Text tone="muted" className="max-w-xs text-center">
+        <Text tone="muted" className="w-full max-w-xs text-center">
           {message}
         </Text>
       )}

@@ -13,7 +13,7 @@ export function TopBar({ title, subtitle, actions, isTab = false }) {
   return (
     <View className="min-h-14 flex-row items-center gap-1 border-b border-hairline px-2 py-1.5">
       {!isTab && <BackButton />}
-      <View className={isTab ? 'flex-1 px-2 py-1' : 'flex-1'}>
+      <View className={isTab ? 'flex-1 px-2 py-1' : 'flex-1 pr-2'}>
         <Text variant={isTab ? 'title' : 'heading'} role="heading" aria-level={1} numberOfLines={2}>
           {title}
         </Text>

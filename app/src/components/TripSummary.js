@@ -1,3 +1,4 @@
+import { formatPhone } from '@private-driver/core/phone';
 import { formatHours, formatItalianTime, tripEnd } from '@private-driver/core/time';
 import { partySummary } from '@private-driver/core/trip';
 import { View } from 'react-native';
@@ -50,7 +51,9 @@ export function TripRoute({ trip, brief = false }) {
 /** When and who, and unless `brief` whatever else the passenger added. */
 export function TripFacts({ trip, brief = false }) {
   const now = useNow();
-  const guest = [trip.guestName, !brief && trip.guestPhone].filter(Boolean).join(' · ');
+  const guest = [trip.guestName, !brief && formatPhone(trip.guestPhone)]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <View className="gap-1.5">
       <Fact icon="calendar-outline">

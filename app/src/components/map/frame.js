@@ -4,7 +4,7 @@ const ITALY = [
 ];
 // Pixels to a degree of latitude. Any closer and the outline shows its corners.
 const CLOSEST = { pair: 620, single: 210 };
-const PIN_MARGIN = { x: 64, y: 38 };
+const PIN_MARGIN = { x: 64, y: 44 };
 const ITALY_MARGIN = { x: 10, y: 10 };
 
 const extent = (points, key) => {

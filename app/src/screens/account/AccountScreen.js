@@ -1,3 +1,4 @@
+import { formatPhone } from '@private-driver/core/phone';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -38,7 +39,7 @@ export function AccountScreen({ navigation }) {
         <MenuRow
           icon="person-outline"
           title="Edit profile"
-          detail={user.phone}
+          detail={formatPhone(user.phone)}
           onPress={open('EditProfile')}
         />
         <MenuRow

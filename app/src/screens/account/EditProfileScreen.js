@@ -1,4 +1,5 @@
 import { profileBody } from '@private-driver/core/contracts';
+import { formatPhone } from '@private-driver/core/phone';
 import { useSelector } from 'react-redux';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { SubmitButton } from '../../components/Form';
@@ -13,7 +14,7 @@ export function EditProfileScreen({ navigation }) {
   const [updateMe] = useUpdateMeMutation();
   const form = useSchemaForm({
     schema: profileBody,
-    defaultValues: { displayName, phone: phone ?? '', kind },
+    defaultValues: { displayName, phone: formatPhone(phone) ?? '', kind },
     async onSubmit(body) {
       await updateMe(body).unwrap();
       navigation.goBack();

@@ -1,3 +1,4 @@
+import { formatPhone } from '@private-driver/core/phone';
 import { vehicleRoom } from '@private-driver/core/terms';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -36,7 +37,7 @@ function Identity({ driver }) {
       </View>
       <View className="gap-1.5">
         <Fact icon="mail-outline">{email}</Fact>
-        {phone && <Fact icon="call-outline">{phone}</Fact>}
+        {phone && <Fact icon="call-outline">{formatPhone(phone)}</Fact>}
         {paypalId && <Fact icon="logo-paypal">{paypalId}</Fact>}
       </View>
       {enlarged && (

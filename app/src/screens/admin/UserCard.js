@@ -1,3 +1,4 @@
+import { formatPhone } from '@private-driver/core/phone';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -14,7 +15,8 @@ export function UserCard({ user, isSelf, onOpen, onChangeStanding }) {
     <Card>
       <View>
         <Text variant="strong">{name}</Text>
-        <Text variant="small">{[user.email, user.phone].filter(Boolean).join(' · ')}</Text>
+        <Text variant="small">{user.email}</Text>
+        {Boolean(user.phone) && <Text variant="small">{formatPhone(user.phone)}</Text>}
       </View>
       <View className="flex-row flex-wrap gap-2">
         <RoleChips user={user} />

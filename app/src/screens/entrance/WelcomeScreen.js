@@ -10,10 +10,12 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useServerInfoQuery } from '../../store/accountApi';
 import { selectSession } from '../../store/session';
+import { useNarrow } from '../../styles/useNarrow';
 
 export function WelcomeScreen({ navigation }) {
   const { farewell } = useSelector(selectSession);
   const { data: server } = useServerInfoQuery();
+  const markSize = useNarrow() ? 48 : 84;
 
   return (
     <View className="flex-1">
@@ -21,8 +23,8 @@ export function WelcomeScreen({ navigation }) {
       <Screen>
         {farewell && <Callout tone="accent" message={farewell} />}
         <View className="grow items-center justify-center gap-3">
-          <View className="mb-3 rounded-full border border-edge bg-card p-6">
-            <Image source={mark} aria-hidden style={{ width: 84, height: 84 }} />
+          <View className="rounded-full border border-edge bg-card p-4 min-[360px]:mb-3 min-[360px]:p-6">
+            <Image source={mark} aria-hidden style={{ width: markSize, height: markSize }} />
           </View>
           <Text variant="hero" role="heading" aria-level={1} className="text-center">
             Private Driver
@@ -31,7 +33,7 @@ export function WelcomeScreen({ navigation }) {
             Describe your trip in Italy. Licensed chauffeurs answer with their price.
           </Text>
           {server?.demo && <Chip tone="info" label="Demo with simulated drivers" />}
-          <View className="mt-5 max-w-full gap-3">
+          <View className="mt-2 max-w-full gap-3 min-[360px]:mt-5">
             <Fact icon="flash" tone="accent">
               Quotes arrive live, side by side
             </Fact>

@@ -1,7 +1,6 @@
 import { BookingContacts } from '../../../components/BookingContacts';
 import { Callout } from '../../../components/Callout';
 import { Card } from '../../../components/Card';
-import { ContactButtons } from '../../../components/ContactButtons';
 import { PaymentSummary } from '../../../components/PaymentSummary';
 import { Body } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
@@ -48,10 +47,8 @@ export function BookedOffer({ offer, onChat }) {
       {Boolean(guestPhone) && (
         <Card>
           <Section title="Guest">
-            <Text variant="strong" selectable>
-              {[guestName, guestPhone].filter(Boolean).join(' · ')}
-            </Text>
-            <ContactButtons phone={guestPhone} />
+            {Boolean(guestName) && <Text variant="strong">{guestName}</Text>}
+            <BookingContacts phone={guestPhone} />
           </Section>
         </Card>
       )}

@@ -12,8 +12,9 @@ import { Body, Footer } from '../../../components/Screen';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { selectLastInclusions } from '../../../store/inclusions';
 import { useSaveQuoteMutation, useWithdrawQuoteMutation } from '../../../store/tripsApi';
+import { useNarrow } from '../../../styles/useNarrow';
 import { InclusionFields } from './InclusionFields';
-import { OfferTrip } from './OfferTrip';
+import { OfferMap, OfferTrip } from './OfferTrip';
 import { PriceField } from './PriceField';
 import { quoteForm, startingValues } from './quoteForm';
 import { SendButton } from './SendButton';
@@ -52,6 +53,8 @@ function QuoteForm({ offer, vehicles }) {
   });
   const { quote } = offer;
   const isSent = offer.stage === 'quoted';
+  // With little room, the map would push the price out of sight.
+  const priceFirst = useNarrow();
 
   async function send() {
     await form.submit();
@@ -71,8 +74,9 @@ function QuoteForm({ offer, vehicles }) {
         {quote && !isSent && (
           <Callout tone="muted" message="You withdrew this quote. You can send it again." />
         )}
-        <OfferTrip offer={offer} />
+        <OfferTrip offer={offer} withMap={!priceFirst} />
         <FormField form={form} name="priceCents" as={PriceField} ref={priceInput} />
+        {priceFirst && <OfferMap offer={offer} />}
         <FormControl form={form} name="vehicleId">
           {(field) => <VehicleChoice offer={offer} vehicles={vehicles} {...field} />}
         </FormControl>

@@ -1,4 +1,4 @@
-import { inclusionsOf, vehicleName } from '@private-driver/core/terms';
+import { inclusionsOf, TOLLS_EXTRA, vehicleName } from '@private-driver/core/terms';
 import { View } from 'react-native';
 import { Fact } from '../../../components/Fact';
 import { Section } from '../../../components/Section';
@@ -11,10 +11,11 @@ export function QuoteTerms({ quote }) {
       <View className="gap-1.5">
         <Fact icon="car-sport-outline">{vehicleName(vehicle)}</Fact>
         {inclusionsOf(quote).map((line) => (
-          <Fact key={line} icon="checkmark" tone="success">
+          <Fact key={line} icon="checkmark-circle" tone="success">
             {line}
           </Fact>
         ))}
+        {!quote.tollsIncluded && <Fact icon="remove-circle-outline">{TOLLS_EXTRA}</Fact>}
         {Boolean(message) && <Fact icon="chatbox-outline">{message}</Fact>}
       </View>
     </Section>

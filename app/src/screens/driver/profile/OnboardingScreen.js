@@ -1,4 +1,5 @@
 import { DRIVER_DOCUMENTS, missingForReview } from '@private-driver/core/papers';
+import { formatPhone } from '@private-driver/core/phone';
 import { counted } from '@private-driver/core/trip';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -91,7 +92,7 @@ function Profile({ driver, open }) {
           <MenuRow
             icon="person-outline"
             title="Name and phone"
-            detail={driver.phone ?? 'Add your phone number'}
+            detail={formatPhone(driver.phone) ?? 'Add your phone number'}
             onPress={open('EditProfile')}
           />
           <MenuRow

@@ -31,6 +31,7 @@ export function BookingPanel({ request }) {
   const quote = bookedQuoteOf(request);
   const { driver, priceCents } = quote;
   const stranded = hasLostDriver(request);
+  const binding = status === 'booked' && !stranded;
   const payable = canPay(request);
   // Nothing is owed to a driver who has gone, so only money that has moved is shown.
   const showsPayment = !stranded || (payment && !describePayment(payment, 'passenger').payable);
@@ -38,6 +39,7 @@ export function BookingPanel({ request }) {
   return (
     <View className="gap-3">
       {stranded && <Stranded request={request} />}
+      {binding && <Callout tone="success" title="Your driver has confirmed" />}
       {showsPayment && (
         <PaymentSummary role="passenger" priceCents={priceCents} payment={payment} />
       )}
@@ -74,7 +76,7 @@ export function BookingPanel({ request }) {
         />
         <BookingContacts
           party="driver"
-          binding={status === 'booked' && !stranded}
+          binding={binding}
           phone={driver.phone}
           email={driver.email}
           unread={quote.unreadMessages}

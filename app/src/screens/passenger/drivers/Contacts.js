@@ -1,3 +1,4 @@
+import { formatPhone } from '@private-driver/core/phone';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -24,7 +25,7 @@ function RequestQuoteDialog({ driver: { id: driverId, favourite }, onClose }) {
   return (
     <ConfirmDialog
       title="Chat opens with a quote"
-      message={`Send this driver a trip, and you can chat once they have quoted.${favourite ? '' : ' They will join your favourites.'}`}
+      message={`Send this driver a trip, and you can chat once they have quoted.${favourite ? '' : ' Requesting a quote also adds them to your favourites.'}`}
       confirmLabel="Request a quote"
       onConfirm={start}
       onClose={onClose}
@@ -46,7 +47,7 @@ export function Contacts({ driver }) {
     <View className="gap-2">
       <ContactButtons phone={phone} email={email} onChat={chat} />
       <Text selectable variant="small" className="text-center">
-        {[phone, email].filter(Boolean).join(' · ')}
+        {[formatPhone(phone), email].filter(Boolean).join('\n')}
       </Text>
       {offering && <RequestQuoteDialog driver={driver} onClose={() => setOffering(false)} />}
     </View>

@@ -10,6 +10,7 @@ import { EmptyState, Unloaded } from '../../../components/States';
 import { Text } from '../../../components/Text';
 import { selectUser } from '../../../store/session';
 import { DraftCard } from './DraftCard';
+import { NO_REQUESTS } from './noRequests';
 import { RequestCard } from './RequestCard';
 import { useRequestList } from './useRequestList';
 
@@ -17,10 +18,12 @@ const SHOWN_REQUESTS = 3;
 
 function Shortcut({ icon, title, onPress }) {
   return (
-    <Card className="grow basis-[9rem]" aria-label={title} onPress={onPress}>
+    <Card className="grow basis-[8rem]" aria-label={title} onPress={onPress}>
       <View className="-m-1 flex-row items-center gap-2.5">
-        <IconTile name={icon} size={32} />
-        <Text className="flex-1">{title}</Text>
+        <View className="hidden min-[360px]:flex">
+          <IconTile name={icon} size={32} />
+        </View>
+        <Text className="flex-1 text-center min-[360px]:text-left">{title}</Text>
       </View>
     </Card>
   );
@@ -46,13 +49,7 @@ function NextRequests() {
       </Section>
     );
   }
-  return (
-    <EmptyState
-      icon="receipt-outline"
-      title="No requests yet"
-      message="Say where and when. Drivers reply with their prices, and you choose."
-    />
-  );
+  return <EmptyState {...NO_REQUESTS} />;
 }
 
 export function HomeScreen({ navigation }) {

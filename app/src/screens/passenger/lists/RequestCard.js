@@ -8,7 +8,7 @@ import { Chip, StatusChip } from '../../../components/Chip';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
 import { TripFacts, TripRoute } from '../../../components/TripSummary';
-import { useRepeatTrip } from '../../../hooks/useRepeatTrip';
+import { useNextTrips } from '../quotes/useNextTrips';
 
 function Quotes({ request: { status, quoteCount, priceCents } }) {
   const isOpen = status === 'open';
@@ -30,7 +30,7 @@ function Quotes({ request: { status, quoteCount, priceCents } }) {
 /** A request in a list. With `copyable` it also offers Repeat and Return trip. */
 export function RequestCard({ request, copyable = false }) {
   const navigation = useNavigation();
-  const { repeat, returnTrip } = useRepeatTrip();
+  const nextTrips = useNextTrips(request);
 
   return (
     <Card>
@@ -50,24 +50,16 @@ export function RequestCard({ request, copyable = false }) {
       </Tappable>
       {copyable && (
         <View className="-mx-4 -mb-4 mt-1 flex-row flex-wrap border-t border-hairline">
-          <Button
-            compact
-            variant="quiet"
-            icon="repeat"
-            label="Repeat"
-            className="grow"
-            onPress={() => repeat(request)}
-          />
-          {request.type === 'transfer' && (
+          {nextTrips.map(({ title, ...action }) => (
             <Button
+              key={title}
               compact
               variant="quiet"
-              icon="return-down-back"
-              label="Return trip"
+              label={title}
               className="grow"
-              onPress={() => returnTrip(request)}
+              {...action}
             />
-          )}
+          ))}
         </View>
       )}
     </Card>

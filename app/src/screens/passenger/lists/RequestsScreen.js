@@ -7,6 +7,7 @@ import { SearchField } from '../../../components/SearchList';
 import { EmptyState, Unloaded } from '../../../components/States';
 import { Tabs } from '../../../components/Tabs';
 import { useSettled } from '../../../hooks/useSettled';
+import { NO_REQUESTS } from './noRequests';
 import { RequestCard } from './RequestCard';
 import { useRequestList } from './useRequestList';
 
@@ -25,7 +26,7 @@ export function RequestsScreen({ navigation }) {
   const hasNone = !search && items?.length === 0 && others?.length === 0;
 
   function emptyState() {
-    if (hasNone) return { icon: 'receipt-outline', title: 'No requests yet', action: newRequest };
+    if (hasNone) return { ...NO_REQUESTS, action: newRequest };
     const showOthers = others.length > 0 && {
       label: `Show ${otherHalf} ${search ? 'matches' : 'requests'}`,
       variant: 'secondary',

@@ -12,6 +12,7 @@ import { Avatar } from '../../../components/Picture';
 import { Rating } from '../../../components/Rating';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
+import { useNarrow } from '../../../styles/useNarrow';
 import { AcceptButton } from './AcceptButton';
 import { HeldTerms } from './HeldTerms';
 
@@ -33,41 +34,59 @@ function Marks({ quote, isNew, lowestPrice, bestRated }) {
   );
 }
 
+function Portrait({ driver }) {
+  return (
+    <View>
+      <Avatar path={driver.photoUrl} name={driver.displayName} />
+      {driver.favourite && (
+        <View
+          accessible
+          role="img"
+          aria-label="Favourite"
+          className="absolute -bottom-1 -right-1 rounded-full bg-card p-1"
+        >
+          <Icon name="heart" size={14} tone="accent" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** The price stands beside the name or, where it would cut the name short, on a line of its own. */
 function DriverAndPrice({ quote, trip }) {
   const { driver, status } = quote;
+  const narrow = useNarrow();
   const stands = isLiveQuote(status) || status === 'booked';
+  const price = (
+    <View className={narrow ? 'flex-row items-baseline gap-2' : 'items-end'}>
+      <Text
+        variant="title"
+        tone={stands ? 'accent' : 'hint'}
+        numberOfLines={1}
+        className="shrink-0"
+      >
+        {formatPrice(quote.priceCents)}
+      </Text>
+      <Text variant="small" numberOfLines={1} className="shrink">
+        {unitPrice(quote, trip) ?? 'in total'}
+      </Text>
+    </View>
+  );
+
   return (
-    <View className="flex-row items-center gap-3">
-      <View>
-        <Avatar path={driver.photoUrl} name={driver.displayName} />
-        {driver.favourite && (
-          <View
-            accessible
-            role="img"
-            aria-label="Favourite"
-            className="absolute -bottom-1 -right-1 rounded-full bg-card p-1"
-          >
-            <Icon name="heart" size={14} tone="accent" />
-          </View>
-        )}
-      </View>
-      <View className="flex-1">
-        <View className="flex-row items-center gap-2">
-          <Text variant="strong" role="heading" aria-level={2} numberOfLines={1} className="flex-1">
+    <>
+      {narrow && price}
+      <View className="flex-row items-center gap-3">
+        <Portrait driver={driver} />
+        <View className="flex-1 gap-0.5">
+          <Text variant="strong" role="heading" aria-level={2} numberOfLines={narrow ? 2 : 1}>
             {driver.displayName}
           </Text>
-          <Text variant="title" tone={stands ? 'accent' : 'hint'} numberOfLines={1}>
-            {formatPrice(quote.priceCents)}
-          </Text>
-        </View>
-        <View className="flex-row items-center gap-2">
           <Rating driver={driver} />
-          <Text variant="small" numberOfLines={1} className="flex-1 text-right">
-            {unitPrice(quote, trip) ?? 'in total'}
-          </Text>
         </View>
+        {!narrow && price}
       </View>
-    </View>
+    </>
   );
 }
 
@@ -88,12 +107,13 @@ export const QuoteCard = memo(function QuoteCard(props) {
   const { quote, trip, round, isOpen, picked, onPick, onAccept, ...marks } = props;
   const { id, requestId, driverId, driver, unreadMessages } = quote;
   const navigation = useNavigation();
+  const termsMatter = isOpen || quote.status === 'booked';
 
   return (
     <Card role="article" aria-label={`Quote from ${driver.displayName}`} chosen={picked}>
       <Marks quote={quote} {...marks} />
       <DriverAndPrice quote={quote} trip={trip} />
-      <HeldTerms quote={quote} trip={trip} round={round} />
+      {termsMatter && <HeldTerms quote={quote} trip={trip} round={round} />}
       <View className="flex-row flex-wrap items-center gap-2 border-t border-hairline pt-3">
         {isOpen && (
           <Action

@@ -7,6 +7,8 @@ import { Icon } from '../../../components/Icon';
 import { Avatar, VehiclePicture } from '../../../components/Picture';
 import { Tappable } from '../../../components/Tappable';
 import { Text } from '../../../components/Text';
+import { textScale } from '../../../styles/textScale';
+import { typeScale } from '../../../styles/tokens';
 import { classes } from '../../../utils/classes';
 import { AcceptButton } from './AcceptButton';
 import { AcceptedNote } from './AcceptedNote';
@@ -15,6 +17,18 @@ const WIDE_WINDOW = 720;
 const ROOMY_COLUMN = 110;
 /** Four columns on a small phone leave no room for the largest text sizes. */
 const DENSE = { maxFontSizeMultiplier: 1.3 };
+
+const PRICE_VARIANTS = ['heading', 'strong', 'body'];
+// A digit is about this much of its type size wide, and a cell is this much less than its column.
+const DIGIT_WIDTH = 0.56;
+const CELL_MARGIN = 8;
+
+/** The largest type in which no price breaks between its digits. */
+function priceVariant(cells, columnWidth) {
+  const digits = Math.max(...cells.map(({ text }) => text.length));
+  const fits = (name) => digits * DIGIT_WIDTH * typeScale[name].size <= columnWidth - CELL_MARGIN;
+  return PRICE_VARIANTS.find(fits) ?? 'small';
+}
 
 /** The label stands left of the cells in a wide window and over them on a phone: nothing scrolls sideways. */
 function Row({ label, wide, className, children }) {
@@ -83,7 +97,7 @@ function Cell({ cell: { text, note, fault, best }, name, variant, tone = 'ink', 
         {text}
       </Text>
       {Boolean(note) && (
-        <Text variant="small" className="max-w-full text-center" {...DENSE}>
+        <Text variant="small" className="max-w-full px-0.5 text-center" {...DENSE}>
           {note}
         </Text>
       )}
@@ -104,11 +118,11 @@ function Cell({ cell: { text, note, fault, best }, name, variant, tone = 'ink', 
 export function QuoteTable({ request, quotes, onAccept }) {
   const { width } = useWindowDimensions();
   const wide = width >= WIDE_WINDOW;
-  const columnWidth = width / quotes.length;
+  const columnWidth = width / textScale() / quotes.length;
   const roomy = columnWidth >= ROOMY_COLUMN;
-  const styleOf = (key) =>
+  const styleOf = (key, cells) =>
     key === 'price'
-      ? { tone: 'accent', variant: wide ? 'title' : roomy ? 'heading' : 'strong' }
+      ? { tone: 'accent', variant: wide ? 'title' : priceVariant(cells, columnWidth) }
       : { variant: roomy ? 'body' : 'small' };
 
   return (
@@ -123,7 +137,12 @@ export function QuoteTable({ request, quotes, onAccept }) {
           {comparisonTable(quotes, request).map(({ key, label, cells }) => (
             <Row key={label} label={label} wide={wide} className="border-b border-hairline py-1.5">
               {quotes.map(({ id, driver, vehicle }, column) => (
-                <Cell key={id} cell={cells[column]} name={driver.displayName} {...styleOf(key)}>
+                <Cell
+                  key={id}
+                  cell={cells[column]}
+                  name={driver.displayName}
+                  {...styleOf(key, cells)}
+                >
                   {key === 'vehicle' && (
                     <VehiclePicture path={vehicle.photoUrl} width={roomy ? 96 : 66} />
                   )}

@@ -13,6 +13,7 @@ import { View } from 'react-native';
 import { Fact } from '../../../components/Fact';
 import { VehiclePicture } from '../../../components/Picture';
 import { Text } from '../../../components/Text';
+import { useNarrow } from '../../../styles/useNarrow';
 
 /** Everything that a quote promises apart from its price, held against this trip. */
 export function QuoteTerms({ quote, trip }) {
@@ -20,11 +21,12 @@ export function QuoteTerms({ quote, trip }) {
   const shortfalls = shortfallsOf(quote, trip);
   const included = inclusionsOf(quote);
   const recommended = recommendedLine(driver);
+  const narrow = useNarrow();
 
   return (
     <View className="gap-3">
       <View className="flex-row items-center gap-3">
-        <VehiclePicture path={vehicle.photoUrl} width={96} />
+        <VehiclePicture path={vehicle.photoUrl} width={narrow ? 68 : 96} />
         <View className="flex-1 gap-0.5">
           <Text>{vehicleName(vehicle)}</Text>
           <Text variant="small">{vehicleRoom(vehicle)}</Text>

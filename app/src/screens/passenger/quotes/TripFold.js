@@ -1,3 +1,4 @@
+import { isBooking } from '@private-driver/core/lifecycle';
 import { formatItalianTime } from '@private-driver/core/time';
 import { partySummary } from '@private-driver/core/trip';
 import { useState } from 'react';
@@ -29,24 +30,30 @@ export function TripFold({ request }) {
           </Text>
           <Text tone="muted">{partySummary(request)}</Text>
         </View>
-        <Text variant="small" tone="accent">
-          Details
-        </Text>
-        <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={16} tone="accent" />
+        <View className="items-end gap-1">
+          <StatusChip status={request.status} />
+          <View className="flex-row items-center gap-1">
+            <Text variant="small" tone="accent">
+              Details
+            </Text>
+            <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={16} tone="accent" />
+          </View>
+        </View>
       </Tappable>
       {unfolded && (
         <View className="gap-3 py-3">
-          <RouteMap trip={request} height={160} />
+          <RouteMap trip={request} height={150} />
           <TripRoute trip={request} />
           <TripFacts trip={request} />
         </View>
       )}
-      <View className="mt-1.5 flex-row items-center gap-2 border-t border-hairline pt-2.5">
-        <Text variant="small" tone="ink" numberOfLines={1} className="flex-1">
-          {`${recipientCount} reached · ${seenCount} saw it · ${quoteCount} quoted`}
-        </Text>
-        <StatusChip status={request.status} />
-      </View>
+      {!isBooking(request.status) && (
+        <View className="mt-2 border-t border-hairline pt-2.5">
+          <Text variant="small" tone="ink" numberOfLines={1} adjustsFontSizeToFit>
+            {`${recipientCount} reached · ${seenCount} saw it · ${quoteCount} quoted`}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }

@@ -19,7 +19,7 @@ export function DurationFields({ value, onChange, error }) {
         onChange={onChange}
         error={error}
       />
-      <Pills label="Common durations" options={PRESETS} value={value} onChange={onChange} />
+      <Pills spread label="Common durations" options={PRESETS} value={value} onChange={onChange} />
     </View>
   );
 }

@@ -67,7 +67,7 @@ function PlaceSearch({ end, draft, location, onLocate, onPick }) {
   return (
     <SearchList
       label={`Search for the ${ENDS[end].name.toLowerCase()}`}
-      placeholder="Town, airport, station or address"
+      placeholder="Town, airport or address"
       value={text}
       onChangeText={(typed) => {
         location.cancel();

@@ -1,10 +1,10 @@
+import { ratingLine } from '@private-driver/core/terms';
 import { counted } from '@private-driver/core/trip';
 import { ActivityIndicator, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { areaLabel } from '../../../components/AreaPicker';
 import { ChoiceRow } from '../../../components/ChoiceRow';
 import { Avatar } from '../../../components/Picture';
-import { Rating } from '../../../components/Rating';
 import { Text } from '../../../components/Text';
 import { tripEdited } from '../../../store/draft';
 import { colors } from '../../../styles/tokens';
@@ -54,8 +54,7 @@ function FavouriteChoices({ recipients: { favourites = [], driverIds } }) {
             key={driver.id}
             role="checkbox"
             title={driver.displayName}
-            detail={!driver.available && 'Not taking requests now'}
-            trailing={<Rating driver={driver} />}
+            detail={driver.available ? ratingLine(driver) : 'Not taking requests now'}
             leading={<Avatar size={36} path={driver.photoUrl} name={driver.displayName} />}
             chosen={chosen}
             disabled={!driver.available}

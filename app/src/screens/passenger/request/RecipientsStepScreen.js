@@ -102,7 +102,9 @@ function Recipients({ draft, summary }) {
       }
     >
       <StepProgress step="RecipientsStep" />
-      <RecipientModes draft={draft} recipients={recipients} />
+      <Section title="Who receives it">
+        <RecipientModes draft={draft} recipients={recipients} />
+      </Section>
       {drivers > 0 && fitting === 0 && (
         <Callout
           tone="accent"

@@ -1,9 +1,9 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/Dialog';
-import { RouteMap } from '../../../components/RouteMap';
+import { MapAboveSheet } from '../../../components/RouteMap';
 import { Screen } from '../../../components/Screen';
 import { Tabs } from '../../../components/Tabs';
 import { Text } from '../../../components/Text';
@@ -32,6 +32,18 @@ export function RouteStepScreen() {
   const { trip, route, offeredCopy } = draft;
   const missing = route ? route.missing : 'Loading the list of places…';
 
+  // On a small phone the hours would be below the fold, and Next would send them unseen.
+  const scroller = useRef(null);
+  const hoursComing = useRef(false);
+  function chooseService(type) {
+    hoursComing.current = type === 'time' && trip.type !== 'time';
+    dispatch(tripEdited({ type }));
+  }
+  function showHours() {
+    if (hoursComing.current) scroller.current.scrollToEnd();
+    hoursComing.current = false;
+  }
+
   return (
     <Screen
       scroll={false}
@@ -51,8 +63,13 @@ export function RouteStepScreen() {
         </>
       }
     >
-      <ScrollView className="flex-1" keyboardShouldPersistTaps="handled">
-        <RouteMap
+      <ScrollView
+        ref={scroller}
+        onContentSizeChange={showHours}
+        className="flex-1"
+        keyboardShouldPersistTaps="handled"
+      >
+        <MapAboveSheet
           trip={route?.summary ?? {}}
           covered={radii.sheet}
           height={Math.min(MAP_HEIGHT.max, Math.max(MAP_HEIGHT.min, window.height - SHEET_HEIGHT))}
@@ -77,7 +94,7 @@ export function RouteStepScreen() {
             label="Type of service"
             options={SERVICES}
             value={trip.type}
-            onChange={(type) => dispatch(tripEdited({ type }))}
+            onChange={chooseService}
           />
           <RouteFields draft={draft} />
         </View>
