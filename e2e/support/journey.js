@@ -59,8 +59,9 @@ const LAYOUTS = {
 async function shootLayouts(page, name) {
   const original = page.viewportSize();
   const apply = async ({ fontSize = '', ...size }) => {
-    await page.setViewportSize(size);
+    // The app reads the text size again when the window changes.
     await page.evaluate((value) => (document.documentElement.style.fontSize = value), fontSize);
+    await page.setViewportSize(size);
     await page.waitForTimeout(250);
   };
   for (const [layout, settings] of Object.entries(LAYOUTS)) {
