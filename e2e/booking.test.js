@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after } from 'node:test';
-import { DAY } from '#core';
+import { DAY, formatPhone } from '#core';
 import { eventually } from '../server/test/support/client.js';
 import {
   book,
@@ -51,10 +51,16 @@ journey(
     await tap(a, 'Confirm & Pay Later');
 
     await control(asking, /^Your trip is booked/).waitFor();
-    for (const text of [driver.phone, driver.email, 'Pay later', 'directly with the driver'])
+    for (const text of [
+      formatPhone(driver.phone),
+      driver.email,
+      'Pay later',
+      'directly with the driver',
+    ])
       await see(asking, text);
     await see(b, LOST);
-    for (const text of [passenger.phone, passenger.email, '+12125550100']) await see(a, text);
+    for (const text of [formatPhone(passenger.phone), passenger.email, '+1 212 555 0100'])
+      await see(a, text);
     await inspect(a, 'offer-booked');
     await inspect(b, 'offer-rejected');
     await inspect(asking, 'request-booked');
