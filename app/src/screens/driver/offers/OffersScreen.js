@@ -11,7 +11,7 @@ import { EmptyState, Loaded } from '../../../components/States';
 import { useActivityQuery } from '../../../store/accountApi';
 import { useOwnDriverQuery } from '../../../store/ownDriverApi';
 import { useOffersInfiniteQuery } from '../../../store/tripsApi';
-import { OfferCard } from './OfferCard';
+import { IncomingCard } from './IncomingCard';
 
 const ARRIVE_HERE = 'Requests for your service area appear here the moment they are sent.';
 const FILTERS = [
@@ -63,7 +63,7 @@ function OfferList() {
       <PagedList
         key={filter}
         query={offers}
-        renderItem={(offer) => <OfferCard offer={offer} />}
+        renderItem={(offer) => <IncomingCard offer={offer} />}
         empty={<EmptyState icon="pricetags-outline" title={title} message={message} />}
       />
       {toConfirm > 0 && filter !== 'accepted' && (

@@ -21,7 +21,7 @@ function Remark({ offer }) {
   );
 }
 
-export const OfferCard = memo(function OfferCard({ offer }) {
+export const IncomingCard = memo(function IncomingCard({ offer }) {
   const navigation = useNavigation();
   const { stage, quote, unreadMessages } = offer;
   const unseen = stage === 'open' && !offer.seenAt && !quote;
