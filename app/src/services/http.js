@@ -6,7 +6,7 @@ const client = axios.create({ baseURL: SERVER_URL, timeout: 30_000 });
 
 export const bearer = (token) => (token ? { Authorization: `Bearer ${token}` } : {});
 
-export const UNREACHABLE = {
+const UNREACHABLE = {
   code: 'unreachable',
   message: 'Cannot reach the server. Check your connection and try again',
 };

@@ -3,7 +3,7 @@ import { callServer } from '../services/http';
 import { restored, selectOnline, serverAnswered } from './device';
 import { selectToken, signedOut } from './session';
 
-export const OFFLINE = { code: 'offline', message: 'You are offline' };
+const OFFLINE = { code: 'offline', message: 'You are offline' };
 
 // The old token ends before the reply that carries the new one arrives.
 const isChangingPassword = (state) =>
