@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** "★ 4.9 (31)", or "New" for a driver without reviews. */
-export function Rating({ driver: { ratingAvg, ratingCount } }) {
-  if (ratingCount === 0) return <Text tone="info">New</Text>;
+/** "★ 4.9 (31)", or "New" for a driver without reviews who has not left. */
+export function Rating({ driver: { ratingAvg, ratingCount, available = true } }) {
+  if (ratingCount === 0) return available ? <Text tone="info">New</Text> : null;
   const average = ratingAvg.toFixed(1);
   return (
     <View
