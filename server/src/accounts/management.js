@@ -20,8 +20,11 @@ const showManaged = (user) => ({
 });
 
 async function findUsers({ db }, { q, cursor }) {
-  const users = db.selectFrom('users').selectAll().where('deletedAt', 'is', null);
-  const { rows, nextCursor } = await readPage(users.where(await matching(db, q)), {
+  const users = db
+    .selectFrom(await matching(db, q))
+    .selectAll()
+    .where('deletedAt', 'is', null);
+  const { rows, nextCursor } = await readPage(users, {
     cursor,
     keys: { seq: 'number' },
   });

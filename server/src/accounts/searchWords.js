@@ -3,7 +3,7 @@ import { havingWords, wordsIn } from '../platform/words.js';
 
 // Accounts are found by the beginnings of their words.
 
-const WORDS = { table: 'userWords', key: 'userSeq', seq: 'users.seq' };
+const WORDS = { of: 'users', table: 'userWords', key: 'userSeq' };
 
 /** What a user can be found by. */
 export function wordsOf({ displayName, email, phone }) {
@@ -28,5 +28,5 @@ function termsOf(typed) {
   return wordsIn(typed);
 }
 
-/** A condition on users: those with a name, address or phone that `typed` begins. */
+/** `users`, narrowed to those with a name, address or phone that `typed` begins. */
 export const matching = (db, typed) => havingWords(db, WORDS, termsOf(typed));

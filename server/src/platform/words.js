@@ -9,13 +9,13 @@ const PAST_EVERY_LETTER = '\u{10FFFF}';
 export const wordsIn = (text) => fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 
 /**
- * A condition on the rows of a list: each term begins one of the row's words. Those are in `table`,
- * whose `key` is the row's `seq`, and `scope` holds the values of the columns that lead its index.
- * A rare term gives its few rows at once. Common ones are only checked as the list is walked, which
- * then soon fills a page. So neither reads more as the list grows.
+ * The table `of`, under its own name, narrowed to the rows in which each term begins a word. The
+ * words are in `table`, whose `key` is the row's `seq`, and `scope` holds the values of the columns
+ * that lead its index. A rare term gives its few rows at once. Common ones are only checked as the
+ * list is walked, which then soon fills a page.
  */
-export async function havingWords(db, { table, key, seq, scope = {} }, terms) {
-  const conditions = [];
+export async function havingWords(db, { of, table, key, scope = {} }, terms) {
+  let rows = db.selectFrom(of).selectAll();
   for (const term of terms.slice(0, MAX_TERMS)) {
     const words = db
       .selectFrom(table)
@@ -26,13 +26,13 @@ export async function havingWords(db, { table, key, seq, scope = {} }, terms) {
       .where((eb) => eb.and(scope))
       .limit(FEW)
       .execute();
-    if (!found.length) return sql.lit(false);
+    if (!found.length) return rows.where(sql.lit(false)).as(of);
     const seqs = found.map((row) => sql.lit(row[key]));
-    conditions.push(
+    // The limit cuts nothing off, but makes the database fetch these rows before it sorts.
+    rows =
       found.length < FEW
-        ? sql`${sql.ref(seq)} in (${sql.join(seqs)})`
-        : sql`${words.whereRef(key, '=', seq).limit(1)} is not null`,
-    );
+        ? rows.where('seq', 'in', seqs).limit(FEW)
+        : rows.where(words.whereRef(key, '=', `${of}.seq`).limit(1), 'is not', null);
   }
-  return (eb) => eb.and(conditions);
+  return rows.as(of);
 }

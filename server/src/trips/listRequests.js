@@ -10,9 +10,9 @@ const PAST = REQUEST_STATUSES.filter((status) => !UPCOMING.includes(status));
 const BY_DEPARTURE = { 'requests.departAt': 'number', 'requests.seq': 'number' };
 const prices = nestedRows({ status: 'quotes.status', priceCents: 'quotes.priceCents' });
 
-const requestsOf = (db, passenger) =>
+const requestsOf = (db, passenger, requests = 'requests') =>
   db
-    .selectFrom('requests')
+    .selectFrom(requests)
     .selectAll()
     .select((eb) => [
       unreadOnRequest(passenger.id).as('unreadMessages'),
@@ -32,14 +32,13 @@ export const readRequest = async (executor, passenger, id, now) =>
 
 export async function listRequests({ db, clock }, passenger, { when, q, cursor }) {
   const now = clock.now();
-  const query = requestsOf(db, passenger)
+  const query = requestsOf(db, passenger, await matching(db, passenger, q))
     .$if(when === 'past', (all) => all.where(hasStatus(PAST, now)))
     .$if(when === 'upcoming', (all) =>
       all
         .where('departAt', '>', now - REQUEST_MOVES.complete.afterDeparture)
         .where(hasStatus(UPCOMING, now)),
-    )
-    .where(await matching(db, passenger, q));
+    );
 
   const { rows, nextCursor } = await readPage(query, {
     cursor,

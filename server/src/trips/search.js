@@ -3,7 +3,7 @@ import { jsonTable, prepared } from '../platform/database/index.js';
 import { havingWords, wordsIn } from '../platform/words.js';
 
 const SEARCHED = ['fromName', 'fromDetail', 'toName', 'toDetail', 'guestName', 'travelNumber'];
-const WORDS = { table: 'requestWords', key: 'requestSeq', seq: 'requests.seq' };
+const WORDS = { of: 'requests', table: 'requestWords', key: 'requestSeq' };
 const WORD_LENGTH = 40;
 
 // Letters and digits part, so that "AZ610", "az 610" and "610" all find the same flight.
@@ -37,6 +37,6 @@ export const indexRequest = (trx, passenger, request) =>
 export const eraseWordsOf = (trx, passenger) =>
   trx.deleteFrom('requestWords').where('passengerSeq', '=', passenger.seq).execute();
 
-/** A condition on a passenger's requests: each word typed begins one of theirs. */
+/** `requests`, narrowed for a search by a passenger: each word typed begins one of theirs. */
 export const matching = (db, passenger, typed) =>
   havingWords(db, { ...WORDS, scope: { passengerSeq: passenger.seq } }, termsIn(typed));
