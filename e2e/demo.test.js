@@ -52,12 +52,13 @@ journey(
       .filter({ hasText: 'Italy time' })
       .first()
       .click();
-    await fill(driver, 'Price', '399,50');
+    await fill(driver, 'Price', '420,00');
+    await tap(driver, /^Tolls and parking/, 'checkbox');
     await inspect(driver, 'demo-offer');
     await tap(driver, /^Send/);
-    await see(driver, 'Quote sent: €399.50');
+    await see(driver, 'Quote sent: €420');
 
-    await see(page, /([7-9]|\d\d) quoted/);
+    await page.getByText(/(\d+) reached · \1 saw it · \1 quoted/).waitFor({ timeout: 90_000 });
     await page.reload();
     await control(page, /^Accept/)
       .first()
@@ -68,7 +69,7 @@ journey(
     await inspect(page, 'demo-table');
     await tap(page, 'Back');
     await tap(page, 'Price', 'radio');
-    await see(page.getByRole('article').first(), '€399.50');
+    await see(page.getByRole('article').first(), '€420');
   },
   { start: installed('demo') },
 );
