@@ -61,7 +61,8 @@ export default [
     languageOptions: { ecmaVersion: 'latest' },
     rules: {
       'import/named': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The rule's first pass would walk all of node_modules.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: layers }],
