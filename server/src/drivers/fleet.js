@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { LIMITS } from '#core';
+import { LIMITS, vehicleName } from '#core';
 import { conflict, notFound } from '../platform/errors.js';
 import { fileUrl, removeFiles, storeFile } from '../platform/files/index.js';
 import { runHooks } from '../platform/hooks.js';
@@ -39,10 +39,21 @@ export const addVehicle = (context, driverId, fields) =>
     return { ...vehicle, photos: [] };
   });
 
+const nameOf = (vehicle) => vehicleName(vehicle).toLowerCase().replace(/[\s-]/g, '');
+
 export const editVehicle = (context, driverId, id, changes) =>
-  changeVehicle(context, driverId, id, async (trx) => {
+  changeVehicle(context, driverId, id, async (trx, before) => {
     if (!Object.keys(changes).length) return;
     await trx.updateTable('vehicles').set(changes).where('id', '=', id).execute();
+    if (nameOf({ ...before, ...changes }) === nameOf(before)) return;
+
+    // Its papers were checked for the vehicle that it was.
+    await trx
+      .updateTable('documents')
+      .set({ verified: 0 })
+      .where((eb) => eb.and({ driverId, vehicleId: id }))
+      .execute();
+    await refreshQueue(context, trx, driverId);
   });
 
 export const removeVehicle = (context, driverId, id) =>

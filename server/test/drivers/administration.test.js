@@ -100,3 +100,17 @@ test('a search pages through its matches, newest first', async () => {
   const second = await search('paged', first.nextCursor);
   assert.deepEqual([...idsOf(first), ...idsOf(second), second.nextCursor], [...made, null]);
 });
+
+test('a vehicle that is given another make or model has its papers checked again', async () => {
+  const driver = await createDriver(server);
+  const [{ id, model }] = driver.vehicles;
+  const unchecked = async () =>
+    (await driver.get('/driver')).documents.filter((d) => !d.verified).map((d) => d.type);
+
+  await driver.patch(`/driver/vehicles/${id}`, { model: model.toUpperCase(), luggage: 1 });
+  assert.deepEqual(await unchecked(), []);
+
+  await driver.patch(`/driver/vehicles/${id}`, { model: 'Another' });
+  assert.deepEqual((await unchecked()).sort(), ['insurance', 'vehicle_registration']);
+  assert.ok(idsOf(await admin.get('/admin/drivers')).includes(driver.id));
+});

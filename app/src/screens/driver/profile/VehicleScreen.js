@@ -87,6 +87,7 @@ function SavedVehicle({ vehicle, documents }) {
       <VehiclePhotos vehicle={vehicle} />
       <Section title="Details">
         <VehicleFields form={form} />
+        <Text variant="small">After a change of make or model we check its documents again.</Text>
       </Section>
       <DiscardGuard when={form.unsaved && !deleting} />
       {deleting && (
