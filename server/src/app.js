@@ -6,7 +6,7 @@ import { registerFavourites } from './favourites/index.js';
 import { registerPayments } from './payments/index.js';
 import { systemClock } from './platform/clock.js';
 import { openDatabase } from './platform/database/index.js';
-import { claimDatabase } from './platform/database/purpose.js';
+import { claimDatabase } from './platform/database/demoMark.js';
 import { createHooks } from './platform/hooks.js';
 import { ANYONE, createHttpServer, guardRoutes, route } from './platform/http.js';
 import { createJobs } from './platform/jobs.js';

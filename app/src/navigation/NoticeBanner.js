@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../components/Button';
-import { useBannerHeight } from '../components/ConnectionFrame';
-import { Icon } from '../components/Icon';
-import { Tappable } from '../components/Tappable';
-import { Text } from '../components/Text';
-import { useNotice } from '../hooks/useNotice';
+import { IconButton } from '../components/ui/Button';
+import { useBannerHeight } from '../components/ui/ConnectionFrame';
+import { Icon } from '../components/ui/Icon';
+import { Tappable } from '../components/ui/Tappable';
+import { Text } from '../components/ui/Text';
+import { useNotice } from './useNotice';
 import { classes } from '../utils/classes';
 
 // On web, `box-none` works only from a style sheet.

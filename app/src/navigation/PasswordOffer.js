@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
-import { ConfirmDialog } from '../components/Dialog';
+import { ConfirmDialog } from '../components/ui/Dialog';
 import { passwordOfferAnswered, selectSession } from '../store/session';
 
 /** The first code that proves an address clears its password, so a new one is offered. */

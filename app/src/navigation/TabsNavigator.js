@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../components/Icon';
+import { Icon } from '../components/ui/Icon';
 import { useActivityQuery } from '../store/accountApi';
 import { colors, columnWidth } from '../styles/tokens';
 

@@ -1,4 +1,4 @@
-import { NOTICE_EVENTS, noticeFor } from '../utils/notices';
+import { NOTICE_EVENTS, noticeFor } from './noticeContent';
 import { onServerEvent } from './realtime';
 import {
   allowSystemNotices,

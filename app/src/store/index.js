@@ -3,10 +3,10 @@ import { forgetCopies } from '../services/storedFiles';
 import { api } from './api';
 import { keepLatestReplies } from './cache';
 import { device, restored } from './device';
-import { draft } from './draft';
-import { inclusions } from './inclusions';
+import { draft } from '../screens/passenger/request/draftSlice';
+import { inclusions } from '../screens/driver/offers/inclusionsSlice';
 import { followConnection, followServer } from './live';
-import { deliverOutbox, outbox } from './outbox';
+import { deliverOutbox, outbox } from '../screens/chat/unsentSlice';
 import { persist } from './persistence';
 import { selectToken, selectUser, session, signedOut } from './session';
 

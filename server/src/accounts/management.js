@@ -7,7 +7,7 @@ import { route, SIGNED_IN } from '../platform/http.js';
 import { readPage } from '../platform/paging.js';
 import { matching } from './searchWords.js';
 import { lockUser } from './sessions.js';
-import { markDeleted, markRestored, markSuspended } from './standing.js';
+import { markDeleted, markRestored, markSuspended } from './suspension.js';
 import { isActive, lockAccount, showUser } from './users.js';
 
 // Finding, suspending, restoring and deleting accounts. The other modules do their part through

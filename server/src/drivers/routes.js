@@ -35,7 +35,7 @@ import { readInvite } from './invites.js';
 import { editProfile, setAreas, setPhoto } from './profile.js';
 import { readQueue } from './queue.js';
 import { findVisibleDriver } from './records.js';
-import { followAccounts } from './standing.js';
+import { followAccounts } from './accountChanges.js';
 import { readOwnProfile, readPublicProfile } from './views.js';
 
 const forDriver = (reply, more) => route({ roles: ['driver'], reply, ...more });

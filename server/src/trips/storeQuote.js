@@ -4,7 +4,7 @@ import {
   batched,
   isPostgres,
   jsonRecords,
-  pastDeadlocks,
+  retryingDeadlocks,
   prepared,
 } from '../platform/database/index.js';
 import { hasStatus, literals, vehiclePhoto } from './fragments.js';
@@ -119,7 +119,9 @@ const sameQuote = (a, b) => a.driverId === b.driverId && a.requestId === b.reque
 /** Stores a quote that has the fields of `SENT` and gives its row, or nothing if a rule forbids it. */
 export const storeQuote = batched(
   async (db, quotes) => {
-    const stored = await pastDeadlocks(() => upsertQuotes(db, { sent: JSON.stringify(quotes) }));
+    const stored = await retryingDeadlocks(() =>
+      upsertQuotes(db, { sent: JSON.stringify(quotes) }),
+    );
     return quotes.map((quote) => stored.find((row) => sameQuote(row, quote)));
   },
   { size: 16, clash: sameQuote },

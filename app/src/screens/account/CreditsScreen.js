@@ -1,8 +1,8 @@
 import { DATA_CREDITS } from '@private-driver/core/places/credits';
 import { Linking, View } from 'react-native';
-import { MenuRow } from '../../components/MenuRow';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { MenuRow } from '../../components/ui/MenuRow';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
 
 export function CreditsScreen() {
   return (

@@ -1,6 +1,6 @@
 import { counted } from '@private-driver/core/trip';
-import { Callout } from '../../components/Callout';
-import { ConfirmDialog } from '../../components/Dialog';
+import { Callout } from '../../components/ui/Callout';
+import { ConfirmDialog } from '../../components/ui/Dialog';
 import { useActivityQuery, useDeleteMeMutation } from '../../store/accountApi';
 
 export function DeleteAccountDialog({ user, onClose }) {

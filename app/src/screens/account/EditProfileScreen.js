@@ -1,10 +1,10 @@
 import { profileBody } from '@private-driver/core/contracts';
 import { formatPhone } from '@private-driver/core/phone';
 import { useSelector } from 'react-redux';
-import { DiscardGuard } from '../../components/DiscardGuard';
-import { SubmitButton } from '../../components/Form';
-import { PersonFields } from '../../components/PersonFields';
-import { Screen } from '../../components/Screen';
+import { DiscardGuard } from '../../components/ui/DiscardGuard';
+import { SubmitButton } from '../../components/ui/Form';
+import { PersonFields } from '../../components/person/PersonFields';
+import { Screen } from '../../components/ui/Screen';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useUpdateMeMutation } from '../../store/accountApi';
 import { selectUser } from '../../store/session';

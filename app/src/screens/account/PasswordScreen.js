@@ -1,9 +1,9 @@
 import { passwordBody } from '@private-driver/core/contracts';
 import { useSelector } from 'react-redux';
-import { FormField, SubmitButton } from '../../components/Form';
-import { PasswordField } from '../../components/PasswordField';
-import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { FormField, SubmitButton } from '../../components/ui/Form';
+import { PasswordField } from '../../components/ui/PasswordField';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useChangePasswordMutation } from '../../store/accountApi';
 import { selectUser } from '../../store/session';

@@ -2,17 +2,17 @@ import { formatPhone } from '@private-driver/core/phone';
 import { vehicleRoom } from '@private-driver/core/terms';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { AvatarButton } from '../../components/AvatarButton';
-import { Button } from '../../components/Button';
-import { Callout, Failure } from '../../components/Callout';
-import { StatusChip } from '../../components/Chip';
-import { DocumentRow } from '../../components/DocumentRow';
-import { Fact } from '../../components/Fact';
-import { Gallery } from '../../components/Gallery';
-import { PhotoGrid } from '../../components/PhotoGrid';
-import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
-import { useVerifyDocumentMutation } from '../../store/adminApi';
+import { AvatarButton } from '../../components/files/AvatarButton';
+import { Button } from '../../components/ui/Button';
+import { Callout, Failure } from '../../components/ui/Callout';
+import { StatusChip } from '../../components/ui/Chip';
+import { DocumentRow } from '../../components/driver/DocumentRow';
+import { Fact } from '../../components/ui/Fact';
+import { Gallery } from '../../components/files/Gallery';
+import { PhotoGrid } from '../../components/files/PhotoGrid';
+import { Section } from '../../components/ui/Section';
+import { Text } from '../../components/ui/Text';
+import { useVerifyDocumentMutation } from './adminApi';
 
 function Identity({ driver }) {
   const { displayName, photoUrl, status, email, phone, paypalId } = driver;

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Failure } from '../../components/Callout';
-import { Screen } from '../../components/Screen';
-import { Loaded } from '../../components/States';
+import { Button } from '../../components/ui/Button';
+import { Failure } from '../../components/ui/Callout';
+import { Screen } from '../../components/ui/Screen';
+import { Loaded } from '../../components/ui/States';
 import {
   useApproveDriverMutation,
   useDriverForReviewQuery,
   useRejectDriverMutation,
-} from '../../store/adminApi';
+} from './adminApi';
 import { DriverDossier } from './DriverDossier';
 import { ReasonDialog } from './ReasonDialog';
 

@@ -1,8 +1,8 @@
 import { reasonBody } from '@private-driver/core/contracts';
 import { LIMITS } from '@private-driver/core/limits';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
-import { FormField, SubmitButton } from '../../components/Form';
+import { Button } from '../../components/ui/Button';
+import { Dialog } from '../../components/ui/Dialog';
+import { FormField, SubmitButton } from '../../components/ui/Form';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
 /** Asks why, and closes once `onConfirm({reason})` has succeeded. */

@@ -2,16 +2,16 @@ import { formatItalianTime } from '@private-driver/core/time';
 import { counted } from '@private-driver/core/trip';
 import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
-import { Icon } from '../../components/Icon';
-import { PagedList } from '../../components/PagedList';
-import { Avatar } from '../../components/Picture';
-import { Screen } from '../../components/Screen';
-import { EmptyState } from '../../components/States';
-import { Text } from '../../components/Text';
+import { Card } from '../../components/ui/Card';
+import { Chip } from '../../components/ui/Chip';
+import { Icon } from '../../components/ui/Icon';
+import { PagedList } from '../../components/ui/PagedList';
+import { Avatar } from '../../components/files/Picture';
+import { Screen } from '../../components/ui/Screen';
+import { EmptyState } from '../../components/ui/States';
+import { Text } from '../../components/ui/Text';
 import { useNow } from '../../hooks/useNow';
-import { useReviewQueueInfiniteQuery } from '../../store/adminApi';
+import { useReviewQueueInfiniteQuery } from './adminApi';
 
 // No event tells administrators about a new submission.
 const POLL_MS = 10_000;

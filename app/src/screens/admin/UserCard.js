@@ -1,11 +1,11 @@
 import { formatPhone } from '@private-driver/core/phone';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { StatusChip } from '../../components/Chip';
-import { Fact } from '../../components/Fact';
-import { RoleChips } from '../../components/RoleChips';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { StatusChip } from '../../components/ui/Chip';
+import { Fact } from '../../components/ui/Fact';
+import { RoleChips } from '../../components/person/RoleChips';
+import { Text } from '../../components/ui/Text';
 
 export function UserCard({ user, isSelf, onOpen, onChangeStanding }) {
   const name = user.displayName || user.email;

@@ -1,16 +1,12 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { ConfirmDialog } from '../../components/Dialog';
-import { PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
-import { SearchField } from '../../components/SearchList';
-import { EmptyState } from '../../components/States';
-import {
-  useRestoreUserMutation,
-  useSuspendUserMutation,
-  useUsersInfiniteQuery,
-} from '../../store/adminApi';
+import { ConfirmDialog } from '../../components/ui/Dialog';
+import { PagedList } from '../../components/ui/PagedList';
+import { Screen } from '../../components/ui/Screen';
+import { SearchField } from '../../components/ui/SearchList';
+import { EmptyState } from '../../components/ui/States';
+import { useRestoreUserMutation, useSuspendUserMutation, useUsersInfiniteQuery } from './adminApi';
 import { selectUser } from '../../store/session';
 import { ReasonDialog } from './ReasonDialog';
 import { UserCard } from './UserCard';

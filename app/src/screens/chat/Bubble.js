@@ -2,10 +2,10 @@ import { formatDay, italianClock } from '@private-driver/core/time';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { messageRemoved } from '../../store/outbox';
+import { Button } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { Text } from '../../components/ui/Text';
+import { messageRemoved } from './unsentSlice';
 import { classes } from '../../utils/classes';
 
 function markOf({ own, sentAt, refusal }) {

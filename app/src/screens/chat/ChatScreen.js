@@ -1,12 +1,12 @@
 import { useMemo, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { Callout } from '../../components/Callout';
-import { pagingProps } from '../../components/PagedList';
-import { Footer, Screen } from '../../components/Screen';
-import { EmptyState, Loaded } from '../../components/States';
+import { Callout } from '../../components/ui/Callout';
+import { pagingProps } from '../../components/ui/PagedList';
+import { Footer, Screen } from '../../components/ui/Screen';
+import { EmptyState, Loaded } from '../../components/ui/States';
 import { useThreadQuery } from '../../store/chatApi';
-import { messageWritten } from '../../store/outbox';
+import { messageWritten } from './unsentSlice';
 import { Bubble } from './Bubble';
 import { Composer } from './Composer';
 import { useConversation } from './useConversation';

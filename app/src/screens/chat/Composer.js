@@ -1,8 +1,8 @@
 import { messageBody } from '@private-driver/core/contracts';
 import { useState } from 'react';
-import { IconButton } from '../../components/Button';
-import { DiscardGuard } from '../../components/DiscardGuard';
-import { TextField } from '../../components/TextField';
+import { IconButton } from '../../components/ui/Button';
+import { DiscardGuard } from '../../components/ui/DiscardGuard';
+import { TextField } from '../../components/ui/TextField';
 
 export function Composer({ onSend }) {
   const [typed, setTyped] = useState('');

@@ -2,11 +2,11 @@ import { italianDay } from '@private-driver/core/time';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { usePagedItems } from '../../components/PagedList';
+import { usePagedItems } from '../../components/ui/PagedList';
 import { useForeground } from '../../hooks/useForeground';
 import { useMarkReadMutation, useMessagesInfiniteQuery } from '../../store/chatApi';
 import { selectOnline } from '../../store/device';
-import { selectOutbox } from '../../store/outbox';
+import { selectOutbox } from './unsentSlice';
 import { selectUser } from '../../store/session';
 
 /** Marks the thread read whenever its newest incoming message is in view. */

@@ -1,6 +1,6 @@
 import { TextInput, View } from 'react-native';
-import { Text } from '../../components/Text';
-import { FieldNote } from '../../components/TextField';
+import { Text } from '../../components/ui/Text';
+import { FieldNote } from '../../components/ui/TextField';
 import { classes } from '../../utils/classes';
 
 export const CODE_LENGTH = 6;

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../components/Button';
+import { Button } from '../../components/ui/Button';
 
 /** Leaves a password form for sign-in by code, taking along the address typed so far. */
 export function CodeInsteadButton({ form, label }) {

@@ -1,10 +1,10 @@
 import { codeRequestBody, codeVerifyBody } from '@private-driver/core/contracts';
 import { useState } from 'react';
-import { Button } from '../../components/Button';
-import { Callout, Failure } from '../../components/Callout';
-import { FormControl, FormField, SubmitButton } from '../../components/Form';
-import { EMAIL_INPUT } from '../../components/TextField';
-import { BackButton } from '../../components/TopBar';
+import { Button } from '../../components/ui/Button';
+import { Callout, Failure } from '../../components/ui/Callout';
+import { FormControl, FormField, SubmitButton } from '../../components/ui/Form';
+import { EMAIL_INPUT } from '../../components/ui/TextField';
+import { BackButton } from '../../components/ui/TopBar';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '../../store/accountApi';
 import { CODE_LENGTH, CodeBoxes } from './CodeBoxes';

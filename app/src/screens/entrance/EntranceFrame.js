@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { Body, Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
-import { BackButton } from '../../components/TopBar';
+import { Body, Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { BackButton } from '../../components/ui/TopBar';
 
 /** The frame of the sign-in screens: a way back, a hero line, and the form. */
 export function EntranceFrame({ title, lead, back = <BackButton />, footer, children }) {

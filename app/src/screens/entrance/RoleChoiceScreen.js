@@ -1,12 +1,12 @@
 import { roleChoiceBody } from '@private-driver/core/contracts';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { ChoiceRow } from '../../components/ChoiceRow';
-import { FormControl, SubmitButton } from '../../components/Form';
-import { IconTile } from '../../components/Icon';
-import { PersonFields } from '../../components/PersonFields';
-import { FieldNote } from '../../components/TextField';
-import { BackButton } from '../../components/TopBar';
+import { ChoiceRow } from '../../components/ui/ChoiceRow';
+import { FormControl, SubmitButton } from '../../components/ui/Form';
+import { IconTile } from '../../components/ui/Icon';
+import { PersonFields } from '../../components/person/PersonFields';
+import { FieldNote } from '../../components/ui/TextField';
+import { BackButton } from '../../components/ui/TopBar';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { signOut, useUpdateMeMutation } from '../../store/accountApi';
 import { selectSession } from '../../store/session';

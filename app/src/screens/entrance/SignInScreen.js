@@ -1,7 +1,7 @@
 import { logInBody } from '@private-driver/core/contracts';
-import { FormField, SubmitButton } from '../../components/Form';
-import { PasswordField } from '../../components/PasswordField';
-import { EMAIL_INPUT } from '../../components/TextField';
+import { FormField, SubmitButton } from '../../components/ui/Form';
+import { PasswordField } from '../../components/ui/PasswordField';
+import { EMAIL_INPUT } from '../../components/ui/TextField';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useLogInMutation } from '../../store/accountApi';
 import { CodeInsteadButton } from './CodeInsteadButton';

@@ -1,7 +1,7 @@
 import { signUpBody } from '@private-driver/core/contracts';
-import { FormField, SubmitButton } from '../../components/Form';
-import { PasswordField } from '../../components/PasswordField';
-import { EMAIL_INPUT } from '../../components/TextField';
+import { FormField, SubmitButton } from '../../components/ui/Form';
+import { PasswordField } from '../../components/ui/PasswordField';
+import { EMAIL_INPUT } from '../../components/ui/TextField';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSignUpMutation } from '../../store/accountApi';
 import { CodeInsteadButton } from './CodeInsteadButton';

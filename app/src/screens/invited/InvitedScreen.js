@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button } from '../../components/Button';
-import { Avatar } from '../../components/Picture';
-import { Screen } from '../../components/Screen';
-import { EmptyState, Unloaded } from '../../components/States';
-import { Text } from '../../components/Text';
+import { Button } from '../../components/ui/Button';
+import { Avatar } from '../../components/files/Picture';
+import { Screen } from '../../components/ui/Screen';
+import { EmptyState, Unloaded } from '../../components/ui/States';
+import { Text } from '../../components/ui/Text';
 import { useInviteQuery } from '../../store/accountApi';
 import { inviteOpened, selectUser } from '../../store/session';
 

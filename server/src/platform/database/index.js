@@ -46,9 +46,9 @@ export async function openDatabase(settings, log) {
 }
 
 /** Runs `work` again if PostgreSQL ends it to break a deadlock. */
-export const pastDeadlocks = (work, triesLeft = 3) =>
+export const retryingDeadlocks = (work, triesLeft = 3) =>
   work().catch((error) => {
-    if (error.code === DEADLOCK && triesLeft > 1) return pastDeadlocks(work, triesLeft - 1);
+    if (error.code === DEADLOCK && triesLeft > 1) return retryingDeadlocks(work, triesLeft - 1);
     throw error;
   });
 
@@ -59,7 +59,7 @@ const followUps = new WeakMap();
  * for nothing but the database, and it runs again after a deadlock.
  */
 export const transact = (db, work) =>
-  pastDeadlocks(async () => {
+  retryingDeadlocks(async () => {
     const actions = [];
     const result = await db.transaction().execute((trx) => {
       followUps.set(trx, actions);

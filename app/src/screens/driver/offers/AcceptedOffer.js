@@ -1,11 +1,11 @@
 import { formatPrice } from '@private-driver/core/money';
 import { useState } from 'react';
-import { Button } from '../../../components/Button';
-import { Failure } from '../../../components/Callout';
-import { ConfirmDialog } from '../../../components/Dialog';
-import { PricePanel } from '../../../components/PricePanel';
-import { Body, Footer } from '../../../components/Screen';
-import { Text } from '../../../components/Text';
+import { Button } from '../../../components/ui/Button';
+import { Failure } from '../../../components/ui/Callout';
+import { ConfirmDialog } from '../../../components/ui/Dialog';
+import { PricePanel } from '../../../components/trip/PricePanel';
+import { Body, Footer } from '../../../components/ui/Screen';
+import { Text } from '../../../components/ui/Text';
 import { useServerInfoQuery } from '../../../store/accountApi';
 import { useConfirmQuoteMutation, useDeclineQuoteMutation } from '../../../store/tripsApi';
 import { OfferTrip } from './OfferTrip';

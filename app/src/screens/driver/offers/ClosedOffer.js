@@ -1,6 +1,6 @@
 import { formatPrice } from '@private-driver/core/money';
-import { Callout } from '../../../components/Callout';
-import { Body } from '../../../components/Screen';
+import { Callout } from '../../../components/ui/Callout';
+import { Body } from '../../../components/ui/Screen';
 import { OfferTrip } from './OfferTrip';
 
 export function ClosedOffer({ offer }) {

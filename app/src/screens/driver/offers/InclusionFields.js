@@ -1,9 +1,9 @@
 import { LIMITS } from '@private-driver/core/limits';
 import { counted } from '@private-driver/core/trip';
-import { ChoiceRow } from '../../../components/ChoiceRow';
-import { FormControl, FormField } from '../../../components/Form';
-import { Section } from '../../../components/Section';
-import { Stepper } from '../../../components/Stepper';
+import { ChoiceRow } from '../../../components/ui/ChoiceRow';
+import { FormControl, FormField } from '../../../components/ui/Form';
+import { Section } from '../../../components/ui/Section';
+import { Stepper } from '../../../components/ui/Stepper';
 
 export function InclusionFields({ form, offer }) {
   return (

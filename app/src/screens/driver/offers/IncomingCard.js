@@ -3,12 +3,12 @@ import { counted } from '@private-driver/core/trip';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../../components/Card';
-import { Chip, StatusChip } from '../../../components/Chip';
-import { Fact } from '../../../components/Fact';
-import { Text } from '../../../components/Text';
-import { TripFacts, TripRoute } from '../../../components/TripSummary';
-import { isStranded, offerStatus } from '../../../utils/offers';
+import { Card } from '../../../components/ui/Card';
+import { Chip, StatusChip } from '../../../components/ui/Chip';
+import { Fact } from '../../../components/ui/Fact';
+import { Text } from '../../../components/ui/Text';
+import { TripFacts, TripRoute } from '../../../components/trip/TripSummary';
+import { isStranded, offerStatus } from './offerLabels';
 
 function Remark({ offer }) {
   if (offer.stage === 'closed') return <Text tone="muted">{offer.closedReason}</Text>;

@@ -1,7 +1,7 @@
-import { Button } from '../../../components/Button';
-import { chatLabel } from '../../../components/ContactButtons';
-import { Screen } from '../../../components/Screen';
-import { Loaded } from '../../../components/States';
+import { Button } from '../../../components/ui/Button';
+import { chatLabel } from '../../../components/person/ContactButtons';
+import { Screen } from '../../../components/ui/Screen';
+import { Loaded } from '../../../components/ui/States';
 import { useOwnDriverQuery } from '../../../store/ownDriverApi';
 import { useOfferQuery } from '../../../store/tripsApi';
 import { AcceptedOffer } from './AcceptedOffer';

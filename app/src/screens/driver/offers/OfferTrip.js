@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { RouteMap } from '../../../components/RouteMap';
-import { TripFacts, TripRoute } from '../../../components/TripSummary';
+import { RouteMap } from '../../../components/map/RouteMap';
+import { TripFacts, TripRoute } from '../../../components/trip/TripSummary';
 
 export const OfferMap = ({ offer }) => <RouteMap trip={offer} height={150} />;
 

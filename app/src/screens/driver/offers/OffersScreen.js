@@ -1,13 +1,13 @@
 import { counted } from '@private-driver/core/trip';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { DriverStanding } from '../../../components/DriverStanding';
-import { Gradient } from '../../../components/Gradient';
-import { PagedList } from '../../../components/PagedList';
-import { Pills } from '../../../components/Pills';
-import { Screen } from '../../../components/Screen';
-import { EmptyState, Loaded } from '../../../components/States';
+import { Button } from '../../../components/ui/Button';
+import { ApprovalState } from '../../../components/driver/ApprovalState';
+import { Gradient } from '../../../components/ui/Gradient';
+import { PagedList } from '../../../components/ui/PagedList';
+import { Pills } from '../../../components/ui/Pills';
+import { Screen } from '../../../components/ui/Screen';
+import { EmptyState, Loaded } from '../../../components/ui/States';
 import { useActivityQuery } from '../../../store/accountApi';
 import { useOwnDriverQuery } from '../../../store/ownDriverApi';
 import { useOffersInfiniteQuery } from '../../../store/tripsApi';
@@ -92,7 +92,7 @@ export function OffersScreen({ navigation }) {
           return (
             <>
               <ScrollView contentContainerClassName="grow p-4">
-                <DriverStanding driver={driver} onContinue={() => navigation.navigate('Profile')} />
+                <ApprovalState driver={driver} onContinue={() => navigation.navigate('Profile')} />
               </ScrollView>
               {hasBookings && <OfferList />}
             </>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/ui/Button';
 
 /** Leads to the screen where the PayPal ID is set. */
 export function PaypalIdButton(props) {

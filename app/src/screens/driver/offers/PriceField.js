@@ -1,7 +1,7 @@
 import { formatPrice, parsePrice } from '@private-driver/core/money';
 import { TextInput, View } from 'react-native';
-import { PricePanel } from '../../../components/PricePanel';
-import { FieldNote } from '../../../components/TextField';
+import { PricePanel } from '../../../components/trip/PricePanel';
+import { FieldNote } from '../../../components/ui/TextField';
 import { colors } from '../../../styles/tokens';
 
 /** The price as typed, over the amount that was read from it. */

@@ -1,7 +1,7 @@
 import { inclusionsOf, TOLLS_EXTRA, vehicleName } from '@private-driver/core/terms';
 import { View } from 'react-native';
-import { Fact } from '../../../components/Fact';
-import { Section } from '../../../components/Section';
+import { Fact } from '../../../components/ui/Fact';
+import { Section } from '../../../components/ui/Section';
 
 /** What a quote that can no longer be edited promises. */
 export function QuoteTerms({ quote }) {

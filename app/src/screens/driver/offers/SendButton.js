@@ -1,7 +1,7 @@
 import { formatPrice, parsePrice } from '@private-driver/core/money';
 import { inclusionsOf, shortfallsOf, TOLLS_EXTRA } from '@private-driver/core/terms';
-import { SubmitButton } from '../../../components/Form';
-import { Text } from '../../../components/Text';
+import { SubmitButton } from '../../../components/ui/Form';
+import { Text } from '../../../components/ui/Text';
 import { useFormValues } from '../../../hooks/useSchemaForm';
 
 /**

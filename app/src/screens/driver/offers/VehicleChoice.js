@@ -2,14 +2,14 @@ import { vehicleName, vehicleRoom } from '@private-driver/core/terms';
 import { partySummary, vehicleFits } from '@private-driver/core/trip';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
-import { ChoiceRow } from '../../../components/ChoiceRow';
-import { VehiclePicture } from '../../../components/Picture';
-import { Section } from '../../../components/Section';
-import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
-import { FieldNote } from '../../../components/TextField';
+import { Button } from '../../../components/ui/Button';
+import { Callout } from '../../../components/ui/Callout';
+import { ChoiceRow } from '../../../components/ui/ChoiceRow';
+import { VehiclePicture } from '../../../components/files/Picture';
+import { Section } from '../../../components/ui/Section';
+import { Sheet } from '../../../components/ui/Sheet';
+import { Text } from '../../../components/ui/Text';
+import { FieldNote } from '../../../components/ui/TextField';
 
 function FleetSheet({ offer, vehicles, value, onChange, onClose }) {
   return (

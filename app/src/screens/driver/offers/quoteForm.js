@@ -1,7 +1,7 @@
 import { quoteBody } from '@private-driver/core/contracts';
 import { decimalPrice, parsePrice } from '@private-driver/core/money';
 import { z } from 'zod';
-import { suggestedVehicle } from '../../../utils/offers';
+import { suggestedVehicle } from './offerLabels';
 
 const { priceCents, kmIncluded } = quoteBody.shape;
 

@@ -2,12 +2,12 @@ import { DOCUMENT_TYPES } from '@private-driver/core/papers';
 import { italianDay } from '@private-driver/core/time';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { DateField } from '../../../components/DateField';
-import { IconTile } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
+import { Button } from '../../../components/ui/Button';
+import { DateField } from '../../../components/ui/DateField';
+import { IconTile } from '../../../components/ui/Icon';
+import { Text } from '../../../components/ui/Text';
 import { useNow } from '../../../hooks/useNow';
-import { useUpload } from '../../../hooks/useUpload';
+import { useUpload } from './useUpload';
 import { SourceRows, UploadSheet } from './UploadSheet';
 
 /** First the file, then its expiry date, which is sent with it. */

@@ -1,9 +1,9 @@
 import { DOCUMENT_TYPES } from '@private-driver/core/papers';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '../../../components/Button';
-import { DocumentRow } from '../../../components/DocumentRow';
-import { MenuRow } from '../../../components/MenuRow';
+import { IconButton } from '../../../components/ui/Button';
+import { DocumentRow } from '../../../components/driver/DocumentRow';
+import { MenuRow } from '../../../components/ui/MenuRow';
 import { DocumentSheet } from './DocumentSheet';
 
 /** A row for each of `types`, of the driver or of one vehicle: the document, or a way to add it. */

@@ -1,13 +1,13 @@
 import { driverProfileBody } from '@private-driver/core/contracts';
 import { LIMITS } from '@private-driver/core/limits';
 import { useNavigation } from '@react-navigation/native';
-import { DiscardGuard } from '../../../components/DiscardGuard';
-import { FormField, SubmitButton } from '../../../components/Form';
-import { Screen } from '../../../components/Screen';
-import { Text } from '../../../components/Text';
-import { EMAIL_INPUT } from '../../../components/TextField';
+import { DiscardGuard } from '../../../components/ui/DiscardGuard';
+import { FormField, SubmitButton } from '../../../components/ui/Form';
+import { Screen } from '../../../components/ui/Screen';
+import { Text } from '../../../components/ui/Text';
+import { EMAIL_INPUT } from '../../../components/ui/TextField';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { useEditDriverMutation } from '../../../store/onboardingApi';
+import { useEditDriverMutation } from './onboardingApi';
 import { WithOwnDriver } from './WithOwnDriver';
 
 function FieldForm({ driver, title, lead, name, ...field }) {

@@ -1,7 +1,7 @@
-import { Button } from '../../../components/Button';
-import { QueryList } from '../../../components/PagedList';
-import { Screen } from '../../../components/Screen';
-import { EmptyState } from '../../../components/States';
+import { Button } from '../../../components/ui/Button';
+import { QueryList } from '../../../components/ui/PagedList';
+import { Screen } from '../../../components/ui/Screen';
+import { EmptyState } from '../../../components/ui/States';
 import { useOwnDriverQuery } from '../../../store/ownDriverApi';
 import { VehicleCard } from './VehicleCard';
 

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
-import { Card } from '../../../components/Card';
-import { Fact } from '../../../components/Fact';
-import { Screen } from '../../../components/Screen';
-import { Text } from '../../../components/Text';
+import { Button } from '../../../components/ui/Button';
+import { Callout } from '../../../components/ui/Callout';
+import { Card } from '../../../components/ui/Card';
+import { Fact } from '../../../components/ui/Fact';
+import { Screen } from '../../../components/ui/Screen';
+import { Text } from '../../../components/ui/Text';
 import { useShare } from '../../../hooks/useShare';
 import { WithOwnDriver } from './WithOwnDriver';
 

@@ -2,17 +2,17 @@ import { DRIVER_DOCUMENTS, missingForReview } from '@private-driver/core/papers'
 import { formatPhone } from '@private-driver/core/phone';
 import { counted } from '@private-driver/core/trip';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Failure } from '../../../components/Callout';
-import { Card } from '../../../components/Card';
-import { DriverStanding } from '../../../components/DriverStanding';
-import { MenuRow } from '../../../components/MenuRow';
-import { ProgressBar } from '../../../components/ProgressBar';
-import { Screen } from '../../../components/Screen';
-import { Section } from '../../../components/Section';
-import { Loaded } from '../../../components/States';
-import { Text } from '../../../components/Text';
-import { useSubmitForReviewMutation } from '../../../store/onboardingApi';
+import { Button } from '../../../components/ui/Button';
+import { Failure } from '../../../components/ui/Callout';
+import { Card } from '../../../components/ui/Card';
+import { ApprovalState } from '../../../components/driver/ApprovalState';
+import { MenuRow } from '../../../components/ui/MenuRow';
+import { ProgressBar } from '../../../components/ui/ProgressBar';
+import { Screen } from '../../../components/ui/Screen';
+import { Section } from '../../../components/ui/Section';
+import { Loaded } from '../../../components/ui/States';
+import { Text } from '../../../components/ui/Text';
+import { useSubmitForReviewMutation } from './onboardingApi';
 import { useOwnDriverQuery } from '../../../store/ownDriverApi';
 import { DocumentSlots } from './DocumentSlots';
 import { ProfileHead } from './ProfileHead';
@@ -57,7 +57,7 @@ function Profile({ driver, open }) {
   return (
     <>
       <ProfileHead driver={driver} />
-      {status !== 'draft' && <DriverStanding driver={driver} />}
+      {status !== 'draft' && <ApprovalState driver={driver} />}
       {(status === 'draft' || (status !== 'approved' && missing.length > 0)) && (
         <Checklist missing={missing} />
       )}

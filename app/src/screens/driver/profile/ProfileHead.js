@@ -1,10 +1,10 @@
 import { counted } from '@private-driver/core/trip';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { AvatarButton } from '../../../components/AvatarButton';
-import { StatusChip } from '../../../components/Chip';
-import { Rating } from '../../../components/Rating';
-import { Text } from '../../../components/Text';
+import { AvatarButton } from '../../../components/files/AvatarButton';
+import { StatusChip } from '../../../components/ui/Chip';
+import { Rating } from '../../../components/driver/Rating';
+import { Text } from '../../../components/ui/Text';
 import { PhotoSheet } from './UploadSheet';
 
 export function ProfileHead({ driver }) {

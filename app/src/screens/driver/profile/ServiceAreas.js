@@ -1,12 +1,12 @@
 import { AREA_LEVELS } from '@private-driver/core/contracts';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { AreaPicker } from '../../../components/AreaPicker';
-import { Button, IconButton } from '../../../components/Button';
-import { Failure } from '../../../components/Callout';
-import { IconTile } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
-import { useSetAreasMutation } from '../../../store/onboardingApi';
+import { AreaPicker } from '../../../components/places/AreaPicker';
+import { Button, IconButton } from '../../../components/ui/Button';
+import { Failure } from '../../../components/ui/Callout';
+import { IconTile } from '../../../components/ui/Icon';
+import { Text } from '../../../components/ui/Text';
+import { useSetAreasMutation } from './onboardingApi';
 
 const LEVEL_NAMES = { region: 'Region', province: 'Province', municipality: 'Municipality' };
 

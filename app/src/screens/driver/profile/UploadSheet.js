@@ -1,12 +1,12 @@
 import { Linking, ScrollView, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
-import { MenuRow } from '../../../components/MenuRow';
-import { ProgressBar } from '../../../components/ProgressBar';
-import { Footer } from '../../../components/Screen';
-import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
-import { useUpload } from '../../../hooks/useUpload';
+import { Button } from '../../../components/ui/Button';
+import { Callout } from '../../../components/ui/Callout';
+import { MenuRow } from '../../../components/ui/MenuRow';
+import { ProgressBar } from '../../../components/ui/ProgressBar';
+import { Footer } from '../../../components/ui/Screen';
+import { Sheet } from '../../../components/ui/Sheet';
+import { Text } from '../../../components/ui/Text';
+import { useUpload } from './useUpload';
 
 // A sheet stays open under the system's picker, which iOS cannot present while a modal is closing.
 

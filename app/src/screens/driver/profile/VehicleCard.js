@@ -3,11 +3,11 @@ import { DOCUMENT_TYPES, VEHICLE_DOCUMENTS } from '@private-driver/core/papers';
 import { vehicleRoom } from '@private-driver/core/terms';
 import { counted } from '@private-driver/core/trip';
 import { View } from 'react-native';
-import { Card } from '../../../components/Card';
-import { Fact } from '../../../components/Fact';
-import { Icon } from '../../../components/Icon';
-import { VehiclePicture } from '../../../components/Picture';
-import { Text } from '../../../components/Text';
+import { Card } from '../../../components/ui/Card';
+import { Fact } from '../../../components/ui/Fact';
+import { Icon } from '../../../components/ui/Icon';
+import { VehiclePicture } from '../../../components/files/Picture';
+import { Text } from '../../../components/ui/Text';
 
 /** Opens a vehicle of the driver's own fleet, and names the documents that it lacks. */
 export function VehicleCard({ vehicle, documents }) {

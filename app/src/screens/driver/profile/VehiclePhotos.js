@@ -1,10 +1,10 @@
 import { LIMITS } from '@private-driver/core/limits';
 import { useState } from 'react';
-import { Button, IconButton } from '../../../components/Button';
-import { ConfirmDialog } from '../../../components/Dialog';
-import { PhotoGrid } from '../../../components/PhotoGrid';
-import { Section } from '../../../components/Section';
-import { useDeleteVehiclePhotoMutation } from '../../../store/onboardingApi';
+import { Button, IconButton } from '../../../components/ui/Button';
+import { ConfirmDialog } from '../../../components/ui/Dialog';
+import { PhotoGrid } from '../../../components/files/PhotoGrid';
+import { Section } from '../../../components/ui/Section';
+import { useDeleteVehiclePhotoMutation } from './onboardingApi';
 import { PhotoSheet } from './UploadSheet';
 
 export function VehiclePhotos({ vehicle: { id: vehicleId, make, model, photos } }) {

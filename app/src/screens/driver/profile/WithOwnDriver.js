@@ -1,5 +1,5 @@
-import { Screen } from '../../../components/Screen';
-import { Unloaded } from '../../../components/States';
+import { Screen } from '../../../components/ui/Screen';
+import { Unloaded } from '../../../components/ui/States';
 import { useOwnDriverQuery } from '../../../store/ownDriverApi';
 
 /** Renders the screen `children(driver, query)` once the driver's own profile has loaded. */

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { Linking } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { Button } from '../../../components/Button';
-import { Footer } from '../../../components/Screen';
-import { EmptyState } from '../../../components/States';
-import { checkoutExit } from '../../../utils/payment';
+import { Button } from '../../../components/ui/Button';
+import { Footer } from '../../../components/ui/Screen';
+import { EmptyState } from '../../../components/ui/States';
+import { checkoutExit } from '../../../components/booking/paymentState';
 
 /** PayPal's approval page. `onExit` hears how the payer left it, possibly more than once. */
 export function Approval({ url, onExit }) {

@@ -1,6 +1,6 @@
-import { Button } from '../../../components/Button';
-import { Body, Footer } from '../../../components/Screen';
-import { Text } from '../../../components/Text';
+import { Button } from '../../../components/ui/Button';
+import { Body, Footer } from '../../../components/ui/Screen';
+import { Text } from '../../../components/ui/Text';
 
 // PayPal refuses to be framed, so it gets a tab. The order exists before the tap, because browsers
 // allow a new tab only as the direct result of one; where even that is blocked, this tab goes.

@@ -1,10 +1,10 @@
 import { vehicleName } from '@private-driver/core/terms';
 import { View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { Avatar } from '../../../components/Picture';
-import { Rating } from '../../../components/Rating';
-import { Tappable } from '../../../components/Tappable';
-import { Text } from '../../../components/Text';
+import { Icon } from '../../../components/ui/Icon';
+import { Avatar } from '../../../components/files/Picture';
+import { Rating } from '../../../components/driver/Rating';
+import { Tappable } from '../../../components/ui/Tappable';
+import { Text } from '../../../components/ui/Text';
 
 /** The booked driver and vehicle. With `onPress` the row leads to the profile. */
 export function BookedDriver({ quote: { driver, vehicle }, onPress }) {

@@ -2,13 +2,18 @@ import { formatPrice } from '@private-driver/core/money';
 import { counted } from '@private-driver/core/trip';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { BookingContacts } from '../../../components/BookingContacts';
-import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
-import { Card } from '../../../components/Card';
-import { PaymentSummary } from '../../../components/PaymentSummary';
-import { useRepeatTrip } from '../../../hooks/useRepeatTrip';
-import { bookedQuoteOf, canPay, describePayment, hasLostDriver } from '../../../utils/payment';
+import { BookingContacts } from '../../../components/booking/BookingContacts';
+import { Button } from '../../../components/ui/Button';
+import { Callout } from '../../../components/ui/Callout';
+import { Card } from '../../../components/ui/Card';
+import { PaymentSummary } from '../../../components/booking/PaymentSummary';
+import { useRepeatTrip } from '../request/useRepeatTrip';
+import {
+  bookedQuoteOf,
+  canPay,
+  describePayment,
+  hasLostDriver,
+} from '../../../components/booking/paymentState';
 import { BookedDriver } from './BookedDriver';
 
 function Stranded({ request }) {

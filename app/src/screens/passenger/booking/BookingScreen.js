@@ -1,7 +1,7 @@
 import { isBooking } from '@private-driver/core/lifecycle';
 import { tripTitle } from '@private-driver/core/trip';
-import { Screen } from '../../../components/Screen';
-import { EmptyState, Loaded } from '../../../components/States';
+import { Screen } from '../../../components/ui/Screen';
+import { EmptyState, Loaded } from '../../../components/ui/States';
 import { useRequestQuery } from '../../../store/tripsApi';
 
 /** The frame of a screen about a booking. A link can lead here before there is one. */

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { useCreateOrderMutation, useFinishOrderMutation } from '../../../store/paymentsApi';
-import { canPay } from '../../../utils/payment';
+import { useCreateOrderMutation, useFinishOrderMutation } from './paymentsApi';
+import { canPay } from '../../../components/booking/paymentState';
 
 /**
  * One try after another at paying a request; the first starts by itself. `order` is set while the

@@ -3,11 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { ContactButtons } from '../../../components/ContactButtons';
-import { ConfirmDialog } from '../../../components/Dialog';
-import { Text } from '../../../components/Text';
-import { useOpenStep } from '../../../hooks/useOpenStep';
-import { tripEdited } from '../../../store/draft';
+import { ContactButtons } from '../../../components/person/ContactButtons';
+import { ConfirmDialog } from '../../../components/ui/Dialog';
+import { Text } from '../../../components/ui/Text';
+import { useOpenStep } from '../request/useOpenStep';
+import { tripEdited } from '../request/draftSlice';
 import { useSetFavouriteMutation } from '../../../store/driversApi';
 
 /** Starts a request that is addressed to one driver, which only a favourite can be. */

@@ -1,16 +1,16 @@
 import { recommendedLine } from '@private-driver/core/terms';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { ConfirmDialog } from '../../../components/Dialog';
-import { QueryList } from '../../../components/PagedList';
-import { Avatar } from '../../../components/Picture';
-import { Rating } from '../../../components/Rating';
-import { Screen } from '../../../components/Screen';
-import { EmptyState } from '../../../components/States';
-import { Tappable } from '../../../components/Tappable';
-import { Text } from '../../../components/Text';
+import { IconButton } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { ConfirmDialog } from '../../../components/ui/Dialog';
+import { QueryList } from '../../../components/ui/PagedList';
+import { Avatar } from '../../../components/files/Picture';
+import { Rating } from '../../../components/driver/Rating';
+import { Screen } from '../../../components/ui/Screen';
+import { EmptyState } from '../../../components/ui/States';
+import { Tappable } from '../../../components/ui/Tappable';
+import { Text } from '../../../components/ui/Text';
 import { useFavouritesQuery, useSetFavouriteMutation } from '../../../store/driversApi';
 
 function FavouriteCard({ driver, onOpen, onRemove }) {

@@ -2,15 +2,15 @@ import { vehicleName, vehicleRoom } from '@private-driver/core/terms';
 import { counted } from '@private-driver/core/trip';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { DocumentRow } from '../../../components/DocumentRow';
-import { Fact } from '../../../components/Fact';
-import { Gallery } from '../../../components/Gallery';
-import { Icon } from '../../../components/Icon';
-import { Picture } from '../../../components/Picture';
-import { Section } from '../../../components/Section';
-import { Tappable } from '../../../components/Tappable';
-import { Text } from '../../../components/Text';
+import { Button } from '../../../components/ui/Button';
+import { DocumentRow } from '../../../components/driver/DocumentRow';
+import { Fact } from '../../../components/ui/Fact';
+import { Gallery } from '../../../components/files/Gallery';
+import { Icon } from '../../../components/ui/Icon';
+import { Picture } from '../../../components/files/Picture';
+import { Section } from '../../../components/ui/Section';
+import { Tappable } from '../../../components/ui/Tappable';
+import { Text } from '../../../components/ui/Text';
 
 const VEHICLES_AT_ONCE = 4;
 

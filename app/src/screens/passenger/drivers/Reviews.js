@@ -1,12 +1,12 @@
 import { formatDay, italianDay } from '@private-driver/core/time';
 import { counted } from '@private-driver/core/trip';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Failure } from '../../../components/Callout';
-import { Icon } from '../../../components/Icon';
-import { usePagedItems } from '../../../components/PagedList';
-import { Section } from '../../../components/Section';
-import { Text } from '../../../components/Text';
+import { Button } from '../../../components/ui/Button';
+import { Failure } from '../../../components/ui/Callout';
+import { Icon } from '../../../components/ui/Icon';
+import { usePagedItems } from '../../../components/ui/PagedList';
+import { Section } from '../../../components/ui/Section';
+import { Text } from '../../../components/ui/Text';
 import { useReviewsInfiniteQuery } from '../../../store/driversApi';
 
 const STARS = [5, 4, 3, 2, 1];

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
-import { Card } from '../../../components/Card';
-import { Icon, IconTile } from '../../../components/Icon';
-import { Text } from '../../../components/Text';
-import { useDraft } from '../../../hooks/useDraft';
+import { Card } from '../../../components/ui/Card';
+import { Icon, IconTile } from '../../../components/ui/Icon';
+import { Text } from '../../../components/ui/Text';
+import { useDraft } from '../request/useDraft';
 import { useNow } from '../../../hooks/useNow';
-import { useOpenStep } from '../../../hooks/useOpenStep';
-import { stepNeeded } from '../../../utils/readDraft';
+import { useOpenStep } from '../request/useOpenStep';
+import { stepNeeded } from '../request/readDraft';
 
 /**
  * The unsent request, if there is one. Reading it also loads the directory, so that a browser can

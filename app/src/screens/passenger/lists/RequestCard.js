@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { formatPrice } from '@private-driver/core/money';
 import { counted } from '@private-driver/core/trip';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
-import { Chip, StatusChip } from '../../../components/Chip';
-import { Tappable } from '../../../components/Tappable';
-import { Text } from '../../../components/Text';
-import { TripFacts, TripRoute } from '../../../components/TripSummary';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { Chip, StatusChip } from '../../../components/ui/Chip';
+import { Tappable } from '../../../components/ui/Tappable';
+import { Text } from '../../../components/ui/Text';
+import { TripFacts, TripRoute } from '../../../components/trip/TripSummary';
 import { useNextTrips } from '../quotes/useNextTrips';
 
 function Quotes({ request: { status, quoteCount, priceCents } }) {

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '../../../components/Button';
-import { PagedList } from '../../../components/PagedList';
-import { Screen } from '../../../components/Screen';
-import { SearchField } from '../../../components/SearchList';
-import { EmptyState, Unloaded } from '../../../components/States';
-import { Tabs } from '../../../components/Tabs';
-import { useSettled } from '../../../hooks/useSettled';
+import { IconButton } from '../../../components/ui/Button';
+import { PagedList } from '../../../components/ui/PagedList';
+import { Screen } from '../../../components/ui/Screen';
+import { SearchField } from '../../../components/ui/SearchList';
+import { EmptyState, Unloaded } from '../../../components/ui/States';
+import { Tabs } from '../../../components/ui/Tabs';
+import { useDebounced } from '../../../hooks/useDebounced';
 import { NO_REQUESTS } from './noRequests';
 import { RequestCard } from './RequestCard';
 import { useRequestList } from './useRequestList';
@@ -19,7 +19,7 @@ const HALVES = [
 export function RequestsScreen({ navigation }) {
   const [when, setWhen] = useState('upcoming');
   const [text, setText] = useState('');
-  const search = useSettled(text.trim());
+  const search = useDebounced(text.trim());
   const { query, items, otherQuery, others } = useRequestList(when, search);
   const otherHalf = when === 'past' ? 'upcoming' : 'past';
   const newRequest = { label: 'New request', onPress: () => navigation.navigate('RouteStep') };

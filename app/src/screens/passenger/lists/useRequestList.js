@@ -1,4 +1,4 @@
-import { usePagedItems } from '../../../components/PagedList';
+import { usePagedItems } from '../../../components/ui/PagedList';
 import { useRequestsInfiniteQuery } from '../../../store/tripsApi';
 
 /**

@@ -1,5 +1,5 @@
 import { QUOTE_MOVES } from '@private-driver/core/lifecycle';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/ui/Button';
 
 /** It stays in place, disabled, once the quote cannot be accepted. */
 export function AcceptButton({ quote, onAccept, ...props }) {

@@ -1,7 +1,7 @@
 import { priceRangeLine } from '@private-driver/core/comparison';
 import { formatPrice } from '@private-driver/core/money';
 import { View } from 'react-native';
-import { Fact } from '../../../components/Fact';
+import { Fact } from '../../../components/ui/Fact';
 
 export const acceptedOf = (quotes) => quotes.filter(({ status }) => status === 'accepted');
 

@@ -1,8 +1,8 @@
 import { liveQuotes, MAX_COMPARED, MIN_COMPARED } from '@private-driver/core/comparison';
 import { counted } from '@private-driver/core/trip';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Text } from '../../../components/Text';
+import { Button } from '../../../components/ui/Button';
+import { Text } from '../../../components/ui/Text';
 import { AcceptedNote } from './AcceptedNote';
 
 function compareLabel(count, picked) {

@@ -1,9 +1,9 @@
 import { MIN_COMPARED, shortlistText } from '@private-driver/core/comparison';
 import { tripTitle } from '@private-driver/core/trip';
 import { useState } from 'react';
-import { IconButton } from '../../../components/Button';
-import { Screen } from '../../../components/Screen';
-import { EmptyState, Loaded } from '../../../components/States';
+import { IconButton } from '../../../components/ui/Button';
+import { Screen } from '../../../components/ui/Screen';
+import { EmptyState, Loaded } from '../../../components/ui/States';
 import { useShare } from '../../../hooks/useShare';
 import { useRequestQuery } from '../../../store/tripsApi';
 import { AcceptDialog } from './AcceptDialog';

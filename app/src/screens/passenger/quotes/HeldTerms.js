@@ -2,7 +2,7 @@ import { isLiveQuote } from '@private-driver/core/lifecycle';
 import { inclusionsOf } from '@private-driver/core/terms';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
+import { Button } from '../../../components/ui/Button';
 import { QuoteTerms } from './QuoteTerms';
 
 const wordingOf = (quote) =>

@@ -1,5 +1,5 @@
 import { counted } from '@private-driver/core/trip';
-import { EmptyState } from '../../../components/States';
+import { EmptyState } from '../../../components/ui/States';
 
 export function NoQuotes({ request, order }) {
   if (request.quotes.length > 0) {

@@ -10,9 +10,9 @@ import {
   vehicleRoom,
 } from '@private-driver/core/terms';
 import { View } from 'react-native';
-import { Fact } from '../../../components/Fact';
-import { VehiclePicture } from '../../../components/Picture';
-import { Text } from '../../../components/Text';
+import { Fact } from '../../../components/ui/Fact';
+import { VehiclePicture } from '../../../components/files/Picture';
+import { Text } from '../../../components/ui/Text';
 import { useNarrow } from '../../../styles/useNarrow';
 
 /** Everything that a quote promises apart from its price, held against this trip. */

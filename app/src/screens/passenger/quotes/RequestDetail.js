@@ -7,9 +7,9 @@ import {
 import { tripTitle } from '@private-driver/core/trip';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState } from 'react';
-import { IconButton } from '../../../components/Button';
-import { QueryList } from '../../../components/PagedList';
-import { Screen } from '../../../components/Screen';
+import { IconButton } from '../../../components/ui/Button';
+import { QueryList } from '../../../components/ui/PagedList';
+import { Screen } from '../../../components/ui/Screen';
 import { AcceptDialog } from './AcceptDialog';
 import { CompareBar } from './CompareBar';
 import { NoQuotes } from './NoQuotes';

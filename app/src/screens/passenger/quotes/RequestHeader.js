@@ -1,12 +1,12 @@
 import { QUOTE_SORTS } from '@private-driver/core/comparison';
 import { isBooking } from '@private-driver/core/lifecycle';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
-import { Pill, Pills } from '../../../components/Pills';
-import { Section } from '../../../components/Section';
-import { Text } from '../../../components/Text';
-import { hasLostDriver } from '../../../utils/payment';
+import { Button } from '../../../components/ui/Button';
+import { Callout } from '../../../components/ui/Callout';
+import { Pill, Pills } from '../../../components/ui/Pills';
+import { Section } from '../../../components/ui/Section';
+import { Text } from '../../../components/ui/Text';
+import { hasLostDriver } from '../../../components/booking/paymentState';
 import { BookingPanel } from '../booking';
 import { TripFold } from './TripFold';
 import { useNextTrips } from './useNextTrips';

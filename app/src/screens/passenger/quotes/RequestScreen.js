@@ -1,5 +1,5 @@
-import { Screen } from '../../../components/Screen';
-import { Loaded } from '../../../components/States';
+import { Screen } from '../../../components/ui/Screen';
+import { Loaded } from '../../../components/ui/States';
 import { useRequestQuery } from '../../../store/tripsApi';
 import { RequestDetail } from './RequestDetail';
 

@@ -3,12 +3,12 @@ import { formatItalianTime } from '@private-driver/core/time';
 import { partySummary } from '@private-driver/core/trip';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { StatusChip } from '../../../components/Chip';
-import { Icon } from '../../../components/Icon';
-import { RouteMap } from '../../../components/RouteMap';
-import { Tappable } from '../../../components/Tappable';
-import { Text } from '../../../components/Text';
-import { TripFacts, TripRoute } from '../../../components/TripSummary';
+import { StatusChip } from '../../../components/ui/Chip';
+import { Icon } from '../../../components/ui/Icon';
+import { RouteMap } from '../../../components/map/RouteMap';
+import { Tappable } from '../../../components/ui/Tappable';
+import { Text } from '../../../components/ui/Text';
+import { TripFacts, TripRoute } from '../../../components/trip/TripSummary';
 import { useNow } from '../../../hooks/useNow';
 
 /** The trip in two lines, which unfold into its map and details, and how far the request has got. */

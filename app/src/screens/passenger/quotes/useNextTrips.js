@@ -1,4 +1,4 @@
-import { useRepeatTrip } from '../../../hooks/useRepeatTrip';
+import { useRepeatTrip } from '../request/useRepeatTrip';
 
 /** The new requests that can start from this one, as `{title, icon, onPress}`. */
 export function useNextTrips(request) {

@@ -2,11 +2,11 @@ import { counted } from '@private-driver/core/trip';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { AreaPicker } from '../../../components/AreaPicker';
-import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
-import { Pill } from '../../../components/Pills';
-import { tripEdited } from '../../../store/draft';
+import { AreaPicker } from '../../../components/places/AreaPicker';
+import { Button } from '../../../components/ui/Button';
+import { Callout } from '../../../components/ui/Callout';
+import { Pill } from '../../../components/ui/Pills';
+import { tripEdited } from './draftSlice';
 
 const WIDER_LEVELS = { municipality: ['province', 'region'], province: ['region'], region: [] };
 

@@ -4,13 +4,13 @@ import { format } from 'date-fns/format';
 import { useRef } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { DateField, TimeField } from '../../../components/DateField';
-import { Fact } from '../../../components/Fact';
-import { Pills } from '../../../components/Pills';
-import { Section } from '../../../components/Section';
-import { FieldNote } from '../../../components/TextField';
-import { departureChosen } from '../../../store/draft';
-import { departureDays } from '../../../utils/readDraft';
+import { DateField, TimeField } from '../../../components/ui/DateField';
+import { Fact } from '../../../components/ui/Fact';
+import { Pills } from '../../../components/ui/Pills';
+import { Section } from '../../../components/ui/Section';
+import { FieldNote } from '../../../components/ui/TextField';
+import { departureChosen } from './draftSlice';
+import { departureDays } from './readDraft';
 
 function nearDays(now, min) {
   const today = italianDay(now);

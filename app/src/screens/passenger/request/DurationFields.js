@@ -1,7 +1,7 @@
 import { MAX_HOURS, MIN_HOURS } from '@private-driver/core/trip';
 import { View } from 'react-native';
-import { Pills } from '../../../components/Pills';
-import { Stepper } from '../../../components/Stepper';
+import { Pills } from '../../../components/ui/Pills';
+import { Stepper } from '../../../components/ui/Stepper';
 
 const PRESETS = [2, 3, 4, 8, 12].map((hours) => ({ value: hours, label: `${hours} h` }));
 

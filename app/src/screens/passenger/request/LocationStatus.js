@@ -1,5 +1,5 @@
-import { Button } from '../../../components/Button';
-import { Callout } from '../../../components/Callout';
+import { Button } from '../../../components/ui/Button';
+import { Callout } from '../../../components/ui/Callout';
 
 const NOT_ALLOWED = 'Location is not allowed for this app. Type the place instead.';
 const MESSAGES = {

@@ -1,13 +1,13 @@
 import { LIMITS } from '@private-driver/core/limits';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { FormControl, FormField } from '../../../components/Form';
-import { Icon } from '../../../components/Icon';
-import { Section } from '../../../components/Section';
-import { Stepper } from '../../../components/Stepper';
-import { Tappable } from '../../../components/Tappable';
-import { Text } from '../../../components/Text';
-import { PHONE_INPUT } from '../../../components/TextField';
+import { FormControl, FormField } from '../../../components/ui/Form';
+import { Icon } from '../../../components/ui/Icon';
+import { Section } from '../../../components/ui/Section';
+import { Stepper } from '../../../components/ui/Stepper';
+import { Tappable } from '../../../components/ui/Tappable';
+import { Text } from '../../../components/ui/Text';
+import { PHONE_INPUT } from '../../../components/ui/TextField';
 import { useFormValues } from '../../../hooks/useSchemaForm';
 
 function Count({ form, name, min = 0, ...props }) {

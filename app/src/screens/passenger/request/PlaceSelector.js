@@ -1,10 +1,10 @@
 import { TextInput, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { Icon, IconTile } from '../../../components/Icon';
-import { Tappable } from '../../../components/Tappable';
-import { Text } from '../../../components/Text';
-import { FieldNote } from '../../../components/TextField';
-import { lineTyped } from '../../../store/draft';
+import { Icon, IconTile } from '../../../components/ui/Icon';
+import { Tappable } from '../../../components/ui/Tappable';
+import { Text } from '../../../components/ui/Text';
+import { FieldNote } from '../../../components/ui/TextField';
+import { lineTyped } from './draftSlice';
 import { colors } from '../../../styles/tokens';
 import { classes } from '../../../utils/classes';
 import { ENDS, KINDS } from './ends';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Chip } from '../../../components/Chip';
-import { SearchList, SearchRow } from '../../../components/SearchList';
-import { Sheet } from '../../../components/Sheet';
-import { EmptyState, Waiting } from '../../../components/States';
-import { Text } from '../../../components/Text';
+import { Chip } from '../../../components/ui/Chip';
+import { SearchList, SearchRow } from '../../../components/ui/SearchList';
+import { Sheet } from '../../../components/ui/Sheet';
+import { EmptyState, Waiting } from '../../../components/ui/States';
+import { Text } from '../../../components/ui/Text';
 import { ENDS, KINDS } from './ends';
 import { LocationStatus } from './LocationStatus';
 

@@ -2,11 +2,11 @@ import { ratingLine } from '@private-driver/core/terms';
 import { counted } from '@private-driver/core/trip';
 import { ActivityIndicator, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { areaLabel } from '../../../components/AreaPicker';
-import { ChoiceRow } from '../../../components/ChoiceRow';
-import { Avatar } from '../../../components/Picture';
-import { Text } from '../../../components/Text';
-import { tripEdited } from '../../../store/draft';
+import { areaLabel } from '../../../components/places/AreaPicker';
+import { ChoiceRow } from '../../../components/ui/ChoiceRow';
+import { Avatar } from '../../../components/files/Picture';
+import { Text } from '../../../components/ui/Text';
+import { tripEdited } from './draftSlice';
 import { colors } from '../../../styles/tokens';
 import { AreaChoices, WiderArea } from './AreaChoices';
 

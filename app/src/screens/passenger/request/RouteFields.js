@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { Button } from '../../../components/Button';
-import { useMyLocation } from '../../../hooks/useMyLocation';
-import { endsSwapped, placePicked, tripEdited } from '../../../store/draft';
+import { Button } from '../../../components/ui/Button';
+import { useMyLocation } from './useMyLocation';
+import { endsSwapped, placePicked, tripEdited } from './draftSlice';
 import { DurationFields } from './DurationFields';
 import { LocationStatus } from './LocationStatus';
 import { PlaceSelector } from './PlaceSelector';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { Text } from '../../../components/Text';
-import { STEPS } from '../../../hooks/useOpenStep';
+import { Text } from '../../../components/ui/Text';
+import { STEPS } from './useOpenStep';
 import { classes } from '../../../utils/classes';
 
 export function StepProgress({ step }) {

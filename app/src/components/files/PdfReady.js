@@ -1,0 +1,13 @@
+import { EmptyState } from '../ui/States';
+
+/** Stands in for the pages on a device that cannot draw a PDF inside the app. */
+export function PdfReady({ onHandOver }) {
+  return (
+    <EmptyState
+      icon="document-text-outline"
+      title="The PDF is ready"
+      message="It opens in this device’s own reader."
+      action={{ label: 'Open PDF', onPress: onHandOver }}
+    />
+  );
+}

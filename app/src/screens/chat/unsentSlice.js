@@ -1,0 +1,79 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { newClientKey } from '../../services/keys';
+import { emitToServer, isConnected, onServerEvent } from '../../services/realtime';
+import { addMessage } from '../../store/chatApi';
+import { selectUser } from '../../store/session';
+
+const RETRY_MS = 3000;
+/** Refusals that say nothing about the message itself, which so keeps its place in the queue. */
+const PASSING_TROUBLE = ['too_many', 'unavailable', 'server_error', 'not_signed_in'];
+
+/** Chat messages that the server does not hold yet, oldest first. A refused one has a `refusal`. */
+export const outbox = createSlice({
+  name: 'outbox',
+  initialState: { messages: [] },
+  reducers: {
+    messageWritten: {
+      prepare: (message) => ({ payload: { ...message, clientKey: newClientKey() } }),
+      reducer(state, { payload }) {
+        state.messages.push(payload);
+      },
+    },
+    messageRefused(state, { payload: { clientKey, refusal } }) {
+      state.messages.find((message) => message.clientKey === clientKey).refusal = refusal;
+    },
+    messageRemoved(state, { payload: clientKey }) {
+      state.messages = state.messages.filter((message) => message.clientKey !== clientKey);
+    },
+  },
+});
+
+export const { messageWritten, messageRefused, messageRemoved } = outbox.actions;
+export const selectOutbox = (state) => state.outbox.messages;
+
+/**
+ * Sends the outbox one message at a time, which keeps the order. A message leaves it only once it
+ * is acknowledged, and its `clientKey` makes sending it again harmless.
+ */
+export function deliverOutbox({ dispatch, getState, subscribe }) {
+  let sending = false;
+  let stopped = false;
+  let timer;
+
+  function resume() {
+    clearTimeout(timer);
+    timer = null;
+    sendNext();
+  }
+
+  async function sendNext() {
+    if (sending || timer || !isConnected()) return;
+    const message = selectOutbox(getState()).find(({ refusal }) => !refusal);
+    if (!message) return;
+
+    sending = true;
+    const { id, error } = await emitToServer('message:send', message).catch(() => ({}));
+    if (stopped) return;
+    const { clientKey } = message;
+    if (id) {
+      const senderId = selectUser(getState()).id;
+      dispatch(addMessage({ ...message, id, senderId, sentAt: new Date().toISOString() }));
+      dispatch(messageRemoved(clientKey));
+    } else if (error && !PASSING_TROUBLE.includes(error.code)) {
+      dispatch(messageRefused({ clientKey, refusal: error.message }));
+    } else {
+      timer = setTimeout(resume, RETRY_MS);
+    }
+    sending = false;
+    sendNext();
+  }
+
+  return [
+    subscribe(sendNext),
+    onServerEvent('connect', resume),
+    () => {
+      stopped = true;
+      clearTimeout(timer);
+    },
+  ];
+}
