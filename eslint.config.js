@@ -1,4 +1,6 @@
+import { readFileSync } from 'node:fs';
 import expo from 'eslint-config-expo/flat.js';
+import lingui from 'eslint-plugin-lingui';
 import globals from 'globals';
 
 const SERVER_MODULES = [
@@ -33,12 +35,11 @@ const layers = [
     [inApp('services'), inApp('store', 'hooks', 'components', 'screens', 'navigation')],
     [inApp('store'), inApp('hooks', 'components', 'screens', 'navigation')],
     [inApp('hooks'), inApp('components', 'screens', 'navigation')],
-    [inApp('components'), inApp('store', 'screens', 'navigation')],
-    [inApp('screens'), inApp('services')],
+    [inApp('components'), inApp('screens', 'navigation')],
   ].map(([target, from]) => ({
     target,
     from,
-    message: 'Imports run screens → hooks → store → services, and components take props.',
+    message: 'Imports run screens → components → hooks → store → services.',
   })),
 ];
 
@@ -49,12 +50,31 @@ const wholeCore = {
 const deviceApis = {
   regex:
     '^(axios|socket\\.io-client|@react-native-async-storage/.*|@react-native-community/netinfo|' +
-    'expo-(crypto|document-picker|file-system|haptics|image-.*|location|notifications|sharing))$',
+    'expo-(crypto|document-picker|file-system|haptics|image-.*|local.*|location|notifications|secure-store|sharing))$',
   message: 'Only services/ touches the network, storage and device APIs.',
 };
 
+// The screens' names look like words, and are not shown.
+const routes = readFileSync(new URL('app/src/navigation/routes.js', import.meta.url), 'utf8');
+const ROUTE_NAMES = ['Tabs', ...[...routes.matchAll(/name: '(\w+)'/g)].map(([, name]) => name)];
+
+const NOT_WORDS = {
+  ignore: [
+    // Codes, paths and keys: one token that does not start as a sentence does.
+    '^[^A-Z\\s]\\S*$',
+    '^[A-Z0-9_-]+$',
+    '^[^a-zA-Z]*$',
+    // Style classes, among which one at least has a hyphen.
+    '^(?=.*\\w-[\\w\\[])[a-z0-9:/.\\[\\]%# -]+$',
+    '^(Private Driver|PayPal|WhatsApp)$',
+    `^(${ROUTE_NAMES.join('|')})$`,
+  ],
+  ignoreNames: [{ regex: { pattern: '[cC]lassName$|^(screen|type|d|transform|.*Tags|TAGS)$' } }],
+  ignoreFunctions: ['classes', 'Error', 'navigate', '*.navigate', '*.invalidateTags', '*Options'],
+};
+
 export default [
-  { ignores: ['app/dist*/', 'app/.expo/', 'core/src/places/data/', 'data/', 'demo-data/'] },
+  { ignores: ['app/dist*/', 'app/.expo/', 'core/src/*/data/', 'core/locales/', 'data/', 'demo-data/'] },
   ...expo,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },
@@ -100,6 +120,15 @@ export default [
   {
     files: ['app/src/services/**'],
     rules: { 'no-restricted-imports': ['error', { paths: [wholeCore] }] },
+  },
+  {
+    files: ['app/src/**'],
+    plugins: { lingui },
+    rules: {
+      'lingui/t-call-in-function': 'error',
+      'lingui/no-expression-in-message': 'error',
+      'lingui/no-unlocalized-strings': ['error', NOT_WORDS],
+    },
   },
   { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
   { files: ['app/test/**'], languageOptions: { globals: globals.jest } },

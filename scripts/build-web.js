@@ -12,6 +12,7 @@ const SOURCES = [
   'assets',
   'public',
   'src',
+  '../core/locales',
   '../core/src',
   '../package-lock.json',
 ];

@@ -1,11 +1,20 @@
+import { LANGUAGES, loadLanguage } from './language.js';
+
 export * from './comparison/index.js';
 export * from './contracts/index.js';
+export * from './language.js';
 export * from './lifecycle/index.js';
 export * from './limits.js';
 export * from './money.js';
 export * from './papers.js';
 export * from './phone.js';
 export * from './places/index.js';
-export * from './terms.js';
 export * from './time.js';
 export * from './trip.js';
+export * from './words/problems.js';
+export * from './words/terms.js';
+export * from './words/time.js';
+export * from './words/trip.js';
+
+// A server answers in every language. The app imports core's parts, and loads only its own.
+await Promise.all(Object.keys(LANGUAGES).map(loadLanguage));

@@ -1,3 +1,5 @@
+import { perLanguage } from './language.js';
+
 export const MIN_PRICE_CENTS = 100;
 export const MAX_PRICE_CENTS = 5_000_000;
 
@@ -24,8 +26,17 @@ export function decimalPrice(cents) {
   return `${Math.floor(cents / 100)}.${String(cents % 100).padStart(2, '0')}`;
 }
 
-/** "€1,200" or "€120.50". */
-export function formatPrice(cents) {
-  const amount = decimalPrice(cents).replace(/\B(?=(\d{3})+\.)/g, ',');
-  return `€${amount.replace(/\.00$/, '')}`;
-}
+const euroFormats = perLanguage((tag) =>
+  [0, 2].map(
+    (minimumFractionDigits) =>
+      new Intl.NumberFormat(tag, {
+        style: 'currency',
+        currency: 'EUR',
+        useGrouping: true,
+        minimumFractionDigits,
+      }),
+  ),
+);
+
+/** "€1,200" or "€120.50"; in Italian "1.200 €" or "120,50 €". */
+export const formatPrice = (cents) => euroFormats()[cents % 100 ? 1 : 0].format(cents / 100);

@@ -1,6 +1,5 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
 import { addHours } from 'date-fns/addHours';
-import { format } from 'date-fns/format';
 import { isAfter } from 'date-fns/isAfter';
 import { isBefore } from 'date-fns/isBefore';
 
@@ -44,10 +43,10 @@ export function latestDeparture(now) {
   return latest;
 }
 
-/** Why a trip cannot leave at this instant, or null when it can. */
+/** Why a trip cannot leave at this instant, as `{field, code}`, or null when it can. */
 export function departureProblem(departAt, now) {
-  if (isBefore(departAt, earliestDeparture(now))) return 'Choose a time at least 1 hour ahead';
-  if (isAfter(departAt, latestDeparture(now))) return 'Choose a date within the next two years';
+  if (isBefore(departAt, earliestDeparture(now))) return { field: 'departAt', code: 'too_soon' };
+  if (isAfter(departAt, latestDeparture(now))) return { field: 'departAt', code: 'too_far' };
   return null;
 }
 
@@ -55,16 +54,3 @@ export function departureProblem(departAt, now) {
 export const tripEnd = ({ departAt, durationHours }) =>
   new Date(Date.parse(departAt) + durationHours * HOUR).toISOString();
 
-/** A day in a date-fns pattern. Noon keeps it clear of the device's own clock changes. */
-export const formatDay = (day, pattern = 'd MMM yyyy') => format(new Date(`${day}T12:00`), pattern);
-
-/** "Sat 10 Jul 2027, 10:00" in Italian time. Given `now`, the current year is left out. */
-export function formatItalianTime(instant, now) {
-  const { day, time } = italianClock(instant);
-  const thisYear = now !== undefined && italianDay(now).slice(0, 4) === day.slice(0, 4);
-  return `${formatDay(day, thisYear ? 'EEE d MMM' : 'EEE d MMM yyyy')}, ${time}`;
-}
-
-/** "1 hour", "4½ hours". */
-export const formatHours = (hours) =>
-  `${Math.floor(hours)}${hours % 1 ? '½' : ''} ${hours === 1 ? 'hour' : 'hours'}`;

@@ -6,10 +6,11 @@ const POLYFILLS = [
   'intl-getcanonicallocales/polyfill-force',
   'intl-locale/polyfill-force',
   'intl-pluralrules/polyfill-force',
+  'intl-pluralrules/locale-data/en',
   'intl-numberformat/polyfill-force',
   'intl-numberformat/locale-data/en',
   'intl-datetimeformat/polyfill-force',
-  'intl-datetimeformat/locale-data/en',
+  'intl-datetimeformat/locale-data/en-GB',
   'intl-datetimeformat/add-golden-tz',
 ];
 

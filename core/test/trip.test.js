@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { partySummary, routeProblem, tripTitle, vehicleFits } from '../src/trip.js';
+import { partySummary, tripTitle } from '../src/words/trip.js';
+import { routeProblem, vehicleFits } from '../src/trip.js';
 
 const roma = { id: '058091', region: '12' };
 const positano = { id: '065100', region: '15' };

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { SERVER_URL } from '../config/server';
-import { bearer } from './http';
+import { callerHeaders } from './http';
 
 const DOWNLOADS = 'downloads';
 /** Where Expo's modules keep their copies of what a driver picks to upload. */
@@ -19,7 +19,7 @@ export async function download(path, name, token) {
       folder.create({ intermediates: true, idempotent: true });
       // A download that is cut short must not pass for the file.
       const part = new File(folder, 'part');
-      const options = { headers: bearer(token), idempotent: true };
+      const options = { headers: callerHeaders(token), idempotent: true };
       await File.downloadFileAsync(`${SERVER_URL}${path}`, part, options);
       await part.move(copy);
     }

@@ -1,7 +1,7 @@
 import { File, UploadType } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { SERVER_URL } from '../config/server';
-import { bearer, failureOf } from './http';
+import { callerHeaders, failureOf } from './http';
 
 /** The most that the server keeps of a picture, in pixels. */
 const LONGEST_SIDE = 2400;
@@ -34,7 +34,7 @@ export async function sendFile({ url, file, fields, token, signal, onProgress })
       // Documented as the default, but both platforms fall back to the file's name.
       fieldName: 'file',
       parameters: fields,
-      headers: bearer(token),
+      headers: callerHeaders(token),
       // A background session would wait for a connection instead of failing.
       sessionType: 'foreground',
       signal,

@@ -1,10 +1,15 @@
+import { i18n } from '@private-driver/core/language';
 import axios from 'axios';
 import { SERVER_URL } from '../config/server';
 
 const SLOW_AFTER_MS = 4000;
 const client = axios.create({ baseURL: SERVER_URL, timeout: 30_000 });
 
-export const bearer = (token) => (token ? { Authorization: `Bearer ${token}` } : {});
+/** Who is calling, and in which language. */
+export const callerHeaders = (token) => ({
+  'Accept-Language': i18n.locale,
+  ...(token && { Authorization: `Bearer ${token}` }),
+});
 
 const UNREACHABLE = {
   code: 'unreachable',
@@ -42,7 +47,7 @@ export async function callServer(call) {
       ...options,
       method,
       // Without a body axios would still name a form content type, which the server refuses.
-      headers: { ...bearer(token), ...(options.data ? {} : { 'Content-Type': false }) },
+      headers: { ...callerHeaders(token), ...(options.data ? {} : { 'Content-Type': false }) },
       signal: options.signal ?? attempt.signal,
     });
     return { data: data === '' ? null : data };

@@ -1,6 +1,6 @@
 import { formatPrice } from '@private-driver/core/money';
-import { formatItalianTime } from '@private-driver/core/time';
-import { tripTitle } from '@private-driver/core/trip';
+import { formatItalianTime } from '@private-driver/core/words/time';
+import { tripTitle } from '@private-driver/core/words/trip';
 
 // Each side hears only of what the other did, never of its own moves.
 const QUOTE_NEWS = {

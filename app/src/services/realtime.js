@@ -1,3 +1,4 @@
+import { i18n } from '@private-driver/core/language';
 import { io } from 'socket.io-client';
 import { SERVER_URL } from '../config/server';
 
@@ -26,7 +27,7 @@ export function stayConnected(token, onRefused) {
     timer = setTimeout(() => socket.connect(), RETRY_REFUSED_MS);
   };
   const stops = ['disconnect', 'connect_error'].map((name) => onServerEvent(name, handleLoss));
-  socket.auth = { token };
+  socket.auth = (send) => send({ token, language: i18n.locale });
   socket.connect();
 
   return () => {

@@ -3,30 +3,25 @@ import { forgetCopies } from '../services/storedFiles';
 import { api } from './api';
 import { keepLatestReplies } from './cache';
 import { device, restored } from './device';
-import { draft } from '../screens/passenger/request/draftSlice';
-import { inclusions } from '../screens/driver/offers/inclusionsSlice';
+import { language } from './language';
 import { followConnection, followServer } from './live';
-import { deliverOutbox, outbox } from '../screens/chat/unsentSlice';
 import { persist } from './persistence';
 import { selectToken, selectUser, session, signedOut } from './session';
 
-/** These survive closing the app, and are emptied on signing out. */
-const REMEMBERED = [session, draft, outbox, inclusions];
-
-/** Each runs as `(store, token)` while a user is signed in, and returns its stop functions. */
-const WHILE_SIGNED_IN = [followServer, deliverOutbox];
-
-const slices = combineSlices(api, device, ...REMEMBERED);
-
-function reducer(state, action) {
-  if (signedOut.match(action)) return slices({ api: state.api, device: state.device }, action);
-  if (!restored.match(action)) return slices(state, action);
-  // Laid over the initial state, so that a slice can gain fields between releases.
-  const stored = Object.entries(action.payload.slices).map(([name, value]) => [
-    name,
-    { ...state[name], ...value },
-  ]);
-  return slices({ ...state, ...Object.fromEntries(stored) }, action);
+function reducerFor(remembered) {
+  const slices = combineSlices(api, device, language, session, ...remembered);
+  return (state, action) => {
+    if (signedOut.match(action)) {
+      return slices({ api: state.api, device: state.device, language: state.language }, action);
+    }
+    if (!restored.match(action)) return slices(state, action);
+    // Laid over the initial state, so that a slice can gain fields between releases.
+    const stored = Object.entries(action.payload.slices).map(([name, value]) => [
+      name,
+      { ...state[name], ...value },
+    ]);
+    return slices({ ...state, ...Object.fromEntries(stored) }, action);
+  };
 }
 
 const clearOnSignOut = (store) => (next) => (action) => {
@@ -38,9 +33,9 @@ const clearOnSignOut = (store) => (next) => (action) => {
   return result;
 };
 
-export const createStore = () =>
+export const createStore = ({ remembered }) =>
   configureStore({
-    reducer,
+    reducer: reducerFor(remembered),
     middleware: (defaults) =>
       defaults({ immutableCheck: false, serializableCheck: false })
         .prepend(keepLatestReplies, clearOnSignOut)
@@ -50,7 +45,7 @@ export const createStore = () =>
 const stopAll = (stops) => stops.forEach((stop) => stop());
 
 /** Connects the store to the device and the server, and returns a function that undoes it. */
-export function startStore(store) {
+export function startStore(store, { remembered, whileSignedIn }) {
   let liveToken = null;
   let liveStops = [];
 
@@ -60,10 +55,10 @@ export function startStore(store) {
     if (token === liveToken) return;
     liveToken = token;
     stopAll(liveStops);
-    liveStops = token ? WHILE_SIGNED_IN.flatMap((start) => start(store, token)) : [];
+    liveStops = token ? [followServer, ...whileSignedIn].flatMap((start) => start(store, token)) : [];
   }
 
-  const names = REMEMBERED.map(({ name }) => name);
+  const names = [session, language, ...remembered].map(({ name }) => name);
   const stops = [persist(store, names), store.subscribe(followSession), followConnection(store)];
   return () => {
     stopAll([...stops, ...liveStops]);

@@ -16,6 +16,18 @@ const quoteMove = (build, move, repeatable = false) =>
     invalidatesTags: refreshesTrip,
   });
 
+/** Takes `{requestId, ...body}`. Each of these may be repeated. */
+const tripMove = (build, list, move, method = 'post') =>
+  build.mutation({
+    query: ({ requestId, ...data }) => ({
+      url: `/${list}/${requestId}/${move}`,
+      method,
+      ...(method === 'post' && { data }),
+      repeatable: true,
+    }),
+    invalidatesTags: refreshesTrip,
+  });
+
 /** The first reading of an offer marks it as seen, which the lists and the badge must follow. */
 function refreshUnreadMarks(id, lifecycle) {
   if (lifecycle.getCacheEntry().data) return;
@@ -51,6 +63,9 @@ export const tripsApi = api.injectEndpoints({
       invalidatesTags: refreshesTrip,
     }),
     acceptQuote: quoteMove(build, 'accept', true),
+    unacceptQuote: quoteMove(build, 'unaccept'),
+    addRecipients: tripMove(build, 'requests', 'recipients'),
+    keepRequest: tripMove(build, 'requests', 'keep'),
     reviewQuote: quoteMove(build, 'review'),
 
     offers: pagedList(build, (filter) => ({ url: '/offers', params: { filter } }), {
@@ -70,6 +85,10 @@ export const tripsApi = api.injectEndpoints({
       invalidatesTags: refreshesTrip,
       onQueryStarted: dispatchReply(showSavedQuote),
     }),
+    skipOffer: tripMove(build, 'offers', 'skip'),
+    unskipOffer: tripMove(build, 'offers', 'skip', 'delete'),
+    keepOffer: tripMove(build, 'offers', 'keep'),
+    releaseOffer: tripMove(build, 'offers', 'release'),
     withdrawQuote: quoteMove(build, 'withdraw'),
     declineQuote: quoteMove(build, 'decline'),
     confirmQuote: quoteMove(build, 'confirm', true),
@@ -83,10 +102,17 @@ export const {
   useRequestQuery,
   useCancelRequestMutation,
   useAcceptQuoteMutation,
+  useUnacceptQuoteMutation,
+  useAddRecipientsMutation,
+  useKeepRequestMutation,
   useReviewQuoteMutation,
   useOffersInfiniteQuery,
   useOfferQuery,
   useSaveQuoteMutation,
+  useSkipOfferMutation,
+  useUnskipOfferMutation,
+  useKeepOfferMutation,
+  useReleaseOfferMutation,
   useWithdrawQuoteMutation,
   useDeclineQuoteMutation,
   useConfirmQuoteMutation,

@@ -22,7 +22,8 @@ beforeEach(async () => {
 });
 
 /** Starts the app, signed in as `person` if one is given, from a link to `path` if one is given. */
-export async function openApp({ person, path } = {}) {
+export async function openApp({ person, path, language } = {}) {
+  if (language) await AsyncStorage.setItem('language', JSON.stringify({ chosen: language }));
   if (person) {
     const user = await person.get('/me');
     await AsyncStorage.setItem('session', JSON.stringify({ token: person.token, user }));

@@ -41,6 +41,10 @@ jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
 }));
 
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en', regionCode: 'IT' }],
+}));
+
 jest.mock('expo-linking', () => ({ createURL: (path) => `privatedriver:/${path}` }));
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));

@@ -9,9 +9,9 @@ import {
   TOLLS_EXTRA,
   vehicleName,
   vehicleRoom,
-} from '../terms.js';
-import { formatItalianTime } from '../time.js';
-import { partySummary, tripTitle } from '../trip.js';
+} from '../words/terms.js';
+import { formatItalianTime } from '../words/time.js';
+import { partySummary, tripTitle } from '../words/trip.js';
 
 // The quotes that a passenger has picked out, in words.
 

@@ -1,5 +1,5 @@
 import { formatPrice } from '../money.js';
-import { paperFaultsOf, papersValid, quoteFits, ratingLine, unitPrice } from '../terms.js';
+import { paperFaultsOf, papersValid, quoteFits, ratingLine, unitPrice } from '../words/terms.js';
 import { leaders, quoteBadges } from './ranking.js';
 
 export const MIN_COMPARED = 2;

@@ -14,6 +14,24 @@ export const createHooks = () => ({
   driverRejected: [],
   // (trx, driverId, vehicleId), which throws to keep the vehicle
   removingVehicle: [],
+  // (trx, driverId, the vehicle's row, the changes), which throws to keep the vehicle as it is
+  changingVehicle: [],
+  // (trx, driverId), for a driver who becomes approved, for the first time or again
+  driverApproved: [],
+  // (trx, driverId), after a document is added, replaced, verified, refused or loses its check
+  papersChanged: [],
+  // (trx, driverId), after an administrator approves or rejects a profile, or refuses a document
+  driverDecided: [],
+  // (trx, driverId), for a driver who joins the administrators' queue
+  driverWaiting: [],
+  // (trx, requestId, driverIds), for the drivers who have just received a request
+  requestSent: [],
+  // (trx, {requestId, quoteId, passengerId, driverId})
+  quoteSent: [],
+  quoteAccepted: [],
+  quoteDeclined: [],
+  // (trx, {requestId, driverId, senderId, recipientId})
+  messageSent: [],
 });
 
 /** Runs the functions of one moment, one after another. */

@@ -2,6 +2,7 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController } from 'fastify';
 import { id, LIMITS } from '#core';
 import { describeError, forbidden, notFound, parseInput, tooMany } from './errors.js';
+import { languageOf } from './languageOf.js';
 import { scaled } from './limits.js';
 import { securityHeaders } from './securityHeaders.js';
 
@@ -53,7 +54,7 @@ export function createHttpServer(settings) {
 }
 
 function sendError(error, request, reply) {
-  const { status, body } = describeError(error, request.log);
+  const { status, body } = describeError(error, request.log, languageOf(request));
   return reply.code(status).send(body);
 }
 

@@ -2,10 +2,15 @@ import { Server } from 'socket.io';
 import { LIMITS } from '#core';
 import { afterCommit } from './database/index.js';
 import { ApiError, describeError, tooMany } from './errors.js';
+import { languageOf } from './languageOf.js';
 import { relayEvents } from './relay.js';
 
 /** How many of one socket's events may wait for an answer, and so be held in memory. */
 const MAX_WAITING = 200;
+
+// A browser cannot set a WebSocket's headers, so the app names its language beside its token.
+const languageOfSocket = ({ handshake: { auth, headers } }) =>
+  languageOf({ headers: auth.language ? { 'accept-language': String(auth.language) } : headers });
 
 /**
  * Socket.IO on the app's own server. A socket is in two rooms, named by its user's id and by its
@@ -29,7 +34,7 @@ export async function createRealtime(app, { settings, log, authenticate, onEvent
       socket.data.rooms = [id, tokenHash];
       next();
     } catch (error) {
-      const { status, body } = describeError(error, log);
+      const { status, body } = describeError(error, log, languageOfSocket(socket));
       next(Object.assign(new Error(body.message), { data: { status, ...body } }));
     }
   });
@@ -48,7 +53,7 @@ export async function createRealtime(app, { settings, log, authenticate, onEvent
       if (!handlers.has(event)) return;
       const acknowledge = typeof values.at(-1) === 'function' ? values.pop() : () => {};
       const refuse = (error) => {
-        const { code, message } = describeError(error, log).body;
+        const { code, message } = describeError(error, log, languageOfSocket(socket)).body;
         acknowledge({ error: { code, message } });
       };
       if (waiting >= MAX_WAITING) return refuse(tooMany('You are sending too fast. Wait a moment'));

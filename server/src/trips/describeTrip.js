@@ -1,4 +1,4 @@
-import { departureProblem, findPlace, italianDay, placeLabel, routeProblem } from '#core';
+import { departureProblem, findPlace, italianDay, placeLabel, problemWords, routeProblem } from '#core';
 import { badField } from '../platform/errors.js';
 
 function placeIn(body, field) {
@@ -12,10 +12,10 @@ export function describeTrip({ driverIds: _chosen, ...body }, now) {
   const from = placeIn(body, 'fromPlaceId');
   const to = body.type === 'transfer' ? placeIn(body, 'toPlaceId') : null;
   const badRoute = routeProblem({ ...body, from, to });
-  if (badRoute) throw badField(badRoute.field, badRoute.message);
+  if (badRoute) throw badField(badRoute.field, () => problemWords(badRoute));
   const departAt = Date.parse(body.departAt);
   const badTime = departureProblem(departAt, now);
-  if (badTime) throw badField('departAt', badTime);
+  if (badTime) throw badField(badTime.field, () => problemWords(badTime));
 
   return {
     ...body,

@@ -3,8 +3,9 @@ import { after, test } from 'node:test';
 import { hasWebApp } from '../../src/platform/webApp.js';
 import { logIn } from '../support/people.js';
 import { startServer } from '../support/server.js';
+import { CALLERS, OK } from './callers.js';
 import { createCallers, createScene, pathOf, SECRETS } from './scene.js';
-import { ACCESS, CALLERS, OK } from './table.js';
+import { ACCESS } from './table.js';
 
 const server = await startServer({ paypal: true });
 after(() => server.stop());

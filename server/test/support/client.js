@@ -21,13 +21,14 @@ const nextUrl = ({ url, urls = [url] }) => urls[callsMade++ % urls.length];
  * an error with `status`, `code`, `message` and `fields`. `call` gives `{status, headers, body}`
  * whatever the status. A body may be FormData.
  */
-export function createClient(server, token) {
+export function createClient(server, token, language) {
   async function call(method, path, body) {
     const json = body !== undefined && !(body instanceof FormData);
     const response = await fetch(nextUrl(server) + path, {
       method,
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
+        ...(language && { 'accept-language': language }),
         ...(json && { 'content-type': 'application/json' }),
       },
       body: json ? JSON.stringify(body) : body,
@@ -52,7 +53,7 @@ export function createClient(server, token) {
   async function connect(options) {
     const socket = io(nextUrl(server), {
       transports: ['websocket'],
-      auth: { token },
+      auth: { token, language },
       forceNew: true,
       reconnection: false,
       ...options,
@@ -78,6 +79,8 @@ export function createClient(server, token) {
     token,
     call,
     connect,
+    /** The same client, asking for another language. */
+    speaking: (other) => createClient(server, token, other),
     get: verb('GET'),
     post: verb('POST'),
     put: verb('PUT'),

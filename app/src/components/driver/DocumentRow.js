@@ -1,5 +1,6 @@
 import { DOCUMENT_TYPES, hasBadge } from '@private-driver/core/papers';
-import { formatDay, italianDay } from '@private-driver/core/time';
+import { formatDay } from '@private-driver/core/words/time';
+import { italianDay } from '@private-driver/core/time';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useNow } from '../../hooks/useNow';

@@ -1,6 +1,7 @@
 import { formatPhone } from '@private-driver/core/phone';
-import { formatHours, formatItalianTime, tripEnd } from '@private-driver/core/time';
-import { partySummary } from '@private-driver/core/trip';
+import { formatHours, formatItalianTime } from '@private-driver/core/words/time';
+import { tripEnd } from '@private-driver/core/time';
+import { partySummary } from '@private-driver/core/words/trip';
 import { View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { Fact } from '../ui/Fact';

@@ -1,4 +1,4 @@
-import { formatDay } from '@private-driver/core/time';
+import { formatDay } from '@private-driver/core/words/time';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { useImperativeHandle, useState } from 'react';
@@ -20,7 +20,7 @@ const MODES = {
     display: 'inline',
     pattern: 'yyyy-MM-dd',
     toDate: (day) => new Date(`${day}T12:00`),
-    show: (day) => formatDay(day, 'EEE d MMM yyyy'),
+    show: (day) => formatDay(day, 'weekdayDate'),
     start: (min) => min ?? format(Date.now(), 'yyyy-MM-dd'),
   },
   time: {

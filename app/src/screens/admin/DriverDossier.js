@@ -1,5 +1,5 @@
 import { formatPhone } from '@private-driver/core/phone';
-import { vehicleRoom } from '@private-driver/core/terms';
+import { vehicleRoom } from '@private-driver/core/words/terms';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AvatarButton } from '../../components/files/AvatarButton';

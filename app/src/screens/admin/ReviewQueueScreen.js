@@ -1,4 +1,4 @@
-import { formatItalianTime } from '@private-driver/core/time';
+import { formatItalianTime } from '@private-driver/core/words/time';
 import { counted } from '@private-driver/core/trip';
 import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';

@@ -1,4 +1,5 @@
-import { formatDay, italianClock } from '@private-driver/core/time';
+import { formatDay } from '@private-driver/core/words/time';
+import { italianClock } from '@private-driver/core/time';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -23,7 +24,7 @@ export const Bubble = memo(function Bubble({ clientKey, text, day, ...message })
     <View className={classes('gap-1 py-1', own ? 'items-end' : 'items-start')}>
       {Boolean(day) && (
         <Text variant="small" className="self-center py-2">
-          {formatDay(day, 'EEEE d MMMM')} · Italy time
+          {formatDay(day, 'long')} · Italy time
         </Text>
       )}
       <View

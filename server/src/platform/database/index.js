@@ -1,7 +1,6 @@
-import { mkdir } from 'node:fs/promises';
-import { join } from 'node:path';
+import { mkdir, readdir } from 'node:fs/promises';
+import { basename, join } from 'node:path';
 import { Kysely, Migrator, sql } from 'kysely';
-import * as initial from '../../../migrations/001-initial.js';
 import { SetupError } from '../settings.js';
 import { ConnectionError, openPool, postgresDialect } from './postgres.js';
 import { isPostgres } from './prepared.js';
@@ -11,7 +10,12 @@ export { batched } from './batched.js';
 export { isAmong, jsonRecords, jsonTable, nestedRows } from './json.js';
 export { isPostgres, prepared } from './prepared.js';
 
-const MIGRATIONS = { '001-initial': initial };
+const MIGRATIONS_FOLDER = new URL('../../../migrations/', import.meta.url);
+const MIGRATIONS = {};
+for (const file of await readdir(MIGRATIONS_FOLDER)) {
+  MIGRATIONS[basename(file, '.js')] = await import(new URL(file, MIGRATIONS_FOLDER));
+}
+
 export const POOL_SIZE = 16;
 const DEADLOCK = '40P01';
 

@@ -1,4 +1,4 @@
-import { inclusionsOf, TOLLS_EXTRA, vehicleName } from '@private-driver/core/terms';
+import { inclusionsOf, TOLLS_EXTRA, vehicleName } from '@private-driver/core/words/terms';
 import { View } from 'react-native';
 import { Fact } from '../../../components/ui/Fact';
 import { Section } from '../../../components/ui/Section';

@@ -1,5 +1,5 @@
 import { formatPrice, parsePrice } from '@private-driver/core/money';
-import { inclusionsOf, shortfallsOf, TOLLS_EXTRA } from '@private-driver/core/terms';
+import { inclusionsOf, shortfallsOf, TOLLS_EXTRA } from '@private-driver/core/words/terms';
 import { SubmitButton } from '../../../components/ui/Form';
 import { Text } from '../../../components/ui/Text';
 import { useFormValues } from '../../../hooks/useSchemaForm';

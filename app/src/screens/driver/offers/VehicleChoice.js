@@ -1,5 +1,6 @@
-import { vehicleName, vehicleRoom } from '@private-driver/core/terms';
-import { partySummary, vehicleFits } from '@private-driver/core/trip';
+import { vehicleName, vehicleRoom } from '@private-driver/core/words/terms';
+import { partySummary } from '@private-driver/core/words/trip';
+import { vehicleFits } from '@private-driver/core/trip';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '../../../components/ui/Button';

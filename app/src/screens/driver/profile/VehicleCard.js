@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { DOCUMENT_TYPES, VEHICLE_DOCUMENTS } from '@private-driver/core/papers';
-import { vehicleRoom } from '@private-driver/core/terms';
+import { vehicleRoom } from '@private-driver/core/words/terms';
 import { counted } from '@private-driver/core/trip';
 import { View } from 'react-native';
 import { Card } from '../../../components/ui/Card';

@@ -1,4 +1,4 @@
-import { vehicleName } from '@private-driver/core/terms';
+import { vehicleName } from '@private-driver/core/words/terms';
 import { View } from 'react-native';
 import { Icon } from '../../../components/ui/Icon';
 import { Avatar } from '../../../components/files/Picture';

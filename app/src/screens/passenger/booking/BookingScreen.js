@@ -1,5 +1,5 @@
 import { isBooking } from '@private-driver/core/lifecycle';
-import { tripTitle } from '@private-driver/core/trip';
+import { tripTitle } from '@private-driver/core/words/trip';
 import { Screen } from '../../../components/ui/Screen';
 import { EmptyState, Loaded } from '../../../components/ui/States';
 import { useRequestQuery } from '../../../store/tripsApi';

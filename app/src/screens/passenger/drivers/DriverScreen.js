@@ -1,4 +1,4 @@
-import { recommendedLine } from '@private-driver/core/terms';
+import { recommendedLine } from '@private-driver/core/words/terms';
 import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Failure } from '../../../components/ui/Callout';

@@ -1,4 +1,4 @@
-import { recommendedLine } from '@private-driver/core/terms';
+import { recommendedLine } from '@private-driver/core/words/terms';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/ui/Button';

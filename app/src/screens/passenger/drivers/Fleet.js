@@ -1,4 +1,4 @@
-import { vehicleName, vehicleRoom } from '@private-driver/core/terms';
+import { vehicleName, vehicleRoom } from '@private-driver/core/words/terms';
 import { counted } from '@private-driver/core/trip';
 import { useState } from 'react';
 import { View } from 'react-native';

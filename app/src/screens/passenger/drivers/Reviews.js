@@ -1,4 +1,5 @@
-import { formatDay, italianDay } from '@private-driver/core/time';
+import { formatDay } from '@private-driver/core/words/time';
+import { italianDay } from '@private-driver/core/time';
 import { counted } from '@private-driver/core/trip';
 import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
@@ -56,7 +57,7 @@ function Review({ review: { passengerName, stars, text, createdAt } }) {
       </View>
       {Boolean(text) && <Text>{text}</Text>}
       <Text variant="small">
-        {`${passengerName} · ${formatDay(italianDay(createdAt), 'MMM yyyy')}`}
+        {`${passengerName} · ${formatDay(italianDay(createdAt), 'month')}`}
       </Text>
     </View>
   );

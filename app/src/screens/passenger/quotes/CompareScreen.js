@@ -1,5 +1,5 @@
 import { MIN_COMPARED, shortlistText } from '@private-driver/core/comparison';
-import { tripTitle } from '@private-driver/core/trip';
+import { tripTitle } from '@private-driver/core/words/trip';
 import { useState } from 'react';
 import { IconButton } from '../../../components/ui/Button';
 import { Screen } from '../../../components/ui/Screen';

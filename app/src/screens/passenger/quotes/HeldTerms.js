@@ -1,5 +1,5 @@
 import { isLiveQuote } from '@private-driver/core/lifecycle';
-import { inclusionsOf } from '@private-driver/core/terms';
+import { inclusionsOf } from '@private-driver/core/words/terms';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button';

@@ -1,6 +1,6 @@
 import { isLiveQuote } from '@private-driver/core/lifecycle';
 import { formatPrice } from '@private-driver/core/money';
-import { unitPrice } from '@private-driver/core/terms';
+import { unitPrice } from '@private-driver/core/words/terms';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';

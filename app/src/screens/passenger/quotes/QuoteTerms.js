@@ -8,7 +8,7 @@ import {
   TOLLS_EXTRA,
   vehicleName,
   vehicleRoom,
-} from '@private-driver/core/terms';
+} from '@private-driver/core/words/terms';
 import { View } from 'react-native';
 import { Fact } from '../../../components/ui/Fact';
 import { VehiclePicture } from '../../../components/files/Picture';

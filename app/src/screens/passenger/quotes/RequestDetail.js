@@ -4,7 +4,7 @@ import {
   MIN_COMPARED,
   quoteBadges,
 } from '@private-driver/core/comparison';
-import { tripTitle } from '@private-driver/core/trip';
+import { tripTitle } from '@private-driver/core/words/trip';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { IconButton } from '../../../components/ui/Button';

@@ -1,6 +1,6 @@
 import { isBooking } from '@private-driver/core/lifecycle';
-import { formatItalianTime } from '@private-driver/core/time';
-import { partySummary } from '@private-driver/core/trip';
+import { formatItalianTime } from '@private-driver/core/words/time';
+import { partySummary } from '@private-driver/core/words/trip';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { StatusChip } from '../../../components/ui/Chip';

@@ -1,4 +1,5 @@
-import { formatItalianTime, italianClock, italianDay, tripEnd } from '@private-driver/core/time';
+import { formatItalianTime } from '@private-driver/core/words/time';
+import { italianClock, italianDay, tripEnd } from '@private-driver/core/time';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { useRef } from 'react';

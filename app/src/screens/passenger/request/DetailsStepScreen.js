@@ -1,5 +1,5 @@
 import { tripDetailsBody } from '@private-driver/core/contracts';
-import { tripTitle } from '@private-driver/core/trip';
+import { tripTitle } from '@private-driver/core/words/trip';
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Button, IconButton } from '../../../components/ui/Button';

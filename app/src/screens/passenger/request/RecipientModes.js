@@ -1,4 +1,4 @@
-import { ratingLine } from '@private-driver/core/terms';
+import { ratingLine } from '@private-driver/core/words/terms';
 import { counted } from '@private-driver/core/trip';
 import { ActivityIndicator, View } from 'react-native';
 import { useDispatch } from 'react-redux';

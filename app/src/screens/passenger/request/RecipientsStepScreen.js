@@ -1,5 +1,6 @@
-import { formatItalianTime } from '@private-driver/core/time';
-import { counted, partySummary, tripTitle } from '@private-driver/core/trip';
+import { formatItalianTime } from '@private-driver/core/words/time';
+import { counted } from '@private-driver/core/trip';
+import { partySummary, tripTitle } from '@private-driver/core/words/trip';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../../components/ui/Button';

@@ -1,14 +1,10 @@
 import { requestBody, tripDetailsBody } from '@private-driver/core/contracts';
-import {
-  departureProblem,
-  earliestDeparture,
-  italianDay,
-  italianInstants,
-  latestDeparture,
-} from '@private-driver/core/time';
+import { departureProblem, earliestDeparture, italianDay, italianInstants, latestDeparture } from '@private-driver/core/time';
 import { routeProblem } from '@private-driver/core/trip';
+import { problemWords } from '@private-driver/core/words/problems';
 
 const [TRANSFER, TIME_BASED] = requestBody.options;
+const wordsOf = (problem) => problem && problemWords(problem);
 const messageOf = (schema, value) => schema.safeParse(value).error?.issues[0].message;
 
 /** The fields of a request's body that Step 1 fills: those of the active service type alone. */
@@ -33,7 +29,7 @@ export function readRoute(trip, { findPlace, placeLabel }) {
       trip.type === 'time' ? messageOf(TIME_BASED.shape.durationHours, trip.durationHours) : null,
   };
   const missing =
-    routeProblem({ ...fields, from, to })?.message ??
+    wordsOf(routeProblem({ ...fields, from, to })) ??
     errors.duration ??
     (errors.from || errors.to ? 'Correct the street line' : null);
   const describe = (end, place) =>
@@ -70,7 +66,7 @@ export function readDeparture({ day, time, repeatedHour }, now) {
   }
   const departAt = instants.length === 1 ? instants[0] : instants[repeatedHour];
   if (!departAt) return { instants, incomplete: true, problem: `Choose which ${time} you mean` };
-  return { instants, departAt, problem: departureProblem(departAt, now) };
+  return { instants, departAt, problem: wordsOf(departureProblem(departAt, now)) };
 }
 
 /** The first step that still needs input. */

@@ -1,7 +1,8 @@
-import { formatPrice } from './money.js';
-import { DOCUMENT_TYPES, PUBLIC_DOCUMENTS } from './papers.js';
-import { formatDay, italianDay } from './time.js';
-import { counted, vehicleFits } from './trip.js';
+import { formatPrice } from '../money.js';
+import { DOCUMENT_TYPES, PUBLIC_DOCUMENTS } from '../papers.js';
+import { italianDay } from '../time.js';
+import { formatDay } from './time.js';
+import { counted, vehicleFits } from '../trip.js';
 
 // What one quote offers for one trip, in the words that every screen and e-mail uses.
 
@@ -58,7 +59,7 @@ export const paperFaultsOf = ({ papers }) =>
   );
 
 export const papersValidLine = ({ departAt }) =>
-  `Licences and insurance verified, valid on ${formatDay(italianDay(departAt), 'd MMM')}`;
+  `Licences and insurance verified, valid on ${formatDay(italianDay(departAt), 'short')}`;
 
 /** "★ 4.9 (31)", or "New" for a driver without reviews. */
 export const ratingLine = ({ ratingAvg, ratingCount }) =>

@@ -1,0 +1,28 @@
+import { requestFields } from '../../support/people.js';
+import { DRIVERS, ITS_DRIVER, ITS_PASSENGER, ITS_RECIPIENTS, PASSENGERS, TRAVELLERS } from '../callers.js';
+
+
+
+export default [
+  ['GET /me/activity', TRAVELLERS],
+
+  ['POST /requests/reach', PASSENGERS, '', ({ server }) => requestFields(server)],
+  ['POST /requests', PASSENGERS, '', ({ server }) => requestFields(server)],
+  ['GET /requests', PASSENGERS],
+  ['GET /requests/:id', ITS_PASSENGER, 'request'],
+  ['POST /requests/:id/cancel', ITS_PASSENGER, 'request'],
+  ['GET /offers', DRIVERS],
+  ['GET /offers/:requestId', ITS_RECIPIENTS, 'request'],
+  ['GET /offers/:requestId', ITS_RECIPIENTS, 'bookedRequest'],
+  [
+    'PUT /offers/:requestId/quote',
+    ITS_RECIPIENTS,
+    'request',
+    (_, caller) => ({ priceCents: 9900, vehicleId: caller.vehicles?.[0].id }),
+  ],
+  ['POST /quotes/:id/accept', ITS_PASSENGER, 'quote', () => ({ version: 1 })],
+  ['POST /quotes/:id/withdraw', ITS_DRIVER, 'quote'],
+  ['POST /quotes/:id/decline', ITS_DRIVER, 'acceptedQuote'],
+  ['POST /quotes/:id/confirm', ITS_DRIVER, 'acceptedQuote', () => ({ paymentMode: 'pay_later' })],
+  ['POST /quotes/:id/review', ITS_PASSENGER, 'completedQuote', () => ({ stars: 5 })],
+];
