@@ -23,4 +23,3 @@ export const
   DRIVER_AND_ADMIN    = [401, 403, 403, 404, 404, 404, 404,  OK,  OK],
   APPLICANT_AND_ADMIN = [401, 403, 403, 404, 404, 404,  OK, 404,  OK],
   ADMIN               = [401, 403, 403, 403, 403, 403, 403, 403,  OK];
-

@@ -1,6 +1,16 @@
 import { SALOON } from '../../support/people.js';
 import { form, JPEG } from '../../support/uploads.js';
-import { ADMIN, ANYONE, APPLICANT_AND_ADMIN, DRIVERS, DRIVER_AND_ADMIN, ITS_DRIVER, PASSENGERS, PUBLIC_PROFILE, UNAPPROVED_DRIVERS } from '../callers.js';
+import {
+  ADMIN,
+  ANYONE,
+  APPLICANT_AND_ADMIN,
+  DRIVERS,
+  DRIVER_AND_ADMIN,
+  ITS_DRIVER,
+  PASSENGERS,
+  PUBLIC_PROFILE,
+  UNAPPROVED_DRIVERS,
+} from '../callers.js';
 
 const reason = () => ({ reason: 'A reason' });
 const photo = () => form(JPEG);

@@ -1,7 +1,5 @@
 import { ANYONE, ITS_PASSENGER } from '../callers.js';
 
-
-
 export default [
   [
     'POST /payments/paypal/order',

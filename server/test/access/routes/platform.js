@@ -1,7 +1,5 @@
 import { ANYONE } from '../callers.js';
 
-
-
 export default [
   ['GET /', ANYONE],
   ['GET /app', ANYONE],

@@ -1,7 +1,12 @@
 import { requestFields } from '../../support/people.js';
-import { DRIVERS, ITS_DRIVER, ITS_PASSENGER, ITS_RECIPIENTS, PASSENGERS, TRAVELLERS } from '../callers.js';
-
-
+import {
+  DRIVERS,
+  ITS_DRIVER,
+  ITS_PASSENGER,
+  ITS_RECIPIENTS,
+  PASSENGERS,
+  TRAVELLERS,
+} from '../callers.js';
 
 export default [
   ['GET /me/activity', TRAVELLERS],
