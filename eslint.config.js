@@ -67,6 +67,8 @@ const NOT_WORDS = {
     // Style classes, among which one at least has a hyphen.
     '^(?=.*\\w-[\\w\\[])[a-z0-9:/.\\[\\]%# -]+$',
     '^(Private Driver|PayPal|WhatsApp)$',
+    // The cache's tags.
+    '^(Me|Activity|TripList|Trip|Reach|OwnDriver|SavedPlaces)$',
     `^(${ROUTE_NAMES.join('|')})$`,
   ],
   ignoreNames: [{ regex: { pattern: '[cC]lassName$|^(screen|type|d|transform|.*Tags|TAGS)$' } }],
@@ -74,7 +76,16 @@ const NOT_WORDS = {
 };
 
 export default [
-  { ignores: ['app/dist*/', 'app/.expo/', 'core/src/*/data/', 'core/locales/', 'data/', 'demo-data/'] },
+  {
+    ignores: [
+      'app/dist*/',
+      'app/.expo/',
+      'core/src/*/data/',
+      'core/locales/',
+      'data/',
+      'demo-data/',
+    ],
+  },
   ...expo,
   {
     linterOptions: { reportUnusedDisableDirectives: 'error' },

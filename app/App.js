@@ -19,12 +19,14 @@ export default function App() {
     <Provider store={store}>
       <SafeAreaProvider style={{ backgroundColor: colors.page }}>
         <StatusBar style="light" />
-        <LanguageFrame><ConnectionFrame>
-          {/* A saved reply that no longer fits its screen must not lock the user out. */}
-          <CrashGuard onReset={() => store.dispatch(api.util.resetApiState())}>
-            <RootNavigator />
-          </CrashGuard>
-        </ConnectionFrame></LanguageFrame>
+        <LanguageFrame>
+          <ConnectionFrame>
+            {/* A saved reply that no longer fits its screen must not lock the user out. */}
+            <CrashGuard onReset={() => store.dispatch(api.util.resetApiState())}>
+              <RootNavigator />
+            </CrashGuard>
+          </ConnectionFrame>
+        </LanguageFrame>
       </SafeAreaProvider>
     </Provider>
   );

@@ -1,4 +1,5 @@
-import { LANGUAGES, loadLanguage } from './language.js';
+import * as catalogues from '../locales/index.js';
+import { i18n } from './language.js';
 
 export * from './comparison/index.js';
 export * from './contracts/index.js';
@@ -17,4 +18,4 @@ export * from './words/time.js';
 export * from './words/trip.js';
 
 // A server answers in every language. The app imports core's parts, and loads only its own.
-await Promise.all(Object.keys(LANGUAGES).map(loadLanguage));
+i18n.load(catalogues);

@@ -53,4 +53,3 @@ export function departureProblem(departAt, now) {
 /** When a time-based trip ends. Durations are elapsed hours, whatever the clocks do meanwhile. */
 export const tripEnd = ({ departAt, durationHours }) =>
   new Date(Date.parse(departAt) + durationHours * HOUR).toISOString();
-

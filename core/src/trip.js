@@ -10,9 +10,7 @@ const plainLine = (line) => (line ?? '').trim().replace(/\s+/g, ' ').toLowerCase
 export function routeProblem({ type, from, fromDetail, to, toDetail }) {
   if (!from) return { field: 'fromPlaceId', code: 'no_start' };
   if (type === 'time') {
-    return from.region
-      ? null
-      : { field: 'fromPlaceId', code: 'starts_abroad' };
+    return from.region ? null : { field: 'fromPlaceId', code: 'starts_abroad' };
   }
   if (!to) return { field: 'toPlaceId', code: 'no_end' };
   if (!from.region && !to.region) {

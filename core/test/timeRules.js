@@ -1,7 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { departureProblem, earliestDeparture, HOUR, italianClock, italianDay, italianInstants, latestDeparture, MINUTE, tripEnd } from '../src/time.js';
+import {
+  departureProblem,
+  earliestDeparture,
+  HOUR,
+  italianClock,
+  italianDay,
+  italianInstants,
+  latestDeparture,
+  MINUTE,
+  tripEnd,
+} from '../src/time.js';
 import { problemWords } from '../src/words/problems.js';
 import { formatDay, formatHours, formatItalianTime } from '../src/words/time.js';
 import { forAll } from './support.js';
@@ -67,7 +77,10 @@ test('Italian clocks follow the law, and lead back to the instant', () => {
 
 test('a departure is from one hour to two years ahead', () => {
   const now = Date.parse('2027-01-06T09:00:00Z');
-  assert.equal(problemWords(departureProblem(now + 30 * MINUTE, now)), 'Choose a time at least 1 hour ahead');
+  assert.equal(
+    problemWords(departureProblem(now + 30 * MINUTE, now)),
+    'Choose a time at least 1 hour ahead',
+  );
   assert.equal(departureProblem(now + HOUR - 1, now).code, 'too_soon');
   assert.equal(departureProblem(now + HOUR, now), null);
   assert.equal(departureProblem('2029-01-06T09:00:00Z', now), null);

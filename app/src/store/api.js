@@ -41,6 +41,7 @@ export const TAGS = [
   'Favourites',
   'Messages',
   'Admin',
+  'SavedPlaces',
 ];
 
 export const api = createApi({

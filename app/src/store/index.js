@@ -55,7 +55,9 @@ export function startStore(store, { remembered, whileSignedIn }) {
     if (token === liveToken) return;
     liveToken = token;
     stopAll(liveStops);
-    liveStops = token ? [followServer, ...whileSignedIn].flatMap((start) => start(store, token)) : [];
+    liveStops = token
+      ? [followServer, ...whileSignedIn].flatMap((start) => start(store, token))
+      : [];
   }
 
   const names = [session, language, ...remembered].map(({ name }) => name);

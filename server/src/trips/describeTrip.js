@@ -1,4 +1,11 @@
-import { departureProblem, findPlace, italianDay, placeLabel, problemWords, routeProblem } from '#core';
+import {
+  departureProblem,
+  findPlace,
+  italianDay,
+  placeLabel,
+  problemWords,
+  routeProblem,
+} from '#core';
 import { badField } from '../platform/errors.js';
 
 function placeIn(body, field) {

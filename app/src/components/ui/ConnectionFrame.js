@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { createContext, useContext, useMemo, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -37,7 +38,7 @@ export function ConnectionFrame({ children }) {
               <Icon name="cloud-offline-outline" size={16} tone="accent" />
             )}
             <Text className="shrink">
-              {online ? 'The server is slow to answer' : 'Offline. Showing saved data'}
+              {online ? 'The server is slow to answer' : t`Offline. Showing saved data`}
             </Text>
             {online && <Button compact variant="quiet" label="Retry" onPress={retry} />}
           </View>

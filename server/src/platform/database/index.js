@@ -10,24 +10,22 @@ export { batched } from './batched.js';
 export { isAmong, jsonRecords, jsonTable, nestedRows } from './json.js';
 export { isPostgres, prepared } from './prepared.js';
 
-const MIGRATIONS_FOLDER = new URL('../../../migrations/', import.meta.url);
-const MIGRATIONS = {};
-for (const file of await readdir(MIGRATIONS_FOLDER)) {
-  MIGRATIONS[basename(file, '.js')] = await import(new URL(file, MIGRATIONS_FOLDER));
-}
-
+const MIGRATIONS = new URL('../../../migrations/', import.meta.url);
 export const POOL_SIZE = 16;
 const DEADLOCK = '40P01';
 
 export const sqlitePath = (settings) => join(settings.dataDir, 'private-driver.sqlite');
 
 export function migratorFor(db) {
-  const migrations = Object.entries(MIGRATIONS).map(([name, { up }]) => [
-    name,
-    { up: (trx) => up(trx, { postgres: isPostgres(db) }) },
-  ]);
-  const provider = { getMigrations: async () => Object.fromEntries(migrations) };
-  return new Migrator({ db, provider });
+  async function getMigrations() {
+    const migrations = {};
+    for (const file of await readdir(MIGRATIONS)) {
+      const { up } = await import(new URL(file, MIGRATIONS));
+      migrations[basename(file, '.js')] = { up: (trx) => up(trx, { postgres: isPostgres(db) }) };
+    }
+    return migrations;
+  }
+  return new Migrator({ db, provider: { getMigrations } });
 }
 
 /** Opens the database that the settings name and brings its tables up to date. */

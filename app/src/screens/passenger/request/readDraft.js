@@ -1,5 +1,11 @@
 import { requestBody, tripDetailsBody } from '@private-driver/core/contracts';
-import { departureProblem, earliestDeparture, italianDay, italianInstants, latestDeparture } from '@private-driver/core/time';
+import {
+  departureProblem,
+  earliestDeparture,
+  italianDay,
+  italianInstants,
+  latestDeparture,
+} from '@private-driver/core/time';
 import { routeProblem } from '@private-driver/core/trip';
 import { problemWords } from '@private-driver/core/words/problems';
 
