@@ -1,4 +1,5 @@
+export { checkPaypalKeys } from './checkKeys.js';
 export { sendPage } from './page.js';
-export { openPayment, paymentOf } from './records.js';
+export { openPayment, paymentOf, paymentsOf } from './records.js';
 export { registerPayments } from './routes.js';
 export { readBackSoon } from './watch.js';

@@ -28,15 +28,20 @@ export const openPayment = ({ clock }, trx, quote) =>
     })
     .execute();
 
-/** The `paymentReply` of a booked quote, or null when it is paid after the trip. */
-export async function paymentOf(executor, quoteId) {
-  const payment = await executor
+/** The `paymentReply` of each of these booked quotes that has one, in a Map by the quote's id. */
+export async function paymentsOf(executor, quoteIds) {
+  if (!quoteIds.length) return new Map();
+  const payments = await executor
     .selectFrom('payments')
     .select(['id', 'quoteId', 'amountCents', 'status', 'providerRef', 'problem', 'processing'])
-    .where('quoteId', '=', quoteId)
-    .executeTakeFirst();
-  return payment ? { ...payment, processing: Boolean(payment.processing) } : null;
+    .where('quoteId', 'in', quoteIds)
+    .execute();
+  return new Map(payments.map((row) => [row.quoteId, { ...row, processing: !!row.processing }]));
 }
+
+/** The `paymentReply` of a booked quote, or null when it is paid after the trip. */
+export const paymentOf = async (executor, quoteId) =>
+  (await paymentsOf(executor, [quoteId])).get(quoteId) ?? null;
 
 const withTrips = (executor) =>
   executor
