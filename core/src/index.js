@@ -8,6 +8,7 @@ export * from './lifecycle/index.js';
 export * from './limits.js';
 export * from './money.js';
 export * from './papers.js';
+export * from './payment.js';
 export * from './phone.js';
 export * from './places/index.js';
 export * from './time.js';
