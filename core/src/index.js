@@ -13,6 +13,7 @@ export * from './phone.js';
 export * from './places/index.js';
 export * from './time.js';
 export * from './trip.js';
+export * from './words/payments.js';
 export * from './words/problems.js';
 export * from './words/terms.js';
 export * from './words/time.js';
