@@ -20,6 +20,8 @@ export const createHooks = () => ({
   driverApproved: [],
   // (trx, driverId), after a document is added, replaced, verified, refused or loses its check
   papersChanged: [],
+  // (trx, driverId), after a driver has saved a PayPal ID that differs from the one before
+  paypalIdChanged: [],
   // (trx, driverId), after an administrator approves or rejects a profile, or refuses a document
   driverDecided: [],
   // (trx, driverId), for a driver who joins the administrators' queue
