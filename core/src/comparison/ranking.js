@@ -1,5 +1,5 @@
 import { isLiveQuote } from '../lifecycle/index.js';
-import { papersValid, quoteFits } from '../words/terms.js';
+import { papersValid, quoteFits } from './fit.js';
 
 // Every driver starts with five imagined reviews of four stars, which real ones soon outweigh.
 const PRIOR = { stars: 4, reviews: 5 };

@@ -2,7 +2,6 @@ import { formatPrice } from '../money.js';
 import {
   inclusionsOf,
   paperFaultsOf,
-  papersValid,
   papersValidLine,
   ratingLine,
   shortfallsOf,
@@ -12,6 +11,7 @@ import {
 } from '../words/terms.js';
 import { formatItalianTime } from '../words/time.js';
 import { partySummary, tripTitle } from '../words/trip.js';
+import { papersValid } from './fit.js';
 
 // The quotes that a passenger has picked out, in words.
 

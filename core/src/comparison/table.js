@@ -1,5 +1,6 @@
 import { formatPrice } from '../money.js';
-import { paperFaultsOf, papersValid, quoteFits, ratingLine, unitPrice } from '../words/terms.js';
+import { paperFaultsOf, ratingLine, unitPrice } from '../words/terms.js';
+import { papersValid, quoteFits } from './fit.js';
 import { leaders, quoteBadges } from './ranking.js';
 
 export const MIN_COMPARED = 2;

@@ -1,7 +1,7 @@
+import { papersValid } from '@private-driver/core/comparison';
 import {
   inclusionsOf,
   paperFaultsOf,
-  papersValid,
   papersValidLine,
   recommendedLine,
   shortfallsOf,
