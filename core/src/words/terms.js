@@ -5,7 +5,7 @@ import {
   quoteRoom,
   quoteShortfalls,
 } from '../comparison/fit.js';
-import { formatNumber, phrase, say } from '../language.js';
+import { formatNumber, perLanguage, phrase, say } from '../language.js';
 import { formatPrice } from '../money.js';
 import { italianDay } from '../time.js';
 import { documentName } from './papers.js';
@@ -181,12 +181,13 @@ export const papersValidLine = ({ departAt, returnAt }) =>
 export const papersLines = (quote, trip) =>
   papersValid(quote) ? [papersValidLine(trip)] : paperFaultsOf(quote);
 
+const ratingFormat = perLanguage(
+  (tag) => new Intl.NumberFormat(tag, { minimumFractionDigits: 1, maximumFractionDigits: 1 }),
+);
+
 /** "★ 4.9 (31)", or "New" for a driver without reviews. */
-export function ratingLine({ ratingAvg, ratingCount }) {
-  if (!ratingCount) return say('New');
-  const [whole, tenth] = ratingAvg.toFixed(1).split('.');
-  return say('★ {whole}.{tenth} ({ratingCount})', { whole, tenth, ratingCount });
-}
+export const ratingLine = ({ ratingAvg, ratingCount }) =>
+  ratingCount ? `★ ${ratingFormat().format(ratingAvg)} (${ratingCount})` : say('New');
 
 export const recommendedLine = ({ recommendations: count }) =>
   count
