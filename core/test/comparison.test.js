@@ -150,7 +150,7 @@ Sat 10 Jul 2027, 10:00 (Italy time)
 
 1. €500: Driver proven, ★ 4.9 (40)
    Mercedes-Benz V-Class · 7 seats · 7 bags
-   Included: Tolls and parking, 60 min free waiting
+   Included: Tolls and parking included, 60 min free waiting
    Licences and insurance verified, valid on 10 Jul
 
 2. €350: Driver uninsured, New
