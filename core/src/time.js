@@ -53,3 +53,19 @@ export function departureProblem(departAt, now) {
 /** When a time-based trip ends. Durations are elapsed hours, whatever the clocks do meanwhile. */
 export const tripEnd = ({ departAt, durationHours }) =>
   new Date(Date.parse(departAt) + durationHours * HOUR).toISOString();
+
+/** Minutes from pickup to the end of the road, waits included. Null with no road or with a ferry. */
+export const travelMinutes = ({ route, stops = [] }) =>
+  route && !route.ferry
+    ? stops.reduce((total, stop) => total + (stop.waitMinutes ?? 0), route.minutes)
+    : null;
+
+/** An estimate of minutes in steps of five, which is as exact as one can be. */
+export const roundMinutes = (minutes) => Math.max(5, Math.round(minutes / 5) * 5);
+
+/** When a transfer probably gets there, without traffic, or null when that cannot be told. */
+export function likelyArrival(trip) {
+  const minutes = travelMinutes(trip);
+  if (minutes === null) return null;
+  return new Date(Date.parse(trip.departAt) + roundMinutes(minutes) * MINUTE).toISOString();
+}

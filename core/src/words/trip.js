@@ -1,9 +1,73 @@
-import { say } from '../language.js';
-import { formatHours } from './time.js';
+import { formatList, formatNumber, say } from '../language.js';
+import { roundMinutes, tripEnd } from '../time.js';
+import { formatHours, formatItalianTime, formatMinutes } from './time.js';
 
-/** "Roma (RM) → Positano (SA)" or "Firenze (FI) · 4 hours". */
-export const tripTitle = ({ type, fromName, toName, durationHours }) =>
-  type === 'time' ? `${fromName} · ${formatHours(durationHours)}` : `${fromName} → ${toName}`;
+const NAMED_STOPS = 2;
+
+const stopCount = (count) => say('{count, plural, one {# stop} other {# stops}}', { count });
+
+/** "Roma (RM) → Positano (SA)", "Roma (RM) → 3 stops → Bari (BA) and back", "Siena (SI) · 4 hours". */
+export function tripTitle({ type, fromName, stops = [], toName, durationHours, returnAt }) {
+  const between =
+    stops.length > NAMED_STOPS ? [stopCount(stops.length)] : stops.map(({ name }) => name);
+  const way = [fromName, ...between, toName].filter(Boolean).join(' → ');
+  if (type === 'time') return `${way} · ${formatHours(durationHours)}`;
+  return returnAt ? say('{way} and back', { way }) : way;
+}
+
+/** "about 50 km · 1 h 5", or null without a route. The time at sea is not in it. */
+export function roadLine(route) {
+  if (!route) return null;
+  if (route.ferry && route.km < 1) return say('includes a ferry');
+  const km = formatNumber(Math.max(1, Math.round(route.km)));
+  const time = formatMinutes(roundMinutes(route.minutes));
+  return route.ferry
+    ? say('about {km} km · {time} by road · includes a ferry', { km, time })
+    : say('about {km} km · {time}', { km, time });
+}
+
+/** "2 h 30 wait", or null for a stop without one. */
+export const waitLine = ({ waitMinutes }) =>
+  waitMinutes ? say('{time} wait', { time: formatMinutes(waitMinutes) }) : null;
+
+/** "via Pompei (NA), 2 h 30 wait", or null without stops. */
+export function stopsLine({ stops = [] }) {
+  if (!stops.length) return null;
+  const via = say('via {places}', { places: formatList(stops.map(({ name }) => name)) });
+  const waitMinutes = stops.reduce((total, stop) => total + (stop.waitMinutes ?? 0), 0);
+  return [via, waitLine({ waitMinutes })].filter(Boolean).join(', ');
+}
+
+/**
+ * `[label, value]` pairs of when a trip leaves, each of its points, its hours or its return, and
+ * its road. `lines: false` leaves out streets and hotels; with `now` the current year is left out.
+ */
+export function tripFacts(trip, { now, lines = true } = {}) {
+  const { type, stops = [], returnAt } = trip;
+  const address = (name, detail) => (lines && detail ? `${detail}, ${name}` : name);
+  const when = (instant) => say('{time} Italy time', { time: formatItalianTime(instant, now) });
+  const hours = () =>
+    say('{hours}, until {time}', {
+      hours: formatHours(trip.durationHours),
+      time: formatItalianTime(tripEnd(trip), now),
+    });
+
+  return [
+    [say('When'), when(trip.departAt)],
+    [say('From'), address(trip.fromName, trip.fromDetail)],
+    ...stops.map((stop, index) => [
+      say('Stop {number}', { number: index + 1 }),
+      [address(stop.name, stop.detail), waitLine(stop)].filter(Boolean).join(' · '),
+    ]),
+    trip.toName && [
+      type === 'time' ? say('Ends at') : say('To'),
+      address(trip.toName, trip.toDetail),
+    ],
+    type === 'time' && [say('Duration'), hours()],
+    returnAt && [say('Return'), when(returnAt)],
+    trip.route && [returnAt ? say('Road, way out') : say('Road'), roadLine(trip.route)],
+  ].filter(Boolean);
+}
 
 export const childSeatsLine = (count) =>
   say('{count, plural, one {# child seat} other {# child seats}}', { count });

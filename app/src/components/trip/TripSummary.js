@@ -1,14 +1,17 @@
+import { t } from '@lingui/core/macro';
 import { formatPhone } from '@private-driver/core/phone';
-import { formatHours, formatItalianTime } from '@private-driver/core/words/time';
 import { tripEnd } from '@private-driver/core/time';
-import { partySummary } from '@private-driver/core/words/trip';
+import { formatHours, formatItalianTime } from '@private-driver/core/words/time';
+import { partySummary, waitLine } from '@private-driver/core/words/trip';
 import { View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { Fact } from '../ui/Fact';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { RoadFacts, RoadLine } from './RoadFacts';
 
-function Stop({ icon, tone, name, detail, joined = false }) {
+function Point({ icon, tone, name, notes, joined }) {
+  const note = notes.filter(Boolean).join(' · ');
   return (
     <View className="flex-row gap-2">
       <View className="w-4 items-center pt-1">
@@ -17,55 +20,100 @@ function Stop({ icon, tone, name, detail, joined = false }) {
       </View>
       <View className={joined ? 'flex-1 pb-2' : 'flex-1'}>
         <Text variant="strong">{name}</Text>
-        {Boolean(detail) && <Text variant="small">{detail}</Text>}
+        {Boolean(note) && <Text variant="small">{note}</Text>}
       </View>
     </View>
   );
 }
 
-/** Departure over arrival, or over the hours of a time-based trip. `brief` drops street lines. */
-export function TripRoute({ trip, brief = false }) {
-  const now = useNow();
-  const ending =
-    trip.type === 'time'
-      ? {
-          icon: 'time',
-          name: `${formatHours(trip.durationHours)} with driver`,
-          detail: trip.departAt && `Until ${formatItalianTime(tripEnd(trip), now)}`,
-        }
-      : { icon: 'location', name: trip.toName, detail: trip.toDetail };
+function pointsOf(trip, { brief, now }) {
+  const line = (detail) => !brief && detail;
+  const { toName, stops = [] } = trip;
+  const points = [
+    {
+      icon: 'radio-button-on',
+      tone: 'accent',
+      name: trip.fromName,
+      notes: [line(trip.fromDetail)],
+    },
+    ...stops.map((stop) => ({
+      icon: 'ellipse-outline',
+      tone: 'muted',
+      name: stop.name,
+      notes: [line(stop.detail), waitLine(stop)],
+    })),
+  ];
+  const last = { icon: 'location', tone: 'info', notes: [line(trip.toDetail)] };
+  if (trip.type === 'transfer') return [...points, { ...last, name: toName }];
 
+  const hours = formatHours(trip.durationHours);
+  const time = trip.departAt && formatItalianTime(tripEnd(trip), now);
+  return [
+    ...points,
+    toName && { ...last, name: t`Ends at ${toName}` },
+    {
+      ...last,
+      icon: 'time',
+      name: t`${hours} with driver`,
+      notes: [line(time && t`Until ${time}`)],
+    },
+  ].filter(Boolean);
+}
+
+/**
+ * Every point of a trip with its wait, the hours of a time-based one, and the road. `brief` drops
+ * street lines, the notes on places that cars cannot reach, and the link to a map.
+ */
+export function TripRoute({ trip, brief = false }) {
+  const points = pointsOf(trip, { brief, now: useNow() });
   return (
-    <View>
-      <Stop
-        joined
-        icon="radio-button-on"
-        tone="accent"
-        name={trip.fromName}
-        detail={!brief && trip.fromDetail}
-      />
-      <Stop {...ending} tone="info" detail={!brief && ending.detail} />
+    <View className="gap-1.5">
+      <View>
+        {points.map((point, index) => (
+          <Point key={index} {...point} joined={index < points.length - 1} />
+        ))}
+      </View>
+      {brief ? <RoadLine trip={trip} /> : <RoadFacts trip={trip} />}
     </View>
+  );
+}
+
+function When({ icon, children }) {
+  return (
+    <Fact icon={icon}>
+      {children} <Text tone="muted">{t`Italy time`}</Text>
+    </Fact>
   );
 }
 
 /** When and who, and unless `brief` whatever else the passenger added. */
 export function TripFacts({ trip, brief = false }) {
   const now = useNow();
+  const { travelNumber, note } = trip;
+  const back = trip.returnAt && formatItalianTime(trip.returnAt, now);
   const guest = [trip.guestName, !brief && formatPhone(trip.guestPhone)]
     .filter(Boolean)
     .join(' · ');
   return (
     <View className="gap-1.5">
-      <Fact icon="calendar-outline">
-        {formatItalianTime(trip.departAt, now)} <Text tone="muted">Italy time</Text>
-      </Fact>
+      <When icon="calendar-outline">{formatItalianTime(trip.departAt, now)}</When>
+      {Boolean(back) && <When icon="return-down-back-outline">{t`Return ${back}`}</When>}
       <Fact icon="people-outline">{partySummary(trip)}</Fact>
-      {Boolean(guest) && <Fact icon="person-outline">For {guest}</Fact>}
-      {!brief && Boolean(trip.travelNumber) && (
-        <Fact icon="ticket-outline">Flight or train {trip.travelNumber}</Fact>
+      {Boolean(guest) && <Fact icon="person-outline">{t`For ${guest}`}</Fact>}
+      {!brief && Boolean(travelNumber) && (
+        <Fact icon="ticket-outline">{t`Flight or train ${travelNumber}`}</Fact>
       )}
-      {!brief && Boolean(trip.note) && <Fact icon="document-text-outline">{trip.note}</Fact>}
+      {!brief && Boolean(note) && <Fact icon="document-text-outline">{note}</Fact>}
+    </View>
+  );
+}
+
+/** The whole of a request or an offer. */
+export function TripSummary(props) {
+  return (
+    <View className="gap-3">
+      <TripRoute {...props} />
+      <TripFacts {...props} />
     </View>
   );
 }

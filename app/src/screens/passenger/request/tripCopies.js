@@ -38,3 +38,6 @@ export function returnOf(request, now) {
     target,
   };
 }
+
+/** Whether a request has a way back that is still to be asked for. */
+export const hasReturnTrip = ({ type, returnAt }) => type === 'transfer' && !returnAt;
