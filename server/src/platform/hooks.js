@@ -10,6 +10,12 @@ export const createHooks = () => ({
   suspended: [],
   restored: [],
   deleted: [],
+  // (trx, user, the user's row before), after any edit of an account, which throws to refuse it
+  accountEdited: [],
+  // (db, user), after a deletion has been committed, for what is too large for its transaction
+  afterDeletion: [],
+  // (trx, driverId, stars)
+  driverReviewed: [],
   // (trx, driverId), for a driver who was approved
   driverRejected: [],
   // (trx, driverId, vehicleId), which throws to keep the vehicle
