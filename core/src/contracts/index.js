@@ -6,3 +6,4 @@ export { errorReply, id, pageOf, pageQuery } from './fields.js';
 export * from './payments.js';
 export * from './quotes.js';
 export * from './requests.js';
+export * from './savedPlaces.js';
