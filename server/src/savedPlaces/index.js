@@ -1,0 +1,1 @@
+export { registerSavedPlaces } from './routes.js';
