@@ -16,6 +16,7 @@ import { serveOpenApi } from './platform/openApi.js';
 import { createRealtime } from './platform/realtime.js';
 import { serveWebApp } from './platform/webApp.js';
 import { registerReviews } from './reviews/index.js';
+import { registerSavedPlaces } from './savedPlaces/index.js';
 import { registerTrips } from './trips/index.js';
 
 /** Each is `(app, context)`, and adds its routes, socket events, jobs and hooks. */
