@@ -24,6 +24,7 @@ const MODULES = [
   registerAccounts,
   registerDrivers,
   registerFavourites,
+  registerSavedPlaces,
   registerTrips,
   registerChat,
   registerReviews,
