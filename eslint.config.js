@@ -11,6 +11,7 @@ const SERVER_MODULES = [
   'favourites',
   'payments',
   'reviews',
+  'savedPlaces',
   'trips',
 ];
 const inServer = (names) => names.map((name) => `./server/src/${name}`);
