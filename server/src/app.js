@@ -33,11 +33,11 @@ const MODULES = [
 
 /**
  * Assembles the server, and listens to nothing. The demo and the tests pass the options:
- * `onCode({email, code})` and `onEvent(name, payload)` watch what goes out, and
+ * `onCode({email, code})`, `onMail(mail)` and `onEvent(name, payload)` watch what goes out, and
  * `extend(app, context)` adds to the server before the modules do.
  */
 export async function buildApp(settings, options = {}) {
-  const { clock = systemClock, demo = false, onCode, onEvent, extend } = options;
+  const { clock = systemClock, demo = false, onCode, onEvent, onMail, extend } = options;
   const app = createHttpServer(settings);
   const { log } = app;
   const db = await openDatabase(settings, log);
@@ -52,6 +52,7 @@ export async function buildApp(settings, options = {}) {
     log,
     db,
     onCode,
+    onMail,
     jobs: createJobs(log),
     authenticate: (token) => authenticate(db, token),
     hooks: createHooks(),
@@ -64,6 +65,7 @@ export async function buildApp(settings, options = {}) {
   app.addHook('preClose', async () => context.realtime.dropConnections());
   app.addHook('onClose', async () => {
     await context.jobs.stop();
+    await context.outbox.close();
     await context.realtime.close();
     await db.destroy();
   });

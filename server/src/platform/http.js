@@ -1,6 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController } from 'fastify';
-import { id, LIMITS } from '#core';
+import { id, LIMITS, MINUTE, phrase } from '#core';
 import { describeError, forbidden, notFound, parseInput, tooMany } from './errors.js';
 import { languageOf } from './languageOf.js';
 import { scaled } from './limits.js';
@@ -58,6 +58,11 @@ function sendError(error, request, reply) {
   return reply.code(status).send(body);
 }
 
+const tryAgainIn = (ms) =>
+  ms < MINUTE
+    ? phrase('Too many tries. Try again in {count, plural, one {# second} other {# seconds}}', { count: Math.ceil(ms / 1000) })
+    : phrase('Too many tries. Try again in {count, plural, one {# minute} other {# minutes}}', { count: Math.ceil(ms / MINUTE) });
+
 /** Puts every route added afterwards behind sign-in, its roles and its rate limit. */
 export async function guardRoutes(app, { settings, authenticate }) {
   app.decorateRequest('user', null);
@@ -81,7 +86,7 @@ export async function guardRoutes(app, { settings, authenticate }) {
     global: false,
     // One IPv6 subscriber has a whole network of addresses, which count as one.
     keyGenerator: (request) => request.user?.id ?? rateLimit.normalizeIP(request.ip),
-    errorResponseBuilder: (_request, { after }) => tooMany(`Too many tries. Try again in ${after}`),
+    errorResponseBuilder: (_request, { ttl }) => tooMany(tryAgainIn(ttl)),
   });
 
   app.addHook('onRequest', async (request) => {
@@ -97,7 +102,7 @@ export async function guardRoutes(app, { settings, authenticate }) {
       request.user = await authenticate(/^Bearer +(\S+)$/i.exec(headers.authorization)?.[1]);
       const { role } = request.user;
       if (roles !== SIGNED_IN && !roles.includes(role)) {
-        throw forbidden(role ? 'Your account cannot do this' : 'Choose Passenger or Driver first');
+        throw forbidden(role ? phrase('Your account cannot do this') : phrase('Choose Passenger or Driver first'));
       }
     }
     for (const name in params) {

@@ -26,7 +26,7 @@ export function createLimits({ db, clock, settings, jobs }) {
   );
 
   return {
-    /** Counts one attempt under `key`, and throws a 429 past `max` within `window` ms. */
+    /** Counts one attempt under `key`, and throws a 429 past `max` within `window` ms. `message` is a phrase. */
     async spend(executor, key, { max, window, message }) {
       const now = clock.now();
       const [{ count }] = await countAttempt(executor, { key, now, expiresAt: now + window });

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { id } from '#core';
+import { id, phrase } from '#core';
 import { badField } from './errors.js';
 
 const PAGE_SIZE = 30;
@@ -12,7 +12,7 @@ function readCursor(cursor, types) {
     .split('~')
     .map((key, index) => (types[index] === 'number' ? Number(key) : key));
   if (keys.length !== types.length || !keys.every((key, index) => KEY_CHECKS[types[index]](key))) {
-    throw badField('cursor', 'This page is not valid. Load the list again');
+    throw badField('cursor', phrase('This page is not valid. Load the list again'));
   }
   // PostgreSQL would otherwise read a number as its column's type, which may be too small for it.
   return keys.map((key) => (typeof key === 'number' ? sql`cast(${key} as bigint)` : key));

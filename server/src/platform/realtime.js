@@ -1,5 +1,5 @@
 import { Server } from 'socket.io';
-import { LIMITS } from '#core';
+import { LIMITS, phrase } from '#core';
 import { afterCommit } from './database/index.js';
 import { ApiError, describeError, tooMany } from './errors.js';
 import { languageOf } from './languageOf.js';
@@ -7,6 +7,7 @@ import { relayEvents } from './relay.js';
 
 /** How many of one socket's events may wait for an answer, and so be held in memory. */
 const MAX_WAITING = 200;
+const TOO_FAST = phrase('You are sending too fast. Wait a moment');
 
 // A browser cannot set a WebSocket's headers, so the app names its language beside its token.
 const languageOfSocket = ({ handshake: { auth, headers } }) =>
@@ -56,7 +57,7 @@ export async function createRealtime(app, { settings, log, authenticate, onEvent
         const { code, message } = describeError(error, log, languageOfSocket(socket)).body;
         acknowledge({ error: { code, message } });
       };
-      if (waiting >= MAX_WAITING) return refuse(tooMany('You are sending too fast. Wait a moment'));
+      if (waiting >= MAX_WAITING) return refuse(tooMany(TOO_FAST));
       waiting++;
       latest = latest
         .then(() => authenticate(socket.handshake.auth.token))

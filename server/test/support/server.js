@@ -11,16 +11,18 @@ import { contractChecks } from './contracts.js';
 import { freshPostgresDatabase } from './database.js';
 import { logIn, PASSWORD } from './people.js';
 
-/** The mail saved so far, oldest first, as `{to, subject, text, html, messageId}`. */
+/** The mail saved so far, oldest first, as `{to, subject, text, html, messageId, attachments}`. A notice also has its `unsubscribe` address. */
 async function readMails(folder) {
   const names = await readdir(folder).catch(() => []);
   const files = names.filter((name) => name.endsWith('.eml')).sort();
   return Promise.all(
     files.map(async (name) => {
-      const { to, subject, text, html, messageId } = await simpleParser(
+      const { to, subject, text, html, messageId, attachments, headers } = await simpleParser(
         await readFile(join(folder, name)),
       );
-      return { to: to.text, subject, text, html, messageId };
+      const files = attachments.map(({ filename, contentType, content }) => ({ filename, contentType, content: String(content) }));
+      const unsubscribe = headers.get('list')?.unsubscribe?.url;
+      return { to: to.text, subject, text, html, messageId, attachments: files, unsubscribe };
     }),
   );
 }
@@ -94,9 +96,11 @@ export async function startServer({ settings = {}, paypal = false, alone = false
       return running.context;
     },
     sendMail: () => onEach(({ context }) => context.outbox.sendDue()),
+    /** The saved mail, without the notices. */
     async mails() {
       await server.sendMail();
-      return readMails(mailFolder(running.context.settings));
+      const mails = await readMails(mailFolder(running.context.settings));
+      return mails.filter(({ unsubscribe }) => !unsubscribe);
     },
     runHourlyJob: () => onEach(({ context }) => context.jobs.runHourly()),
     /** An administrator, signed in. */

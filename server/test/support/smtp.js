@@ -4,7 +4,7 @@ import { SMTPServer } from 'smtp-server';
 const PASSWORD = 'the-smtp-password';
 
 /**
- * A local SMTP server with the `mails` that it took and the `settings` that reach it. Its `fault`
+ * A local SMTP server with the `notices` and other `mails` that it took, and the `settings` that reach it. Its `fault`
  * may be `refusing` or `silent`; after `close()` nothing listens on its port until `open()`.
  */
 export async function mailServer(t, fault = null) {
@@ -13,6 +13,7 @@ export async function mailServer(t, fault = null) {
   const inbox = {
     fault,
     mails: [],
+    notices: [],
     password: PASSWORD,
     recipients: () =>
       inbox.mails.flatMap(({ rcptTo }) => rcptTo.map(({ address }) => address)).sort(),
@@ -27,7 +28,8 @@ export async function mailServer(t, fault = null) {
         onAuth: ({ username, password }, _session, done) =>
           done(null, { user: password === PASSWORD && username }),
         async onData(stream, { envelope: { rcptTo } }, done) {
-          inbox.mails.push({ ...(await simpleParser(stream)), rcptTo });
+          const mail = { ...(await simpleParser(stream)), rcptTo };
+          (mail.headers.has('list') ? inbox.notices : inbox.mails).push(mail);
           done();
         },
       });

@@ -3,10 +3,10 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 /**
  * Turns `runAll(db, items)`, which gives a result for each item in their order, into
  * `(db, item) => result`. The calls of one turn of the event loop share a statement, which starts
- * after all of them, so no answer is stale. A batch takes at most `size` items, so that PostgreSQL
+ * after all of them, so no answer is stale. A statement takes at most `size` items, so that PostgreSQL
  * can work on several at once, and no two for which `clash(a, b)` holds.
  */
-export function batched(runAll, { size, clash = () => false }) {
+export function coalesced(runAll, { size, clash = () => false }) {
   const filling = new Map();
   function open(db) {
     const items = [];
