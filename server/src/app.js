@@ -53,6 +53,8 @@ export async function buildApp(settings, options = {}) {
     db,
     onCode,
     onMail,
+    // The demo prints its codes.
+    codesReachPeople: Boolean(settings.smtpUrl) || demo,
     jobs: createJobs(log),
     authenticate: (token) => authenticate(db, token),
     hooks: createHooks(),

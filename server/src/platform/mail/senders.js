@@ -4,14 +4,18 @@
  */
 export function createSenders({ size, claim, send, log }) {
   const busy = new Set();
+  const underWay = new Set();
   let stopped = false;
 
   async function work() {
     while (!stopped) {
       const mail = await claim();
       if (!mail) return;
+      // When the clock jumps ahead, a claim runs out while its mail is still being sent.
+      if (underWay.has(mail.id)) continue;
+      underWay.add(mail.id);
       wake();
-      await send(mail);
+      await send(mail).finally(() => underWay.delete(mail.id));
     }
   }
 
