@@ -36,7 +36,7 @@ test('a time-based service needs only a start in Italy', () => {
 test('a trip and its party are put in words', () => {
   const names = { fromName: 'Roma', toName: 'Positano' };
   assert.equal(tripTitle({ type: 'transfer', ...names }), 'Roma → Positano');
-  assert.equal(tripTitle({ type: 'time', ...names, durationHours: 4 }), 'Roma · 4 hours');
+  assert.equal(tripTitle({ type: 'time', fromName: 'Roma', durationHours: 4 }), 'Roma · 4 hours');
   assert.equal(partySummary({ passengers: 1, luggage: 0, childSeats: 0 }), '1 person · no bags');
   assert.equal(
     partySummary({ passengers: 4, luggage: 1, childSeats: 2 }),
