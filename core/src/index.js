@@ -15,6 +15,7 @@ export * from './time.js';
 export * from './trip.js';
 export * from './words/payments.js';
 export * from './words/problems.js';
+export * from './words/refusals.js';
 export * from './words/terms.js';
 export * from './words/time.js';
 export * from './words/trip.js';
