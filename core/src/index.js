@@ -11,6 +11,7 @@ export * from './papers.js';
 export * from './payment.js';
 export * from './phone.js';
 export * from './places/index.js';
+export * from './pricing.js';
 export * from './time.js';
 export * from './trip.js';
 export * from './words/payments.js';
