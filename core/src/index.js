@@ -1,6 +1,8 @@
 import * as catalogues from '../locales/index.js';
 import { i18n } from './language.js';
 
+export * from './clashes.js';
+
 export * from './comparison/index.js';
 export * from './contracts/index.js';
 export * from './language.js';
