@@ -7,6 +7,7 @@ export const createHooks = () => ({
   roleChosen: [],
   // (trx, user, the user's row before)
   kindChanged: [],
+  detailsChanged: [],
   suspended: [],
   restored: [],
   deleted: [],
