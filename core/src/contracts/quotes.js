@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { complaint } from '../language.js';
 import { QUOTE_STATUSES } from '../lifecycle/index.js';
 import { LIMITS } from '../limits.js';
 import { formatPrice, MAX_PRICE_CENTS, MIN_PRICE_CENTS } from '../money.js';
@@ -6,28 +7,44 @@ import { PAPER_STATES, PUBLIC_DOCUMENTS } from '../papers.js';
 import { driverCardReply } from './drivers.js';
 import { id, instant, orElse, text, wholeNumber } from './fields.js';
 
-const paymentMode = z.enum(['pay_now', 'pay_later'], 'Choose Pay Now or Pay Later');
+const paymentMode = z.enum(['pay_now', 'pay_later'], complaint('Choose Pay Now or Pay Later'));
 
-/** The price is the total for the trip, VAT included. The last four fields are its inclusions. */
+const price = (min, max) =>
+  wholeNumber(
+    min,
+    max,
+    complaint('Enter a price from {min} to {max}', {
+      min: () => formatPrice(min),
+      max: () => formatPrice(max),
+    }),
+  );
+
+export const MAX_FREE_CANCEL_HOURS = 30 * 24;
+
+/**
+ * The price is the total for the trip and all its vehicles, VAT included. `payLater` binds the
+ * driver. A term that is null is not stated.
+ */
 export const quoteBody = z.object({
-  priceCents: wholeNumber(
-    MIN_PRICE_CENTS,
-    MAX_PRICE_CENTS,
-    `Enter a price from ${formatPrice(MIN_PRICE_CENTS)} to ${formatPrice(MAX_PRICE_CENTS)}`,
-  ),
+  priceCents: price(MIN_PRICE_CENTS, MAX_PRICE_CENTS),
   vehicleId: id,
+  vehicleCount: orElse(wholeNumber(1, LIMITS.vehicleCount), 1),
   message: orElse(text(LIMITS.quoteMessage), ''),
-  tollsIncluded: orElse(z.boolean('Say whether tolls are included'), false),
+  tollsIncluded: orElse(z.boolean(complaint('Say whether tolls are included')), false),
   waitingMinutes: orElse(wholeNumber(0, LIMITS.waitingMinutes), 0),
   childSeats: orElse(wholeNumber(0, LIMITS.childSeats), 0),
   kmIncluded: orElse(wholeNumber(1, 5000), null),
+  payLater: orElse(z.boolean(complaint('Say whether the passenger may pay after the trip')), false),
+  freeCancelHours: orElse(wholeNumber(0, MAX_FREE_CANCEL_HOURS), null),
+  extraHourCents: orElse(price(0, 200_000), null),
+  extraKmCents: orElse(price(0, 10_000), null),
 });
 export const acceptBody = z.object({
-  version: wholeNumber(0, 2 ** 31 - 1, 'Name the version of the quote that you saw'),
+  version: wholeNumber(0, 2 ** 31 - 1, complaint('Name the version of the quote that you saw')),
 });
 export const confirmBody = z.object({ paymentMode });
 export const reviewBody = z.object({
-  stars: wholeNumber(1, 5, 'Choose 1 to 5 stars'),
+  stars: wholeNumber(1, 5, complaint('Choose 1 to 5 stars')),
   text: orElse(text(LIMITS.review), ''),
 });
 

@@ -1,2 +1,4 @@
+export * from './actions.js';
+export * from './holds.js';
 export * from './quotes.js';
 export * from './requests.js';

@@ -1,6 +1,7 @@
 import { cancelRefusal, QUOTE_MOVES, REQUEST_MOVES, requestStatusAt, TIMED_MOVES } from '#core';
 import { lockRows, transact } from '../platform/database/index.js';
-import { notFound, refuseIf } from '../platform/errors.js';
+import { notFound } from '../platform/errors.js';
+import { refuseIf } from './refusals.js';
 import { announceQuote, announceStatus } from './events.js';
 import { driverName, literals } from './fragments.js';
 import { readRequest } from './listRequests.js';
@@ -52,7 +53,7 @@ export const cancelRequest = (context, passenger, id) =>
 /** Stores and announces the expiries and completions that reads already show. */
 export async function settleOverdue(context, { stopping }) {
   const { db, clock } = context;
-  for (const move of TIMED_MOVES) {
+  for (const move of TIMED_MOVES.filter(({ departure }) => departure.includes('departAt'))) {
     while (!stopping()) {
       const due = await db
         .selectFrom('requests')

@@ -15,7 +15,8 @@ function placeIn(body, field) {
 }
 
 /** The columns that describe the trip. Names, coordinates and codes come from the directory. */
-export function describeTrip({ driverIds: _chosen, ...body }, now) {
+export function describeTrip(sent, now) {
+  const { driverIds: _chosen, stops: _stops, returnAt: _back, moreAreas: _more, ...body } = sent;
   const from = placeIn(body, 'fromPlaceId');
   const to = body.type === 'transfer' ? placeIn(body, 'toPlaceId') : null;
   const badRoute = routeProblem({ ...body, from, to });

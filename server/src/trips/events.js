@@ -1,4 +1,5 @@
-import { offerStanding, tripTitle } from '#core';
+import { rejectionCode, tripTitle } from '#core';
+import { closedReasonOf } from './refusals.js';
 import { recipientIds } from './recipients.js';
 
 /** Tells some users about a change to a request, given as `{id, status}`. */
@@ -31,6 +32,6 @@ export function announceQuote({ realtime }, executor, request, quote) {
   const state = { requestStatus: request.status, quoteStatus: quote.status };
   realtime.emit(executor, [request.passengerId, quote.driverId], 'quote:update', {
     ...quoteEvent(request, quote),
-    closedReason: quote.status === 'rejected' ? offerStanding(state).closedReason : null,
+    closedReason: closedReasonOf(rejectionCode(state)),
   });
 }

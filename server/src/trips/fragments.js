@@ -12,7 +12,7 @@ export const literals = (values) => sql`(${sql.join(values.map((value) => sql.li
  */
 export function hasStatus(statuses, now) {
   const answer = (status) => sql.lit(statuses.includes(status));
-  const timed = TIMED_MOVES.map(
+  const timed = TIMED_MOVES.filter(({ departure }) => departure.includes('departAt')).map(
     ({ from, to, afterDeparture }) =>
       sql`when requests.status = ${sql.lit(from)}
         and requests."departAt" + ${sql.lit(afterDeparture)} <= ${now} then ${answer(to)}`,

@@ -1,6 +1,7 @@
 import { isLiveQuote, QUOTE_MOVES, quoteRefusal, quoteStatusUnder, requestStatusAt } from '#core';
 import { lockRows, prepared, transact } from '../platform/database/index.js';
-import { conflict, notFound, refuseIf } from '../platform/errors.js';
+import { conflict, notFound } from '../platform/errors.js';
+import { refuseIf } from './refusals.js';
 import { announceQuote } from './events.js';
 import { driverName, vehiclePhoto } from './fragments.js';
 import { showQuote } from './views.js';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { QUOTE_MOVES, quoteRefusal, requestStatusAt } from '#core';
-import { ApiError, conflict, forbidden, refuseIf } from '../platform/errors.js';
+import { ApiError, conflict, forbidden } from '../platform/errors.js';
+import { refuseIf } from './refusals.js';
 import { announceNewQuote, announceQuote } from './events.js';
 import { findOffer } from './offers.js';
 import { storeQuote } from './storeQuote.js';

@@ -1,6 +1,6 @@
 import {
   isLiveQuote,
-  offerStanding,
+  offerStage,
   paperState,
   PUBLIC_DOCUMENTS,
   quoteStatusUnder,
@@ -10,6 +10,7 @@ import { isActive } from '../accounts/index.js';
 import { showCard } from '../drivers/index.js';
 import { isoTime } from '../platform/clock.js';
 import { fileUrl } from '../platform/files/index.js';
+import { closedReasonOf } from './refusals.js';
 
 // What each role may see of a trip. Rows never leave the module except through these.
 
@@ -140,6 +141,7 @@ export function showDetail(request, quotes, now) {
 /** An `offerReply`: the request as the driver of `quote`, or one with no quote, may see it. */
 export function showOffer({ request, passenger, quote = null, payment = null }, now) {
   const requestStatus = requestStatusAt(request, now);
+  const { stage, closedCode } = offerStage({ requestStatus, quoteStatus: quote?.status });
   const booked = quote?.status === 'booked';
   const hidden = !booked && {
     bookedQuoteId: null,
@@ -155,7 +157,8 @@ export function showOffer({ request, passenger, quote = null, payment = null }, 
       email: booked ? passenger.email : null,
       available: isActive(passenger),
     },
-    ...offerStanding({ requestStatus, quoteStatus: quote?.status ?? null }),
+    stage,
+    closedReason: closedReasonOf(closedCode),
     seenAt: isoTime(request.seenAt ?? null),
     quote: quote && showQuote(quote, request.id, requestStatus),
     payment,
