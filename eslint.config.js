@@ -65,6 +65,7 @@ const NOT_WORDS = {
     '^[^A-Z\\s]\\S*$',
     '^[A-Z0-9_-]+$',
     '^[^a-zA-Z]*$',
+    '^(T12:00|HH:mm)$',
     // Style classes, among which one at least has a hyphen.
     '^(?=.*\\w-[\\w\\[])[a-z0-9:/.\\[\\]%# -]+$',
     '^(Private Driver|PayPal|WhatsApp)$',
@@ -72,7 +73,9 @@ const NOT_WORDS = {
     '^(Me|Activity|TripList|Trip|Reach|OwnDriver|SavedPlaces)$',
     `^(${ROUTE_NAMES.join('|')})$`,
   ],
-  ignoreNames: [{ regex: { pattern: '[cC]lassName$|^(screen|type|d|transform|.*Tags|TAGS)$' } }],
+  ignoreNames: [
+    { regex: { pattern: '[cC]lassName$|^(screen|type|d|transform|fontFamily|.*Tags|TAGS)$' } },
+  ],
   ignoreFunctions: ['classes', 'Error', 'navigate', '*.navigate', '*.invalidateTags', '*Options'],
 };
 
@@ -143,5 +146,6 @@ export default [
     },
   },
   { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  { files: ['app/public/**'], languageOptions: { globals: globals.serviceworker } },
   { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
 ];

@@ -1,25 +1,29 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
+import { createSignal } from '../utils/signal';
 import { useConnection } from './useConnection';
 
-/** Makes a hook that gives the exports of a large module, or null until `load` has brought it. */
+/**
+ * Makes a hook that gives the exports of a large module, or null until `load` has brought it.
+ * The hook's own `useFailure` gives `{failed, retry}`. Coming back online retries by itself.
+ */
 export function lazyModuleHook(load) {
-  let exported = null;
+  const exported = createSignal(null);
+  const failed = createSignal(false);
 
-  return function useLazyModule() {
-    const [loaded, setLoaded] = useState(exported);
+  function retry() {
+    if (exported.get()) return;
+    failed.set(false);
+    load().then(exported.set, () => failed.set(true));
+  }
+
+  function useLazyModule() {
     const { online } = useConnection();
+    useEffect(retry, [online]);
+    return useSyncExternalStore(exported.watch, exported.get);
+  }
 
-    useEffect(() => {
-      if (loaded) return;
-      load().then(
-        (module) => {
-          exported = module;
-          setLoaded(module);
-        },
-        () => {}, // A browser that is offline tries again when it is back.
-      );
-    }, [loaded, online]);
-
-    return loaded;
+  useLazyModule.useFailure = function useFailure() {
+    return { failed: useSyncExternalStore(failed.watch, failed.get), retry };
   };
+  return useLazyModule;
 }

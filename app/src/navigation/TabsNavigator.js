@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { Text, View } from 'react-native';
@@ -5,9 +6,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/ui/Icon';
 import { useActivityQuery } from '../store/accountApi';
 import { colors, columnWidth } from '../styles/tokens';
+import { useTitleCount } from './useTitleCount';
 
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 58;
+
+const tabLabels = () => ({
+  Home: t({ message: 'Home', context: 'tab' }),
+  Requests: t({ message: 'Requests', context: 'tab' }),
+  Favourites: t({ message: 'Favourites', context: 'tab' }),
+  Offers: t({ message: 'Offers', context: 'tab' }),
+  Fleet: t({ message: 'Fleet', context: 'tab' }),
+  Profile: t({ message: 'Profile', context: 'tab' }),
+  Review: t({ message: 'Review', context: 'tab' }),
+  Accounts: t({ message: 'Accounts', context: 'tab' }),
+  Account: t({ message: 'Account', context: 'tab' }),
+});
 
 /** In a browser the other tabs stay in the page, where the keyboard must not reach them. */
 function TabPage({ children }) {
@@ -44,6 +58,8 @@ export function TabsNavigator({ tabs, screens }) {
   const insets = useSafeAreaInsets();
   const { data: activity } = useActivityQuery(undefined, { skip: !tabs.some((tab) => tab.badge) });
 
+  useTitleCount(activity ? tabs.reduce((sum, { badge }) => sum + (badge?.(activity) ?? 0), 0) : 0);
+
   return (
     <Tab.Navigator
       backBehavior="history"
@@ -63,6 +79,7 @@ export function TabsNavigator({ tabs, screens }) {
       }}
     >
       {tabs.map(({ name, screen, icon, badge }) => {
+        const label = tabLabels()[name];
         const count = activity && badge?.(activity);
         return (
           <Tab.Screen
@@ -70,8 +87,8 @@ export function TabsNavigator({ tabs, screens }) {
             name={name}
             getComponent={() => screens[screen]}
             options={{
-              tabBarAccessibilityLabel: count ? `${name}, ${count} new` : name,
-              tabBarLabel: ({ color }) => <TabLabel name={name} count={count} color={color} />,
+              tabBarAccessibilityLabel: count ? t`${label}, ${count} new` : label,
+              tabBarLabel: ({ color }) => <TabLabel name={label} count={count} color={color} />,
               tabBarIcon: ({ focused }) => (
                 <Icon
                   name={focused ? icon : `${icon}-outline`}

@@ -5,7 +5,7 @@ import { isForeground } from '../services/network';
 import { PushService } from '../services/PushService';
 import { selectUser } from '../store/session';
 
-// News of the screen in view is on that screen already, so its notice gives the title back sooner.
+// News of the screen in view is on that screen already, so its notice goes sooner.
 const SHOWN_MS = { elsewhere: 5000, inView: 2500 };
 
 function isShowing(navigation, { name, params }) {

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { i18n } from '@private-driver/core/language';
 import axios from 'axios';
 import { SERVER_URL } from '../config/server';
@@ -11,13 +12,13 @@ export const callerHeaders = (token) => ({
   ...(token && { Authorization: `Bearer ${token}` }),
 });
 
-const UNREACHABLE = {
+const unreachable = () => ({
   code: 'unreachable',
-  message: 'Cannot reach the server. Check your connection and try again',
-};
+  message: t`Cannot reach the server. Check your connection and try again`,
+});
 
 /** Every failure that reaches a screen has this shape: `{status?, code, message, fields?}`. */
-export const failureOf = (status, body) => ({ status, ...(body?.message ? body : UNREACHABLE) });
+export const failureOf = (status, body) => ({ status, ...(body?.message ? body : unreachable()) });
 
 const slowCalls = new Set();
 const slowListeners = new Set();

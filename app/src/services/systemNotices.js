@@ -1,4 +1,6 @@
+import { t } from '@lingui/core/macro';
 import * as Notifications from 'expo-notifications';
+import { createSignal } from '../utils/signal';
 
 const CHANNEL = 'trips';
 
@@ -15,11 +17,15 @@ Notifications.setNotificationHandler({
 /** Asks for leave to notify. Android 13 asks only once there is a channel. */
 export async function allowSystemNotices() {
   await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: 'Requests, quotes and messages',
+    name: t`Requests, quotes and messages`,
     importance: Notifications.AndroidImportance.HIGH,
   });
   await Notifications.requestPermissionsAsync();
 }
+
+/** A phone has asked at sign-in, so no screen offers to. */
+export const noticesUndecided = createSignal(false);
+export const askForSystemNotices = allowSystemNotices;
 
 export const showSystemNotice = (notice) =>
   Notifications.scheduleNotificationAsync({

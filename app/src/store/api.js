@@ -1,9 +1,8 @@
+import { t } from '@lingui/core/macro';
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { callServer } from '../services/http';
 import { restored, selectOnline, serverAnswered } from './device';
 import { selectToken, signedOut } from './session';
-
-const OFFLINE = { code: 'offline', message: 'You are offline' };
 
 // The old token ends before the reply that carries the new one arrives.
 const isChangingPassword = (state) =>
@@ -20,7 +19,7 @@ async function baseQuery(call, { dispatch, getState }) {
   const answered = !error || Boolean(error.status);
   if (answered !== getState().device.answered) dispatch(serverAnswered(answered));
   if (!error) return result;
-  if (!selectOnline(getState())) return { error: OFFLINE };
+  if (!selectOnline(getState())) return { error: { code: 'offline', message: t`You are offline` } };
 
   const tokenEnded = token && (error.status === 401 || error.code === 'suspended');
   if (tokenEnded && token === selectToken(getState()) && !isChangingPassword(getState())) {

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { colors } from '../../styles/tokens';
@@ -52,7 +53,7 @@ export function Button({
           )}
         >
           {variant === 'primary' && !disabled && <Gradient name="accent" across />}
-          {busy && <ActivityIndicator aria-label="Working" color={colors[tone]} />}
+          {busy && <ActivityIndicator aria-label={t`Working`} color={colors[tone]} />}
           {!busy && icon && (
             <View>
               <Icon name={icon} size={compact ? 17 : 20} tone={tone} />

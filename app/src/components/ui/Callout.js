@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useConnection } from '../../hooks/useConnection';
 import { TINTS } from '../../styles/tones';
 import { classes } from '../../utils/classes';
 import { Icon } from './Icon';
@@ -32,7 +33,9 @@ export function Callout({ tone = 'info', icon = ICONS[tone], title, message, chi
   );
 }
 
-/** The server's message for a failed call, or nothing while there is none. */
+/** The server's message for a failed call. "You are offline" goes when the connection is back. */
 export function Failure({ error }) {
-  return error ? <Callout tone="danger" message={error.message} /> : null;
+  const { online } = useConnection();
+  if (!error || (error.code === 'offline' && online)) return null;
+  return <Callout tone="danger" message={error.message} />;
 }

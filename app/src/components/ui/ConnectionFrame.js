@@ -33,14 +33,14 @@ export function ConnectionFrame({ children }) {
         >
           <View className="min-h-9 flex-row items-center justify-center gap-2 px-4">
             {online ? (
-              <ActivityIndicator aria-label="Waiting" color={colors.accent} />
+              <ActivityIndicator aria-label={t`Waiting`} color={colors.accent} />
             ) : (
               <Icon name="cloud-offline-outline" size={16} tone="accent" />
             )}
             <Text className="shrink">
-              {online ? 'The server is slow to answer' : t`Offline. Showing saved data`}
+              {online ? t`The server is slow to answer` : t`Offline. Showing saved data`}
             </Text>
-            {online && <Button compact variant="quiet" label="Retry" onPress={retry} />}
+            {online && <Button compact variant="quiet" label={t`Retry`} onPress={retry} />}
           </View>
         </View>
       )}

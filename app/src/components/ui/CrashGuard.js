@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Component } from 'react';
 import { Screen } from './Screen';
 import { EmptyState } from './States';
@@ -21,9 +22,9 @@ export class CrashGuard extends Component {
       <Screen>
         <EmptyState
           icon="alert-circle-outline"
-          title="This screen could not be shown"
-          message="Your draft and unsent messages are safe."
-          action={{ label: 'Try again', onPress: this.reset }}
+          title={t`This screen could not be shown`}
+          message={t`Your draft and unsent messages are safe.`}
+          action={{ label: t`Try again`, onPress: this.reset }}
         />
       </Screen>
     );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from './Button';
@@ -33,7 +34,7 @@ export function Dialog({ title, message, onClose, actions, children }) {
  */
 export function ConfirmDialog({
   confirmLabel,
-  cancelLabel = 'Not now',
+  cancelLabel = t`Not now`,
   danger = false,
   onConfirm,
   onClose,

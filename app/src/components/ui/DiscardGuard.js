@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { ConfirmDialog } from './Dialog';
@@ -12,10 +13,10 @@ export function DiscardGuard({ when }) {
   return (
     <ConfirmDialog
       danger
-      title="Discard your changes?"
-      message="What you typed here has not been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
+      title={t`Discard your changes?`}
+      message={t`What you typed here has not been saved.`}
+      confirmLabel={t`Discard`}
+      cancelLabel={t`Keep editing`}
       onConfirm={() => navigation.dispatch(leave)}
       onClose={() => setLeave(null)}
     />

@@ -1,12 +1,17 @@
 import { Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { classes } from '../../utils/classes';
-import { KeyboardSpace } from './KeyboardSpace';
 import { useBannerHeight } from './ConnectionFrame';
+import { KeyboardSpace } from './KeyboardSpace';
+import { useBrowserBack } from './useBrowserBack';
+import { useTapGuard } from './useTapGuard';
 
 /** The scrim behind dialogs, sheets and viewers. It is open for as long as it is rendered. */
 export function Overlay({ label, onClose, className, children }) {
   const top = useSafeAreaInsets().top + useBannerHeight();
+  const scrim = useTapGuard({ onPress: onClose });
+  useBrowserBack(onClose);
+
   return (
     <Modal
       transparent
@@ -25,7 +30,7 @@ export function Overlay({ label, onClose, className, children }) {
             accessible={false}
             tabIndex={-1}
             className="absolute inset-0"
-            onPress={onClose}
+            {...scrim}
           />
           {children}
         </View>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useMemo, useState } from 'react';
 import { FlatList, RefreshControl } from 'react-native';
 import { colors } from '../../styles/tokens';
@@ -38,7 +39,7 @@ export function usePagedItems({ currentData }) {
 }
 
 /** What loads a list route's next page: the end of the list, or a tap when that failed. */
-export function pagingProps(query, label = 'Show more') {
+export function pagingProps(query, label = t`Show more`) {
   const { hasNextPage, isFetching, isFetchingNextPage, isError, fetchNextPage } = query;
   return {
     onEndReached: () => hasNextPage && !isFetching && !isError && fetchNextPage(),

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { IconButton } from './Button';
 import { TextField } from './TextField';
@@ -10,11 +11,11 @@ export function PasswordField({ isNew = false, ...props }) {
       autoCapitalize="none"
       autoCorrect={false}
       autoComplete={isNew ? 'new-password' : 'current-password'}
-      hint={isNew ? 'At least 8 characters' : undefined}
+      hint={isNew ? t`At least 8 characters` : undefined}
       trailing={
         <IconButton
           icon={shown ? 'eye-off-outline' : 'eye-outline'}
-          label={shown ? 'Hide what I type' : 'Show what I type'}
+          label={shown ? t`Hide what I type` : t`Show what I type`}
           tone="hint"
           onPress={() => setShown(!shown)}
         />

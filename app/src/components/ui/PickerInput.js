@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+import { i18n, LANGUAGES } from '@private-driver/core/language';
 import { formatDay } from '@private-driver/core/words/time';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
@@ -63,12 +65,12 @@ export function PickerInput({ mode, label, value, onChange, min, max, className,
     <>
       <Tappable
         aria-label={label}
-        aria-valuetext={value ? show(value) : 'Not chosen'}
+        aria-valuetext={value ? show(value) : t`Not chosen`}
         className={classes('flex-row items-center gap-2', className)}
         onPress={open}
       >
         <Text variant="strong" tone={value ? 'ink' : 'hint'} className="flex-1">
-          {value ? show(value) : 'Choose'}
+          {value ? show(value) : t`Choose`}
         </Text>
         <Icon name={icon} size={18} tone="hint" />
       </Tappable>
@@ -79,7 +81,7 @@ export function PickerInput({ mode, label, value, onChange, min, max, className,
               {...options}
               value={turning}
               display={display}
-              locale="en-GB"
+              locale={LANGUAGES[i18n.locale].tag}
               themeVariant="dark"
               accentColor={colors.accent}
               onValueChange={(_event, date) => setTurning(date)}
@@ -87,7 +89,7 @@ export function PickerInput({ mode, label, value, onChange, min, max, className,
           </View>
           <Button
             className="mx-5 my-3"
-            label="Done"
+            label={t`Done`}
             onPress={() => {
               choose(turning);
               setTurning(null);

@@ -5,12 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { classes } from '../../utils/classes';
 import { useBannerHeight } from './ConnectionFrame';
 import { KeyboardSpace } from './KeyboardSpace';
+import { NoticeSlot } from './NoticeSlot';
 import { TopBar } from './TopBar';
 
 /**
  * The frame of every screen: safe areas, the centred column, a top bar when there is a `title`,
  * and a `footer` that stays above the keyboard. A screen that brings its own list or `Body` turns
- * `scroll` off.
+ * `scroll` off. A `pane` fills its side of a wide window.
  */
 export function Screen({
   title,
@@ -19,6 +20,7 @@ export function Screen({
   footer,
   scroll = true,
   wide,
+  pane = false,
   className,
   children,
 }) {
@@ -31,15 +33,29 @@ export function Screen({
       <View
         className={classes(
           'w-full flex-1 self-center',
-          wide ? 'max-w-5xl' : 'max-w-column',
+          !pane && (wide ? 'max-w-5xl' : 'max-w-column'),
           className,
         )}
         style={{ paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }}
       >
         {title !== undefined && (
-          <TopBar title={title} subtitle={subtitle} actions={actions} isTab={isTab} />
+          <TopBar
+            title={title}
+            subtitle={subtitle}
+            actions={actions}
+            isTab={isTab && !pane}
+            hasBack={!isTab}
+          />
         )}
-        {scroll ? <Body>{children}</Body> : <View className="flex-1">{children}</View>}
+        <View className="flex-1">
+          {scroll ? <Body>{children}</Body> : children}
+          <NoticeSlot
+            className={classes(
+              'absolute inset-x-0 z-10 p-2',
+              isTab ? 'bottom-0' : title === undefined ? 'top-14' : 'top-0',
+            )}
+          />
+        </View>
         {footer && <Footer>{footer}</Footer>}
       </View>
     </KeyboardSpace>

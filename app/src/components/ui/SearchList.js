@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { ScrollView, View } from 'react-native';
 import { IconButton } from './Button';
 import { IconTile } from './Icon';
@@ -20,7 +21,7 @@ export function SearchField({ value, onChangeText, ...props }) {
         value ? (
           <IconButton
             icon="close-circle"
-            label="Clear search"
+            label={t`Clear search`}
             tone="hint"
             onPress={() => onChangeText('')}
           />

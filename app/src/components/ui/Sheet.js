@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { classes } from '../../utils/classes';
@@ -21,7 +22,7 @@ export function Sheet({ title, onClose, tall = false, children }) {
           <Text variant="heading" role="heading" aria-level={2} className="flex-1">
             {title}
           </Text>
-          <IconButton icon="close" label="Close" tone="muted" onPress={onClose} />
+          <IconButton icon="close" label={t`Close`} tone="muted" onPress={onClose} />
         </View>
         {children}
       </View>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -7,7 +8,7 @@ import { Text } from './Text';
 /** Pulsing blocks where cards are about to be. */
 export function Waiting({ blocks = 3 }) {
   return (
-    <Pulse role="progressbar" aria-label="Loading">
+    <Pulse role="progressbar" aria-label={t`Loading`}>
       <View className="gap-3">
         {Array.from({ length: blocks }, (_, index) => (
           <View key={index} className="h-28 rounded-card bg-card" />
@@ -42,7 +43,7 @@ export function Unloaded({ query }) {
     <EmptyState
       icon={query.error.status ? 'alert-circle-outline' : 'cloud-offline-outline'}
       title={query.error.message}
-      action={{ label: 'Try again', variant: 'secondary', onPress: query.refetch }}
+      action={{ label: t`Try again`, variant: 'secondary', onPress: query.refetch }}
     />
   );
 }

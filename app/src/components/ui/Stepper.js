@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { colors } from '../../styles/tokens';
@@ -12,6 +13,7 @@ import { FieldNote } from './TextField';
  */
 export function Stepper({ label, hint, icon, value, onChange, min, max, step = 1, error }) {
   const [typed, setTyped] = useState(null);
+  const what = label.toLowerCase();
   const isNumber = Number.isFinite(value);
 
   function move(steps) {
@@ -37,7 +39,7 @@ export function Stepper({ label, hint, icon, value, onChange, min, max, step = 1
           <IconButton
             filled
             icon="remove"
-            label={`Decrease ${label.toLowerCase()}`}
+            label={t`Decrease ${what}`}
             disabled={value <= min}
             onPress={() => move(-1)}
           />
@@ -59,7 +61,7 @@ export function Stepper({ label, hint, icon, value, onChange, min, max, step = 1
           <IconButton
             filled
             icon="add"
-            label={`Increase ${label.toLowerCase()}`}
+            label={t`Increase ${what}`}
             disabled={value >= max}
             onPress={() => move(1)}
           />

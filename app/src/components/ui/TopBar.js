@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { IconButton } from './Button';
@@ -5,15 +6,15 @@ import { Text } from './Text';
 
 export function BackButton(props) {
   const navigation = useNavigation();
-  return <IconButton icon="arrow-back" label="Back" onPress={navigation.goBack} {...props} />;
+  return <IconButton icon="arrow-back" label={t`Back`} onPress={navigation.goBack} {...props} />;
 }
 
 /** A tab's own screen has a large title and no way back. */
-export function TopBar({ title, subtitle, actions, isTab = false }) {
+export function TopBar({ title, subtitle, actions, isTab = false, hasBack = !isTab }) {
   return (
     <View className="min-h-14 flex-row items-center gap-1 border-b border-hairline px-2 py-1.5">
-      {!isTab && <BackButton />}
-      <View className={isTab ? 'flex-1 px-2 py-1' : 'flex-1 pr-2'}>
+      {hasBack && <BackButton />}
+      <View className={hasBack ? 'flex-1 pr-2' : 'flex-1 px-2 py-1'}>
         <Text variant={isTab ? 'title' : 'heading'} role="heading" aria-level={1} numberOfLines={2}>
           {title}
         </Text>

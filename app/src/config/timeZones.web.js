@@ -1,1 +1,0 @@
-// Browsers know every time zone, so they load no polyfills.
