@@ -1,3 +1,7 @@
+const { i18n, inLanguage, LANGUAGES } = require('@private-driver/core/language');
+const { permissionWords } = require('@private-driver/core/words/permissions');
+const { withEntitlementsPlist } = require('expo/config-plugins');
+const catalogues = require('../core/locales/index.js');
 const { version } = require('./package.json');
 
 const PAGE = '#0A0A0F';
@@ -5,6 +9,17 @@ const mapKeys = {
   androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_KEY,
   iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_KEY,
 };
+
+i18n.load(catalogues);
+const languages = Object.keys(LANGUAGES);
+const reasons = permissionWords();
+
+/** expo-notifications asks for remote push, and the app's notifications are all local. */
+const withoutRemotePush = (config) =>
+  withEntitlementsPlist(config, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
 
 module.exports = {
   name: 'Private Driver',
@@ -15,9 +30,18 @@ module.exports = {
   userInterfaceStyle: 'dark',
   backgroundColor: PAGE,
   icon: './assets/icon.png',
+  locales: Object.fromEntries(
+    languages.map((language) => [language, { ios: inLanguage(language, permissionWords) }]),
+  ),
   ios: { bundleIdentifier: 'it.privatedriver.app' },
   android: {
     package: 'it.privatedriver.app',
+    // Saved chats and contacts must not reach a cloud backup.
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+    ],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: PAGE },
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
@@ -30,21 +54,31 @@ module.exports = {
     },
   },
   plugins: [
+    // A plugin's changes are made after those of the plugins below it.
+    withoutRemotePush,
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 160, backgroundColor: PAGE }],
     ['react-native-maps', mapKeys],
+    ['expo-localization', { supportedLocales: languages }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-location',
-      { locationWhenInUsePermission: 'Your location fills in where the trip starts.' },
+      {
+        locationWhenInUsePermission: reasons.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
     ],
     [
       'expo-image-picker',
       {
-        photosPermission: 'Your photos are used for your profile, vehicles and documents.',
-        cameraPermission: 'The camera photographs you, your vehicles and your documents.',
+        photosPermission: reasons.NSPhotoLibraryUsageDescription,
+        cameraPermission: reasons.NSCameraUsageDescription,
         microphonePermission: false,
       },
     ],
-    'expo-notifications',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#C9A84C' }],
     '@react-native-community/datetimepicker',
   ],
 };
