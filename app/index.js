@@ -1,4 +1,5 @@
-import './src/config/timeZones';
+import './src/config/intl';
+import './src/config/offline';
 import './global.css';
 import { registerRootComponent } from 'expo';
 import App from './App';

@@ -15,6 +15,7 @@ const SOURCES = [
   '../core/locales',
   '../core/src',
   '../package-lock.json',
+  '../scripts/serviceWorker.js',
 ];
 
 const filesAt = (path) =>
@@ -28,6 +29,7 @@ const fingerprint = SOURCES.flatMap((source) => filesAt(join(APP_DIR, source)))
 
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== fingerprint) {
   await runExpo(['export', '--platform', 'web', '--output-dir', 'dist'], { WEB_BASE_PATH: '/app' });
+  await (await import('./serviceWorker.js')).writeServiceWorker(DIST);
   for (const file of filesAt(DIST).filter((name) => /\.(js|css|ttf)$/.test(name))) {
     const content = readFileSync(file);
     const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };

@@ -2,6 +2,7 @@
 import { writeFile } from 'node:fs/promises';
 import { LANGUAGES } from '../core/src/language.js';
 import { compileLanguage, extractMessages } from './words/catalogue.js';
+import { localeDataImports } from './words/localeData.js';
 
 const languages = Object.keys(LANGUAGES);
 const write = (path, text) => writeFile(new URL(`../${path}`, import.meta.url), text);
@@ -17,3 +18,4 @@ await write(
   'core/locales/index.js',
   languages.map((name) => `export { messages as ${name} } from './${name}.js';\n`).join(''),
 );
+await write('app/src/config/localeData.js', localeDataImports());

@@ -8,6 +8,8 @@
     />
     <meta name="theme-color" content="#0A0A0F" />
     <meta name="color-scheme" content="dark" />
+    <link rel="manifest" href="/app/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/app/icons/192.png" />
     <title>Private Driver</title>
     <style>
       html,
@@ -33,7 +35,7 @@
     </style>
   </head>
   <body>
-    <noscript>Private Driver needs JavaScript.</noscript>
+    <noscript>Private Driver needs JavaScript. <span lang="it">Serve JavaScript.</span></noscript>
     <div id="root"></div>
   </body>
 </html>

@@ -3,7 +3,7 @@ import { I18n } from '@lingui/core';
 /** `tag` is the locale of dates and numbers. A new language is a line here and its catalogue. */
 export const LANGUAGES = {
   en: { name: 'English', tag: 'en-GB', load: () => import('../locales/en.js') },
-  it: { name: 'Italiano', tag: 'it-IT', load: () => import('../locales/it.js') },
+  it: { name: 'Italiano', tag: 'it', load: () => import('../locales/it.js') },
 };
 
 /** The language that the code is written in, and that a caller gets unless they ask. */

@@ -23,6 +23,7 @@ export async function openPage(browser, server, person, options = {}) {
     baseURL: `${server.url}/app/`,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
+    serviceWorkers: 'block',
     timezoneId: 'Europe/Rome',
     storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
     ...contextOptions,
