@@ -6,6 +6,7 @@ export * from './clashes.js';
 export * from './comparison/index.js';
 export * from './contracts/index.js';
 export * from './language.js';
+export * from './email.js';
 export * from './lifecycle/index.js';
 export * from './limits.js';
 export * from './money.js';
