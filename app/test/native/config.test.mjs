@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
-import { APP_DIR, EXPO_CLI } from '../../scripts/expo.js';
+import { APP_DIR, EXPO_CLI } from '../../../scripts/expo.js';
 
 const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' };
 const expo = (args, options) =>
