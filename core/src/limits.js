@@ -19,6 +19,7 @@ export const LIMITS = {
   vehicles: 100,
   vehiclePhotos: 20,
   serviceAreas: 500,
+  languages: 20,
   favourites: 500,
   requestsPerDay: 200,
   jsonBytes: 100 * 1024,
