@@ -33,6 +33,10 @@ export const createHooks = () => ({
   driverDecided: [],
   // (trx, driverId), for a driver who joins the administrators' queue
   driverWaiting: [],
+  // (db, driverId), when a driver reads their own profile
+  profileSeen: [],
+  // (db, adminId, driverId), when an administrator reads a driver, or the queue (no driverId)
+  queueSeen: [],
   // (trx, requestId, driverIds), for the drivers who have just received a request
   requestSent: [],
   // (trx, {requestId, quoteId, passengerId, driverId})
