@@ -18,6 +18,8 @@ export * from './pricing.js';
 export * from './time.js';
 export * from './trip.js';
 export * from './words/payments.js';
+export * from './words/languages.js';
+export * from './words/papers.js';
 export * from './words/problems.js';
 export * from './words/refusals.js';
 export * from './words/terms.js';
