@@ -1,10 +1,12 @@
+import { DAY } from './time.js';
+
 /** The documents that a driver uploads: whose each is, and whether passengers may open it. */
 export const DOCUMENT_TYPES = {
-  professional_licence: { label: 'Professional licence', of: 'driver', public: true },
-  ncc_licence: { label: 'Hire-with-driver licence', of: 'driver', public: true },
-  id_card: { label: 'ID card', of: 'driver', public: false },
-  insurance: { label: 'Insurance', of: 'vehicle', public: true },
-  vehicle_registration: { label: 'Vehicle registration', of: 'vehicle', public: false },
+  professional_licence: { of: 'driver', public: true },
+  ncc_licence: { of: 'driver', public: true },
+  id_card: { of: 'driver', public: false },
+  insurance: { of: 'vehicle', public: true },
+  vehicle_registration: { of: 'vehicle', public: false },
 };
 
 const typesWhere = (test) =>
@@ -28,23 +30,46 @@ export function paperState(document, day) {
 export const hasBadge = (document, today) =>
   ['valid', 'no_expiry'].includes(paperState(document, today));
 
-/** What a driver must still add before review, as `{key, label}` in the order of the form. */
+export const hasExpired = ({ expiresOn }, day) => Boolean(expiresOn) && expiresOn < day;
+
+const WARNING_DAYS = 30;
+
+/** Why a driver should replace a document: 'refused', 'expired' or 'expiring'. Otherwise null. */
+export function paperWarning(document, today) {
+  if (document.refusalReason) return 'refused';
+  if (hasExpired(document, today)) return 'expired';
+  const daysLeft = (Date.parse(document.expiresOn) - Date.parse(today)) / DAY;
+  return daysLeft <= WARNING_DAYS ? 'expiring' : null;
+}
+
+const letters = (text) => text.toLowerCase().replace(/[\s.-]/g, '');
+const sameLetters = (a, b) => letters(a) === letters(b);
+
+/** Whether papers that were checked against one name no longer answer for the other. */
+export const isAnotherName = (before, after) => !sameLetters(before, after);
+
+/** The same for a vehicle. Giving a plate for the first time does not make it another. */
+export const isAnotherVehicle = (before, after) =>
+  !sameLetters(before.make + before.model, after.make + after.model) ||
+  (Boolean(before.plate) && !sameLetters(before.plate, after.plate ?? ''));
+
+/** The keys of what a driver must still add before review, in the order of the form. */
 export function missingForReview({ displayName, phone, photoUrl, documents, areas, vehicles }) {
+  const usable = documents.filter(({ refusalReason }) => !refusalReason);
   const has = (type, vehicleId = null) =>
-    documents.some((document) => document.type === type && document.vehicleId === vehicleId);
+    usable.some((document) => document.type === type && document.vehicleId === vehicleId);
   const papersHeld = (vehicle) => VEHICLE_DOCUMENTS.filter((type) => has(type, vehicle.id)).length;
   const [bestVehicle] = [...vehicles].sort((a, b) => papersHeld(b) - papersHeld(a));
-  const paper = (type, held) => [type, DOCUMENT_TYPES[type].label, held];
 
   return [
-    ['displayName', 'Name', displayName],
-    ['phone', 'Phone number', phone],
-    ['photo', 'Photo', photoUrl],
-    ...DRIVER_DOCUMENTS.map((type) => paper(type, has(type))),
-    ['areas', 'Service area', areas.length],
-    ['vehicle', 'Vehicle', bestVehicle],
-    ...VEHICLE_DOCUMENTS.map((type) => paper(type, bestVehicle && has(type, bestVehicle.id))),
+    ['displayName', displayName],
+    ['phone', phone],
+    ['photo', photoUrl],
+    ...DRIVER_DOCUMENTS.map((type) => [type, has(type)]),
+    ['areas', areas.length],
+    ['vehicle', bestVehicle],
+    ...VEHICLE_DOCUMENTS.map((type) => [type, bestVehicle && has(type, bestVehicle.id)]),
   ]
-    .filter(([, , held]) => !held)
-    .map(([key, label]) => ({ key, label }));
+    .filter(([, held]) => !held)
+    .map(([key]) => key);
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { hasBadge, missingForReview, paperState, PUBLIC_DOCUMENTS } from '../src/papers.js';
+import { hasBadge, isAnotherVehicle, missingForReview, paperState, paperWarning, PUBLIC_DOCUMENTS } from '../src/papers.js';
 
 const DAY_OF_TRAVEL = '2027-07-10';
 
@@ -15,7 +15,7 @@ const missing = (changes) =>
     vehicles: [{ id: 'saloon' }, { id: 'van' }],
     documents: [...ownPapers, paper('insurance', 'van'), paper('vehicle_registration', 'van')],
     ...changes,
-  }).map(({ key }) => key);
+  });
 
 test('passengers see both licences and the insurance, and nothing else', () => {
   assert.deepEqual(PUBLIC_DOCUMENTS, ['professional_licence', 'ncc_licence', 'insurance']);
@@ -58,4 +58,32 @@ test('an empty profile lacks everything, in the order of the form', () => {
     'insurance',
     'vehicle_registration',
   ]);
+});
+
+test('a refused paper counts as missing', () => {
+  const refused = { ...paper('insurance', 'van'), refusalReason: 'Blurred' };
+  const documents = [...ownPapers, refused, paper('vehicle_registration', 'van')];
+  assert.deepEqual(missing({ documents }), ['insurance']);
+});
+
+test('a driver is warned from 30 days before a paper expires', () => {
+  for (const [document, warning] of [
+    [{ expiresOn: null }, null],
+    [{ expiresOn: '2027-08-10' }, null],
+    [{ expiresOn: '2027-08-09' }, 'expiring'],
+    [{ expiresOn: '2027-07-10' }, 'expiring'],
+    [{ expiresOn: '2027-07-09' }, 'expired'],
+    [{ expiresOn: '2030-01-01', refusalReason: 'Blurred' }, 'refused'],
+  ]) {
+    assert.equal(paperWarning(document, '2027-07-10'), warning, document.expiresOn);
+  }
+});
+
+test('another make, model or plate is another vehicle, and another spelling is not', () => {
+  const van = { make: 'Mercedes-Benz', model: 'V-Class', plate: 'AB 123 CD' };
+  assert.equal(isAnotherVehicle(van, { ...van, model: 'v class', plate: 'AB123CD' }), false);
+  assert.equal(isAnotherVehicle({ ...van, plate: null }, van), false);
+  for (const change of [{ model: 'Vito' }, { plate: 'ZZ 999 ZZ' }, { plate: null }]) {
+    assert.equal(isAnotherVehicle(van, { ...van, ...change }), true);
+  }
 });

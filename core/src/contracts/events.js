@@ -33,6 +33,14 @@ export const SERVER_EVENTS = {
   }),
   /** To both parties of the thread. */
   'message:new': messageReply.extend({ senderName: z.string() }),
-  /** To a driver whose profile an administrator has decided on. */
-  'driver:update': z.object({ requestId: z.null(), status: z.string() }),
+  /**
+   * `profile`, after an administrator's decision, and `rating` go to the driver. `availability` goes
+   * to the passengers who hold them as favourite, with the status `approved` or `unavailable`.
+   */
+  'driver:update': z.object({
+    requestId: z.null(),
+    driverId: id,
+    status: z.string(),
+    change: z.enum(['profile', 'rating', 'availability']),
+  }),
 };

@@ -7,9 +7,9 @@ import {
 } from '../comparison/fit.js';
 import { formatNumber, perLanguage, phrase, say } from '../language.js';
 import { formatPrice } from '../money.js';
-import { DOCUMENT_TYPES } from '../papers.js';
 import { italianDay } from '../time.js';
 
+import { documentName } from './papers.js';
 import { formatDay } from './time.js';
 import { bagsLine, childSeatsLine } from './trip.js';
 
@@ -172,7 +172,7 @@ export const paperVerdict = (state) => PAPER_WORDS[state]();
 /** "Insurance: Expires before your trip", for each paper that does not hold on the day of travel. */
 export const paperFaultsOf = (quote) =>
   paperFaults(quote).map(
-    ({ code, values }) => `${DOCUMENT_TYPES[values.type].label}: ${paperVerdict(code)}`,
+    ({ code, values }) => `${documentName(values.type)}: ${paperVerdict(code)}`,
   );
 
 export const papersValidLine = ({ departAt, returnAt }) =>

@@ -1,19 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { LIMITS, vehicleName } from '#core';
+import { isAnotherVehicle, LIMITS, phrase, vehicleName } from '#core';
 import { conflict, notFound } from '../platform/errors.js';
-import { fileUrl, removeFiles, storeFile } from '../platform/files/index.js';
+import { fileUrl, removeFiles } from '../platform/files/index.js';
 import { runHooks } from '../platform/hooks.js';
-import { PHOTO } from './files.js';
+import { forgetChanges, noteChange } from './changes.js';
+import { removeDocuments, uncheckDocuments } from './documents.js';
+import { PHOTO, storeDriverFile } from './files.js';
 import { refreshQueue } from './queue.js';
 import { asDriver } from './records.js';
-import { readVehicles } from './views.js';
-
-/** The `vehicleReply` of one of a driver's own vehicles. */
-export async function findVehicle(executor, driverId, id) {
-  const [vehicle] = await readVehicles(executor, { id, driverId });
-  if (!vehicle) throw notFound('vehicle');
-  return vehicle;
-}
+import { findVehicle, RATE_COLUMNS } from './views.js';
 
 const changeVehicle = (context, driverId, id, change) =>
   asDriver(context, driverId, async (trx) => {
@@ -21,59 +16,91 @@ const changeVehicle = (context, driverId, id, change) =>
     return findVehicle(trx, driverId, id);
   });
 
-export const addVehicle = (context, driverId, fields) =>
+const rateColumns = (rates) =>
+  rates === undefined
+    ? {}
+    : Object.fromEntries(RATE_COLUMNS.map((column) => [column, rates?.[column] ?? null]));
+
+const describe = (vehicle) => [vehicleName(vehicle), vehicle.plate].filter(Boolean).join(' · ');
+
+async function updateVehicle(context, trx, before, { rates, ...fields }) {
+  const { id: vehicleId, driverId } = before;
+  const changes = Object.fromEntries(
+    Object.entries(fields).filter(([name, value]) => value !== undefined && value !== before[name]),
+  );
+  const columns = { ...changes, ...rateColumns(rates) };
+  if (!Object.keys(columns).length) return;
+  await runHooks(context.hooks.changingVehicle, trx, driverId, before, changes);
+  await trx.updateTable('vehicles').set(columns).where('id', '=', vehicleId).execute();
+  if (!Object.keys(changes).length) return;
+
+  const another = isAnotherVehicle(before, { ...before, ...changes });
+  await noteChange(trx, driverId, 'vehicle', {
+    vehicleId,
+    earlier: another ? describe(before) : null,
+  });
+  if (another) await uncheckDocuments(context, trx, { driverId, vehicleId });
+}
+
+async function insertVehicle({ clock }, trx, driverId, { rates, ...fields }) {
+  const id = randomUUID();
+  await trx
+    .insertInto('vehicles')
+    .values({ id, driverId, ...fields, ...rateColumns(rates), createdAt: clock.now() })
+    .execute();
+  await noteChange(trx, driverId, 'vehicle', { vehicleId: id });
+  return id;
+}
+
+export const addVehicle = (context, driverId, { clientKey, ...fields }) =>
   asDriver(context, driverId, async (trx) => {
     const fleet = await trx
       .selectFrom('vehicles')
-      .select('driverId')
+      .select(['id', 'clientKey'])
       .where('driverId', '=', driverId)
       .execute();
-    if (fleet.length >= LIMITS.vehicles) {
-      throw conflict('limit_reached', `A fleet can have at most ${LIMITS.vehicles} vehicles`);
+    const earlier = clientKey && fleet.find((vehicle) => vehicle.clientKey === clientKey);
+    if (earlier) {
+      await updateVehicle(context, trx, await findVehicle(trx, driverId, earlier.id), fields);
+    } else if (fleet.length >= LIMITS.vehicles) {
+      const max = LIMITS.vehicles;
+      throw conflict('limit_reached', phrase('A fleet can have at most {max} vehicles', { max }));
     }
-    const vehicle = { id: randomUUID(), driverId, ...fields };
-    await trx
-      .insertInto('vehicles')
-      .values({ ...vehicle, createdAt: context.clock.now() })
-      .execute();
-    return { ...vehicle, photos: [] };
+    const id = earlier?.id ?? (await insertVehicle(context, trx, driverId, { clientKey, ...fields }));
+    return findVehicle(trx, driverId, id);
   });
-
-const nameOf = (vehicle) => vehicleName(vehicle).toLowerCase().replace(/[\s-]/g, '');
 
 export const editVehicle = (context, driverId, id, changes) =>
-  changeVehicle(context, driverId, id, async (trx, before) => {
-    if (!Object.keys(changes).length) return;
-    await trx.updateTable('vehicles').set(changes).where('id', '=', id).execute();
-    if (nameOf({ ...before, ...changes }) === nameOf(before)) return;
+  changeVehicle(context, driverId, id, (trx, before) =>
+    updateVehicle(context, trx, before, changes),
+  );
 
-    // Its papers were checked for the vehicle that it was.
-    await trx
-      .updateTable('documents')
-      .set({ verified: 0 })
-      .where((eb) => eb.and({ driverId, vehicleId: id }))
-      .execute();
-    await refreshQueue(context, trx, driverId);
-  });
+const photosOf = (trx, vehicleId) =>
+  trx.selectFrom('vehiclePhotos').select('fileId').where('vehicleId', '=', vehicleId);
 
-export const removeVehicle = (context, driverId, id) =>
+export const removeVehicle = (context, driverId, vehicleId) =>
   asDriver(context, driverId, async (trx) => {
-    await findVehicle(trx, driverId, id);
-    await runHooks(context.hooks.removingVehicle, trx, driverId, id);
-    for (const table of ['documents', 'vehiclePhotos']) {
-      await removeFiles(trx, trx.selectFrom(table).select('fileId').where('vehicleId', '=', id));
-    }
-    await trx.deleteFrom('vehicles').where('id', '=', id).execute();
+    const vehicle = await findVehicle(trx, driverId, vehicleId);
+    await runHooks(context.hooks.removingVehicle, trx, driverId, vehicleId);
+    await removeDocuments(trx, { driverId, vehicleId });
+    await removeFiles(trx, photosOf(trx, vehicleId));
+    await trx.deleteFrom('vehicles').where('id', '=', vehicleId).execute();
+    await forgetChanges(trx, driverId, vehicleId);
+    await noteChange(trx, driverId, 'vehicle', { earlier: describe(vehicle) });
     await refreshQueue(context, trx, driverId);
   });
 
-export const addVehiclePhoto = (context, driverId, vehicleId, file) =>
+export const addVehiclePhoto = (context, driverId, vehicleId, file, clientKey = null) =>
   changeVehicle(context, driverId, vehicleId, async (trx, { photos }) => {
+    const sentBefore = photosOf(trx, vehicleId).where('clientKey', '=', clientKey);
+    if (clientKey && (await sentBefore.executeTakeFirst())) return;
     if (photos.length >= LIMITS.vehiclePhotos) {
-      throw conflict('limit_reached', `A vehicle can have at most ${LIMITS.vehiclePhotos} photos`);
+      const max = LIMITS.vehiclePhotos;
+      throw conflict('limit_reached', phrase('A vehicle can have at most {max} photos', { max }));
     }
-    const fileId = await storeFile(context, trx, { ownerId: driverId, kind: PHOTO }, file);
-    await trx.insertInto('vehiclePhotos').values({ fileId, vehicleId }).execute();
+    const fileId = await storeDriverFile(context, trx, driverId, PHOTO, file);
+    await trx.insertInto('vehiclePhotos').values({ fileId, vehicleId, clientKey }).execute();
+    await noteChange(trx, driverId, 'vehiclePhotos', { vehicleId });
   });
 
 export const removeVehiclePhoto = (context, driverId, vehicleId, fileId) =>

@@ -1,8 +1,9 @@
 export { approveDriver, submitForReview } from './approval.js';
+export { setAreas } from './areas.js';
 export { addDocument } from './documents.js';
 export { addVehicle, addVehiclePhoto } from './fleet.js';
-export { editProfile, setAreas, setPhoto } from './profile.js';
-export { shiftRecommendations } from './recommendations.js';
+export { editProfile, setPhoto } from './profile.js';
+export { shiftRecommendations } from './reputation.js';
 export { findVisibleDriver, selectDrivers } from './records.js';
 export { registerDrivers } from './routes.js';
 export { readOwnProfile, showCard } from './views.js';

@@ -1,8 +1,10 @@
-import { randomUUID } from 'node:crypto';
-import { findArea } from '#core';
+import { findPlace, phrase } from '#core';
 import { badField } from '../platform/errors.js';
-import { removeFiles, storeFile } from '../platform/files/index.js';
-import { PHOTO } from './files.js';
+import { removeFiles } from '../platform/files/index.js';
+import { runHooks } from '../platform/hooks.js';
+import { noteChange } from './changes.js';
+import { PHOTO, storeDriverFile } from './files.js';
+import { refreshQueue } from './queue.js';
 import { asDriver, findDriver, updateProfile } from './records.js';
 import { readOwnProfile } from './views.js';
 
@@ -13,43 +15,36 @@ export const changeProfile = (context, driverId, change) =>
     return readOwnProfile(context, trx, driverId);
   });
 
-export const editProfile = (context, driverId, { notes, paypalId }) =>
-  changeProfile(context, driverId, async (trx) => {
-    if (notes === undefined && paypalId === undefined) return;
-    await updateProfile(trx, driverId, { notes: notes === null ? '' : notes, paypalId });
+export function editProfile(context, driverId, { notes, paypalId, basePlaceId, languages }) {
+  if (basePlaceId && !findPlace(basePlaceId)) {
+    throw badField('basePlaceId', phrase('Choose your base from the list of places'));
+  }
+  const columns = {
+    notes: notes === null ? '' : notes,
+    paypalId,
+    basePlaceId,
+    languages: languages === undefined ? undefined : [...new Set(languages)].join(),
+  };
+
+  return changeProfile(context, driverId, async (trx) => {
+    const before = await findDriver(trx, driverId);
+    const changes = Object.entries(columns).filter(
+      ([column, value]) => value !== undefined && value !== before[column],
+    );
+    if (!changes.length) return;
+    const changed = Object.fromEntries(changes);
+    await updateProfile(trx, driverId, changed);
+    if ('notes' in changed) await noteChange(trx, driverId, 'notes');
+    if (changed.paypalId) await runHooks(context.hooks.paypalIdChanged, trx, driverId);
   });
+}
 
 export const setPhoto = (context, driverId, file) =>
   changeProfile(context, driverId, async (trx) => {
     const before = await findDriver(trx, driverId);
-    const photoFileId = await storeFile(context, trx, { ownerId: driverId, kind: PHOTO }, file);
-    await updateProfile(trx, driverId, { photoFileId });
     if (before.photoFileId) await removeFiles(trx, [before.photoFileId]);
+    const photoFileId = await storeDriverFile(context, trx, driverId, PHOTO, file);
+    await updateProfile(trx, driverId, { photoFileId });
+    await noteChange(trx, driverId, 'photo');
+    await refreshQueue(context, trx, driverId);
   });
-
-function areaRow(driverId, { level, placeCode }) {
-  const area = findArea(level, placeCode);
-  if (!area) throw badField('areas', `There is no ${level} with the code ${placeCode}`);
-  return {
-    id: randomUUID(),
-    driverId,
-    level,
-    placeCode,
-    name: area.name,
-    region: level === 'region' ? area.code : area.region,
-    province: level === 'province' ? area.code : (area.province ?? null),
-  };
-}
-
-/** Replaces the driver's service areas. One that is named twice counts once. */
-export function setAreas(context, driverId, { areas }) {
-  const rows = new Map(areas.map((area) => [area.placeCode, areaRow(driverId, area)]));
-  return changeProfile(context, driverId, async (trx) => {
-    await trx.deleteFrom('serviceAreas').where('driverId', '=', driverId).execute();
-    if (!rows.size) return;
-    await trx
-      .insertInto('serviceAreas')
-      .values([...rows.values()])
-      .execute();
-  });
-}

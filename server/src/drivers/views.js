@@ -1,6 +1,8 @@
-import { AREA_LEVELS, DOCUMENT_TYPES, hasBadge, italianDay, missingForReview } from '#core';
+import { AREA_LEVELS, DOCUMENT_TYPES, findPlace, hasBadge, italianDay, missingForReview, placeLabel } from '#core';
+import { notFound } from '../platform/errors.js';
 import { fileUrl } from '../platform/files/index.js';
 import { listReviews, ratingSpreadOf } from '../reviews/index.js';
+import { readChanges } from './changes.js';
 import { findDriver, findVisibleDriver } from './records.js';
 
 // What each role sees of a driver.
@@ -13,6 +15,7 @@ export const showCard = (driver) => ({
   ratingAvg: driver.ratingCount ? driver.ratingSum / driver.ratingCount : 0,
   ratingCount: driver.ratingCount,
   recommendations: driver.recommendations,
+  languages: driver.languages ? driver.languages.split(',') : [],
   available: driver.status === 'approved',
 });
 
@@ -22,23 +25,37 @@ export async function readDocuments(executor, match) {
     .selectFrom('documents')
     .innerJoin('files', 'files.id', 'documents.fileId')
     .select(['documents.id', 'driverId', 'vehicleId', 'type', 'fileId', 'contentType'])
-    .select(['expiresOn', 'verified'])
+    .select(['backFileId', 'expiresOn', 'verified', 'refusalReason'])
     .where((eb) => eb.and(match))
     .orderBy('documents.createdAt')
     .execute();
-  return rows.map(({ fileId, verified, ...document }) => ({
+  return rows.map(({ fileId, backFileId, verified, ...document }) => ({
     ...document,
     fileUrl: fileUrl(fileId),
+    backFileUrl: fileUrl(backFileId),
     verified: Boolean(verified),
   }));
 }
 
+export const RATE_COLUMNS = ['minimumCents', 'perKmCents', 'perHourCents'];
+
+const pick = (source, keys) => Object.fromEntries(keys.map((key) => [key, source[key]]));
+const PUBLIC_VEHICLE = ['id', 'driverId', 'make', 'model', 'seats', 'luggage'];
+const PUBLIC_DOCUMENT = ['id', 'driverId', 'vehicleId', 'type', 'fileUrl', 'backFileUrl', 'contentType', 'expiresOn'];
+
+const showVehicle = (row) => ({
+  ...pick(row, PUBLIC_VEHICLE),
+  plate: row.plate,
+  rates: RATE_COLUMNS.some((column) => row[column] !== null) ? pick(row, RATE_COLUMNS) : null,
+  photos: [],
+});
+
 /** The `vehicleReply` of each vehicle that matches `{column: value}`. */
-export async function readVehicles(executor, match) {
+async function readVehicles(executor, match) {
   const rows = await executor
     .selectFrom('vehicles')
     .leftJoin('vehiclePhotos', 'vehiclePhotos.vehicleId', 'vehicles.id')
-    .select(['id', 'driverId', 'make', 'model', 'seats', 'luggage', 'fileId'])
+    .select([...PUBLIC_VEHICLE, 'plate', ...RATE_COLUMNS, 'fileId'])
     .where((eb) => eb.and(match))
     .orderBy('createdAt')
     .orderBy('seats')
@@ -46,10 +63,17 @@ export async function readVehicles(executor, match) {
     .execute();
   const vehicles = new Map();
   for (const { fileId, ...vehicle } of rows) {
-    if (!vehicles.has(vehicle.id)) vehicles.set(vehicle.id, { ...vehicle, photos: [] });
+    if (!vehicles.has(vehicle.id)) vehicles.set(vehicle.id, showVehicle(vehicle));
     if (fileId) vehicles.get(vehicle.id).photos.push(fileUrl(fileId));
   }
   return [...vehicles.values()];
+}
+
+/** The `vehicleReply` of one of a driver's own vehicles. */
+export async function findVehicle(executor, driverId, id) {
+  const [vehicle] = await readVehicles(executor, { id, driverId });
+  if (!vehicle) throw notFound('vehicle');
+  return vehicle;
 }
 
 const widestFirst = (a, b) =>
@@ -74,9 +98,8 @@ async function readDetails(executor, driver) {
   };
 }
 
-/** `ownDriverReply`, for the driver and administrators. */
-export async function readOwnProfile({ settings }, executor, driverId) {
-  const driver = await findDriver(executor, driverId);
+/** What the driver and administrators both see. The routes add each missing part's label. */
+async function readDossier({ settings }, executor, driver) {
   const details = await readDetails(executor, driver);
   return {
     ...details,
@@ -86,8 +109,30 @@ export async function readOwnProfile({ settings }, executor, driverId) {
     invitedBy: driver.invitedBy,
     inviteCode: driver.inviteCode,
     inviteUrl: `${settings.publicUrl}/app/invite/${driver.inviteCode}`,
-    missing: missingForReview(details),
+    missing: missingForReview(details).map((key) => ({ key })),
+    revision: driver.revision,
+    waiting: driver.waitingSince !== null,
+    earlierReason: driver.earlierReason,
+    changes: await readChanges(executor, driver.userId),
   };
+}
+
+/** `ownDriverReply`. */
+export async function readOwnProfile(context, executor, driverId) {
+  const driver = await findDriver(executor, driverId);
+  const base = findPlace(driver.basePlaceId);
+  return {
+    ...(await readDossier(context, executor, driver)),
+    basePlaceId: base?.id ?? null,
+    baseName: base && placeLabel(base),
+  };
+}
+
+/** `reviewedDriverReply`. */
+export async function readProfileForReview(context, executor, driverId) {
+  const dossier = await readDossier(context, executor, await findDriver(executor, driverId));
+  const shown = [...PUBLIC_VEHICLE, 'photos', 'plate'];
+  return { ...dossier, vehicles: dossier.vehicles.map((vehicle) => pick(vehicle, shown)) };
 }
 
 const latestThread = (db, passengerId, driverId) =>
@@ -113,7 +158,8 @@ export async function readPublicProfile({ db, clock }, caller, driverId) {
     ...details,
     documents: details.documents
       .filter(({ type }) => DOCUMENT_TYPES[type].public)
-      .map((document) => ({ ...document, verified: hasBadge(document, today) })),
+      .map((document) => ({ ...pick(document, PUBLIC_DOCUMENT), verified: hasBadge(document, today) })),
+    vehicles: details.vehicles.map((vehicle) => pick(vehicle, [...PUBLIC_VEHICLE, 'photos'])),
     ratingSpread: await ratingSpreadOf(db, driverId),
     reviews: reviews.items,
     reviewsCursor: reviews.nextCursor,

@@ -1,4 +1,4 @@
-import { LIMITS } from '#core';
+import { LIMITS, phrase } from '#core';
 import { isActive, lockAccount, lockUser } from '../accounts/index.js';
 import {
   findVisibleDriver,
@@ -49,7 +49,7 @@ export const addFavourite = ({ db, clock }, passengerId, driverId) =>
     const held = await favouritesOf(trx, passengerId).execute();
     if (!held.some((favourite) => favourite.driverId === driverId)) {
       if (held.length >= LIMITS.favourites) {
-        throw conflict('limit_reached', `You can keep at most ${LIMITS.favourites} favourites`);
+        throw conflict('limit_reached', phrase('You can keep at most {max} favourites', { max: LIMITS.favourites }));
       }
       await trx
         .insertInto('favourites')

@@ -1,18 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { requestStatusAt } from '#core';
+import { phrase, requestStatusAt } from '#core';
 import { lockUser } from '../accounts/index.js';
 import { transact } from '../platform/database/index.js';
 import { conflict, notFound } from '../platform/errors.js';
+import { runHooks } from '../platform/hooks.js';
 import { reviewOf } from './reviews.js';
 
 /** Stores a `reviewBody` for a completed trip, and counts it in the driver's rating. */
-export const addReview = ({ db, clock }, user, quoteId, { stars, text }) =>
+export const addReview = ({ db, clock, hooks }, user, quoteId, { stars, text }) =>
   transact(db, async (trx) => {
     await lockUser(trx, user.id);
     const trip = await trx
       .selectFrom('quotes')
       .innerJoin('requests', 'requests.id', 'quotes.requestId')
-      .select(['quotes.driverId', 'requests.status', 'requests.departAt', 'requests.bookedQuoteId'])
+      .selectAll('requests')
+.select('quotes.driverId')
       .where('quotes.id', '=', quoteId)
       .where('requests.passengerId', '=', user.id)
       .executeTakeFirst();
@@ -20,9 +22,11 @@ export const addReview = ({ db, clock }, user, quoteId, { stars, text }) =>
 
     const { driverId, bookedQuoteId } = trip;
     const createdAt = clock.now();
-    if (bookedQuoteId !== quoteId) throw conflict('wrong_state', 'Only a booked trip can be rated');
+    if (bookedQuoteId !== quoteId || trip.status === 'cancelled') {
+throw conflict('wrong_state', phrase('Only a booked trip can be rated'));
+}
     if (requestStatusAt(trip, createdAt) !== 'completed') {
-      throw conflict('wrong_state', 'You can rate this trip 24 hours after its departure');
+      throw conflict('wrong_state', phrase('You can rate this trip 24 hours after its departure'));
     }
 
     const added = await trx
@@ -31,16 +35,8 @@ export const addReview = ({ db, clock }, user, quoteId, { stars, text }) =>
       .onConflict((clash) => clash.column('quoteId').doNothing())
       .returning('id')
       .executeTakeFirst();
-    if (!added) throw conflict('already_reviewed', 'You have already rated this trip');
+    if (!added) throw conflict('already_reviewed', phrase('You have already rated this trip'));
 
-    // These two columns are this module's. The database adds, so reviews sent together all count.
-    await trx
-      .updateTable('driverProfiles')
-      .set((eb) => ({
-        ratingSum: eb('ratingSum', '+', stars),
-        ratingCount: eb('ratingCount', '+', 1),
-      }))
-      .where('userId', '=', driverId)
-      .execute();
+    await runHooks(hooks.driverReviewed, trx, driverId, stars);
     return reviewOf(trx, quoteId);
   });

@@ -10,7 +10,7 @@ import {
   sendRequest,
   signUp,
 } from '../support/people.js';
-import { form, JPEG } from '../support/uploads.js';
+import { form, JPEG, uploadDocument } from '../support/uploads.js';
 
 export const SECRETS = {
   passengerPhone: '+393399990001',
@@ -48,7 +48,8 @@ export function createScene(server, { passenger, driver, rival, pending }) {
     bystander: () => createPassenger(server),
     profile: () => driver.get('/driver'),
     invite: async () => ({ id: (await scene.profile()).inviteCode }),
-    document: async () => (await scene.profile()).documents[0],
+    area: () => ({ id: '03' }),
+    document: () => uploadDocument(driver, { type: 'id_card' }, JPEG),
     portrait: async () => file((await scene.profile()).photoUrl),
     pendingPortrait: async () => file((await pending.get('/driver')).photoUrl),
     vehicle: () => driver.post('/driver/vehicles', SALOON),

@@ -1,4 +1,5 @@
-import { DOCUMENT_TYPES, hasBadge } from '@private-driver/core/papers';
+import { documentName } from '@private-driver/core/words/papers';
+import { hasBadge } from '@private-driver/core/papers';
 import { formatDay } from '@private-driver/core/words/time';
 import { italianDay } from '@private-driver/core/time';
 import { useState } from 'react';
@@ -21,7 +22,7 @@ function badgeOf(document, today) {
 }
 
 /** A document with its badge and expiry, which opens on a tap. A button as its child goes beside it. */
-export function DocumentRow({ document, label = DOCUMENT_TYPES[document.type].label, children }) {
+export function DocumentRow({ document, label = documentName(document.type), children }) {
   const [open, setOpen] = useState(false);
   const badge = badgeOf(document, italianDay(useNow()));
   const expiry = document.expiresOn ? `Until ${formatDay(document.expiresOn)}` : 'Expiry not given';

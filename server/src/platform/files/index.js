@@ -1,3 +1,4 @@
+export { discardFilesOf, eraseDiscardedFiles } from './erase.js';
 export { prepareFile } from './prepare.js';
-export { fileUrl, removeFiles, removeFilesOf, sendFile, STORED_TYPES, storeFile } from './store.js';
+export { bytesOwnedBy, fileUrl, removeFiles, sendFile, sizeOf, STORED_TYPES, storeFile } from './store.js';
 export { acceptUploads, readUpload } from './upload.js';

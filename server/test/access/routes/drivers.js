@@ -41,8 +41,11 @@ export default [
   ['GET /driver', DRIVERS],
   ['PATCH /driver', DRIVERS, '', () => ({ notes: 'Notes' })],
   ['PUT /driver/areas', DRIVERS, '', () => ({ areas: [{ level: 'region', placeCode: '12' }] })],
+  ['POST /driver/areas', DRIVERS, '', () => ({ level: 'region', placeCode: '12' })],
+  ['DELETE /driver/areas/:placeCode', DRIVERS, 'area'],
   ['POST /driver/photo', DRIVERS, '', photo],
   ['POST /driver/documents', DRIVERS, '', () => form(JPEG, { type: 'id_card' })],
+  ['POST /driver/documents/:id/back', ITS_DRIVER, 'document', photo],
   ['POST /driver/vehicles', DRIVERS, '', () => SALOON],
   ['PATCH /driver/vehicles/:id', ITS_DRIVER, 'vehicle', () => ({ seats: 3 })],
   ['DELETE /driver/vehicles/:id', ITS_DRIVER, 'vehicle'],
@@ -55,4 +58,5 @@ export default [
   ['POST /admin/drivers/:userId/approve', ADMIN, 'applicant'],
   ['POST /admin/drivers/:userId/reject', ADMIN, 'applicant', reason],
   ['POST /admin/documents/:id/verify', ADMIN, 'document'],
+  ['POST /admin/documents/:id/refuse', ADMIN, 'document', reason],
 ];

@@ -1,4 +1,5 @@
 import { DOCUMENT_TYPES } from '@private-driver/core/papers';
+import { documentName } from '@private-driver/core/words/papers';
 import { italianDay } from '@private-driver/core/time';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -12,7 +13,8 @@ import { SourceRows, UploadSheet } from './UploadSheet';
 
 /** First the file, then its expiry date, which is sent with it. */
 export function DocumentSheet({ type, vehicleId, replacing, onClose }) {
-  const { label, public: isPublic } = DOCUMENT_TYPES[type];
+  const label = documentName(type);
+const isPublic = DOCUMENT_TYPES[type].public;
   const today = italianDay(useNow());
   const [expiresOn, setExpiresOn] = useState(null);
   const upload = useUpload({

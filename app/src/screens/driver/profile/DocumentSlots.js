@@ -1,4 +1,4 @@
-import { DOCUMENT_TYPES } from '@private-driver/core/papers';
+import { documentName } from '@private-driver/core/words/papers';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../../components/ui/Button';
@@ -15,7 +15,7 @@ export function DocumentSlots({ documents, types, vehicleId = null }) {
   return (
     <View>
       {types.map((type) => {
-        const { label } = DOCUMENT_TYPES[type];
+        const label = documentName(type);
         const open = () => setUploading({ type, replacing: Boolean(held(type)) });
         return held(type) ? (
           <DocumentRow key={type} document={held(type)}>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { DOCUMENT_TYPES, VEHICLE_DOCUMENTS } from '@private-driver/core/papers';
+import { documentName } from '@private-driver/core/words/papers';
+import { VEHICLE_DOCUMENTS } from '@private-driver/core/papers';
 import { vehicleRoom } from '@private-driver/core/words/terms';
 import { counted } from '@private-driver/core/trip';
 import { View } from 'react-native';
@@ -34,7 +35,7 @@ export function VehicleCard({ vehicle, documents }) {
       </View>
       {lacking.length > 0 && (
         <Fact icon="alert-circle" tone="accent">
-          To add: {lacking.map((type) => DOCUMENT_TYPES[type].label).join(', ')}
+          To add: {lacking.map(documentName).join(', ')}
         </Fact>
       )}
     </Card>
