@@ -1,4 +1,5 @@
 import { perLanguage } from './language.js';
+import { plainForm } from './typedText.js';
 
 export const MIN_PRICE_CENTS = 100;
 export const MAX_PRICE_CENTS = 5_000_000;
@@ -6,12 +7,12 @@ export const MAX_PRICE_CENTS = 5_000_000;
 const CURRENCY_AT_EITHER_END = /^(?:€|euro?)\s*(.*)$|^(.*?)\s?(?:€|euros?|eur)$/i;
 // Three digits after a separator are thousands; one or two are cents. The two separators differ.
 const AMOUNT =
-  /^(?:(?<plain>\d{1,9})|(?<grouped>[1-9]\d{0,2}(?<gap>[., ])\d{3}(?:\k<gap>\d{3})?))(?:(?<mark>[.,])(?:(?<cents>\d{1,2})|-)?)?$/;
+  /^(?:(?<plain>\d{1,9})|(?<grouped>[1-9]\d{0,2}(?<gap>[., '])\d{3}(?:\k<gap>\d{3})?))(?:(?<mark>[.,])(?:(?<cents>\d{1,2})|[-–—=]{1,2})?)?$/;
 
-/** Reads a price as people type it ("1.200,50", "€ 120") into cents, or null when it is none. */
+/** Reads a price as people type it ("1.200,50", "€ 120.–") into cents, or null when it is none. */
 export function parsePrice(text) {
   if (typeof text !== 'string') return null;
-  const typed = text.trim().replace(/\s+/g, ' ');
+  const typed = plainForm(text).replace(/\s+/g, ' ').replaceAll('’', "'");
   const [, afterSign, beforeSign] = CURRENCY_AT_EITHER_END.exec(typed) ?? [];
   const match = AMOUNT.exec(afterSign ?? beforeSign ?? typed);
   if (!match) return null;

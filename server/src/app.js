@@ -56,7 +56,7 @@ export async function buildApp(settings, options = {}) {
     // The demo prints its codes.
     codesReachPeople: Boolean(settings.smtpUrl) || demo,
     jobs: createJobs(log),
-    authenticate: (token) => authenticate(db, token),
+    authenticate: (token) => authenticate(db, token, clock),
     hooks: createHooks(),
   };
   context.limits = createLimits(context);
@@ -79,6 +79,7 @@ export async function buildApp(settings, options = {}) {
   app.get('/info', route({ roles: ANYONE, reply: serverInfoReply }), async () => ({
     payNow: Boolean(settings.paypal),
     demo,
+    mail: context.codesReachPeople,
   }));
   for (const register of MODULES) await register(app, context);
   await serveWebApp(app);

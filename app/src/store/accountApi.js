@@ -1,4 +1,5 @@
 import { api, dispatchReply } from './api';
+import { codeDropped, codeSent } from './entrance';
 import { signedIn, signedOut, userLoaded } from './session';
 
 const startsSession = (build, url, method = 'post') =>
@@ -6,6 +7,20 @@ const startsSession = (build, url, method = 'post') =>
     query: (data) => ({ url, method, data, repeatable: false }),
     onQueryStarted: dispatchReply(signedIn),
   });
+
+const sendsCode = (build, url) =>
+  build.mutation({
+    query: (data) => ({ url, method: 'post', data }),
+    onQueryStarted: (body, lifecycle) => dispatchReply(() => codeSent(body.email))(body, lifecycle),
+  });
+
+/** A code works once, so after a failure the account shows whether an earlier try went through. */
+async function verifyAddress(data, _api, _options, call) {
+  const verified = await call({ url: '/me/email/verify', method: 'post', data });
+  if (!verified.error) return verified;
+  const me = await call('/me');
+  return me.data?.emailProved && me.data.email === data.email ? me : verified;
+}
 
 export const accountApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -16,6 +31,14 @@ export const accountApi = api.injectEndpoints({
       query: (data) => ({ url: '/auth/code/request', method: 'post', data }),
     }),
     verifyCode: startsSession(build, '/auth/code/verify'),
+    requestAddressCode: sendsCode(build, '/me/email/request'),
+    verifyAddress: build.mutation({
+      queryFn: verifyAddress,
+      onQueryStarted: dispatchReply((user) => (dispatch) => {
+        dispatch(userLoaded(user));
+        dispatch(codeDropped());
+      }),
+    }),
     changePassword: startsSession(build, '/me/password', 'put'),
     logOut: build.mutation({ query: () => ({ url: '/auth/logout', method: 'post' }) }),
     me: build.query({
@@ -49,6 +72,8 @@ export const {
   useLogInMutation,
   useRequestCodeMutation,
   useVerifyCodeMutation,
+  useRequestAddressCodeMutation,
+  useVerifyAddressMutation,
   useChangePasswordMutation,
   useMeQuery,
   useUpdateMeMutation,

@@ -3,13 +3,14 @@ import { forgetCopies } from '../services/storedFiles';
 import { api } from './api';
 import { keepLatestReplies } from './cache';
 import { device, restored } from './device';
+import { entrance } from './entrance';
 import { language } from './language';
 import { followConnection, followServer } from './live';
 import { persist } from './persistence';
 import { selectToken, selectUser, session, signedOut } from './session';
 
 function reducerFor(remembered) {
-  const slices = combineSlices(api, device, language, session, ...remembered);
+  const slices = combineSlices(api, device, entrance, language, session, ...remembered);
   return (state, action) => {
     if (signedOut.match(action)) {
       return slices({ api: state.api, device: state.device, language: state.language }, action);
@@ -60,7 +61,7 @@ export function startStore(store, { remembered, whileSignedIn }) {
       : [];
   }
 
-  const names = [session, language, ...remembered].map(({ name }) => name);
+  const names = [session, entrance, language, ...remembered].map(({ name }) => name);
   const stops = [persist(store, names), store.subscribe(followSession), followConnection(store)];
   return () => {
     stopAll([...stops, ...liveStops]);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { complaint } from '../language.js';
 import { LIMITS } from '../limits.js';
 import { clientKey, id, instant, requiredText } from './fields.js';
 
@@ -7,7 +8,7 @@ export const messageBody = z.object({
   clientKey,
   requestId: id,
   driverId: id,
-  text: requiredText(LIMITS.chatMessage, 'Write a message'),
+  text: requiredText(LIMITS.chatMessage, complaint('Write a message')),
 });
 
 export const messageReply = z.object({

@@ -1,68 +1,73 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { z } from 'zod';
+import { readEmail } from '../email.js';
+import { complaint } from '../language.js';
+import { readPhone } from '../phone.js';
+import { isBlank } from '../typedText.js';
 
-// The pieces that every contract is made of. Each message is fit to show beside its field.
+// The pieces that every contract is made of. Each message is a `complaint`, fit to show beside its
+// field.
+
+export const tooLong = (max) => complaint('Use at most {max} characters', { max });
 
 /** Free text, kept as typed apart from the blanks around it. */
-export const text = (max, missing = 'Enter some text') =>
+export const text = (max, missing = complaint('Enter some text')) =>
   z
     .string(missing)
     .trim()
-    .max(max, `Use at most ${max} characters`)
+    .max(max, tooLong(max))
     // Neither database can store a NUL or half of a surrogate pair.
-    .regex(/^[^\0\uD800-\uDFFF]*$/u, 'Remove the unreadable characters');
+    .regex(/^[^\0\uD800-\uDFFF]*$/u, complaint('Remove the unreadable characters'));
 
-export const requiredText = (max, missing) => text(max, missing).min(1, missing);
+/** Text in which something can be seen. */
+export const requiredText = (max, missing) =>
+  text(max, missing).refine((value) => !isBlank(value), missing);
 
-const isBlank = (value) => typeof value === 'string' && value.trim() === '';
+const isBlankText = (value) => typeof value === 'string' && isBlank(value);
 
 /** May be left out, null or blank, and then reads as `fallback`. */
 export const orElse = (schema, fallback) =>
   z.preprocess(
-    (value) => (value === null || isBlank(value) ? undefined : value),
+    (value) => (value === null || isBlankText(value) ? undefined : value),
     schema.default(fallback),
   );
 
 /** For an edit: left out changes nothing, null or blank clears the value. */
 export const clearable = (schema) =>
-  z.preprocess((value) => (isBlank(value) ? null : value), schema.nullable()).optional();
+  z.preprocess((value) => (isBlankText(value) ? null : value), schema.nullable()).optional();
 
-export function wholeNumber(min, max, message = `Enter a whole number from ${min} to ${max}`) {
+export function wholeNumber(
+  min,
+  max,
+  message = complaint('Enter a whole number from {min} to {max}', { min, max }),
+) {
   return z.int(message).min(min, message).max(max, message);
 }
 
-export const id = z.string('Missing id').regex(/^[\w.:-]{1,80}$/, 'Not a valid id');
-export const clientKey = z.guid('clientKey must be a UUID').toLowerCase();
-const NOT_AN_INSTANT = 'Choose a date and time';
-export const instant = z.iso.datetime({ offset: true, error: NOT_AN_INSTANT });
+export const id = z
+  .string(complaint('Missing id'))
+  .regex(/^[\w.:-]{1,80}$/, complaint('Not a valid id'));
+export const clientKey = z.guid(complaint('clientKey must be a UUID')).toLowerCase();
+const NOT_AN_INSTANT = complaint('Choose a date and time');
+export const instant = z.iso.datetime({ offset: true, ...NOT_AN_INSTANT });
 /** ISO 8601 lets a caller leave out the seconds. */
 export const givenInstant = z.union(
-  [
-    instant,
-    z.iso.datetime({ offset: true, error: NOT_AN_INSTANT, precision: z.TimePrecision.Minute }),
-  ],
+  [instant, z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute, ...NOT_AN_INSTANT })],
   NOT_AN_INSTANT,
 );
-export const day = z.iso.date('Enter a valid date');
+export const day = z.iso.date(complaint('Enter a valid date'));
 
-const NOT_AN_EMAIL = 'Enter an e-mail address such as name@example.com';
-export const email = z
-  .string(NOT_AN_EMAIL)
-  .trim()
-  .toLowerCase()
-  .pipe(z.email(NOT_AN_EMAIL).max(254, NOT_AN_EMAIL));
+/** Text that `read` brings into its stored form, or refuses by giving null. */
+export const readWith = (read, message) =>
+  z.string(message).max(300, message).transform(read).pipe(z.string(message));
 
-const NOT_A_PHONE = 'Enter a phone number, with its country code if it is not Italian';
-/** Read as Italian unless it has a country code, and kept in international form. */
-export const phone = z
-  .string(NOT_A_PHONE)
-  .max(40, NOT_A_PHONE)
-  .transform((typed, context) => {
-    const number = parsePhoneNumberFromString(typed, 'IT');
-    if (number?.isPossible()) return number.number;
-    context.addIssue(NOT_A_PHONE);
-    return z.NEVER;
-  });
+export const email = readWith(
+  readEmail,
+  complaint('Enter an e-mail address such as name@example.com'),
+);
+export const phone = readWith(
+  readPhone,
+  complaint('Enter a phone number, with its country code if it is not Italian'),
+);
 
 export const pageQuery = z.object({ cursor: orElse(text(200), null) });
 export const pageOf = (item) =>

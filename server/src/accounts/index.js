@@ -1,3 +1,4 @@
+export { requireProvedAddress } from './address.js';
 export { deleteAccount, restoreAccount } from './management.js';
 export { createAdmin, hashPassword } from './passwords.js';
 export { registerAccounts } from './routes.js';

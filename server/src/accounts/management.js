@@ -1,6 +1,6 @@
-import { managedUserReply, pageOf, reasonBody, userSearchQuery } from '#core';
+import { managedUserReply, pageOf, phrase, reasonBody, userSearchQuery } from '#core';
 import { isoTime } from '../platform/clock.js';
-import { dropDeletedCopies, transact } from '../platform/database/index.js';
+import { dropDeletedCopies, lockRows, transact } from '../platform/database/index.js';
 import { conflict, notFound } from '../platform/errors.js';
 import { runHooks } from '../platform/hooks.js';
 import { route, SIGNED_IN } from '../platform/http.js';
@@ -38,10 +38,26 @@ const manage = ({ db }, userId, change) =>
     return showManaged(await change(trx, before));
   });
 
+/** Holds the active administrators' rows, so that two cannot remove themselves or each other at once. */
+async function keepAnAdministrator(trx, leaving) {
+  if (leaving.role !== 'admin') return;
+  const admins = await trx
+    .selectFrom('users')
+    .select(['id', 'suspendedAt', 'deletedAt'])
+    .where('role', '=', 'admin')
+    .orderBy('seq')
+    .$call(lockRows(trx))
+    .execute();
+  if (admins.some((admin) => admin.id !== leaving.id && isActive(admin))) return;
+  throw conflict('last_admin', phrase('This is the only administrator. Create another one first'));
+}
+
 /** Suspending again only changes the reason. */
 function suspend(context, caller, userId, { reason }) {
-  if (caller.id === userId) throw conflict('own_account', 'You cannot suspend your own account');
+  if (caller.id === userId)
+    throw conflict('own_account', phrase('You cannot suspend your own account'));
   return manage(context, userId, async (trx, before) => {
+    await keepAnAdministrator(trx, before);
     const user = await markSuspended(context, trx, userId, reason);
     if (isActive(before)) await runHooks(context.hooks.suspended, trx, user, before);
     return user;
@@ -58,15 +74,23 @@ export const restoreAccount = (context, userId) =>
 
 export async function deleteAccount(context, userId) {
   const { db, log } = context;
-  await transact(db, async (trx) => {
+  const { user, before } = await transact(db, async (trx) => {
     const before = await lockUser(trx, userId);
+    await keepAnAdministrator(trx, before);
     const user = await markDeleted(context, trx, before);
     await runHooks(context.hooks.deleted, trx, user, before);
     // Last, since the hooks may have waited for a booking that queued mail about this user.
     await context.outbox.discardFor(trx, before);
+    return { user, before };
   });
-  // The account is gone whether or not this works.
-  await dropDeletedCopies(db).catch((err) => log.warn({ err }, 'Could not empty the write log'));
+  // The account is gone whether or not these work.
+  for (const tidy of [
+    () => runHooks(context.hooks.afterDeletion, db, user),
+    () => context.outbox.eraseSaved(before),
+    () => dropDeletedCopies(db),
+  ]) {
+    await tidy().catch((err) => log.warn({ err }, 'Could not tidy up after a deletion'));
+  }
 }
 
 export function registerManagement(app, context) {

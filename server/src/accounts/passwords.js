@@ -1,21 +1,32 @@
 import { hash, verify } from '@node-rs/argon2';
-import { MINUTE } from '#core';
+import { MINUTE, phrase } from '#core';
 import { transact } from '../platform/database/index.js';
 import { ApiError, badField, conflict, notSignedIn } from '../platform/errors.js';
-import { cameFromRecentCode, digest, endSessions, lockUser, startSession } from './sessions.js';
+import {
+  cameFromRecentCode,
+  digest,
+  endSessions,
+  lockCaller,
+  lockUser,
+  startSession,
+} from './sessions.js';
 import { insertUser, openAccount, updateUser, userByEmail, userById } from './users.js';
 
 const WRONG_PASSWORDS = {
   max: 20,
   window: 15 * MINUTE,
-  message: 'Too many wrong passwords. Try again in 15 minutes, or sign in with an e-mail code',
+  message: phrase(
+    'Too many wrong passwords. Try again in 15 minutes, or sign in with an e-mail code',
+  ),
 };
 /** For this long after signing in by code, a forgotten password can be replaced. */
 const RESET_TIME = 15 * MINUTE;
-const TAKEN = 'An account with this e-mail address already exists. Sign in instead';
-const NEED_CURRENT =
-  'Enter your current password. If you forgot it, sign in again with an e-mail code';
-const wrongLogIn = () => new ApiError(401, 'wrong_password', 'Wrong e-mail address or password');
+const TAKEN = phrase('An account with this e-mail address already exists. Sign in instead');
+const NEED_CURRENT = phrase(
+  'Enter your current password. If you forgot it, sign in again with an e-mail code',
+);
+const wrongLogIn = () =>
+  new ApiError(401, 'wrong_password', phrase('Wrong e-mail address or password'));
 
 export const wrongPasswordsKey = (email) => `password:${digest(email)}`;
 
@@ -30,10 +41,10 @@ async function passwordMatches({ db, limits }, { email, passwordHash }, password
   return matches;
 }
 
-export async function signUp(context, { password, inviteCode, ...fields }) {
+export async function signUp(context, { password, inviteCode, ...fields }, locale) {
   const passwordHash = await hashPassword(password);
   return transact(context.db, async (trx) => {
-    const user = await openAccount(context, trx, { ...fields, passwordHash }, inviteCode);
+    const user = await openAccount(context, trx, { ...fields, locale, passwordHash }, inviteCode);
     if (!user) throw conflict('email_taken', TAKEN, { email: TAKEN });
     return startSession(context, trx, user);
   });
@@ -56,15 +67,13 @@ export async function changePassword(context, caller, { currentPassword, passwor
   if (found.passwordHash && !(await cameFromRecentCode(context, caller, RESET_TIME))) {
     if (!currentPassword) throw badField('currentPassword', NEED_CURRENT);
     if (!(await passwordMatches(context, found, currentPassword))) {
-      throw badField('currentPassword', 'This is not your current password');
+      throw badField('currentPassword', phrase('This is not your current password'));
     }
   }
   const passwordHash = await hashPassword(password);
   return transact(context.db, async (trx) => {
-    await lockUser(trx, caller.id);
-    const ended = await endSessions(context, trx, caller.id);
-    // The token may have ended since the call began, as when the address's owner proves it.
-    if (!ended.includes(caller.tokenHash)) throw notSignedIn();
+    await lockCaller(trx, caller);
+    await endSessions(context, trx, caller.id);
     return startSession(context, trx, await updateUser(trx, caller.id, { passwordHash }));
   });
 }

@@ -11,11 +11,15 @@ import {
 } from '#core';
 import { notSignedIn } from '../platform/errors.js';
 import { ANYONE, route, SIGNED_IN } from '../platform/http.js';
-import { forgetExpiredCodes, requestCode, verifyCode } from './codes.js';
+import { languageOf } from '../platform/languageOf.js';
+import { requestAddressCode, verifyAddress } from './address.js';
+import { forgetExpiredCodes } from './codes.js';
+import { requestCode, verifyCode } from './codeSignIn.js';
+import { wordDeletedNames } from './deletedNames.js';
 import { registerManagement } from './management.js';
 import { changePassword, logIn, signUp } from './passwords.js';
 import { editProfile } from './profile.js';
-import { endSession } from './sessions.js';
+import { endLapsedSessions, endSession } from './sessions.js';
 import { showUser, userById } from './users.js';
 
 // For each route and network address: far more than a hotel's desks, which share one, ever need.
@@ -29,7 +33,7 @@ export function registerAccounts(app, context) {
     ['/auth/code/verify', codeVerifyBody, sessionReply, verifyCode],
   ]) {
     app.post(path, route({ roles: ANYONE, body, reply, limit }), (request) =>
-      action(context, request.body),
+      action(context, request.body, languageOf(request)),
     );
   }
 
@@ -46,7 +50,17 @@ export function registerAccounts(app, context) {
     route({ roles, body: passwordBody, reply: sessionReply, limit }),
     ({ user, body }) => changePassword(context, user, body),
   );
+  app.post('/me/email/request', route({ roles, body: codeRequestBody, limit }), (request) =>
+    requestAddressCode(context, request.user, request.body, languageOf(request)),
+  );
+  app.post(
+    '/me/email/verify',
+    route({ roles, body: codeVerifyBody, reply: userReply, limit }),
+    ({ user, body }) => verifyAddress(context, user, body),
+  );
   registerManagement(app, context);
+  app.addHook('onSend', wordDeletedNames);
 
   context.jobs.hourly('forget expired codes', () => forgetExpiredCodes(context));
+  context.jobs.hourly('end unused tokens', () => endLapsedSessions(context));
 }

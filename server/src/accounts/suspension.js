@@ -1,5 +1,6 @@
+import { DELETED_NAME } from '#core';
 import { endSessions } from './sessions.js';
-import { DELETED_NAME, updateUser } from './users.js';
+import { updateUser } from './users.js';
 
 // The account's own part of suspension and deletion. Call these first in the transaction: the
 // user's row is what a request or quote being sent at the same moment contends on.
@@ -26,5 +27,6 @@ export async function markDeleted(context, trx, user) {
   });
   await endSessions(context, trx, user.id);
   await trx.deleteFrom('signInCodes').where('email', '=', user.email).execute();
+  await trx.deleteFrom('addressCodes').where('userId', '=', user.id).execute();
   return deleted;
 }

@@ -4,8 +4,6 @@ import { lockRows } from '../platform/database/index.js';
 import { runHooks } from '../platform/hooks.js';
 import { indexUser } from './searchWords.js';
 
-export const DELETED_NAME = 'Deleted user';
-
 /** A user's row as `userReply`. */
 export const showUser = (user) => ({
   id: user.id,
@@ -15,6 +13,9 @@ export const showUser = (user) => ({
   displayName: user.displayName,
   kind: user.kind,
   hasPassword: user.passwordHash !== null,
+  emailProved: Boolean(user.emailProved),
+  locale: user.locale,
+  mailNotices: Boolean(user.mailNotices),
   createdAt: isoTime(user.createdAt),
 });
 

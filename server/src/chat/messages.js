@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE } from '#core';
+import { MINUTE, phrase } from '#core';
 import { lockUser } from '../accounts/index.js';
 import { isoTime } from '../platform/clock.js';
 import { transact } from '../platform/database/index.js';
 import { conflict } from '../platform/errors.js';
+import { runHooks } from '../platform/hooks.js';
 import { readPage } from '../platform/paging.js';
 import { openThread } from './threads.js';
 
 const RATE = {
   max: 120,
   window: MINUTE,
-  message: 'You are sending messages too fast. Wait a minute',
+  message: phrase('You are sending messages too fast. Wait a minute'),
 };
 
 const showMessage = ({ id, clientKey, requestId, driverId, senderId, text, sentAt }) => ({
@@ -29,7 +30,7 @@ const inThread =
     query.where('requestId', '=', requestId).where('driverId', '=', driverId);
 
 /** Stores a `messageBody` once, however often it comes, and gives its `{id}`. */
-export const sendMessage = ({ db, clock, limits, realtime }, user, body) =>
+export const sendMessage = ({ db, clock, hooks, limits, realtime }, user, body) =>
   transact(db, async (trx) => {
     // The sender's messages take turns on this row, so a repeat always finds the first.
     const sender = await lockUser(trx, user.id);
@@ -43,7 +44,7 @@ export const sendMessage = ({ db, clock, limits, realtime }, user, body) =>
 
     const { peerId, thread } = await openThread(trx, user, body);
     if (!thread.peerAvailable) {
-      throw conflict('peer_unavailable', 'This person can no longer receive messages');
+      throw conflict('peer_unavailable', phrase('This person can no longer receive messages'));
     }
     await limits.spend(trx, `chat:${user.id}`, RATE);
 
@@ -67,6 +68,8 @@ export const sendMessage = ({ db, clock, limits, realtime }, user, body) =>
       ...showMessage(message),
       senderName: sender.displayName,
     });
+    const { requestId, driverId, senderId, recipientId } = message;
+    await runHooks(hooks.messageSent, trx, { requestId, driverId, senderId, recipientId });
     return { id: message.id };
   });
 

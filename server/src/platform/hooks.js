@@ -7,7 +7,6 @@ export const createHooks = () => ({
   roleChosen: [],
   // (trx, user, the user's row before)
   kindChanged: [],
-  detailsChanged: [],
   suspended: [],
   restored: [],
   deleted: [],

@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { PASSWORD } from '../support/people.js';
-import { SIGNED_IN } from './callers.js';
+import { CALLERS, SIGNED_IN } from './callers.js';
 
 const FOLDER = new URL('routes/', import.meta.url);
 const modules = await Promise.all(
@@ -14,8 +14,8 @@ const modules = await Promise.all(
 export const ACCESS = [
   ...modules.flatMap((module) => module.default),
 
-  // These end the caller's token, and the last their account.
+  // These end the caller's token, and the last their account, but for the only administrator.
   ['POST /auth/logout', SIGNED_IN],
   ['PUT /me/password', SIGNED_IN, '', () => ({ currentPassword: PASSWORD, password: PASSWORD })],
-  ['DELETE /me', SIGNED_IN],
+  ['DELETE /me', SIGNED_IN.with(CALLERS.indexOf('admin'), 409)],
 ];

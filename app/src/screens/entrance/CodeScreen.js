@@ -7,7 +7,7 @@ import { EMAIL_INPUT } from '../../components/ui/TextField';
 import { BackButton } from '../../components/ui/TopBar';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '../../store/accountApi';
-import { CODE_LENGTH, CodeBoxes } from './CodeBoxes';
+import { CODE_LENGTH, CodeBoxes } from '../../components/person/CodeBoxes';
 import { EntranceFrame } from './EntranceFrame';
 
 export function CodeScreen({ route }) {
