@@ -1,4 +1,11 @@
 export * from './fit.js';
-export { liveQuotes, QUOTE_SORTS, quoteBadges, rankQuotes } from './ranking.js';
-export * from './shortlist.js';
-export * from './table.js';
+export * from './marks.js';
+export * from './names.js';
+export {
+  fittingPrices,
+  liveQuotes,
+  QUOTE_FILTERS,
+  QUOTE_SORTS,
+  quoteBadges,
+  rankQuotes,
+} from './ranking.js';

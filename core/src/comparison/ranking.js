@@ -1,5 +1,5 @@
 import { isLiveQuote } from '../lifecycle/index.js';
-import { papersValid, quoteFits } from './fit.js';
+import { papersValid, paymentTime, quoteFits } from './fit.js';
 
 // Every driver starts with five imagined reviews of four stars, which real ones soon outweigh.
 const PRIOR = { stars: 4, reviews: 5 };
@@ -10,35 +10,25 @@ const STAR_WORTH = 1.2;
 const trustedRating = ({ ratingAvg, ratingCount }) =>
   (ratingAvg * ratingCount + PRIOR.stars * PRIOR.reviews) / (ratingCount + PRIOR.reviews);
 
-const ratingMerit = ({ driver }) => (driver.ratingCount ? trustedRating(driver) : 0);
+const ratingMerit = ({ driver }) => trustedRating(driver);
 const priceMerit = (quote) => -quote.priceCents;
 
-/** Each order, with the sentence that explains it. `merits` are compared in turn, highest first. */
+/** Each order's merits, which are compared in turn, highest first. */
 export const QUOTE_SORTS = {
-  fit: {
-    label: 'Best fit',
-    explanation: 'Enough room and valid papers first, then price against rating.',
-    merits: (quote, trip) => [
-      quoteFits(quote, trip),
-      papersValid(quote),
-      STAR_WORTH ** trustedRating(quote.driver) / quote.priceCents,
-    ],
-  },
-  price: {
-    label: 'Price',
-    explanation: 'Lowest first. Every price is the total for the trip, VAT included.',
-    merits: (quote) => [priceMerit(quote), ratingMerit(quote)],
-  },
-  rating: {
-    label: 'Rating',
-    explanation: 'Highest first, and many good reviews count for more than a few.',
-    merits: (quote) => [ratingMerit(quote), priceMerit(quote)],
-  },
-  newest: {
-    label: 'Newest',
-    explanation: 'The latest quote first.',
-    merits: (quote) => [Date.parse(quote.sentAt)],
-  },
+  fit: (quote, trip) => [
+    quoteFits(quote, trip),
+    papersValid(quote),
+    STAR_WORTH ** ratingMerit(quote) / quote.priceCents,
+  ],
+  price: (quote) => [priceMerit(quote), ratingMerit(quote)],
+  rating: (quote) => [ratingMerit(quote), priceMerit(quote)],
+  newest: (quote) => [Date.parse(quote.sentAt)],
+};
+
+export const QUOTE_FILTERS = {
+  fitting: quoteFits,
+  payLater: (quote) => paymentTime(quote) === 'after',
+  favourites: (quote) => quote.driver.favourite,
 };
 
 function byMerits(a, b) {
@@ -51,16 +41,16 @@ function byMerits(a, b) {
  * The quotes that pass the filters, best first. Whatever the sort, a booked quote leads and those
  * that can no longer be taken come last. Ties go to the earlier quote.
  */
-export function rankQuotes(quotes, trip, { sort = 'fit', fitting, favourites } = {}) {
+export function rankQuotes(quotes, trip, { sort = 'fit', ...switched } = {}) {
+  const filters = Object.keys(QUOTE_FILTERS).filter((name) => switched[name]);
   return quotes
-    .filter((quote) => !fitting || quoteFits(quote, trip))
-    .filter((quote) => !favourites || quote.driver.favourite)
+    .filter((quote) => filters.every((name) => QUOTE_FILTERS[name](quote, trip)))
     .map((quote) => ({
       quote,
       merits: [
         quote.status === 'booked',
         isLiveQuote(quote.status),
-        ...QUOTE_SORTS[sort].merits(quote, trip),
+        ...QUOTE_SORTS[sort](quote, trip),
         -Date.parse(quote.sentAt),
       ],
     }))
@@ -84,6 +74,21 @@ export function quoteBadges(quotes, trip) {
   const fits = (quote) => quoteFits(quote, trip);
   return {
     lowestPrice: leaders(quotes, priceMerit, fits),
-    bestRated: leaders(quotes, ratingMerit, (quote) => fits(quote) && quote.driver.ratingCount > 0),
+    bestRated: leaders(quotes, ratingMerit, (quote) => fits(quote) && ratingMerit(quote) > PRIOR.stars),
   };
+}
+
+/**
+ * The prices of the live quotes that fit, in rising order, with the lowest, the median and the
+ * highest, which are null when none fits.
+ */
+export function fittingPrices(quotes, trip) {
+  const prices = liveQuotes(quotes)
+    .filter((quote) => quoteFits(quote, trip))
+    .map(({ priceCents }) => priceCents)
+    .sort((a, b) => a - b);
+  if (prices.length === 0) return { prices, lowest: null, middle: null, highest: null };
+  const centre = (prices.length - 1) / 2;
+  const middle = Math.round((prices[Math.floor(centre)] + prices[Math.ceil(centre)]) / 2);
+  return { prices, lowest: prices[0], middle, highest: prices.at(-1) };
 }
