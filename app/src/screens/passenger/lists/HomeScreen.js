@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../components/ui/Button';
@@ -9,8 +10,9 @@ import { Section } from '../../../components/ui/Section';
 import { EmptyState, Unloaded } from '../../../components/ui/States';
 import { Text } from '../../../components/ui/Text';
 import { selectUser } from '../../../store/session';
+import { useStartRequest } from '../request';
 import { DraftCard } from './DraftCard';
-import { NO_REQUESTS } from './noRequests';
+import { noRequests } from './noRequests';
 import { RequestCard } from './RequestCard';
 import { useRequestList } from './useRequestList';
 
@@ -29,14 +31,14 @@ function Shortcut({ icon, title, onPress }) {
   );
 }
 
-function NextRequests() {
+function NextRequests({ onOpen }) {
   const { query, items, otherQuery, others } = useRequestList('upcoming');
   if (!items) return <Unloaded query={query} />;
   if (items.length > 0) {
     return (
-      <Section title="Coming up">
+      <Section title={t`Coming up`}>
         {items.slice(0, SHOWN_REQUESTS).map((request) => (
-          <RequestCard key={request.id} request={request} />
+          <RequestCard key={request.id} dated request={request} onOpen={onOpen} />
         ))}
       </Section>
     );
@@ -44,16 +46,17 @@ function NextRequests() {
   if (!others) return <Unloaded query={otherQuery} />;
   if (others.length > 0) {
     return (
-      <Section title="Go again">
-        <RequestCard copyable request={others[0]} />
+      <Section title={t`Go again`}>
+        <RequestCard dated copyable request={others[0]} onOpen={onOpen} />
       </Section>
     );
   }
-  return <EmptyState {...NO_REQUESTS} />;
+  return <EmptyState {...noRequests()} />;
 }
 
 export function HomeScreen({ navigation }) {
   const { displayName } = useSelector(selectUser);
+  const { newRequest } = useStartRequest();
   const open = (screen) => () => navigation.navigate(screen);
 
   return (
@@ -63,29 +66,29 @@ export function HomeScreen({ navigation }) {
           Private Driver
         </Text>
         <Text variant="title" role="heading" aria-level={1} numberOfLines={2}>
-          Hello, {displayName}
+          {t`Hello, ${displayName}`}
         </Text>
       </View>
       <View className="overflow-hidden rounded-dialog border border-edge">
         <View className="min-h-48 justify-center p-5">
           <ItalyBackdrop />
           <View className="w-3/5 gap-2">
-            <Text variant="hero">{'Where\nto?'}</Text>
+            <Text variant="hero">{t`Where\nto?`}</Text>
             <Text tone="muted" className="max-w-40">
-              Quotes from licensed drivers across Italy
+              {t`Quotes from licensed drivers across Italy`}
             </Text>
           </View>
         </View>
         <View className="bg-sheet p-3">
-          <Button icon="add" label="New request" onPress={open('RouteStep')} />
+          <Button icon="add" label={t`New request`} onPress={newRequest} />
         </View>
       </View>
       <DraftCard />
       <View className="flex-row flex-wrap gap-3">
-        <Shortcut icon="receipt-outline" title="My Requests" onPress={open('Requests')} />
-        <Shortcut icon="heart-outline" title="Favourites" onPress={open('Favourites')} />
+        <Shortcut icon="receipt-outline" title={t`My Requests`} onPress={open('Requests')} />
+        <Shortcut icon="heart-outline" title={t`Favourites`} onPress={open('Favourites')} />
       </View>
-      <NextRequests />
+      <NextRequests onOpen={(requestId) => navigation.navigate('Request', { requestId })} />
     </Screen>
   );
 }

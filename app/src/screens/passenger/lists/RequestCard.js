@@ -1,67 +1,105 @@
-import { useNavigation } from '@react-navigation/native';
+import { plural, t } from '@lingui/core/macro';
 import { formatPrice } from '@private-driver/core/money';
-import { counted } from '@private-driver/core/trip';
+import { italianClock } from '@private-driver/core/time';
+import { formatItalianTime } from '@private-driver/core/words/time';
+import { partySummary, tripTitle } from '@private-driver/core/words/trip';
 import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
-import { Chip, StatusChip } from '../../../components/ui/Chip';
+import { Chip } from '../../../components/ui/Chip';
+import { Fact } from '../../../components/ui/Fact';
 import { Tappable } from '../../../components/ui/Tappable';
 import { Text } from '../../../components/ui/Text';
-import { TripFacts, TripRoute } from '../../../components/trip/TripSummary';
-import { useNextTrips } from '../quotes/useNextTrips';
+import { useNow } from '../../../hooks/useNow';
+import { RequestStatus, useNextTrips } from '../quotes';
+import { nextStepOf } from './nextStep';
 
-function Quotes({ request: { status, quoteCount, priceCents } }) {
+/** "5 quotes from €420", counting for the price only those that fit; once booked, the price. */
+function Quotes({ request: { status, quoteCount, priceCents, fittingPriceCents } }) {
   const isOpen = status === 'open';
+  const cents = (isOpen ? fittingPriceCents : priceCents) ?? null;
+  const count = plural(quoteCount, { one: '# quote', other: '# quotes' });
+  if (cents === null) {
+    return (
+      <Text tone="muted" className="ml-auto">
+        {isOpen && quoteCount === 0 ? t`No quotes yet` : count}
+      </Text>
+    );
+  }
+  const price = formatPrice(cents);
   return (
     <Text tone="muted" className="ml-auto">
-      {isOpen && quoteCount === 0 ? 'No quotes yet' : counted(quoteCount, 'quote')}
-      {priceCents !== null && (
-        <>
-          {isOpen ? ' from ' : ' · '}
-          <Text variant="strong" tone="accent">
-            {formatPrice(priceCents)}
-          </Text>
-        </>
-      )}
+      {count}
+      {isOpen ? ' ' : ' · '}
+      <Text tone="accent" className="font-bold">
+        {isOpen ? t`from ${price}` : price}
+      </Text>
     </Text>
   );
 }
 
-/** A request in a list. With `copyable` it also offers Repeat and Return trip. */
-export function RequestCard({ request, copyable = false }) {
-  const navigation = useNavigation();
-  const nextTrips = useNextTrips(request);
+function Trip({ request, dated }) {
+  const now = useNow();
+  const { departAt, returnAt, guestName } = request;
+  const back = returnAt && formatItalianTime(returnAt, now);
+  const when = dated ? formatItalianTime(departAt, now) : italianClock(departAt).time;
+  const facts = [guestName && t`For ${guestName}`, partySummary(request)];
+  return (
+    <View className="gap-0.5">
+      <Text variant="strong">{tripTitle(request)}</Text>
+      <Text>
+        {when} <Text tone="muted">{t`Italy time`}</Text>
+        {Boolean(back) && ` · ${t`Return ${back}`}`}
+      </Text>
+      <Text tone="muted">{facts.filter(Boolean).join(' · ')}</Text>
+    </View>
+  );
+}
+
+function Copies({ request }) {
+  return (
+    <View className="-mx-4 -mb-4 flex-row flex-wrap border-t border-hairline">
+      {useNextTrips(request).map(({ title, ...action }) => (
+        <Button key={title} compact variant="quiet" label={title} className="grow" {...action} />
+      ))}
+    </View>
+  );
+}
+
+/**
+ * A request in a list. It is `dated` where no heading gives its day, and with `copyable` it also
+ * offers Repeat and Return trip.
+ */
+export function RequestCard({ request, dated, copyable, chosen, onOpen }) {
+  const { unreadMessages } = request;
+  const next = nextStepOf(request);
 
   return (
-    <Card>
+    <Card chosen={chosen}>
       <Tappable
-        className="-m-4 gap-3 p-4"
-        onPress={() => navigation.navigate('Request', { requestId: request.id })}
+        aria-current={chosen || undefined}
+        className={copyable ? '-mx-4 -mb-3 -mt-4 gap-2 px-4 py-3' : '-m-4 gap-2 px-4 py-3'}
+        onPress={() => onOpen(request.id)}
       >
         <View className="flex-row flex-wrap items-center gap-2">
-          <StatusChip status={request.status} />
-          {request.unreadMessages > 0 && (
-            <Chip tone="info" icon="chatbubble" label={`${request.unreadMessages} unread`} />
+          <RequestStatus request={request} />
+          {unreadMessages > 0 && (
+            <Chip
+              tone="info"
+              icon="chatbubble"
+              label={plural(unreadMessages, { one: '# unread', other: '# unread' })}
+            />
           )}
           <Quotes request={request} />
         </View>
-        <TripRoute brief trip={request} />
-        <TripFacts brief trip={request} />
+        <Trip request={request} dated={dated} />
+        {next && (
+          <Fact icon={next.icon} tone={next.tone}>
+            {next.text}
+          </Fact>
+        )}
       </Tappable>
-      {copyable && (
-        <View className="-mx-4 -mb-4 mt-1 flex-row flex-wrap border-t border-hairline">
-          {nextTrips.map(({ title, ...action }) => (
-            <Button
-              key={title}
-              compact
-              variant="quiet"
-              label={title}
-              className="grow"
-              {...action}
-            />
-          ))}
-        </View>
-      )}
+      {copyable && <Copies request={request} />}
     </Card>
   );
 }

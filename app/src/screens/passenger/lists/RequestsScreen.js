@@ -1,71 +1,40 @@
-import { useState } from 'react';
-import { View } from 'react-native';
-import { IconButton } from '../../../components/ui/Button';
-import { PagedList } from '../../../components/ui/PagedList';
-import { Screen } from '../../../components/ui/Screen';
-import { SearchField } from '../../../components/ui/SearchList';
-import { EmptyState, Unloaded } from '../../../components/ui/States';
-import { Tabs } from '../../../components/ui/Tabs';
-import { useDebounced } from '../../../hooks/useDebounced';
-import { NO_REQUESTS } from './noRequests';
-import { RequestCard } from './RequestCard';
+import { t } from '@lingui/core/macro';
+import { useNavigationState } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { Panes } from '../../../components/ui/Panes';
+import { EmptyState } from '../../../components/ui/States';
+import { useWide } from '../../../styles/useWide';
+import { RequestPage } from '../quotes';
+import { RequestList } from './RequestList';
 import { useRequestList } from './useRequestList';
 
-const HALVES = [
-  { value: 'upcoming', label: 'Upcoming' },
-  { value: 'past', label: 'Past' },
-];
+/** Opens the next trip when there is one, so that the pane does not start empty. */
+function NothingOpen({ onOpen }) {
+  const nextId = useRequestList('upcoming').items?.[0]?.id;
+  useEffect(() => {
+    if (nextId) onOpen(nextId);
+  }, [nextId, onOpen]);
+  return <EmptyState icon="pricetags-outline" title={t`Open a request to see its quotes`} />;
+}
 
-export function RequestsScreen({ navigation }) {
-  const [when, setWhen] = useState('upcoming');
-  const [text, setText] = useState('');
-  const search = useDebounced(text.trim());
-  const { query, items, otherQuery, others } = useRequestList(when, search);
-  const otherHalf = when === 'past' ? 'upcoming' : 'past';
-  const newRequest = { label: 'New request', onPress: () => navigation.navigate('RouteStep') };
-  const hasNone = !search && items?.length === 0 && others?.length === 0;
-
-  function emptyState() {
-    if (hasNone) return { ...NO_REQUESTS, action: newRequest };
-    const showOthers = others.length > 0 && {
-      label: `Show ${otherHalf} ${search ? 'matches' : 'requests'}`,
-      variant: 'secondary',
-      onPress: () => setWhen(otherHalf),
-    };
-    if (!search)
-      return { icon: 'receipt-outline', title: `No ${when} requests`, action: showOthers };
-    return {
-      icon: 'search-outline',
-      title: `No ${when} request matches`,
-      message: 'Try a town, an airport, a hotel or the name of a guest.',
-      action: showOthers,
-    };
-  }
+/** My Requests, with the open one beside it in a wide window. */
+export function RequestsScreen({ navigation, route }) {
+  const wide = useWide();
+  // Reading a request marks its quotes as seen, so none stays open behind another tab.
+  const isChosenTab = useNavigationState(({ routes, index }) => routes[index].key === route.key);
+  const openId = route.params?.open;
+  const open = (requestId) =>
+    wide ? navigation.setParams({ open: requestId }) : navigation.navigate('Request', { requestId });
 
   return (
-    <Screen
-      title="My Requests"
-      scroll={false}
-      actions={
-        !hasNone && <IconButton filled icon="add" tone="accent" className="mr-2" {...newRequest} />
-      }
-    >
-      <View className="gap-3 px-4 pb-1">
-        <Tabs label="Requests" options={HALVES} value={when} onChange={setWhen} />
-        <SearchField
-          label="Search by place or guest"
-          placeholder="Place or guest"
-          maxLength={100}
-          value={text}
-          onChangeText={setText}
-        />
-      </View>
-      <PagedList
-        key={when}
-        query={query}
-        renderItem={(request) => <RequestCard copyable request={request} />}
-        empty={others ? <EmptyState {...emptyState()} /> : <Unloaded query={otherQuery} />}
-      />
-    </Screen>
+    <Panes side={<RequestList beside={wide} openId={wide && openId} onOpen={open} />}>
+      {wide &&
+        isChosenTab &&
+        (openId ? (
+          <RequestPage pane key={openId} requestId={openId} />
+        ) : (
+          <NothingOpen onOpen={open} />
+        ))}
+    </Panes>
   );
 }

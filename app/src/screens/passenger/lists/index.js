@@ -1,2 +1,3 @@
 export { HomeScreen } from './HomeScreen';
+export { RequestScreen } from './RequestScreen';
 export { RequestsScreen } from './RequestsScreen';

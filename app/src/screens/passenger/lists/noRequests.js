@@ -1,6 +1,8 @@
+import { t } from '@lingui/core/macro';
+
 /** The empty state that Home and My Requests share. */
-export const NO_REQUESTS = {
+export const noRequests = () => ({
   icon: 'receipt-outline',
-  title: 'No requests yet',
-  message: 'Say where and when. Drivers reply with their prices, and you choose.',
-};
+  title: t`No requests yet`,
+  message: t`Say where and when. Drivers reply with their prices, and you choose.`,
+});

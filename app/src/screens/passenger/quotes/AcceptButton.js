@@ -1,17 +1,19 @@
+import { t } from '@lingui/core/macro';
 import { QUOTE_MOVES } from '@private-driver/core/lifecycle';
 import { Button } from '../../../components/ui/Button';
 
 /** It stays in place, disabled, once the quote cannot be accepted. */
-export function AcceptButton({ quote, onAccept, ...props }) {
-  const label = quote.status === 'accepted' ? 'Accepted' : 'Accept';
+export function AcceptButton({ quote, onAsk, ...props }) {
+  const { displayName } = quote.driver;
+  const accepted = quote.status === 'accepted';
   return (
     <Button
       compact
       tight
-      label={label}
-      aria-label={`${label} ${quote.driver.displayName}`}
+      label={accepted ? t`Accepted` : t`Accept`}
+      aria-label={accepted ? t`Accepted ${displayName}` : t`Accept ${displayName}`}
       disabled={!QUOTE_MOVES.accept.from.includes(quote.status)}
-      onPress={() => onAccept(quote)}
+      onPress={() => onAsk({ move: 'accept', seen: quote })}
       {...props}
     />
   );

@@ -1,5 +1,6 @@
-import { priceRangeLine } from '@private-driver/core/comparison';
+import { t } from '@lingui/core/macro';
 import { formatPrice } from '@private-driver/core/money';
+import { priceRangeLine } from '@private-driver/core/words/comparison';
 import { View } from 'react-native';
 import { Fact } from '../../../components/ui/Fact';
 
@@ -9,11 +10,11 @@ export const acceptedOf = (quotes) => quotes.filter(({ status }) => status === '
 export function AcceptedNote({ quotes }) {
   const accepted = acceptedOf(quotes);
   if (accepted.length === 0) return null;
+  const price = formatPrice(accepted[0].priceCents);
   return (
     <View role="status">
       <Fact icon="hourglass-outline" tone="info">
-        {priceRangeLine(accepted) ??
-          `Waiting for the driver to confirm ${formatPrice(accepted[0].priceCents)}`}
+        {priceRangeLine(accepted) ?? t`Waiting for the driver to confirm ${price}`}
       </Fact>
     </View>
   );

@@ -1,72 +1,84 @@
+import { t } from '@lingui/core/macro';
 import { papersValid } from '@private-driver/core/comparison';
 import {
-  inclusionsOf,
-  paperFaultsOf,
-  papersValidLine,
+  papersLines,
   recommendedLine,
+  roomLine,
   shortfallsOf,
-  TOLLS_EXTRA,
-  vehicleName,
-  vehicleRoom,
+  speaksLine,
+  termsOf,
+  vehiclesLine,
 } from '@private-driver/core/words/terms';
 import { View } from 'react-native';
-import { Fact } from '../../../components/ui/Fact';
 import { VehiclePicture } from '../../../components/files/Picture';
+import { Fact } from '../../../components/ui/Fact';
 import { Text } from '../../../components/ui/Text';
 import { useNarrow } from '../../../styles/useNarrow';
 
-/** Everything that a quote promises apart from its price, held against this trip. */
-export function QuoteTerms({ quote, trip }) {
-  const { vehicle, driver, message } = quote;
+function Vehicle({ quote, trip, small }) {
   const shortfalls = shortfallsOf(quote, trip);
-  const included = inclusionsOf(quote);
-  const recommended = recommendedLine(driver);
+  return (
+    <View className="flex-row items-center gap-3">
+      <VehiclePicture path={quote.vehicle.photoUrl} width={small ? 68 : 96} />
+      <View className="flex-1">
+        <Text>{vehiclesLine(quote)}</Text>
+        <Text variant="small">
+          {roomLine(quote)}
+          {' · '}
+          <Text variant="small" tone={shortfalls.length ? 'danger' : 'success'}>
+            {shortfalls.join(' · ') || t`Fits your party`}
+          </Text>
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const joined = (terms) => terms.map(({ line }) => line).join(' · ');
+
+/**
+ * Everything that a quote promises apart from its price, and all that it leaves out, held against
+ * this trip. When `dense`, for a dialog, what is included runs on in one paragraph.
+ */
+export function QuoteTerms({ quote, trip, dense = false }) {
+  const { driver, message } = quote;
   const narrow = useNarrow();
+  const terms = termsOf(quote, trip);
+  const several = terms.find(({ key }) => key === 'vehicles');
+  const stated = terms.filter((term) => term.stated && term !== several);
+  const cautions = terms.filter(({ caution }) => caution);
+  const silent = terms.filter((term) => !term.stated && !term.caution);
+  const included = dense ? [joined(stated)] : stated.map(({ line }) => line);
+
+  const facts = [
+    papersValid(quote)
+      ? ['shield-checkmark', 'success', papersLines(quote, trip)]
+      : ['alert-circle', 'danger', papersLines(quote, trip)],
+    ['information-circle', 'info', [several?.line]],
+    ['checkmark', 'success', included],
+    ['remove-circle-outline', 'accent', cautions.map(({ line }) => line)],
+    ['language', 'muted', [speaksLine(driver)]],
+    ['ribbon', 'info', [!dense && recommendedLine(driver)]],
+  ];
 
   return (
-    <View className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <VehiclePicture path={vehicle.photoUrl} width={narrow ? 68 : 96} />
-        <View className="flex-1 gap-0.5">
-          <Text>{vehicleName(vehicle)}</Text>
-          <Text variant="small">{vehicleRoom(vehicle)}</Text>
-          <Text tone={shortfalls.length ? 'danger' : 'success'}>
-            {shortfalls.join(' · ') || 'Fits your party'}
-          </Text>
-        </View>
-      </View>
-      <View className="gap-1.5">
-        {papersValid(quote) && (
-          <Fact icon="shield-checkmark" tone="success">
-            {papersValidLine(trip)}
-          </Fact>
-        )}
-        {paperFaultsOf(quote).map((fault) => (
-          <Fact key={fault} icon="alert-circle" tone="danger">
-            {fault}
-          </Fact>
-        ))}
-        {included.length > 0 && (
-          <View className="flex-row flex-wrap gap-x-4 gap-y-1.5">
-            {included.map((item) => (
-              <Fact key={item} icon="checkmark-circle" tone="success">
-                {item}
-              </Fact>
-            ))}
-          </View>
-        )}
-        {!quote.tollsIncluded && <Fact icon="remove-circle-outline">{TOLLS_EXTRA}</Fact>}
-        {recommended && (
-          <Fact icon="ribbon" tone="info">
-            {recommended}
-          </Fact>
-        )}
-      </View>
+    <View className={dense ? 'gap-2' : 'gap-3'}>
+      <Vehicle quote={quote} trip={trip} small={dense || narrow} />
       {Boolean(message) && (
         <View className="border-l-2 border-edge pl-3">
-          <Text tone="muted">{message}</Text>
+          <Text>{message}</Text>
         </View>
       )}
+      <View className={dense ? 'gap-1' : 'gap-1.5'}>
+        {facts.flatMap(([icon, tone, lines]) =>
+          lines.filter(Boolean).map((line) => (
+            <Fact key={line} icon={icon} tone={tone}>
+              {line}
+            </Fact>
+          )),
+        )}
+      </View>
+      {silent.length > 0 && <Text variant="small">{joined(silent)}</Text>}
     </View>
   );
 }

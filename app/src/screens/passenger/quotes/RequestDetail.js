@@ -1,53 +1,63 @@
-import {
-  liveQuotes,
-  MAX_COMPARED,
-  MIN_COMPARED,
-  quoteBadges,
-} from '@private-driver/core/comparison';
-import { tripTitle } from '@private-driver/core/words/trip';
-import { useNavigation } from '@react-navigation/native';
+import { t } from '@lingui/core/macro';
+import { liveQuotes, quoteBadges } from '@private-driver/core/comparison';
+import { commonTerms } from '@private-driver/core/words/comparison';
+import { roadLine, tripTitle } from '@private-driver/core/words/trip';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { IconButton } from '../../../components/ui/Button';
 import { QueryList } from '../../../components/ui/PagedList';
 import { Screen } from '../../../components/ui/Screen';
-import { AcceptDialog } from './AcceptDialog';
+import { MoreDriversSheet } from '../request';
 import { CompareBar } from './CompareBar';
 import { NoQuotes } from './NoQuotes';
-import { QuoteCard } from './QuoteCard';
+import { ListNotes } from './QuoteControls';
+import { QuoteRow } from './QuoteRow';
 import { RequestHeader } from './RequestHeader';
 import { RequestMenu } from './RequestMenu';
-import { selectionParam } from './selection';
+import { useOneLine } from './useOneLine';
 import { useSteadyOrder } from './useSteadyOrder';
 
 /** How many quotes are compared or shared when the passenger has picked none. */
 const TOP = 3;
 
-/** What a card needs of the request, as one object that outlives each refetch. */
-function useTrip({ type, durationHours, departAt, passengers, luggage, childSeats }) {
+/** What a row needs of the request, as one object that outlives each refetch. */
+function useTrip({ type, durationHours, departAt, returnAt, passengers, luggage, childSeats }) {
   return useMemo(
-    () => ({ type, durationHours, departAt, passengers, luggage, childSeats }),
-    [type, durationHours, departAt, passengers, luggage, childSeats],
+    () => ({ type, durationHours, departAt, returnAt, passengers, luggage, childSeats }),
+    [type, durationHours, departAt, returnAt, passengers, luggage, childSeats],
   );
 }
 
-export function RequestDetail({ query, request }) {
-  const navigation = useNavigation();
+/** A switch for each quote, by its id, and the function that sets one. */
+function useSwitches() {
+  const [switches, setSwitches] = useState({});
+  return [switches, useCallback((id, on) => setSwitches((all) => ({ ...all, [id]: on })), [])];
+}
+
+/** The live quotes in the list that are ticked, or else its first few, in the list's order. */
+function shortlistOf(shown, ticks) {
+  const live = liveQuotes(shown);
+  const ticked = live.filter(({ id }) => ticks[id]);
+  const picked = ticked.length > 0;
+  return { picked, quotes: picked ? ticked : live.slice(0, TOP) };
+}
+
+export function RequestDetail({ query, request, saved, pane, onAsk }) {
   const list = useRef(null);
   const trip = useTrip(request);
-  const order = useSteadyOrder(request);
-  const [pickedIds, setPickedIds] = useState([]);
-  const [accepting, setAccepting] = useState(null);
-  const [menuOpen, setMenuOpen] = useState(false);
+  const order = useSteadyOrder(request, saved);
+  const oneLine = useOneLine();
+  const [ticks, setTick] = useSwitches();
+  const [unfolded, setUnfolded] = useSwitches();
+  const [sheet, setSheet] = useState(null);
 
+  const { quotes } = request;
   const isOpen = request.status === 'open';
-  const badges = quoteBadges(request.quotes, request);
-  const picked = liveQuotes(pickedIds.map((id) => request.quotes.find((one) => one.id === id)));
-  const shortlist = picked.length > 0 ? picked : liveQuotes(order.ranked).slice(0, TOP);
-
-  const togglePick = useCallback(
-    (id) => setPickedIds((ids) => (ids.includes(id) ? ids.filter((x) => x !== id) : [...ids, id])),
-    [],
-  );
+  const badges = quoteBadges(quotes, request);
+  const common = useMemo(() => (isOpen ? commonTerms(quotes, trip) : []), [isOpen, quotes, trip]);
+  const commonKeys = common.map(({ key }) => key).join();
+  const shortlist = shortlistOf(order.shown, ticks);
+  const offerMoreDrivers = () => setSheet('moreDrivers');
+  const closeSheet = () => setSheet(null);
 
   function sortAgain() {
     order.arrange();
@@ -56,33 +66,22 @@ export function RequestDetail({ query, request }) {
 
   return (
     <Screen
+      pane={pane}
       title={tripTitle(request)}
+      subtitle={roadLine(request.route)}
       scroll={false}
       actions={
         isOpen && (
           <IconButton
             icon="ellipsis-horizontal"
-            label="More actions"
-            onPress={() => setMenuOpen(true)}
+            label={t`More actions`}
+            onPress={() => setSheet('menu')}
           />
         )
       }
       footer={
-        isOpen && request.quotes.length > 0 ? (
-          <CompareBar
-            quotes={request.quotes}
-            order={order}
-            count={shortlist.length}
-            picked={picked.length > 0}
-            ready={shortlist.length >= MIN_COMPARED && shortlist.length <= MAX_COMPARED}
-            onSort={sortAgain}
-            onCompare={() =>
-              navigation.navigate('Compare', {
-                requestId: request.id,
-                quotes: selectionParam(shortlist),
-              })
-            }
-          />
+        isOpen && quotes.length > 0 ? (
+          <CompareBar request={request} order={order} shortlist={shortlist} onSort={sortAgain} />
         ) : null
       }
     >
@@ -90,32 +89,42 @@ export function RequestDetail({ query, request }) {
         ref={list}
         query={query}
         items={order.shown}
-        initialNumToRender={3}
-        maxToRenderPerBatch={3}
-        windowSize={5}
+        initialNumToRender={oneLine ? 9 : 5}
+        maxToRenderPerBatch={4}
+        windowSize={3}
+        contentContainerStyle={{ flexGrow: 1, gap: 10, padding: 12 }}
         header={<RequestHeader request={request} order={order} />}
-        empty={isOpen ? <NoQuotes request={request} order={order} /> : null}
+        empty={
+          isOpen ? (
+            <NoQuotes request={request} order={order} onMoreDrivers={offerMoreDrivers} />
+          ) : null
+        }
+        footer={
+          isOpen && quotes.length > 0 ? (
+            <ListNotes sort={order.view.sort} common={common} onMoreDrivers={offerMoreDrivers} />
+          ) : null
+        }
         renderItem={(quote) => (
-          <QuoteCard
+          <QuoteRow
             quote={quote}
             trip={trip}
-            round={order.round}
+            commonKeys={commonKeys}
             isOpen={isOpen}
             isNew={order.isNew(quote)}
             lowestPrice={badges.lowestPrice.includes(quote.id)}
             bestRated={badges.bestRated.includes(quote.id)}
-            picked={picked.includes(quote)}
-            onPick={togglePick}
-            onAccept={setAccepting}
+            ticked={shortlist.picked && shortlist.quotes.includes(quote)}
+            unfolded={unfolded[quote.id] ?? (isOpen && quotes.length === 1)}
+            onTick={setTick}
+            onUnfold={setUnfolded}
+            onAsk={onAsk}
           />
         )}
       />
-      {accepting && (
-        <AcceptDialog request={request} seen={accepting} onClose={() => setAccepting(null)} />
+      {sheet === 'menu' && (
+        <RequestMenu request={request} shortlist={shortlist} onClose={closeSheet} />
       )}
-      {menuOpen && (
-        <RequestMenu request={request} shortlist={shortlist} onClose={() => setMenuOpen(false)} />
-      )}
+      {sheet === 'moreDrivers' && <MoreDriversSheet request={request} onClose={closeSheet} />}
     </Screen>
   );
 }

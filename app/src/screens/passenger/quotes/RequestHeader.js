@@ -1,92 +1,65 @@
-import { QUOTE_SORTS } from '@private-driver/core/comparison';
-import { isBooking } from '@private-driver/core/lifecycle';
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Callout } from '../../../components/ui/Callout';
-import { Pill, Pills } from '../../../components/ui/Pills';
 import { Section } from '../../../components/ui/Section';
-import { Text } from '../../../components/ui/Text';
-import { hasLostDriver } from '../../../components/booking/paymentState';
 import { BookingPanel } from '../booking';
+import { PriceGlance } from './PriceGlance';
+import { QuoteControls } from './QuoteControls';
 import { TripFold } from './TripFold';
 import { useNextTrips } from './useNextTrips';
+import { useOneLine } from './useOneLine';
 
-const SORTS = Object.entries(QUOTE_SORTS).map(([value, { label }]) => ({ value, label }));
-
-const WHY_CLOSED = {
+const whyClosed = () => ({
   cancelled: {
-    title: 'This request was cancelled',
-    message: 'Its quotes no longer hold, and you owe nothing.',
+    title: t`This request was cancelled`,
+    message: t`Its quotes no longer hold, and you owe nothing.`,
   },
   expired: {
-    title: 'This request has expired',
-    message: 'Its departure time passed before a driver was booked. You owe nothing.',
+    title: t`This request has expired`,
+    message: t`Its departure time passed before a driver was booked. You owe nothing.`,
   },
-};
+});
 
-function QuoteControls({ order: { view, arrange } }) {
-  const filter = (name) => ({
-    chosen: view[name],
-    onPress: () => arrange({ [name]: !view[name] }),
-  });
+function NextTrips({ request }) {
   return (
-    <View>
-      <Pills
-        spread
-        label="Sort quotes"
-        options={SORTS}
-        value={view.sort}
-        onChange={(sort) => arrange({ sort })}
-      />
-      <View className="flex-row flex-wrap gap-x-2">
-        <Pill icon="people-outline" label="Fits my party" {...filter('fitting')} />
-        <Pill icon="heart-outline" label="Favourites" {...filter('favourites')} />
-      </View>
-      <Text variant="small" className="mt-1">
-        {QUOTE_SORTS[view.sort].explanation}
-      </Text>
+    <View className="flex-row flex-wrap gap-2">
+      {useNextTrips(request).map(({ title, ...action }) => (
+        <Button key={title} compact variant="secondary" className="grow" label={title} {...action} />
+      ))}
     </View>
   );
 }
 
-function Outcome({ request }) {
-  const nextTrips = useNextTrips(request);
-  // The booking's own warning offers Repeat when its driver has gone.
-  const stranded = hasLostDriver(request);
+function ClosedHeader({ request }) {
   return (
-    <View className="gap-4">
-      {isBooking(request.status) ? (
-        <BookingPanel request={request} />
-      ) : (
-        <Callout tone="muted" {...WHY_CLOSED[request.status]} />
-      )}
-      {!stranded && (
-        <View className="flex-row flex-wrap gap-2">
-          {nextTrips.map(({ title, icon, onPress }) => (
-            <Button
-              key={title}
-              compact
-              variant="secondary"
-              className="grow"
-              label={title}
-              icon={icon}
-              onPress={onPress}
-            />
-          ))}
-        </View>
-      )}
-      {request.quotes.length > 0 && <Section title="Quotes" />}
+    <View className="gap-4 pb-1">
+      <View className="w-full max-w-column gap-4 self-center">
+        <TripFold request={request} />
+        {request.bookedQuoteId ? (
+          <BookingPanel request={request} />
+        ) : (
+          <Callout tone="muted" {...whyClosed()[request.status]} />
+        )}
+        {/* A booking on hold offers Repeat in its own warning. */}
+        {!request.onHold && <NextTrips request={request} />}
+      </View>
+      {request.quotes.length > 0 && <Section title={t`Quotes`} />}
     </View>
   );
 }
 
 export function RequestHeader({ request, order }) {
-  const isOpen = request.status === 'open';
+  const oneLine = useOneLine();
+  if (request.status !== 'open') return <ClosedHeader request={request} />;
+  if (request.quotes.length === 0) return <TripFold request={request} />;
   return (
-    <View className={isOpen ? 'gap-2' : 'gap-4'}>
-      <TripFold request={request} />
-      {!isOpen && <Outcome request={request} />}
-      {isOpen && request.quotes.length > 0 && <QuoteControls order={order} />}
+    <View className="gap-1">
+      <View className={oneLine ? 'flex-row items-start gap-8' : 'gap-2'}>
+        <TripFold request={request} className={oneLine && 'flex-1'} />
+        <PriceGlance request={request} className={oneLine ? 'w-2/5 gap-2 pt-2' : 'px-1'} />
+      </View>
+      <QuoteControls order={order} />
     </View>
   );
 }

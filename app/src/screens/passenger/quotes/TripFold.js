@@ -1,57 +1,60 @@
-import { isBooking } from '@private-driver/core/lifecycle';
+import { t } from '@lingui/core/macro';
 import { formatItalianTime } from '@private-driver/core/words/time';
 import { partySummary } from '@private-driver/core/words/trip';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { StatusChip } from '../../../components/ui/Chip';
-import { Icon } from '../../../components/ui/Icon';
 import { RouteMap } from '../../../components/map/RouteMap';
+import { TripSummary } from '../../../components/trip/TripSummary';
+import { Icon } from '../../../components/ui/Icon';
 import { Tappable } from '../../../components/ui/Tappable';
 import { Text } from '../../../components/ui/Text';
-import { TripFacts, TripRoute } from '../../../components/trip/TripSummary';
 import { useNow } from '../../../hooks/useNow';
+import { classes } from '../../../utils/classes';
+import { RequestStatus } from './RequestStatus';
 
-/** The trip in two lines, which unfold into its map and details, and how far the request has got. */
-export function TripFold({ request }) {
+/** The trip in a few lines, which unfold into its map and details, and how far the request has got. */
+export function TripFold({ request, className }) {
   const now = useNow();
   const [unfolded, setUnfolded] = useState(false);
-  const { recipientCount, seenCount, quoteCount } = request;
+  const { recipientCount, seenCount, quoteCount, guestName, travelNumber, returnAt } = request;
+  const back = returnAt && formatItalianTime(returnAt, now);
+  const who = [guestName && t`For ${guestName}`, partySummary(request), travelNumber];
 
   return (
-    <View className="rounded-field border border-hairline bg-sheet px-3.5 py-2.5">
+    <View className={classes('rounded-field border border-hairline bg-sheet px-3 py-2', className)}>
       <Tappable
         aria-expanded={unfolded}
-        className="flex-row items-center gap-2"
+        className="flex-row gap-2"
         onPress={() => setUnfolded(!unfolded)}
       >
         <View className="flex-1">
           <Text>
-            {formatItalianTime(request.departAt, now)} <Text tone="muted">Italy time</Text>
+            {formatItalianTime(request.departAt, now)} <Text tone="muted">{t`Italy time`}</Text>
           </Text>
-          <Text tone="muted">{partySummary(request)}</Text>
+          {Boolean(back) && <Text>{t`Return ${back}`}</Text>}
+          <Text variant="small" tone="ink">
+            {who.filter(Boolean).join(' · ')}
+          </Text>
+          {!request.bookedQuoteId && (
+            <Text variant="small">
+              {t`${recipientCount} reached · ${seenCount} saw it · ${quoteCount} quoted`}
+            </Text>
+          )}
         </View>
-        <View className="items-end gap-1">
-          <StatusChip status={request.status} />
+        <View className="items-end justify-between gap-1">
+          <RequestStatus request={request} />
           <View className="flex-row items-center gap-1">
             <Text variant="small" tone="accent">
-              Details
+              {t`Details`}
             </Text>
             <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={16} tone="accent" />
           </View>
         </View>
       </Tappable>
       {unfolded && (
-        <View className="gap-3 py-3">
+        <View className="gap-3 pb-1 pt-3">
           <RouteMap trip={request} height={150} />
-          <TripRoute trip={request} />
-          <TripFacts trip={request} />
-        </View>
-      )}
-      {!isBooking(request.status) && (
-        <View className="mt-2 border-t border-hairline pt-2.5">
-          <Text variant="small" tone="ink" numberOfLines={1} adjustsFontSizeToFit>
-            {`${recipientCount} reached · ${seenCount} saw it · ${quoteCount} quoted`}
-          </Text>
+          <TripSummary trip={request} />
         </View>
       )}
     </View>

@@ -1,2 +1,4 @@
 export { CompareScreen } from './CompareScreen';
-export { RequestScreen } from './RequestScreen';
+export { RequestPage } from './RequestPage';
+export { RequestStatus } from './RequestStatus';
+export { useNextTrips } from './useNextTrips';

@@ -1,12 +1,13 @@
-import { useRepeatTrip } from '../request/useRepeatTrip';
+import { t } from '@lingui/core/macro';
+import { hasReturnTrip, useStartRequest } from '../request';
 
 /** The new requests that can start from this one, as `{title, icon, onPress}`. */
 export function useNextTrips(request) {
-  const { repeat, returnTrip } = useRepeatTrip();
+  const { repeat, returnTrip } = useStartRequest();
   return [
-    { title: 'Repeat', icon: 'repeat', onPress: () => repeat(request) },
-    request.type === 'transfer' && {
-      title: 'Return trip',
+    { title: t`Repeat`, icon: 'repeat', onPress: () => repeat(request) },
+    hasReturnTrip(request) && {
+      title: t`Return trip`,
       icon: 'swap-horizontal',
       onPress: () => returnTrip(request),
     },

@@ -1,0 +1,44 @@
+import { plural, t } from '@lingui/core/macro';
+import { paperFaultsOf, shortfallsOf, termsOf } from '@private-driver/core/words/terms';
+import { Fragment } from 'react';
+import { Text } from '../../../components/ui/Text';
+
+const DECIDING = ['payment', 'tolls', 'waiting', 'cancellation'];
+const DECIDING_BY_TYPE = { transfer: DECIDING, time: [...DECIDING, 'distance', 'extraHour'] };
+
+/** What is wrong with a quote, then what it offers that some other does not, as `[tone, texts]`. */
+function highlightsOf(quote, trip, commonKeys) {
+  const deciding = termsOf(quote, trip).filter(({ key }) =>
+    DECIDING_BY_TYPE[trip.type].includes(key),
+  );
+  const briefs = (test) => deciding.filter(test).map(({ brief }) => brief);
+  return [
+    ['danger', [...shortfallsOf(quote, trip), ...paperFaultsOf(quote)]],
+    ['accent', briefs(({ caution }) => caution)],
+    ['ink', briefs(({ key, stated }) => stated && !commonKeys.includes(key))],
+    ['muted', quote.message ? [t`Has a message`] : []],
+  ];
+}
+
+/** A row's few words on a quote. `commonKeys` names the terms that every quote has. */
+export function Highlights({ quote, trip, commonKeys, showsTerms, className }) {
+  const { unreadMessages } = quote;
+  const unread = plural(unreadMessages, { one: '# unread', other: '# unread' });
+  const items = [
+    ['info', unreadMessages ? [unread] : []],
+    ...(showsTerms ? highlightsOf(quote, trip, commonKeys.split(',')) : []),
+  ].flatMap(([tone, texts]) => texts.map((text) => ({ tone, text })));
+
+  return (
+    <Text variant="small" className={className}>
+      {items.map(({ tone, text }, index) => (
+        <Fragment key={text}>
+          {index > 0 && ' · '}
+          <Text variant="small" tone={tone}>
+            {text}
+          </Text>
+        </Fragment>
+      ))}
+    </Text>
+  );
+}

@@ -1,0 +1,78 @@
+import { t } from '@lingui/core/macro';
+import { View } from 'react-native';
+import { Button } from '../../../components/ui/Button';
+import { Pill, Pills } from '../../../components/ui/Pills';
+import { Text } from '../../../components/ui/Text';
+import { useOneLine } from './useOneLine';
+
+const sorts = () => [
+  {
+    value: 'fit',
+    label: t`Best fit`,
+    explanation: t`Enough room and valid papers first, then price against rating.`,
+  },
+  {
+    value: 'price',
+    label: t`Price`,
+    explanation: t`Lowest first. Every price is the total for the trip, VAT included.`,
+  },
+  {
+    value: 'rating',
+    label: t`Rating`,
+    explanation: t`Highest first, and many good reviews count for more than a few.`,
+  },
+  { value: 'newest', label: t`Newest`, explanation: t`The latest quote first.` },
+];
+
+const filters = () => [
+  { name: 'fitting', label: t`Fits my party`, icon: 'people-outline' },
+  { name: 'payLater', label: t`Pay after`, icon: 'wallet-outline' },
+  { name: 'favourites', label: t`Favourites`, icon: 'heart-outline' },
+];
+
+export function QuoteControls({ order: { view, arrange } }) {
+  const oneLine = useOneLine();
+  return (
+    <View className={oneLine ? 'flex-row flex-wrap justify-between gap-x-4' : undefined}>
+      <Pills
+        spread={!oneLine}
+        label={t`Sort quotes`}
+        options={sorts()}
+        value={view.sort}
+        onChange={(sort) => arrange({ sort })}
+      />
+      <View className="flex-row flex-wrap gap-x-1.5">
+        {filters().map(({ name, ...pill }) => (
+          <Pill
+            key={name}
+            spread={!oneLine}
+            chosen={Boolean(view[name])}
+            onPress={() => arrange({ [name]: !view[name] })}
+            {...pill}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** Below the list: the terms that the rows leave out as common to all, and how they are sorted. */
+export function ListNotes({ sort, common, onMoreDrivers }) {
+  const terms = common.map(({ line }) => line).join(' · ');
+  return (
+    <View className="items-center gap-1.5 pt-1">
+      {Boolean(terms) && <Text className="text-center">{t`In every quote: ${terms}`}</Text>}
+      <Text variant="small" className="text-center">
+        {sorts().find(({ value }) => value === sort).explanation}
+      </Text>
+      <Button
+        compact
+        variant="neutral"
+        className="mt-1"
+        icon="paper-plane-outline"
+        label={t`Send to more drivers`}
+        onPress={onMoreDrivers}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+import { StatusChip } from '../../../components/ui/Chip';
+
+export function RequestStatus({ request: { status, onHold } }) {
+  return <StatusChip status={onHold ? 'on_hold' : status} />;
+}
