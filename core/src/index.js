@@ -21,6 +21,7 @@ export * from './words/payments.js';
 export * from './words/languages.js';
 export * from './words/papers.js';
 export * from './words/people.js';
+export * from './words/comparison.js';
 export * from './words/problems.js';
 export * from './words/refusals.js';
 export * from './words/terms.js';

@@ -1,6 +1,6 @@
 const wordsOf = (name) => name.trim().split(/\s+/);
 
-/** How many words two names start with alike, leaving the first one word of its own at least. */
+/** How many words two names start with alike; none when the first has no word of its own. */
 function sharedLead(words, others) {
   const differing = words.findIndex((word, at) => word.toLowerCase() !== others[at]?.toLowerCase());
   return differing < 0 ? 0 : differing;

@@ -8,9 +8,9 @@ import {
 import { say } from '../language.js';
 import { formatPrice } from '../money.js';
 import { PUBLIC_DOCUMENTS } from '../papers.js';
+import { languagesLine } from './languages.js';
 import { documentName } from './papers.js';
 import {
-  languagesLine,
   paperFaultsOf,
   papersLines,
   paperVerdict,
@@ -74,7 +74,7 @@ function columnOf(quote, trip) {
     ...terms
       .filter((term) => term !== several)
       .map((term) => row(term.key, labelOf(term), term.value)),
-    row('languages', say('Languages'), languagesLine(driver) ?? say('Not stated')),
+    row('languages', say('Languages'), languagesLine(driver.languages ?? []) || say('Not stated')),
     row(
       'recommendations',
       say('Recommended by hotels and agencies'),

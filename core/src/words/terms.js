@@ -8,7 +8,7 @@ import {
 import { formatNumber, perLanguage, phrase, say } from '../language.js';
 import { formatPrice } from '../money.js';
 import { italianDay } from '../time.js';
-
+import { languagesLine } from './languages.js';
 import { documentName } from './papers.js';
 import { formatDay } from './time.js';
 import { bagsLine, childSeatsLine } from './trip.js';
@@ -20,13 +20,15 @@ const lacking = (value, line, brief = line) => ({ stated: false, value, line, br
 const unstated = (line) => lacking(say('Not stated'), line);
 
 function tolls({ tollsIncluded }) {
-  return tollsIncluded
-    ? offered(say('Included'), say('Tolls and parking included'), say('Tolls included'))
-    : lacking(say('Not included'), say('Tolls and parking not included'), say('Tolls extra'));
+  if (tollsIncluded) {
+    return offered(say('Included'), say('Tolls and parking included'), say('Tolls included'));
+  }
+  const extra = lacking(say('Not included'), say('Tolls and parking not included'), say('Tolls extra'));
+  return { ...extra, caution: true };
 }
 
 function waiting({ waitingMinutes: minutes }) {
-  if (!minutes) return lacking(say('Not included'), say('No free waiting'));
+  if (!minutes) return lacking(say('None'), say('No free waiting'));
   return offered(
     say('{minutes} min', { minutes }),
     say('{minutes} min free waiting', { minutes }),
@@ -35,7 +37,7 @@ function waiting({ waitingMinutes: minutes }) {
 }
 
 function childSeats({ childSeats: count }) {
-  if (!count) return lacking(say('Not included'), say('No child seats'));
+  if (!count) return lacking(say('None'), say('No child seats'));
   return offered(String(count), childSeatsLine(count));
 }
 
@@ -112,6 +114,7 @@ const TERMS = {
 /**
  * Every term of a quote as `{key, label, value, stated, line, brief}`. `stated` is false for what is
  * not included or not stated. `line` says label and value in one phrase, and `brief` in a few words.
+ * Tolls that are not included carry `caution`, as the usual surprise on the bill.
  */
 export const termsOf = (quote, trip) =>
   Object.entries(TERMS)
@@ -191,6 +194,10 @@ const ratingFormat = perLanguage(
 /** "★ 4.9 (31)", or "New" for a driver without reviews. */
 export const ratingLine = ({ ratingAvg, ratingCount }) =>
   ratingCount ? `★ ${ratingFormat().format(ratingAvg)} (${ratingCount})` : say('New');
+
+/** "Speaks English and Italian", or null for a driver who lists no language. */
+export const speaksLine = ({ languages }) =>
+  languages?.length ? say('Speaks {languages}', { languages: languagesLine(languages) }) : null;
 
 export const recommendedLine = ({ recommendations: count }) =>
   count

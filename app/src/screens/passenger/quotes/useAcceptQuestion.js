@@ -47,8 +47,8 @@ function Consequences({ quote }) {
 }
 
 /**
- * What the dialog asks before accepting. Whatever differs from the quote as `seen` takes the place
- * of the terms, and turns the button off until the box below the last change is ticked.
+ * What the dialog asks before accepting. Whatever differs from the quote as `seen` comes first,
+ * and turns the button off until the box below the last change is ticked.
  */
 export function useAcceptQuestion({ request, seen, quote }) {
   const [ticked, setTicked] = useState(null);
@@ -63,18 +63,15 @@ export function useAcceptQuestion({ request, seen, quote }) {
     title: changed
       ? t`${displayName} has changed this quote`
       : t`Accept the quote from ${displayName}?`,
-    children: changed ? (
+    children: (
       <>
-        <QuoteChanges changes={changes} quote={quote} trip={request} />
-        <ChoiceRow
+        {changed && <QuoteChanges changes={changes} quote={quote} trip={request} />}
+        {changed && <ChoiceRow
           role="checkbox"
           title={t`I have read the new terms`}
           chosen={read}
           onPress={() => setTicked(read ? null : wording)}
-        />
-      </>
-    ) : (
-      <>
+        />}
         <Total quote={quote} request={request} />
         <QuoteTerms dense quote={quote} trip={request} />
       </>
