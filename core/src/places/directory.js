@@ -17,6 +17,13 @@ const number = (column, row) => parseInt(cell(column, row), 36);
 
 export const placeCount = () => COLUMNS.kind.cells.length;
 
+/** The `[lat, lng]` of a row in thousandths of a degree, without decoding the rest of it. */
+export const thousandthsAt = (row) =>
+  STATION_POSITIONS[OWN_IDS[row]] ?? [
+    number(COLUMNS.lat, row) + COLUMNS.lat.origin,
+    number(COLUMNS.lng, row),
+  ];
+
 function decodeRow(row) {
   const kind = KINDS[COLUMNS.kind.cells[row]];
   const name = names()[row];
@@ -24,7 +31,7 @@ function decodeRow(row) {
   const country = within.length === 2 && storedArea('country', within);
   const province = country ? null : storedArea('province', within.slice(0, 3));
   const id = kind === 'municipality' ? within : (OWN_IDS[row] ?? `${within}-${slug(name)}`);
-  const station = kind === 'station' && STATION_POSITIONS[id];
+  const [lat, lng] = thousandthsAt(row);
   const place = {
     id,
     kind,
@@ -33,8 +40,8 @@ function decodeRow(row) {
     province: province?.code ?? null,
     provinceAbbr: province?.abbr ?? null,
     region: province?.region ?? null,
-    lat: (station ? station[0] : number(COLUMNS.lat, row) + COLUMNS.lat.origin) / 1000,
-    lng: (station ? station[1] : number(COLUMNS.lng, row)) / 1000,
+    lat: lat / 1000,
+    lng: lng / 1000,
   };
   if (kind === 'airport') place.iata = id.slice(-3).toUpperCase();
   if (country) place.country = country.name;
@@ -66,11 +73,16 @@ function learnIdsWithin(code) {
   }
 }
 
+/** The row of the place with this id, or undefined. */
+export function rowOf(id) {
+  if (typeof id !== 'string') return undefined;
+  learnIdsWithin(id.slice(0, 6));
+  return rowsById.get(id);
+}
+
 /** The place with this id, or null. */
 export function findPlace(id) {
-  if (typeof id !== 'string') return null;
-  learnIdsWithin(id.slice(0, 6));
-  const row = rowsById.get(id);
+  const row = rowOf(id);
   return row === undefined ? null : { ...recordAt(row).place };
 }
 

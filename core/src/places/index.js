@@ -1,7 +1,8 @@
 export { areasOf, findArea, listAreas } from './areas.js';
 export { findPlace, mainAirports } from './directory.js';
 export { distanceKm } from './distance.js';
-export { placeContext, placeLabel } from './labels.js';
+export { placeContext, placeLabel, placeName } from './labels.js';
+export { placeKindLabel, shownName } from './names.js';
 export { nearestPlace } from './nearest.js';
 export { matchedRanges } from './search/matched-ranges.js';
 export { fold } from './search/normalise.js';
