@@ -14,6 +14,7 @@ export * from './papers.js';
 export * from './payment.js';
 export * from './phone.js';
 export * from './places/index.js';
+export * from './roads/index.js';
 export * from './pricing.js';
 export * from './time.js';
 export * from './trip.js';
