@@ -42,12 +42,22 @@ export async function up(db) {
     .addPrimaryKeyConstraint('noticeSubjects_key', ['userId', 'kind', 'subject'])
     .execute();
 
-  await perReader('sentNotices').addColumn('sentAt', 'bigint', required).execute();
-  await db.schema.createIndex('sentNotices_user').on('sentNotices').column('userId').execute();
+  await perReader('unseenNews')
+    .addColumn('subject', 'text', required)
+    .addPrimaryKeyConstraint('unseenNews_key', ['userId', 'kind', 'subject'])
+    .execute();
+
+  await perReader('sentNotices')
+    .addColumn('sentAt', 'bigint', required)
+    .addColumn('id', 'text', required)
+    .addPrimaryKeyConstraint('sentNotices_key', ['userId', 'id'])
+    .execute();
+
+  await sql`create index users_administrators on users (role) where role = 'admin'`.execute(db);
 
   await db.schema
-    .createTable('unsubscribeKeys')
-    .addColumn('userId', 'text', (column) => column.primaryKey())
-    .addColumn('key', 'text', (column) => column.notNull().unique())
+    .createTable('secrets')
+    .addColumn('name', 'text', (column) => column.primaryKey())
+    .addColumn('value', 'text', required)
     .execute();
 }

@@ -7,6 +7,7 @@ import { registerPayments } from './payments/index.js';
 import { systemClock } from './platform/clock.js';
 import { openDatabase } from './platform/database/index.js';
 import { claimDatabase } from './platform/database/demoMark.js';
+import { serveHealth } from './platform/health.js';
 import { createHooks } from './platform/hooks.js';
 import { ANYONE, createHttpServer, guardRoutes, route } from './platform/http.js';
 import { createJobs } from './platform/jobs.js';
@@ -74,8 +75,8 @@ export async function buildApp(settings, options = {}) {
 
   await guardRoutes(app, context);
   await extend?.(app, context);
-  serveOpenApi(app, settings);
-  app.get('/health', route({ roles: ANYONE }), () => {});
+  await serveOpenApi(app, settings);
+  serveHealth(app, context);
   app.get('/info', route({ roles: ANYONE, reply: serverInfoReply }), async () => ({
     payNow: Boolean(settings.paypal),
     demo,

@@ -10,6 +10,10 @@ const COMMANDS = {
     about: 'The same, with demo data and simulated drivers, in a data folder of its own',
     load: () => import('./commands/demo.js'),
   },
+  check: {
+    about: "Try the database, the mail server, PayPal's keys and PUBLIC_URL",
+    load: () => import('./commands/check/index.js'),
+  },
   'create-admin': {
     operands: ['EMAIL'],
     about: 'Make an administrator, with the password in ADMIN_PASSWORD or typed in',

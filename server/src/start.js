@@ -1,6 +1,7 @@
 import { isIPv6 } from 'node:net';
 import { buildApp } from './app.js';
-import { mailFolder } from './platform/mail/transport.js';
+import { lockForServing } from './platform/database/serverLock.js';
+import { mailFolder } from './platform/mail/savedMail.js';
 import { SetupError } from './platform/settings.js';
 import { hasWebApp } from './platform/webApp.js';
 
@@ -13,13 +14,18 @@ const EVERY_ADDRESS = ['0.0.0.0', '::'];
  * `beforeListening(context)`, can fill the database first.
  */
 export async function start(settings, options) {
-  const { app, context } = await buildApp(settings, options);
+  const unlock = await lockForServing(settings);
+  const { app, context } = await buildApp(settings, options).catch((error) => {
+    unlock();
+    throw error;
+  });
+  const close = () => app.close().finally(unlock);
   const { host, port } = settings;
   try {
     await options?.beforeListening?.(context);
     await app.listen({ host, port });
   } catch (error) {
-    await app.close();
+    await close();
     if (!error.syscall) throw error;
     const reason = error.code === 'EADDRINUSE' ? 'another program is using it' : error.message;
     throw new SetupError(`Cannot listen on HOST ${host} and PORT ${port}: ${reason}`);
@@ -33,7 +39,7 @@ export async function start(settings, options) {
     // A connection that was busy when the drain began would otherwise stay open, idle.
     const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
     const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_TIME);
-    await app.close();
+    await close();
     clearInterval(sweep);
     clearTimeout(deadline);
   }

@@ -35,6 +35,12 @@ export const forbidden = (words) => new ApiError(403, 'forbidden', words);
 export const notFound = (thing = 'page') => new ApiError(404, 'not_found', NOT_FOUND[thing]);
 export const conflict = (code, words, fields) => new ApiError(409, code, words, fields);
 export const tooMany = (words) => new ApiError(429, 'too_many', words);
+export const storageUnavailable = () =>
+  new ApiError(
+    503,
+    'unavailable',
+    phrase('The server cannot reach its storage just now. Try again in a moment'),
+  );
 
 /** Throws a `{code, message}` from one of core's lifecycle rules as a 409. Null passes. */
 export function refuseIf(refusal) {
@@ -63,10 +69,7 @@ const TOO_LARGE = phrase('This is too large. The limit is {size} KB', {
 
 function asApiError(error) {
   if (error instanceof ApiError) return error;
-  if (isStorageTrouble(error)) {
-    const words = phrase('The server cannot reach its storage just now. Try again in a moment');
-    return new ApiError(503, 'unavailable', words);
-  }
+  if (isStorageTrouble(error)) return storageUnavailable();
   // Fastify and its plugins refuse malformed requests with a status of their own.
   const { statusCode } = error;
   if (statusCode === 413) return new ApiError(413, 'too_large', TOO_LARGE);

@@ -2,11 +2,14 @@ import { Server } from 'socket.io';
 import { LIMITS, phrase } from '#core';
 import { afterCommit } from './database/index.js';
 import { ApiError, describeError, tooMany } from './errors.js';
+import { createWriteQueue } from './writeQueue.js';
 import { languageOf } from './languageOf.js';
 import { relayEvents } from './relay.js';
 
 /** How many of one socket's events may wait for an answer, and so be held in memory. */
 const MAX_WAITING = 200;
+/** A client gives up on a line that has been silent for the sum of these. */
+const HEARTBEAT = { pingInterval: 4000, pingTimeout: 5000 };
 const TOO_FAST = phrase('You are sending too fast. Wait a moment');
 
 // A browser cannot set a WebSocket's headers, so the app names its language beside its token.
@@ -22,12 +25,20 @@ export async function createRealtime(app, { settings, log, authenticate, onEvent
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: LIMITS.jsonBytes,
+    ...HEARTBEAT,
   });
   // Clients that may have missed events are dropped, not dismissed, so they reconnect and catch up.
   const onGap = () => io.sockets.sockets.forEach(({ conn }) => conn.close());
-  const deliver = (userIds, event, payload) => io.local.to(userIds).emit(event, payload);
+  const connectedHere = (userIds) => userIds.filter((id) => io.sockets.adapter.rooms.has(id));
+  const enqueue = createWriteQueue();
+  function deliver(userIds, event, payload) {
+    const rooms = connectedHere(userIds);
+    // To Socket.IO, no rooms means everyone.
+    if (rooms.length) enqueue(rooms.length, () => io.local.to(rooms).emit(event, payload));
+  }
   const relay =
-    settings.databaseUrl && (await relayEvents(io, settings.databaseUrl, { log, onGap, deliver }));
+    settings.databaseUrl &&
+    (await relayEvents(io, settings.databaseUrl, { log, onGap, deliver, connectedHere }));
 
   io.use(async (socket, next) => {
     try {
@@ -70,13 +81,17 @@ export async function createRealtime(app, { settings, log, authenticate, onEvent
   return {
     /** Sends an event to some users, once `executor`, if it is a transaction, has committed. */
     emit(executor, userIds, event, payload) {
-      // To Socket.IO, no rooms means everyone.
       if (!userIds.length) return;
       afterCommit(executor, () => {
         onEvent?.(event, payload);
         deliver(userIds, event, payload);
         relay?.pass(userIds, event, payload);
       });
+    },
+    /** Those of some users who have a socket open, on any process, as a Set. */
+    async connectedAmong(userIds) {
+      const elsewhere = relay ? await relay.connectedElsewhere(userIds) : [];
+      return new Set([...connectedHere(userIds), ...elsewhere]);
     },
     /** Closes, on every process, the sockets of a user (by id) or of a token (by hash). */
     disconnect(executor, room) {

@@ -8,11 +8,11 @@ const POOL_SIZE = 3;
 const GATHER_MS = 10;
 
 /**
- * Links the processes on one PostgreSQL, and resolves with `{pass, close}` once it hears the others.
+ * Links the processes on one PostgreSQL, and resolves once it hears the others.
  * What one process gives to `pass`, the others give to `deliver`. `onGap` is called whenever it
  * hears them again after a lost connection.
  */
-export async function relayEvents(io, connectionString, { log, onGap, deliver }) {
+export async function relayEvents(io, connectionString, { log, onGap, deliver, connectedHere }) {
   const pool = openPool(connectionString, { max: POOL_SIZE, log });
   const errorHandler = (err) => log.warn({ err }, 'Could not pass an event between processes');
   const state = new EventEmitter();
@@ -36,12 +36,20 @@ export async function relayEvents(io, connectionString, { log, onGap, deliver })
   io.adapter(createAdapter({ connect, query: pool.query.bind(pool) }, { errorHandler }));
   await once(state, 'listening');
   state.on('listening', onGap);
+  // The others' answers to the adapter's first greeting may have come before it listened.
+  io.sockets.adapter.init();
 
   const gathered = [];
   const sendGathered = () => gathered.length && io.serverSideEmit('events', gathered.splice(0));
   io.on('events', (events) => events.forEach((event) => deliver(...event)));
+  io.on('presence', (userIds, answer) => answer(connectedHere(userIds)));
 
   return {
+    /** A process that does not answer has most likely died, and its sockets with it. */
+    connectedElsewhere: (userIds) =>
+      new Promise((resolve) =>
+        io.serverSideEmit('presence', userIds, (_timeout, answers) => resolve(answers.flat())),
+      ),
     pass(...event) {
       if (gathered.push(event) === 1) setTimeout(sendGathered, GATHER_MS);
     },

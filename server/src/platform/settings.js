@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
+import { isLoopback } from './loopback.js';
 
 /** A reason not to start that the operator can mend, shown without a stack trace. */
 export class SetupError extends Error {}
@@ -43,7 +44,7 @@ const environment = z
       .regex(/^[^\r\n]+@[^\r\n]+$/, 'must look like Private Driver <trips@example.com>')
       .default('Private Driver <no-reply@localhost>'),
     PUBLIC_URL: webAddress('https://trips.example.com').optional(),
-    TRUST_PROXY: trustProxy.default(false),
+    TRUST_PROXY: trustProxy.optional(),
     PAYPAL_CLIENT_ID: z.string().optional(),
     PAYPAL_CLIENT_SECRET: z.string().optional(),
     PAYPAL_BASE_URL: webAddress('https://api-m.sandbox.paypal.com').default(
@@ -82,7 +83,8 @@ export function readSettings(variables) {
     mailFrom: env.MAIL_FROM,
     // When not set, it is filled in once the server knows its port.
     publicUrl: env.PUBLIC_URL,
-    trustProxy: env.TRUST_PROXY,
+    // On loopback, only a program on this machine can call, and that is the operator's proxy.
+    trustProxy: env.TRUST_PROXY ?? (isLoopback(env.HOST) && ['loopback']),
     paypal: env.PAYPAL_CLIENT_ID
       ? {
           clientId: env.PAYPAL_CLIENT_ID,

@@ -6,7 +6,7 @@ import { ANYONE } from './http.js';
 
 const BUILD = fileURLToPath(new URL('../../../app/dist', import.meta.url));
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
-const FILE_NAME = /\.\w{2,5}$/;
+const FILE_NAME = /\.(\w{2,5}|webmanifest)$/;
 const open = { config: { roles: ANYONE } };
 
 export const hasWebApp = (build = BUILD) => existsSync(join(build, 'index.html'));

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { join } from 'node:path';
 import test from 'node:test';
 import { readSettings } from '../../src/platform/settings.js';
 import { createClient, eventually } from '../support/client.js';
@@ -45,11 +46,11 @@ test('SIGTERM lets a call under way finish', async (t) => {
 });
 
 test('a start that cannot work ends with a message that names the setting', async (t) => {
-  const { run, serve } = await installation(t);
+  const { folder, run, serve } = await installation(t);
   const { port } = new URL((await serve()).url);
   for (const [settings, message] of [
     [{ PORT: 'eighty' }, /^PORT must be/],
-    [{ PORT: port }, /PORT \d+: another program is using it/],
+    [{ PORT: port, DATA_DIR: join(folder, 'other') }, /PORT \d+: another program is using it/],
     [{ DATA_DIR: CLI }, /^Cannot use DATA_DIR/],
     [{ DATABASE_URL: `postgres://trips:secret@127.0.0.1:${port}/trips` }, /at DATABASE_URL/],
   ]) {
@@ -79,5 +80,30 @@ test('each wrong setting is named, without its value', () => {
     );
   }
   const { host, port, trustProxy } = readSettings({ PORT: ' ' });
-  assert.deepEqual([host, port, trustProxy], ['127.0.0.1', 4000, false]);
+  assert.deepEqual([host, port, trustProxy], ['127.0.0.1', 4000, ['loopback']]);
+});
+
+test('a proxy is trusted unasked only where nothing else can call', () => {
+  for (const [settings, trusted] of [
+    [{ HOST: '::1' }, ['loopback']],
+    [{ HOST: 'localhost' }, ['loopback']],
+    [{ HOST: '0.0.0.0' }, false],
+    [{ HOST: '127.example.com' }, false],
+    [{ TRUST_PROXY: 'false' }, false],
+  ]) {
+    assert.deepEqual(readSettings(settings).trustProxy, trusted);
+  }
+});
+
+test('a SQLite file has one server, whose lock lets other commands in and dies with it', async (t) => {
+  const { folder, run, serve } = await installation(t, { DATABASE_URL: '' });
+  const server = await serve();
+  const [second, backup] = [run(['serve']), run(['backup', join(folder, 'copy')])];
+  assert.equal((await (await server.admin()).get('/me')).role, 'admin');
+  assert.deepEqual([await second.status, await backup.status], [1, 0]);
+  assert.match(second.output, /^Another server is using the database in DATA_DIR/);
+
+  await server.process.end('SIGKILL');
+  await server.start();
+  assert.equal((await logIn(server, ADMIN)).role, 'admin');
 });

@@ -56,11 +56,13 @@ test('sign-in is limited for each network address', async (t) => {
   const server = await serverFor(t, { settings: { RATE_LIMIT_SCALE: 0.01 }, alone: true });
   const attempt = (n) => logIn(server, { email: `user${n}@example.com`, password: 'a guess' });
   for (const n of [1, 2, 3]) await refused(attempt(n), 401);
-  await refused(attempt(4), 429, 'too_many');
+  await refused(attempt(4), 429, 'too_many', 'Too many tries. Try again in 5 minutes');
+  const inItalian = createClient(server).speaking('it').post('/auth/login', {});
+  await refused(inItalian, 429, 'too_many', 'Troppi tentativi. Riprova tra 5 minuti');
 });
 
-test('the IPv6 addresses of one network share a sign-in limit', async (t) => {
-  const settings = { RATE_LIMIT_SCALE: 0.01, TRUST_PROXY: 'loopback' };
+test('behind a proxy each caller has a sign-in limit, which one IPv6 network shares', async (t) => {
+  const settings = { RATE_LIMIT_SCALE: 0.01 };
   const server = await serverFor(t, { settings, alone: true });
   const statuses = [];
   for (const address of ['1::1', '1::2', '1::3', '1::4', '2::1']) {

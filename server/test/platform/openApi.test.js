@@ -22,13 +22,21 @@ const operations = new Map(
 
 const follow = (part) =>
   part.$ref?.split('/').reduce((node, key) => node[key], { '#': document }) ?? part;
-const readerOf = (part) =>
-  z.fromJSONSchema(follow(follow(part).content['application/json'].schema));
+const whole = (part) => JSON.parse(JSON.stringify(part, (_key, value) => value && follow(value)));
+const readerOf = (part) => z.fromJSONSchema(whole(part).content['application/json'].schema);
 
 test('every route of the API is described, each under a name of its own', () => {
   assert.deepEqual(new Set([...operations.keys(), ...WEB_APP]), server.routes);
   const names = new Set([...operations.values()].map(({ operationId }) => operationId));
   assert.equal(names.size, operations.size);
+});
+
+test('contracts keep their names, and every reference leads to one', () => {
+  const named = Object.keys(document.components.schemas);
+  assert.ok(named.includes('requestBody') && named.includes('requestReply'));
+  for (const [, name] of JSON.stringify(document).matchAll(/"\$ref":"[^"]*\/(\w+)"/g)) {
+    assert.ok(named.includes(name), name);
+  }
 });
 
 test('it asks for a token exactly where the server does', async () => {
@@ -68,8 +76,8 @@ test('uploads, files and queries are described', () => {
   assert.deepEqual(
     parameters.map((parameter) => [parameter.name, parameter.in, parameter.required]),
     [
-      ['id', 'path', true],
       ['size', 'query', false],
+      ['id', 'path', true],
     ],
   );
 });

@@ -17,7 +17,8 @@ async function serveBuild(t) {
   const build = await mkdtemp(join(tmpdir(), 'private-driver-'));
   t.after(() => rm(build, { recursive: true }));
   await writeFile(join(build, 'index.html'), '<title>Private Driver</title>');
-  await writeFile(join(build, SCRIPT), CODE);
+  for (const name of [SCRIPT, 'sw.js']) await writeFile(join(build, name), CODE);
+  await writeFile(join(build, 'manifest.webmanifest'), '{}');
   for (const [ending, bytes] of Object.values(COPIES)) {
     await writeFile(join(build, `${SCRIPT}.${ending}`), bytes);
   }
@@ -40,6 +41,20 @@ test('a script goes out in the best encoding that the browser takes, to be kept 
     assert.match(headers['cache-control'], /immutable/);
     assert.match(headers.vary, /accept-encoding/i);
   }
+});
+
+test('the service worker and the manifest are checked on each visit, and are allowed', async (t) => {
+  const get = await serveBuild(t);
+  for (const [name, type] of [
+    ['sw.js', /javascript/],
+    ['manifest.webmanifest', /^application\/manifest\+json/],
+  ]) {
+    const { headers } = await get(`/app/${name}`);
+    assert.match(headers['content-type'], type);
+    assert.equal(headers['cache-control'], 'no-cache');
+  }
+  const policy = (await get('/app/')).headers['content-security-policy'];
+  assert.match(policy, /worker-src 'self'.*manifest-src 'self'/);
 });
 
 test('every screen gets the page, which is checked on each visit and has the security headers', async (t) => {

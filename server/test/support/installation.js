@@ -23,6 +23,7 @@ export async function installation(t, common) {
   async function serve(settings) {
     const server = {
       clock: Date,
+      environment: { ...installed.environment, ...settings },
       onStop: (cleanUp) => cleanUps.push(cleanUp),
       admin: () => (admin ??= signInAdmin(server)),
       async start() {

@@ -2,9 +2,10 @@ import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { simpleParser } from 'mailparser';
+import { DAY } from '#core';
 import { createAdmin } from '../../src/accounts/index.js';
 import { startPaypalStandIn } from '../../src/demo/paypal/index.js';
-import { mailFolder } from '../../src/platform/mail/transport.js';
+import { mailFolder } from '../../src/platform/mail/savedMail.js';
 import { readSettings } from '../../src/platform/settings.js';
 import { start } from '../../src/start.js';
 import { contractChecks } from './contracts.js';
@@ -20,7 +21,11 @@ async function readMails(folder) {
       const { to, subject, text, html, messageId, attachments, headers } = await simpleParser(
         await readFile(join(folder, name)),
       );
-      const files = attachments.map(({ filename, contentType, content }) => ({ filename, contentType, content: String(content) }));
+      const files = attachments.map(({ filename, contentType, content }) => ({
+        filename,
+        contentType,
+        content: String(content),
+      }));
       const unsubscribe = headers.get('list')?.unsubscribe?.url;
       return { to: to.text, subject, text, html, messageId, attachments: files, unsubscribe };
     }),
@@ -102,12 +107,23 @@ export async function startServer({ settings = {}, paypal = false, alone = false
       const mails = await readMails(mailFolder(running.context.settings));
       return mails.filter(({ unsubscribe }) => !unsubscribe);
     },
+    /** Sends the notices that are due, and gives all those saved so far. */
+    async notices() {
+      await onEach(({ context }) => context.postNotices());
+      await server.sendMail();
+      const mails = await readMails(mailFolder(running.context.settings));
+      return mails.filter(({ unsubscribe }) => unsubscribe);
+    },
     runHourlyJob: () => onEach(({ context }) => context.jobs.runHourly()),
     /** An administrator, signed in. */
     admin() {
       const account = { email: 'admin@example.com', password: PASSWORD };
-      admin ??= createAdmin(running.context, account).then(() => logIn(server, account));
-      return admin;
+      // An administrator's token lapses when the clock moves a week on.
+      if (!admin || clock.now() - admin.since > DAY) {
+        const client = createAdmin(running.context, account).then(() => logIn(server, account));
+        admin = { client, since: clock.now() };
+      }
+      return admin.client;
     },
     /** Stops and starts again with the same port and data. `whileDown` runs in the gap. */
     async restart(whileDown) {

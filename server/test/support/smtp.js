@@ -14,6 +14,10 @@ export async function mailServer(t, fault = null) {
     fault,
     mails: [],
     notices: [],
+    /** Each recipient that a sender has named. `answers` gives some a status, or 'never'. */
+    asked: [],
+    answers: {},
+    signIns: 0,
     password: PASSWORD,
     recipients: () =>
       inbox.mails.flatMap(({ rcptTo }) => rcptTo.map(({ address }) => address)).sort(),
@@ -25,8 +29,16 @@ export async function mailServer(t, fault = null) {
         onConnect(_session, done) {
           if (inbox.fault !== 'silent') done(inbox.fault && new Error('Down for now'));
         },
-        onAuth: ({ username, password }, _session, done) =>
-          done(null, { user: password === PASSWORD && username }),
+        onAuth({ username, password }, _session, done) {
+          inbox.signIns++;
+          done(null, { user: password === PASSWORD && username });
+        },
+        onRcptTo({ address }, _session, done) {
+          inbox.asked.push(address);
+          const responseCode = inbox.answers[address];
+          if (responseCode === 'never') return;
+          done(responseCode && Object.assign(new Error('Not now'), { responseCode }));
+        },
         async onData(stream, { envelope: { rcptTo } }, done) {
           const mail = { ...(await simpleParser(stream)), rcptTo };
           (mail.headers.has('list') ? inbox.notices : inbox.mails).push(mail);

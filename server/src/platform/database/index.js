@@ -28,16 +28,23 @@ export function migratorFor(db) {
   return new Migrator({ db, provider: { getMigrations } });
 }
 
-/** Opens the database that the settings name and brings its tables up to date. */
-export async function openDatabase(settings, log) {
-  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 }).catch((error) => {
+export const makeDataFolder = ({ dataDir }) =>
+  mkdir(dataDir, { recursive: true, mode: 0o700 }).catch((error) => {
     throw new SetupError(`Cannot use DATA_DIR: ${error.message}`);
   });
-  const dialect = settings.databaseUrl
-    ? postgresDialect(openPool(settings.databaseUrl, { max: POOL_SIZE, log }))
-    : sqliteDialect(sqlitePath(settings));
-  const db = new Kysely({ dialect });
 
+/** The database that the settings name, as it is. */
+export const connect = (settings, log) =>
+  new Kysely({
+    dialect: settings.databaseUrl
+      ? postgresDialect(openPool(settings.databaseUrl, { max: POOL_SIZE, log }))
+      : sqliteDialect(sqlitePath(settings)),
+  });
+
+/** Connects to the database and brings its tables up to date. */
+export async function openDatabase(settings, log) {
+  await makeDataFolder(settings);
+  const db = connect(settings, log);
   const { error } = await migratorFor(db).migrateToLatest();
   if (error) {
     await db.destroy();
@@ -79,6 +86,11 @@ export function afterCommit(executor, action) {
 
 /** For `.$call(lockRows(trx))`: FOR UPDATE on PostgreSQL. SQLite's writers already take turns. */
 export const lockRows = (trx) => (query) => (isPostgres(trx) ? query.forNoKeyUpdate() : query);
+
+/** Makes the transactions that give one name run one after another, across processes too. */
+export async function takeTurn(trx, name) {
+  if (isPostgres(trx)) await sql`select pg_advisory_xact_lock(hashtext(${name}))`.execute(trx);
+}
 
 /** SQLite overwrites deleted rows in its file, but its log keeps copies until this empties it. */
 export async function dropDeletedCopies(db) {
