@@ -8,6 +8,7 @@ const UNTRANSPILED = [
   'standard-navigation',
   'nativewind',
   'immer',
+  'flatqueue',
   'react-redux',
   '@reduxjs',
 ];
