@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { complaint } from '../language.js';
-import { QUOTE_STATUSES } from '../lifecycle/index.js';
+import { CLOSED_CODES, QUOTE_MOVES, QUOTE_STATUSES } from '../lifecycle/index.js';
 import { LIMITS } from '../limits.js';
 import { formatPrice, MAX_PRICE_CENTS, MIN_PRICE_CENTS } from '../money.js';
 import { PAPER_STATES, PUBLIC_DOCUMENTS } from '../papers.js';
@@ -48,7 +48,12 @@ export const reviewBody = z.object({
   text: orElse(text(LIMITS.review), ''),
 });
 
-/** `vehicle` is the copy made when the quote was sent; its photo is the current one. */
+export const quoteMove = z.enum(Object.keys(QUOTE_MOVES));
+
+/**
+ * `vehicle` is the copy made when the quote was sent; its photo and plate are the current ones.
+ * `closedCode` says why a quote was rejected.
+ */
 export const quoteReply = z.object({
   id,
   requestId: id,
@@ -61,7 +66,9 @@ export const quoteReply = z.object({
     seats: z.int(),
     luggage: z.int(),
     photoUrl: z.string().nullable().optional(),
+    plate: z.string().nullable().optional(),
   }),
+  vehicleCount: z.int(),
   priceCents: z.int(),
   previousPriceCents: z.int().nullable(),
   currency: z.literal('EUR'),
@@ -70,7 +77,13 @@ export const quoteReply = z.object({
   waitingMinutes: z.int(),
   childSeats: z.int(),
   kmIncluded: z.int().nullable(),
+  payLater: z.boolean(),
+  freeCancelHours: z.int().nullable(),
+  extraHourCents: z.int().nullable(),
+  extraKmCents: z.int().nullable(),
   status: z.enum(QUOTE_STATUSES),
+  closedCode: z.enum(CLOSED_CODES).nullable(),
+  lastMove: quoteMove.nullable(),
   version: z.int(),
   paymentMode: paymentMode.nullable(),
   sentAt: instant,
@@ -78,7 +91,10 @@ export const quoteReply = z.object({
   confirmedAt: instant.nullable(),
 });
 
-/** A quote as its passenger sees it. `papers` holds for the day of travel. */
+/**
+ * A quote as its passenger sees it. `papers` holds for the last day of travel, and `payNow` says
+ * whether the driver can ask for payment in advance.
+ */
 export const comparedQuoteReply = quoteReply.extend({
   driver: driverCardReply.extend({
     favourite: z.boolean(),
@@ -86,5 +102,6 @@ export const comparedQuoteReply = quoteReply.extend({
     email: z.string().nullable().optional(),
   }),
   papers: z.record(z.enum(PUBLIC_DOCUMENTS), z.enum(PAPER_STATES)),
+  payNow: z.boolean(),
   unreadMessages: z.int(),
 });

@@ -1,24 +1,19 @@
-import { REQUEST_MOVES } from '#core';
+import { lastDeparture, payNowRefusal, REQUEST_MOVES } from '#core';
 import { userById } from '../accounts/index.js';
 import { openPayment } from '../payments/index.js';
-import { conflict } from '../platform/errors.js';
-import { moveRequests } from './closeRequests.js';
-import { confirmationMails } from './mails.js';
+import { confirmationMails } from './confirmationMails.js';
 import { applyMove, refuseMove, withQuote } from './moveQuote.js';
+import { moveRequests } from './moveRequests.js';
+import { refuseIf } from './refusals.js';
+import { indexDriver } from './search.js';
 
-async function requirePayNow({ settings }, trx, driverId) {
-  if (!settings.paypal) {
-    throw conflict('pay_now_unavailable', 'PayPal is not set up on this server. Choose Pay Later');
-  }
-  const { paypalId } = await trx
+const readPaypalIdAndPlate = (trx, quote) =>
+  trx
     .selectFrom('driverProfiles')
-    .select('paypalId')
-    .where('userId', '=', driverId)
+    .leftJoin('vehicles', (join) => join.on('vehicles.id', '=', quote.vehicleId))
+    .select(['paypalId', 'plate'])
+    .where('userId', '=', quote.driverId)
     .executeTakeFirstOrThrow();
-  if (!paypalId) {
-    throw conflict('no_paypal_id', 'Add your PayPal ID to your profile to be paid in advance');
-  }
-}
 
 /** Books the trip: the quote, the request, the rivals, the payment and the mails, or none of it. */
 export const confirmQuote = (context, caller, id, { paymentMode }) =>
@@ -26,10 +21,19 @@ export const confirmQuote = (context, caller, id, { paymentMode }) =>
     if (held.quote.status === 'booked') return held.quote;
     // A driver who has lost hears that, before anything about PayPal.
     refuseMove('confirm', held);
-    if (paymentMode === 'pay_now') await requirePayNow(context, trx, caller.id);
+    const { paypalId, plate } = await readPaypalIdAndPlate(trx, held.quote);
+    if (paymentMode === 'pay_now') {
+      const { payLater } = held.quote;
+      refuseIf(
+        payNowRefusal({ payLater, paypalSetUp: context.settings.paypal, hasPaypalId: paypalId }),
+      );
+    }
 
-    const booking = { paymentMode, confirmedAt: held.now };
-    const quote = await applyMove(context, trx, 'confirm', held, booking);
+    const quote = await applyMove(context, trx, 'confirm', held, {
+      paymentMode,
+      confirmedAt: held.now,
+      lastDeparture: lastDeparture(held.request),
+    });
     const [request] = await moveRequests(context, trx, REQUEST_MOVES.book, (update) =>
       update.set({ bookedQuoteId: quote.id }).where('seq', '=', held.request.seq),
     );
@@ -37,8 +41,8 @@ export const confirmQuote = (context, caller, id, { paymentMode }) =>
 
     const passenger = await userById(trx, request.passengerId).executeTakeFirstOrThrow();
     const driver = await userById(trx, quote.driverId).executeTakeFirstOrThrow();
-    for (const mail of confirmationMails(context.settings, { request, quote, passenger, driver })) {
-      await context.outbox.queue(trx, mail);
-    }
+    await indexDriver(trx, passenger, request, driver);
+    const booking = { request, quote, plate, passenger, driver };
+    for (const mail of confirmationMails(context, booking)) await context.outbox.queue(trx, mail);
     return quote;
   });

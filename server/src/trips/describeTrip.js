@@ -2,40 +2,63 @@ import {
   departureProblem,
   findPlace,
   italianDay,
-  placeLabel,
+  partyProblem,
+  phrase,
+  placeFields,
   problemWords,
+  returnProblem,
+  routeOf,
+  routePoints,
   routeProblem,
+  storedPlaceLabel,
 } from '#core';
 import { badField } from '../platform/errors.js';
+import { roadBetween } from './roads.js';
 
-function placeIn(body, field) {
-  const place = findPlace(body[field]);
-  if (!place) throw badField(field, 'Choose a place from the list');
+function placeAt(field, placeId) {
+  const place = findPlace(placeId);
+  if (!place) throw badField(field, phrase('Choose a place from the list'));
   return place;
 }
 
-/** The columns that describe the trip. Names, coordinates and codes come from the directory. */
-export function describeTrip(sent, now) {
-  const { driverIds: _chosen, stops: _stops, returnAt: _back, moreAreas: _more, ...body } = sent;
-  const from = placeIn(body, 'fromPlaceId');
-  const to = body.type === 'transfer' ? placeIn(body, 'toPlaceId') : null;
-  const badRoute = routeProblem({ ...body, from, to });
-  if (badRoute) throw badField(badRoute.field, () => problemWords(badRoute));
-  const departAt = Date.parse(body.departAt);
-  const badTime = departureProblem(departAt, now);
-  if (badTime) throw badField(badTime.field, () => problemWords(badTime));
+const planOf = (body) => ({
+  ...body,
+  from: placeAt('fromPlaceId', body.fromPlaceId),
+  stops: body.stops.map((stop, index) => ({
+    ...stop,
+    place: placeAt(`stops.${index}.placeId`, stop.placeId),
+  })),
+  to: body.toPlaceId && placeAt('toPlaceId', body.toPlaceId),
+});
 
+/** Equal for trips through the same places, for the same hours or with a return alike. */
+function routeKeyOf(trip) {
+  const places = routePoints(trip).map(({ placeId }) => placeId);
+  const hours = trip.type === 'time' ? `@${trip.durationHours * 60}` : '';
+  return `${places.join('>')}${hours}${trip.returnAt ? '<' : ''}`;
+}
+
+/** The columns that describe a body's trip. Names, coordinates and codes come from the directory. */
+export function describeTrip({ driverIds: _chosen, ...body }, now) {
+  const plan = planOf(body);
+  const departAt = Date.parse(body.departAt);
+  const problem =
+    routeProblem(plan) ??
+    departureProblem(departAt, now) ??
+    returnProblem(body) ??
+    partyProblem(body);
+  if (problem) throw badField(problem.field, () => problemWords(problem));
+
+  const trip = { ...body, ...placeFields(plan, storedPlaceLabel) };
   return {
-    ...body,
-    fromName: placeLabel(from),
-    fromLat: from.lat,
-    fromLng: from.lng,
-    fromRegion: from.region,
-    fromProvince: from.province,
-    fromMunicipality: from.municipality,
-    ...(to && { toName: placeLabel(to), toLat: to.lat, toLng: to.lng }),
+    ...trip,
+    stops: JSON.stringify(trip.stops),
+    route: JSON.stringify(routeOf(trip, roadBetween)),
+    routeKey: routeKeyOf(trip),
     departAt,
     departDay: italianDay(departAt),
+    returnAt: body.returnAt && Date.parse(body.returnAt),
     targetCode: body.target === 'favourites' ? null : body.targetCode,
+    moreAreas: JSON.stringify(body.moreAreas),
   };
 }

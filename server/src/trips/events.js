@@ -1,37 +1,68 @@
-import { rejectionCode, tripTitle } from '#core';
+import { offerStage } from '#core';
+import { runHooks } from '../platform/hooks.js';
+import { recipientsOf } from './recipients.js';
 import { closedReasonOf } from './refusals.js';
-import { recipientIds } from './recipients.js';
+import { englishTitle, headingOf } from './rows.js';
+import { showQuote } from './views.js';
 
 /** Tells some users about a change to a request, given as `{id, status}`. */
-export function announceRequest({ realtime }, executor, userIds, { id, status }, change) {
-  realtime.emit(executor, userIds, 'request:update', { requestId: id, status, change });
+export function announceRequest({ realtime }, executor, userIds, { id, status }, change, details) {
+  realtime.emit(executor, userIds, 'request:update', { requestId: id, status, change, ...details });
 }
 
-/** Tells the passenger and every recipient about a request's new status. */
-export async function announceStatus(context, trx, request) {
-  const everyone = [request.passengerId, ...(await recipientIds(trx, request))];
-  announceRequest(context, trx, everyone, request, 'status');
+/**
+ * Tells the passenger and every recipient that a request has made a move. A driver with no quote
+ * hears all that the move means for them.
+ */
+export async function announceStatus(context, trx, request, move) {
+  const quotes = await trx
+    .selectFrom('quotes')
+    .select('driverId')
+    .where('requestId', '=', request.id)
+    .execute();
+  const involved = new Set([request.passengerId, ...quotes.map(({ driverId }) => driverId)]);
+  const [inBadge, others] = [[], []];
+  for (const { id, untouched } of await recipientsOf(trx, request)) {
+    if (!involved.has(id)) (untouched && move.from === 'open' ? inBadge : others).push(id);
+  }
+
+  const tell = (userIds, details) =>
+    announceRequest(context, trx, userIds, request, 'status', details);
+  const { closedCode } = offerStage({ requestStatus: request.status });
+  tell([...involved], { involved: true, unseen: false });
+  tell(inBadge, { involved: false, unseen: true, closedCode });
+  tell(others, { involved: false, unseen: false, closedCode });
 }
 
-const quoteEvent = (request, quote) => ({
-  requestId: request.id,
-  quoteId: quote.id,
-  status: quote.status,
-  version: quote.version,
-  priceCents: quote.priceCents,
-  driverName: quote.driverName,
-  tripTitle: tripTitle(request),
-});
+const HOOK_OF_MOVE = { send: 'quoteSent', accept: 'quoteAccepted', decline: 'quoteDeclined' };
 
-export function announceNewQuote({ realtime }, executor, request, quote) {
-  realtime.emit(executor, [request.passengerId], 'quote:new', quoteEvent(request, quote));
-}
-
-/** Tells a quote's two parties, and nobody else, how it stands. `quote` has `driverName`. */
-export function announceQuote({ realtime }, executor, request, quote) {
-  const state = { requestStatus: request.status, quoteStatus: quote.status };
-  realtime.emit(executor, [request.passengerId, quote.driverId], 'quote:update', {
-    ...quoteEvent(request, quote),
-    closedReason: closedReasonOf(rejectionCode(state)),
-  });
+/**
+ * Tells a quote's parties, and nobody else, about its `lastMove`, and gives its `quoteReply`.
+ * `request` has its true status, and `quote` has the `QUOTE_EXTRAS`.
+ */
+export async function announceQuote({ realtime, hooks }, trx, request, quote) {
+  const { id: requestId, passengerId } = request;
+  const { id: quoteId, driverId, lastMove: move } = quote;
+  const reply = showQuote(quote, requestId, request.status);
+  const trip = headingOf(request);
+  const event = {
+    requestId,
+    quoteId,
+    status: reply.status,
+    version: reply.version,
+    priceCents: reply.priceCents,
+    driverName: quote.driverName,
+    tripTitle: englishTitle(trip),
+    trip,
+  };
+  if (move === 'send') {
+    realtime.emit(trx, [passengerId], 'quote:new', event);
+  } else {
+    const { closedCode } = reply;
+    Object.assign(event, { move, closedCode, closedReason: closedReasonOf(closedCode), quote: reply });
+    realtime.emit(trx, [passengerId, driverId], 'quote:update', event);
+  }
+  const followers = hooks[HOOK_OF_MOVE[move]] ?? [];
+  await runHooks(followers, trx, { requestId, quoteId, passengerId, driverId });
+  return reply;
 }

@@ -1,9 +1,16 @@
-import { isLiveQuote, QUOTE_MOVES, quoteRefusal, quoteStatusUnder, requestStatusAt } from '#core';
+import {
+  isLiveQuote,
+  phrase,
+  QUOTE_MOVES,
+  quoteRefusal,
+  quoteStatusUnder,
+  requestStatusAt,
+} from '#core';
 import { lockRows, prepared, transact } from '../platform/database/index.js';
 import { conflict, notFound } from '../platform/errors.js';
-import { refuseIf } from './refusals.js';
 import { announceQuote } from './events.js';
-import { driverName, vehiclePhoto } from './fragments.js';
+import { QUOTE_EXTRAS } from './fragments.js';
+import { refuseIf } from './refusals.js';
 import { showQuote } from './views.js';
 
 const lockRequestOfQuote = prepared((db, $) =>
@@ -17,7 +24,7 @@ const lockQuote = prepared((db, $) =>
   db
     .selectFrom('quotes')
     .selectAll()
-    .select([driverName, vehiclePhoto.as('vehiclePhotoId')])
+    .select(QUOTE_EXTRAS)
     .where('id', '=', $('id'))
     .$call(lockRows(db)),
 );
@@ -45,23 +52,40 @@ export function refuseMove(moveName, { request, quote }) {
 /** Makes a move if the lifecycle allows it, tells both parties, and gives the changed quote. */
 export async function applyMove(context, trx, moveName, { request, quote }, fields) {
   refuseMove(moveName, { request, quote });
-  const changes = { status: QUOTE_MOVES[moveName].to, ...fields };
+  const changes = { status: QUOTE_MOVES[moveName].to, lastMove: moveName, ...fields };
   await trx.updateTable('quotes').set(changes).where('seq', '=', quote.seq).execute();
   const moved = { ...quote, ...changes };
-  announceQuote(context, trx, request, moved);
+  await announceQuote(context, trx, request, moved);
   return moved;
 }
 
-/** Withdraws or declines. */
-export const takeBackQuote = (context, driver, id, moveName) =>
-  withQuote(context, driver, id, (trx, held) => applyMove(context, trx, moveName, held));
+export const withdrawQuote = (context, driver, id) =>
+  withQuote(context, driver, id, (trx, held) => applyMove(context, trx, 'withdraw', held));
+
+export const declineQuote = (context, driver, id) =>
+  withQuote(context, driver, id, (trx, held) =>
+    applyMove(context, trx, 'decline', held, { passengerSeen: 0 }),
+  );
+
+const CHANGED_BY = {
+  driver: phrase('The driver has changed this quote. Check the new terms'),
+  papers: phrase('The driver’s papers have changed. Check them before you accept'),
+};
 
 export const acceptQuote = (context, passenger, id, { version }) =>
   withQuote(context, passenger, id, (trx, held) => {
     const { quote, now } = held;
     if (quote.version !== version && isLiveQuote(quote.status)) {
-      throw conflict('quote_changed', 'The driver has changed this quote. Check the new terms');
+      throw conflict('quote_changed', CHANGED_BY[quote.lastMove] ?? CHANGED_BY.driver);
     }
     const repeated = quote.version === version && ['accepted', 'booked'].includes(quote.status);
-    return repeated ? quote : applyMove(context, trx, 'accept', held, { acceptedAt: now });
+    const acceptance = { acceptedAt: now, passengerSeen: 1, driverSeen: 0 };
+    return repeated ? quote : applyMove(context, trx, 'accept', held, acceptance);
+  });
+
+export const unacceptQuote = (context, passenger, id) =>
+  withQuote(context, passenger, id, (trx, held) => {
+    const { quote } = held;
+    const repeated = quote.status === 'sent' && quote.lastMove === 'unaccept';
+    return repeated ? quote : applyMove(context, trx, 'unaccept', held, { acceptedAt: null });
   });

@@ -1,24 +1,40 @@
 import { sql } from 'kysely';
-import { requestStatusAt } from '#core';
-import { paymentOf, readBackSoon } from '../payments/index.js';
-import { isAmong, nestedRows, prepared, transact } from '../platform/database/index.js';
+import { paymentsOf, readBackSoon } from '../payments/index.js';
+import { coalesced, jsonRecords, nestedRows, prepared } from '../platform/database/index.js';
 import { notFound } from '../platform/errors.js';
-import { announceRequest } from './events.js';
+import { bookingsAround, clashesOf } from './clashes.js';
 import { QUOTE_COLUMNS, unreadOnRequest } from './fragments.js';
-import { findStagePage, receivedRequests } from './stages.js';
+import { tripOf } from './rows.js';
+import { markOfferSeen, markQuotesSeen } from './seen.js';
+import { findOfferPage, skipped } from './stages.js';
+import { kmFromBase, showSuggestions, suggestionColumns } from './suggestions.js';
 import { showOffer } from './views.js';
 
-const ownQuote = nestedRows(QUOTE_COLUMNS);
+const ASKED = { place: 'integer', requestId: 'text', driverId: 'text', driverSeq: 'bigint' };
+const ownQuote = nestedRows({ ...QUOTE_COLUMNS, driverSeen: 'quotes.driverSeen' });
+const askingDriver = sql`asked."driverId"`;
 
-const offersOf = (db, $) =>
-  receivedRequests(db, { id: $('driverId'), seq: $('driverSeq') })
-    .innerJoin('users', 'users.id', 'requests.passengerId')
+// The left joins fix the order: each database starts from what was asked, and looks the rest up.
+const offersAsked = (db, $) =>
+  db
+    .selectFrom(jsonRecords(db, $('asked'), ASKED).as('asked'))
+    .leftJoin('requests', 'requests.id', 'asked.requestId')
+    .leftJoin('recipients', (join) =>
+      join
+        .onRef('recipients.requestSeq', '=', 'requests.seq')
+        .onRef('recipients.driverSeq', '=', 'asked.driverSeq'),
+    )
+    .leftJoin('quotes as own', (join) =>
+      join.onRef('own.requestId', '=', 'requests.id').onRef('own.driverId', '=', 'asked.driverId'),
+    )
+    .leftJoin('users', 'users.id', 'requests.passengerId')
+    .leftJoin('driverProfiles', 'driverProfiles.userId', 'asked.driverId')
     .selectAll('requests')
+    .select(['asked.place', 'asked.driverId', 'recipients.driverSeq', 'recipients.seenAt'])
+    .select(['displayName', 'kind', 'phone', 'email', 'suspendedAt', 'deletedAt'])
+    .select(['driverProfiles.status as driverStatus', 'basePlaceId', skipped.as('skipped')])
     .select((eb) => [
-      'recipients.seenAt',
-      ...['displayName', 'kind', 'phone', 'email', 'suspendedAt', 'deletedAt'],
-      'own.status as ownStatus',
-      unreadOnRequest($('driverId')).as('unreadMessages'),
+      unreadOnRequest(askingDriver).as('unreadMessages'),
       eb
         .selectFrom('quotes')
         .select(ownQuote.aggregate(db).as('rows'))
@@ -26,59 +42,93 @@ const offersOf = (db, $) =>
         .as('quotes'),
     ]);
 
-const idsOf = (driver) => ({ driverId: driver.id, driverSeq: driver.seq });
-const selectOffer = prepared((db, $) => offersOf(db, $).where('requests.id', '=', $('id')));
-const selectOffers = prepared((db, $) =>
-  offersOf(db, $).where(isAmong(db, 'recipients.requestSeq', $('seqs'), 'bigint')),
+const selectListed = prepared(offersAsked);
+const selectOpened = prepared((db, $) =>
+  offersAsked(db, $).select(suggestionColumns(db, askingDriver)),
 );
 
-async function show(db, row, now) {
-  const [quote] = ownQuote.read(row.quotes);
-  const payment = quote?.paymentMode === 'pay_now' ? await paymentOf(db, quote.id) : null;
-  return showOffer({ request: row, passenger: row, quote, payment }, now);
-}
+/** Reads `{trip, quote, offer}` for each `{requestId, driver}`, or nothing for a driver who lacks it. */
+async function readOffers({ db, clock }, select, wanted) {
+  const asked = wanted.map(({ requestId, driver }, place) => ({
+    place,
+    requestId,
+    driverId: driver.id,
+    driverSeq: driver.seq,
+  }));
+  const rows = await select(db, { asked: JSON.stringify(asked) });
+  const found = rows
+    .filter(({ driverSeq }) => driverSeq !== null)
+    .map((row) => ({ trip: tripOf(row), quote: ownQuote.read(row.quotes)[0] }));
+  const prepaid = found.flatMap(({ quote }) => (quote?.paymentMode === 'pay_now' ? quote.id : []));
+  const payments = await paymentsOf(db, prepaid);
 
-export async function listOffers({ db, clock }, driver, { filter, cursor }) {
   const now = clock.now();
-  const { seqs, nextCursor } = await findStagePage(db, driver, { stage: filter, cursor, now });
-  const rows = await selectOffers(db, { seqs: JSON.stringify(seqs), ...idsOf(driver) });
-  rows.sort((a, b) => seqs.indexOf(a.seq) - seqs.indexOf(b.seq));
-  const offers = await Promise.all(rows.map((row) => show(db, row, now)));
+  const placed = [];
+  for (const { trip, quote } of found) {
+    const { seenAt, unreadMessages, driverStatus } = trip;
+    const own = { seenAt, unreadMessages, skipped: trip.skipped };
+    own.approved = driverStatus === 'approved';
+    own.kmFromBase = kmFromBase(trip.basePlaceId, trip);
+    const parts = { trip, passenger: trip, quote, payment: payments.get(quote?.id), own };
+    placed[trip.place] = { trip, quote, offer: showOffer(parts, now) };
+  }
+  await addClashes(db, placed.filter(canClash), now);
+  return placed;
+}
+
+const canClash = ({ offer }) => offer.stage !== 'closed' && offer.status !== 'completed';
+
+async function addClashes(db, offers, now) {
+  const trips = offers.map(({ trip }) => trip);
+  const driverIds = [...new Set(trips.map(({ driverId }) => driverId))];
+  const bookings = await bookingsAround(db, driverIds, trips, now);
+  for (const { trip, offer } of offers) offer.clashes = clashesOf(trip, bookings.get(trip.driverId));
+}
+
+export async function listOffers(context, driver, query) {
+  const page = await findOfferPage(context.db, driver, query, context.clock.now());
+  const wanted = page.requestIds.map((requestId) => ({ requestId, driver }));
+  const offers = (await readOffers(context, selectListed, wanted)).flatMap(({ offer }) => offer);
   // An offer can move on between the two reads.
-  return { items: offers.filter(({ stage }) => !filter || stage === filter), nextCursor };
+  const items = offers.filter(({ stage }) => !query.filter || stage === query.filter);
+  return { items, nextCursor: page.nextCursor };
 }
 
-export async function findOffer(db, driver, id) {
-  const [row] = await selectOffer(db, { id, ...idsOf(driver) });
-  if (!row) throw notFound('request');
-  return row;
+const readOpened = coalesced((context, wanted) => readOffers(context, selectOpened, wanted), {
+  size: 50,
+});
+
+async function findOffer(context, driver, requestId) {
+  const found = await readOpened(context, { requestId, driver });
+  if (!found) throw notFound('request');
+  Object.assign(found.offer, showSuggestions(found.trip, found.offer.status));
+  return found;
 }
 
-const markSeen = (context, driver, request, now) =>
-  transact(context.db, async (trx) => {
-    const { numUpdatedRows } = await trx
-      .updateTable('recipients')
-      .set({ seenAt: now })
-      .where('requestSeq', '=', request.seq)
-      .where('driverSeq', '=', driver.seq)
-      .where('seenAt', 'is', null)
-      .executeTakeFirst();
-    if (!numUpdatedRows) return;
-    const counted = await trx
-      .updateTable('requests')
-      .set({ seenCount: sql`"seenCount" + 1` })
-      .where('seq', '=', request.seq)
-      .returning(['id', 'status', 'departAt'])
-      .executeTakeFirst();
-    const current = { id: counted.id, status: requestStatusAt(counted, now) };
-    announceRequest(context, trx, [request.passengerId], current, 'seen');
-  });
+/** The `offerDetailReply` of a request that a driver received, which this does not mark as seen. */
+export const readOffer = async (context, driver, requestId) =>
+  (await findOffer(context, driver, requestId)).offer;
 
-export async function openOffer(context, driver, id) {
-  const now = context.clock.now();
-  const row = await findOffer(context.db, driver, id);
-  if (row.seenAt === null) await markSeen(context, driver, row, now);
-  const offer = await show(context.db, { ...row, seenAt: row.seenAt ?? now }, now);
+export async function openOffer(context, driver, requestId) {
+  const { trip, quote, offer } = await findOffer(context, driver, requestId);
+  if (offer.seenAt === null) {
+    const now = context.clock.now();
+    await markOfferSeen(context, { request: trip.seq, driver: driver.seq, now });
+    offer.seenAt = new Date(now).toISOString();
+  }
+  if (quote) await markQuotesSeen(context.db, 'driverSeen', [quote]);
   readBackSoon(context, offer.payment);
   return offer;
+}
+
+/** Takes a request out of a driver's Open list and badge, or with `skip` false puts it back. */
+export async function skipOffer(context, driver, requestId, skip) {
+  const { db, clock } = context;
+  await db
+    .updateTable('recipients')
+    .set({ skippedAt: skip ? clock.now() : null })
+    .where('requestSeq', '=', db.selectFrom('requests').select('seq').where('id', '=', requestId))
+    .where('driverSeq', '=', driver.seq)
+    .execute();
+  return readOffer(context, driver, requestId);
 }

@@ -3,12 +3,12 @@ import { jsonTable, prepared } from '../platform/database/index.js';
 import { literals } from './fragments.js';
 
 /**
- * Recipient rows are indexed by batch and then by driver. Led by driver alone, the index would make
+ * Recipient rows are indexed by segment and then by driver. Led by driver alone, the index would make
  * a request to a thousand drivers write a thousand scattered pages; this way it touches only the
- * newest batch, and My Offers pays with one index probe for each batch.
+ * newest segment, and My Offers pays with one index probe for each segment.
  */
-const BATCH_ROWS = 50_000;
-export const batchOf = ({ recipientsBefore }) => Math.floor(recipientsBefore / BATCH_ROWS);
+const SEGMENT_ROWS = 50_000;
+export const segmentOf = ({ recipientsBefore }) => Math.floor(recipientsBefore / SEGMENT_ROWS);
 
 const latestRequest = prepared((db) =>
   db
@@ -24,37 +24,40 @@ export const recipientsSoFar = async (executor) =>
 
 /** A condition on `recipients` that finds one driver's rows through the index. */
 export async function receivedBy(executor, driver) {
-  // Requests sent at the same moment can leave the count a little behind, hence the spare batch.
-  const newest = batchOf({ recipientsBefore: await recipientsSoFar(executor) }) + 1;
-  const batches = Array.from({ length: newest + 1 }, (_, batch) => batch);
-  return sql`recipients.batch in ${literals(batches)} and recipients."driverSeq" = ${driver.seq}`;
+  // Requests sent at the same moment can leave the count a little behind, hence the spare segment.
+  const newest = segmentOf({ recipientsBefore: await recipientsSoFar(executor) }) + 1;
+  const segments = Array.from({ length: newest + 1 }, (_, segment) => segment);
+  return sql`recipients.segment in ${literals(segments)} and recipients."driverSeq" = ${driver.seq}`;
 }
 
 const insertRecipients = prepared((db, $) =>
   db
     .insertInto('recipients')
-    .columns(['requestSeq', 'batch', 'departAt', 'driverSeq'])
+    .columns(['requestSeq', 'segment', 'departAt', 'driverSeq'])
     .expression(
-      sql`select cast(${$('requestSeq')} as bigint), cast(${$('batch')} as integer),
+      sql`select cast(${$('requestSeq')} as bigint), cast(${$('segment')} as integer),
         cast(${$('departAt')} as bigint), cast(value as bigint) from ${jsonTable(db, $('driverSeqs'))}`,
     ),
 );
 
-export const addRecipients = (trx, request, drivers) =>
+export const storeRecipients = (trx, request, drivers) =>
   insertRecipients(trx, {
     requestSeq: request.seq,
-    batch: batchOf(request),
+    segment: segmentOf(request),
     departAt: request.departAt,
     driverSeqs: JSON.stringify(drivers.map(({ seq }) => seq).sort((a, b) => a - b)),
   });
 
-const selectRecipientIds = prepared((db, $) =>
+/** A condition on `recipients`: the driver has neither opened nor skipped the request. */
+export const untouched = sql`coalesce(recipients."seenAt", recipients."skippedAt") is null`;
+
+const selectRecipients = prepared((db, $) =>
   db
     .selectFrom('recipients')
     .innerJoin('users', 'users.seq', 'recipients.driverSeq')
-    .select('users.id')
+    .select(['users.id', untouched.as('untouched')])
     .where('requestSeq', '=', $('seq')),
 );
 
-export const recipientIds = async (executor, request) =>
-  (await selectRecipientIds(executor, request)).map(({ id }) => id);
+/** A request's recipients, as `{id, untouched}`. */
+export const recipientsOf = (executor, { seq }) => selectRecipients(executor, { seq });

@@ -1,41 +1,48 @@
 import { sql } from 'kysely';
 import { jsonTable, prepared } from '../platform/database/index.js';
-import { havingWords, wordsIn } from '../platform/words.js';
+import { havingWords } from '../platform/words.js';
+import { termsIn, wordsOf } from './searchWords.js';
 
-const SEARCHED = ['fromName', 'fromDetail', 'toName', 'toDetail', 'guestName', 'travelNumber'];
 const WORDS = { of: 'requests', table: 'requestWords', key: 'requestSeq' };
-const WORD_LENGTH = 40;
 
-// Letters and digits part, so that "AZ610", "az 610" and "610" all find the same flight.
-const termsIn = (text) =>
-  wordsIn(text)
-    .flatMap((word) => word.match(/\d+|\D+/gu))
-    .map((word) => [...word].slice(0, WORD_LENGTH).join(''));
-
-/** What My Requests finds a request by. */
-export const wordsOf = (request) => [
-  ...new Set(SEARCHED.flatMap((field) => termsIn(request[field] ?? ''))),
-];
-
+// SQLite needs the WHERE to tell the ON CONFLICT from a join.
 const insertWords = prepared((db, $) =>
   db
     .insertInto('requestWords')
-    .columns(['passengerSeq', 'requestSeq', 'word'])
+    .columns(['passengerSeq', 'requestSeq', 'driverSeq', 'word'])
     .expression(
-      sql`select cast(${$('passengerSeq')} as bigint), cast(${$('requestSeq')} as bigint), value
-        from ${jsonTable(db, $('words'))}`,
-    ),
+      sql`select cast(${$('passengerSeq')} as bigint), cast(${$('requestSeq')} as bigint),
+        cast(${$('driverSeq')} as bigint), value from ${jsonTable(db, $('words'))} where true`,
+    )
+    .onConflict((clash) => clash.doNothing()),
 );
 
-export const indexRequest = (trx, passenger, request) =>
+const addWords = (trx, passenger, request, words, driverSeq = null) =>
   insertWords(trx, {
     passengerSeq: passenger.seq,
     requestSeq: request.seq,
-    words: JSON.stringify(wordsOf(request)),
+    driverSeq,
+    words: JSON.stringify(words),
   });
 
-export const eraseWordsOf = (trx, passenger) =>
-  trx.deleteFrom('requestWords').where('passengerSeq', '=', passenger.seq).execute();
+export const indexRequest = (trx, passenger, request) =>
+  addWords(trx, passenger, request, wordsOf(request));
+
+/** Lets a booking be found by its driver's name. */
+export const indexDriver = (trx, passenger, request, driver) =>
+  addWords(trx, passenger, request, termsIn(driver.displayName), driver.seq);
+
+/** Erases a passenger's words, or a driver's name from the words of their bookings. */
+export function eraseWordsOf(trx, { id, seq, role }) {
+  const words = trx.deleteFrom('requestWords');
+  if (role !== 'driver') return words.where('passengerSeq', '=', seq).execute();
+  const bookings = trx
+    .selectFrom('quotes')
+    .select('requestSeq')
+    .where('driverId', '=', id)
+    .where('confirmedAt', 'is not', null);
+  return words.where('requestSeq', 'in', bookings).where('driverSeq', '=', seq).execute();
+}
 
 /** `requests`, narrowed for a search by a passenger: each word typed begins one of theirs. */
 export const matching = (db, passenger, typed) =>

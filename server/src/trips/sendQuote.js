@@ -1,61 +1,94 @@
 import { randomUUID } from 'node:crypto';
-import { QUOTE_MOVES, quoteRefusal, requestStatusAt } from '#core';
-import { ApiError, conflict, forbidden } from '../platform/errors.js';
-import { refuseIf } from './refusals.js';
-import { announceNewQuote, announceQuote } from './events.js';
-import { findOffer } from './offers.js';
-import { storeQuote } from './storeQuote.js';
-import { showQuote } from './views.js';
+import { QUOTE_MOVES, quotingOutcome, requestStatusAt } from '#core';
+import { coalesced, transact } from '../platform/database/index.js';
+import { notFound } from '../platform/errors.js';
+import { announceQuote } from './events.js';
+import { lockAll, lockFree, readFacts, writeQuotes } from './quoteStore.js';
+import { refusalError } from './refusals.js';
+import { validPapersFor } from './rows.js';
 
-/** Finds out which rule stopped a quote, and throws it. */
-async function explainRefusal(db, driver, { requestId, vehicleId, now }) {
-  const offer = await findOffer(db, driver, requestId);
-  const quoteStatus = offer.ownStatus;
-  const move = QUOTE_MOVES.edit.from.includes(quoteStatus) ? 'edit' : 'send';
-  refuseIf(quoteRefusal(move, { requestStatus: requestStatusAt(offer, now), quoteStatus }));
+// A "sending" is `{driver, requestId, terms}`, and its outcome `{reply}` or `{error}`.
 
-  const profile = await db
-    .selectFrom('driverProfiles')
-    .leftJoin('vehicles', (join) =>
-      join.onRef('driverId', '=', 'userId').on('vehicles.id', '=', vehicleId),
-    )
-    .select(['status', 'vehicles.id as vehicleId'])
-    .where('userId', '=', driver.id)
-    .executeTakeFirst();
-  if (profile?.status !== 'approved') throw forbidden('Only approved drivers can send quotes');
-  if (!profile.vehicleId) {
-    const message = 'Choose a vehicle from your fleet';
-    throw new ApiError(404, 'not_found', message, { vehicleId: message });
-  }
-  throw conflict('wrong_state', 'This request has just changed. Try again');
+/** The row that a sending's move leaves, with the `QUOTE_EXTRAS`. */
+function quoteAfter(move, { driver, terms }, facts, now) {
+  const version = (facts.version ?? 0) + 1;
+  const edited = move === 'edit';
+  return {
+    ...terms,
+    tollsIncluded: Number(terms.tollsIncluded),
+    payLater: Number(terms.payLater),
+    id: facts.quoteId ?? randomUUID(),
+    requestId: facts.id,
+    requestSeq: facts.seq,
+    passengerId: facts.passengerId,
+    routeKey: facts.routeKey,
+    driverId: driver.id,
+    driverName: driver.displayName,
+    vehicleMake: facts.make,
+    vehicleModel: facts.model,
+    vehicleSeats: facts.seats,
+    vehicleLuggage: facts.luggage,
+    vehiclePhotoId: facts.vehiclePhotoId,
+    validPapers: validPapersFor(facts, facts).join(),
+    previousPriceCents:
+      facts.priceCents === terms.priceCents ? facts.previousPriceCents : facts.priceCents,
+    status: QUOTE_MOVES[move].to,
+    lastMove: move,
+    version,
+    sentVersion: edited ? facts.sentVersion : version,
+    sentAt: edited ? facts.sentAt : now,
+    passengerSeen: edited ? facts.passengerSeen : 0,
+    paymentMode: null,
+    acceptedAt: null,
+    confirmedAt: null,
+  };
 }
 
-/** Sends a driver's quote, edits it, or sends a withdrawn one again. */
-export async function sendQuote(context, driver, requestId, body) {
-  const { db, clock } = context;
-  const values = {
-    ...body,
-    tollsIncluded: Number(body.tollsIncluded),
-    id: randomUUID(),
-    requestId,
-    driverId: driver.id,
-    now: clock.now(),
-  };
-  const quote = await storeQuote(db, values);
-  if (!quote) return explainRefusal(db, driver, values);
+function decide(sending, facts, now) {
+  if (!facts.received) return { error: notFound('request') };
+  const { move, refusal } = quotingOutcome({
+    requestStatus: requestStatusAt(facts, now),
+    quoteStatus: facts.quoteStatus,
+    approved: facts.driverStatus === 'approved',
+    ownsVehicle: facts.vehicleOwnerId === sending.driver.id,
+  });
+  if (refusal) return { error: refusalError(refusal) };
+  return { request: facts, quote: quoteAfter(move, sending, facts, now) };
+}
 
-  const { passengerId, type, fromName, toName, durationHours } = quote;
-  const request = {
-    id: requestId,
-    status: 'open',
-    passengerId,
-    type,
-    fromName,
-    toName,
-    durationHours,
-  };
-  quote.driverName = driver.displayName;
-  const announce = quote.version === quote.sentVersion ? announceNewQuote : announceQuote;
-  announce(context, db, request, quote);
-  return showQuote(quote, requestId, request.status);
+/** Locks, asks core and writes. Gives each sending's outcome, or nothing if `lock` left it out. */
+const sendQuotes = (context, sendings, lock) =>
+  transact(context.db, async (trx) => {
+    const held = await lock(trx, sendings);
+    const facts = await readFacts(trx, held);
+    const now = context.clock.now();
+    const outcomes = held.map((sending, place) => decide(sending, facts[place], now));
+
+    const allowed = outcomes.filter(({ quote }) => quote);
+    await writeQuotes(
+      trx,
+      allowed.map(({ quote }) => quote),
+    );
+    for (const outcome of allowed) {
+      outcome.reply = await announceQuote(context, trx, outcome.request, outcome.quote);
+    }
+    return sendings.map((sending) => outcomes[held.indexOf(sending)]);
+  });
+
+const sameQuote = (a, b) => a.driver.id === b.driver.id && a.requestId === b.requestId;
+const sendWithOthers = coalesced((context, sendings) => sendQuotes(context, sendings, lockFree), {
+  size: 16,
+  clash: sameQuote,
+});
+
+/**
+ * Sends a driver's quote, edits it, or sends it again. Quotes that arrive together share a
+ * transaction that waits for no lock; one whose driver or request is held then waits alone.
+ */
+export async function sendQuote(context, driver, requestId, terms) {
+  const sending = { driver, requestId, terms };
+  const { reply, error } =
+    (await sendWithOthers(context, sending)) ?? (await sendQuotes(context, [sending], lockAll))[0];
+  if (error) throw error;
+  return reply;
 }

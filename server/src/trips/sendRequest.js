@@ -1,51 +1,55 @@
-import { randomUUID } from 'node:crypto';
-import { DAY, LIMITS } from '#core';
-import { lockUser } from '../accounts/index.js';
+import { createHash, randomUUID } from 'node:crypto';
+import { cancelRefusal, DAY, LIMITS, phrase, requestStatusAt } from '#core';
+import { lockUser, requireProvedAddress } from '../accounts/index.js';
 import { prepared, transact } from '../platform/database/index.js';
-import { conflict } from '../platform/errors.js';
+import { deliverRequest } from './deliverRequest.js';
 import { describeTrip } from './describeTrip.js';
+import { announceRequest } from './events.js';
 import { readRequest } from './listRequests.js';
-import { findRecipients } from './reach.js';
-import { addRecipients, recipientsSoFar } from './recipients.js';
+import { ownRequest } from './ownRequest.js';
+import { findRecipients, withoutRecipients } from './reach.js';
+import { recipientsSoFar } from './recipients.js';
+import { refuseIf } from './refusals.js';
+import { showRequest } from './requestViews.js';
 import { indexRequest } from './search.js';
-import { showOffer, showRequest } from './views.js';
 
 const DAILY_LIMIT = {
   max: LIMITS.requestsPerDay,
   window: DAY,
-  message: 'You have reached the limit of requests for one day. Try again tomorrow',
+  message: phrase('You have reached the limit of requests for one day. Try again tomorrow'),
 };
 
 const findSent = prepared((db, $) =>
   db
     .selectFrom('requests')
-    .select('id')
+    .select(['id', 'bodyHash'])
     .where('passengerId', '=', $('passengerId'))
     .where('clientKey', '=', $('clientKey')),
 );
 
-function nobodyReached({ target }) {
-  const message =
-    target === 'favourites'
-      ? 'None of these favourites can take requests now. Choose an area instead'
-      : `No driver serves this ${target} yet. Choose a wider area`;
-  return conflict('no_recipients', message);
-}
+const hashOf = (body) =>
+  createHash('sha256')
+    .update(JSON.stringify({ ...body, driverIds: body.driverIds?.toSorted() }))
+    .digest('base64url');
+
+const chosenAmong = (drivers) => drivers.filter(({ chosen }) => chosen).map(({ id }) => id);
 
 export const sendRequest = (context, caller, body) =>
   transact(context.db, async (trx) => {
-    const { clock, limits, realtime } = context;
     // The lock makes a double tap wait for the first, and a suspension wait for both.
     const passenger = await lockUser(trx, caller.id);
-    const now = clock.now();
+    const now = context.clock.now();
+    const bodyHash = hashOf(body);
     const [sent] = await findSent(trx, { passengerId: passenger.id, clientKey: body.clientKey });
-    if (sent) return readRequest(trx, passenger, sent.id, now);
+    if (sent) {
+      const first = await readRequest(context, trx, passenger, sent.id);
+      return (sent.bodyHash ?? bodyHash) === bodyHash ? first : { ...first, differs: true };
+    }
 
     const trip = describeTrip(body, now);
-    await limits.spend(trx, `requests:${passenger.id}`, DAILY_LIMIT);
+    requireProvedAddress(context, passenger);
+    await context.limits.spend(trx, `requests:${passenger.id}`, DAILY_LIMIT);
     const drivers = await findRecipients(trx, passenger.id, body);
-    if (!drivers.length) throw nobodyReached(body);
-
     const request = await trx
       .insertInto('requests')
       .values({
@@ -53,17 +57,41 @@ export const sendRequest = (context, caller, body) =>
         id: randomUUID(),
         passengerId: passenger.id,
         status: 'open',
+        bodyHash,
+        driverIds: body.target === 'favourites' ? JSON.stringify(chosenAmong(drivers)) : null,
         recipientCount: drivers.length,
         recipientsBefore: await recipientsSoFar(trx),
         createdAt: now,
       })
       .returningAll()
       .executeTakeFirst();
-    await addRecipients(trx, request, drivers);
     await indexRequest(trx, passenger, request);
+    await deliverRequest(context, trx, { request, passenger, drivers });
+    return showRequest(request, [], now);
+  });
 
-    const offer = { ...showOffer({ request, passenger }, now), requestId: request.id };
-    const driverIds = drivers.map(({ id }) => id);
-    realtime.emit(trx, driverIds, 'offer:new', offer);
-    return showRequest({ ...request, unreadMessages: 0 }, [], now);
+/** Sends an open request on to those of a body's drivers who do not have it. */
+export const addRecipients = (context, caller, id, body) =>
+  transact(context.db, async (trx) => {
+    const passenger = await lockUser(trx, caller.id);
+    const request = await ownRequest(trx, passenger, id);
+    refuseIf(cancelRefusal(requestStatusAt(request, context.clock.now())));
+    requireProvedAddress(context, passenger);
+    const addressed = await findRecipients(trx, passenger.id, body);
+    const drivers = await withoutRecipients(trx, request, addressed);
+
+    if (drivers.length) {
+      const recipientCount = request.recipientCount + drivers.length;
+      const driverIds =
+        request.driverIds &&
+        JSON.stringify([...JSON.parse(request.driverIds), ...chosenAmong(drivers)]);
+      await trx
+        .updateTable('requests')
+        .set({ recipientCount, driverIds })
+        .where('seq', '=', request.seq)
+        .execute();
+      await deliverRequest(context, trx, { request, passenger, drivers });
+      announceRequest(context, trx, [passenger.id], request, 'recipients', { recipientCount });
+    }
+    return readRequest(context, trx, passenger, id);
   });

@@ -1,10 +1,18 @@
 import { sql } from 'kysely';
+import { offerStage, QUOTE_STATUSES, REQUEST_MOVES, REQUEST_STATUSES } from '#core';
 import { readPage } from '../platform/paging.js';
-import { hasStatus } from './fragments.js';
+import { hasStatus, literals, statusAt } from './fragments.js';
 import { receivedBy } from './recipients.js';
 
-// Which of a driver's offers are at each of `offerStanding`'s stages. Each stage is found through
-// an index that keeps the rest of a long history unread.
+// Which of a driver's offers are at each of `offerStage`'s stages. Each stage is found through an
+// index that keeps the rest of a long history unread.
+
+const EVERY_STATE = REQUEST_STATUSES.flatMap((requestStatus) =>
+  [null, ...QUOTE_STATUSES].flatMap((quoteStatus) =>
+    [true, false].map((approved) => ({ requestStatus, quoteStatus, approved })),
+  ),
+);
+const statesAt = (stage) => EVERY_STATE.filter((state) => offerStage(state).stage === stage);
 
 /** The requests that a driver received, each with that driver's own quote as `own`. */
 export const receivedRequests = (db, driver) =>
@@ -20,39 +28,58 @@ export const receivedRequests = (db, driver) =>
 export const stillAhead = async (db, driver, now) =>
   sql`${await receivedBy(db, driver)} and recipients."departAt" > ${now}`;
 
-/** A condition on `requests` and `own`. */
+/** A condition on `requests` and `own`: the offer is at this stage for some driver, approved or not. */
 export function inStage(stage, now) {
-  const open = hasStatus(['open'], now);
-  return {
-    open: sql`${open} and (own.status is null or own.status = 'withdrawn')`,
-    quoted: sql`own.status = 'sent' and ${open}`,
-    accepted: sql`own.status = 'accepted' and ${open}`,
-    booked: sql`own.status = 'booked'`,
-    closed: sql`own.status is distinct from 'booked'
-      and (not ${open} or own.status in ('rejected', 'declined'))`,
-  }[stage];
+  const states = statesAt(stage).map((state) => `${state.requestStatus} ${state.quoteStatus}`);
+  return sql`${statusAt(now)} || ' ' || coalesce(own.status, 'null')
+    in ${literals([...new Set(states)])}`;
 }
 
-/** Where a stage's offers are looked for, and the columns that put the newest first there. */
-async function candidates(db, driver, stage, now) {
-  if (['quoted', 'accepted', 'booked'].includes(stage)) {
-    const quoted = db
-      .selectFrom('quotes as own')
-      .innerJoin('requests', 'requests.seq', 'own.requestSeq')
-      .where('own.driverId', '=', driver.id);
-    return [quoted, ['own.requestSeq']];
+/** Of `recipients` and `own`. A quote sent after a skip undoes it. */
+export const skipped = sql`coalesce(recipients."skippedAt", -1) >= coalesce(own."sentAt", 0)`;
+
+const quotedOffers = (db, driver, quoteStatus) =>
+  db
+    .selectFrom('quotes as own')
+    .innerJoin('requests', 'requests.seq', 'own.requestSeq')
+    .where('own.driverId', '=', driver.id)
+    .where('own.status', '=', sql.lit(quoteStatus));
+
+function agenda(db, driver, when, now) {
+  const booked = quotedOffers(db, driver, 'booked');
+  if (when === 'past') {
+    const order = ['own.lastDeparture', 'own.requestSeq'];
+    return { offers: booked.where(hasStatus(['completed'], now)), order };
   }
-  const received = receivedRequests(db, driver);
-  return stage === 'open'
-    ? [received.where(await stillAhead(db, driver, now)), ['recipients.requestSeq']]
-    : [received.where(await receivedBy(db, driver)), ['recipients.batch', 'recipients.requestSeq']];
+  const offers = booked
+    .where('own.lastDeparture', '>', now - REQUEST_MOVES.complete.afterDeparture)
+    .where(hasStatus(['booked'], now));
+  return { offers, order: ['requests.departAt', 'own.requestSeq'], direction: 'asc' };
 }
 
-/** One page of the offers at a stage, or of all, as the `seqs` of their requests. */
-export async function findStagePage(db, driver, { stage, cursor, now }) {
-  const [offers, order] = await candidates(db, driver, stage, now);
-  const query = offers.select(order).$if(stage !== null, (all) => all.where(inStage(stage, now)));
+/** Where a stage's `offers` are looked for, and the columns that `order` them there. */
+async function candidates(db, driver, { filter, when }, now) {
+  if (filter === 'booked' && when) return agenda(db, driver, when, now);
+  const received = receivedRequests(db, driver);
+  if (filter === 'open') {
+    const offers = received.where(await stillAhead(db, driver, now)).where(sql`not ${skipped}`);
+    return { offers, order: ['recipients.requestSeq'] };
+  }
+  if (filter === null || filter === 'closed') {
+    const offers = received.where(await receivedBy(db, driver));
+    return { offers, order: ['recipients.segment', 'recipients.requestSeq'] };
+  }
+  const [{ quoteStatus }] = statesAt(filter);
+  return { offers: quotedOffers(db, driver, quoteStatus), order: ['own.requestSeq'] };
+}
+
+/** One page of an `offerListQuery`, as the `requestIds` of its offers. */
+export async function findOfferPage(db, driver, query, now) {
+  const { offers, order, direction } = await candidates(db, driver, query, now);
+  const atStage = offers
+    .select(['requests.id', ...order])
+    .$if(query.filter !== null, (all) => all.where(inStage(query.filter, now)));
   const keys = Object.fromEntries(order.map((column) => [column, 'number']));
-  const { rows, nextCursor } = await readPage(query, { cursor, keys });
-  return { seqs: rows.map(({ requestSeq }) => requestSeq), nextCursor };
+  const { rows, nextCursor } = await readPage(atStage, { cursor: query.cursor, keys, direction });
+  return { requestIds: rows.map(({ id }) => id), nextCursor };
 }

@@ -1,58 +1,94 @@
 import {
-  isLiveQuote,
+  addressOf,
   offerStage,
-  paperState,
-  PUBLIC_DOCUMENTS,
   quoteStatusUnder,
+  rejectionCode,
   requestStatusAt,
+  routePoints,
 } from '#core';
 import { isActive } from '../accounts/index.js';
-import { showCard } from '../drivers/index.js';
 import { isoTime } from '../platform/clock.js';
 import { fileUrl } from '../platform/files/index.js';
 import { closedReasonOf } from './refusals.js';
+import { holdOf } from './rows.js';
 
-// What each role may see of a trip. Rows never leave the module except through these.
+// What each role may see of a trip, in three layers. A field that no layer lists reaches nobody.
 
-export const address = (detail, name) => (detail ? `${detail}, ${name}` : name);
-
-/** What no driver but the booked one sees, and what the others also lose once a request closes. */
-export const GUEST_DETAILS = { guestName: null, guestPhone: null };
-export const PRIVATE_LINES = { fromDetail: null, toDetail: null, note: '', travelNumber: null };
-
-const showTrip = (request, status) => ({
-  id: request.id,
-  passengerId: request.passengerId,
-  type: request.type,
-  fromPlaceId: request.fromPlaceId,
-  fromName: request.fromName,
-  fromDetail: request.fromDetail,
-  fromAddress: address(request.fromDetail, request.fromName),
-  fromLat: request.fromLat,
-  fromLng: request.fromLng,
-  fromRegion: request.fromRegion,
-  fromProvince: request.fromProvince,
-  fromMunicipality: request.fromMunicipality,
-  toPlaceId: request.toPlaceId,
-  toName: request.toName,
-  toDetail: request.toDetail,
-  toAddress: address(request.toDetail, request.toName),
-  toLat: request.toLat,
-  toLng: request.toLng,
-  durationHours: request.durationHours,
-  passengers: request.passengers,
-  luggage: request.luggage,
-  childSeats: request.childSeats,
-  departAt: isoTime(request.departAt),
-  note: request.note,
-  travelNumber: request.travelNumber,
-  guestName: request.guestName,
-  guestPhone: request.guestPhone,
-  target: request.target,
-  targetCode: request.targetCode,
+/** For every recipient, for good. The fields of the other layers are here, empty. */
+const outline = (trip, status, hold) => ({
+  id: trip.id,
+  passengerId: trip.passengerId,
+  type: trip.type,
+  fromPlaceId: trip.fromPlaceId,
+  fromName: trip.fromName,
+  fromDetail: null,
+  fromAddress: trip.fromName,
+  fromLat: trip.fromLat,
+  fromLng: trip.fromLng,
+  fromRegion: trip.fromRegion,
+  fromProvince: trip.fromProvince,
+  fromMunicipality: trip.fromMunicipality,
+  stops: trip.stops.map(({ placeId, name, waitMinutes, lat, lng }) => ({
+    placeId,
+    name,
+    detail: null,
+    waitMinutes,
+    lat,
+    lng,
+  })),
+  toPlaceId: trip.toPlaceId,
+  toName: trip.toName,
+  toDetail: null,
+  toAddress: trip.toName,
+  toLat: trip.toLat,
+  toLng: trip.toLng,
+  route: trip.route,
+  durationHours: trip.durationHours,
+  passengers: trip.passengers,
+  luggage: trip.luggage,
+  childSeats: trip.childSeats,
+  departAt: isoTime(trip.departAt),
+  returnAt: isoTime(trip.returnAt),
+  note: '',
+  travelNumber: null,
+  guestName: null,
+  guestPhone: null,
+  target: trip.target,
+  targetCode: trip.targetCode,
   status,
-  bookedQuoteId: request.bookedQuoteId,
-  createdAt: isoTime(request.createdAt),
+  onHold: hold !== null,
+  hold,
+  bookedQuoteId: null,
+  createdAt: isoTime(trip.createdAt),
+});
+
+/** For every recipient while the request is open, and afterwards for the booked one. */
+function lines(trip) {
+  const points = routePoints(trip);
+  return {
+    fromDetail: trip.fromDetail,
+    fromAddress: addressOf(points[0]),
+    stops: trip.stops,
+    toDetail: trip.toDetail,
+    toAddress: trip.toPlaceId && addressOf(points.at(-1)),
+    note: trip.note,
+    travelNumber: trip.travelNumber,
+  };
+}
+
+/** For the booked driver alone. */
+const guest = ({ guestName, guestPhone }) => ({ guestName, guestPhone });
+
+/** All of a trip, as `tripOf` gives it, for its passenger. */
+export const showWholeTrip = (trip, status) =>
+  Object.assign(outline(trip, status, holdOf('passenger', trip, status)), lines(trip), guest(trip), {
+    bookedQuoteId: trip.bookedQuoteId,
+  });
+
+const stateOf = (requestStatus, quote) => ({
+  requestStatus,
+  quoteStatus: quote?.status,
+  confirmed: Boolean(quote?.confirmedAt),
 });
 
 /** A `quoteReply`, for the quote's driver or its passenger. */
@@ -69,6 +105,7 @@ export const showQuote = (quote, requestId, requestStatus) => ({
     luggage: quote.vehicleLuggage,
     photoUrl: fileUrl(quote.vehiclePhotoId),
   },
+  vehicleCount: quote.vehicleCount,
   priceCents: quote.priceCents,
   previousPriceCents: quote.previousPriceCents,
   currency: 'EUR',
@@ -77,7 +114,13 @@ export const showQuote = (quote, requestId, requestStatus) => ({
   waitingMinutes: quote.waitingMinutes,
   childSeats: quote.childSeats,
   kmIncluded: quote.kmIncluded,
+  payLater: quote.payLater === 1,
+  freeCancelHours: quote.freeCancelHours,
+  extraHourCents: quote.extraHourCents,
+  extraKmCents: quote.extraKmCents,
   status: quoteStatusUnder(requestStatus, quote.status),
+  closedCode: rejectionCode(stateOf(requestStatus, quote)),
+  lastMove: quote.lastMove,
   version: quote.version,
   paymentMode: quote.paymentMode,
   sentAt: isoTime(quote.sentAt),
@@ -85,71 +128,20 @@ export const showQuote = (quote, requestId, requestStatus) => ({
   confirmedAt: isoTime(quote.confirmedAt),
 });
 
-/** A `requestReply`. Of `quotes` it needs the status and the price. */
-export function showRequest(request, quotes, now) {
-  const status = requestStatusAt(request, now);
-  const reply = showTrip(request, status);
-  const prices = quotes
-    .filter(
-      (quote) => quote.status === 'booked' || (status === 'open' && isLiveQuote(quote.status)),
-    )
-    .map((quote) => quote.priceCents);
-  reply.recipientCount = request.recipientCount;
-  reply.quoteCount = quotes.filter((quote) => quote.status !== 'withdrawn').length;
-  reply.priceCents = prices.length ? Math.min(...prices) : null;
-  reply.unreadMessages = request.unreadMessages;
-  return reply;
-}
-
 /**
- * A `comparedQuoteReply`. Under each public document type the row holds the expiry of the driver's
- * verified document: empty when none was given, and null when there is no verified one.
+ * An `offerReply`: a trip as the driver of `quote`, or one with no quote, may see it. `own` holds
+ * what is that driver's alone.
  */
-function showComparedQuote(quote, request, requestStatus) {
-  const reply = showQuote(quote, request.id, requestStatus);
-  reply.driver = showCard({
-    userId: quote.driverId,
-    displayName: quote.driverName,
-    photoFileId: quote.photoFileId,
-    ratingSum: quote.ratingSum,
-    ratingCount: quote.ratingCount,
-    recommendations: quote.recommendations,
-    status: quote.driverStatus,
-  });
-  reply.driver.favourite = quote.favourite === 1;
-  reply.papers = {};
-  for (const type of PUBLIC_DOCUMENTS) {
-    const document = { verified: quote[type] !== null, expiresOn: quote[type] };
-    reply.papers[type] = paperState(document, request.departDay);
-  }
-  reply.unreadMessages = quote.unreadMessages;
-  return reply;
-}
+export function showOffer({ trip, passenger, quote = null, payment = null, own = {} }, now) {
+  const status = requestStatusAt(trip, now);
+  const { stage, closedCode } = offerStage({ ...stateOf(status, quote), approved: own.approved });
+  const booked = stage === 'booked';
+  const offer = outline(trip, status, booked ? holdOf('driver', trip, status) : null);
+  if (booked || status === 'open') Object.assign(offer, lines(trip));
+  if (booked) Object.assign(offer, guest(trip));
+  if (quote?.confirmedAt) offer.bookedQuoteId = quote.id;
 
-/** A `requestDetailReply`, apart from what a booking adds. */
-export function showDetail(request, quotes, now) {
-  const detail = showRequest(request, quotes, now);
-  detail.unreadMessages = quotes.reduce((sum, quote) => sum + quote.unreadMessages, 0);
-  // A driver can quote straight from the event, without opening the request.
-  detail.seenCount = Math.max(request.seenCount, quotes.length);
-  detail.quotes = quotes.map((quote) => showComparedQuote(quote, request, detail.status));
-  detail.payment = null;
-  detail.review = null;
-  return detail;
-}
-
-/** An `offerReply`: the request as the driver of `quote`, or one with no quote, may see it. */
-export function showOffer({ request, passenger, quote = null, payment = null }, now) {
-  const requestStatus = requestStatusAt(request, now);
-  const { stage, closedCode } = offerStage({ requestStatus, quoteStatus: quote?.status });
-  const booked = quote?.status === 'booked';
-  const hidden = !booked && {
-    bookedQuoteId: null,
-    ...GUEST_DETAILS,
-    ...(requestStatus !== 'open' && PRIVATE_LINES),
-  };
-  return {
-    ...showTrip({ ...request, ...hidden }, requestStatus),
+  return Object.assign(offer, {
     passenger: {
       displayName: passenger.displayName,
       kind: passenger.kind,
@@ -158,10 +150,14 @@ export function showOffer({ request, passenger, quote = null, payment = null }, 
       available: isActive(passenger),
     },
     stage,
+    closedCode,
     closedReason: closedReasonOf(closedCode),
-    seenAt: isoTime(request.seenAt ?? null),
-    quote: quote && showQuote(quote, request.id, requestStatus),
+    seenAt: isoTime(own.seenAt ?? null),
+    skipped: stage === 'open' && Boolean(own.skipped),
+    kmFromBase: own.kmFromBase ?? null,
+    clashes: [],
+    quote: quote && showQuote(quote, trip.id, status),
     payment,
-    unreadMessages: request.unreadMessages ?? 0,
-  };
+    unreadMessages: own.unreadMessages ?? 0,
+  });
 }
