@@ -2,7 +2,7 @@ import { LIVE_QUOTE_STATUSES, REQUEST_MOVES, requestStatusAt } from '#core';
 import { announceQuote } from './events.js';
 import { holdBookingsOf, offerBookingsBack } from './holds.js';
 import { moveRequests, rejectQuotes } from './moveRequests.js';
-import { eraseWordsOf } from './search.js';
+import { eraseWordsOf, followRenaming } from './search.js';
 
 // What becomes of trips when a user goes or comes back. Each runs in that change's transaction.
 
@@ -75,6 +75,7 @@ async function eraseTextOf(trx, { id }) {
 export function followAccounts(context) {
   const { hooks } = context;
   const onLeaving = (trx, user) => leave(context, trx, user);
+  hooks.accountEdited.push(followRenaming);
   hooks.suspended.push(onLeaving);
   hooks.deleted.push(onLeaving, eraseTextOf, eraseWordsOf);
   hooks.driverRejected.push((trx, id) => leave(context, trx, { id, role: 'driver' }, 'unapproved'));

@@ -41,7 +41,7 @@ export const confirmQuote = (context, caller, id, { paymentMode }) =>
 
     const passenger = await userById(trx, request.passengerId).executeTakeFirstOrThrow();
     const driver = await userById(trx, quote.driverId).executeTakeFirstOrThrow();
-    await indexDriver(trx, passenger, request, driver);
+    await indexDriver(trx, driver, quote);
     const booking = { request, quote, plate, passenger, driver };
     for (const mail of confirmationMails(context, booking)) await context.outbox.queue(trx, mail);
     return quote;

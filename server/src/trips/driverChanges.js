@@ -1,11 +1,11 @@
 import {
   formatItalianTime,
   formatList,
+  isAnotherVehicle,
   LIVE_QUOTE_STATUSES,
   phrase,
   QUOTE_MOVES,
   requestStatusAt,
-  sameVehicle,
   say,
   tripTitle,
 } from '#core';
@@ -111,7 +111,7 @@ async function refuseRemoval({ clock }, trx, driverId, vehicleId) {
 async function refuseChange({ clock }, trx, driverId, vehicle, changes) {
   const after = { ...vehicle, ...changes };
   const keepsRoom = after.seats >= vehicle.seats && after.luggage >= vehicle.luggage;
-  if (keepsRoom && sameVehicle(vehicle, after)) return;
+  if (keepsRoom && !isAnotherVehicle(vehicle, after)) return;
   const now = clock.now();
   const requests = await tripsWith(vehicle.id, liveQuotesOf(trx, driverId, now));
   if (!requests.length) return;

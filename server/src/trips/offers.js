@@ -121,14 +121,20 @@ export async function openOffer(context, driver, requestId) {
   return offer;
 }
 
-/** Takes a request out of a driver's Open list and badge, or with `skip` false puts it back. */
-export async function skipOffer(context, driver, requestId, skip) {
-  const { db, clock } = context;
+async function markSkipped(context, driver, requestId, skippedAt) {
+  const { db } = context;
   await db
     .updateTable('recipients')
-    .set({ skippedAt: skip ? clock.now() : null })
+    .set({ skippedAt })
     .where('requestSeq', '=', db.selectFrom('requests').select('seq').where('id', '=', requestId))
     .where('driverSeq', '=', driver.seq)
     .execute();
   return readOffer(context, driver, requestId);
 }
+
+/** Takes a request out of a driver's Open list and badge. */
+export const skipOffer = (context, driver, requestId) =>
+  markSkipped(context, driver, requestId, context.clock.now());
+
+export const unskipOffer = (context, driver, requestId) =>
+  markSkipped(context, driver, requestId, null);

@@ -2,6 +2,7 @@ import {
   acceptBody,
   activityReply,
   confirmBody,
+  offerDetailReply,
   offerListQuery,
   offerReply,
   pageOf,
@@ -9,82 +10,85 @@ import {
   quoteReply,
   reachBody,
   reachReply,
+  recipientsBody,
   requestBody,
   requestDetailReply,
   requestListQuery,
+  requestQuery,
   requestReply,
+  sentRequestReply,
 } from '#core';
 import { route } from '../platform/http.js';
+import { followAccounts } from './accountChanges.js';
 import { readActivity } from './activity.js';
-import { cancelRequest, settleOverdue } from './closeRequests.js';
+import { cancelRequest } from './cancelRequest.js';
 import { confirmQuote } from './confirmQuote.js';
-import { followLeavers } from './leaving.js';
+import { followDrivers } from './driverChanges.js';
+import { keepOffer, keepRequest, releaseOffer } from './holdChoices.js';
 import { listRequests } from './listRequests.js';
-import { acceptQuote, takeBackQuote } from './moveQuote.js';
-import { listOffers, openOffer } from './offers.js';
+import { acceptQuote, declineQuote, unacceptQuote, withdrawQuote } from './moveQuote.js';
+import { listOffers, openOffer, skipOffer, unskipOffer } from './offers.js';
 import { countReach } from './reach.js';
 import { readRequestDetail } from './requestDetail.js';
 import { sendQuote } from './sendQuote.js';
-import { sendRequest } from './sendRequest.js';
+import { addRecipients, sendRequest } from './sendRequest.js';
+import { makeTimedMoves, pruneRecipients } from './upkeep.js';
 
 const passenger = (options) => route({ roles: ['passenger'], ...options });
 const driver = (options) => route({ roles: ['driver'], ...options });
 
+/** Makes handlers that call a use case with the caller, the path's id if any, and the input. */
+const handlerFor =
+  (context) =>
+  (useCase) =>
+  ({ user, params, body, query }) =>
+    useCase(context, user, ...Object.values(params), body ?? query);
+
+function requestRoutes(app, to) {
+  const reply = requestReply;
+  app.post('/requests/reach', passenger({ body: reachBody, reply: reachReply }), to(countReach));
+  app.post('/requests', passenger({ body: requestBody, reply: sentRequestReply }), to(sendRequest));
+  app.get('/requests', passenger({ query: requestListQuery, reply: pageOf(reply) }), to(listRequests));
+  app.get(
+    '/requests/:id',
+    passenger({ query: requestQuery, reply: requestDetailReply }),
+    to(readRequestDetail),
+  );
+  app.post('/requests/:id/recipients', passenger({ body: recipientsBody, reply }), to(addRecipients));
+  app.post('/requests/:id/cancel', passenger({ reply }), to(cancelRequest));
+  app.post('/requests/:id/keep', passenger({ reply }), to(keepRequest));
+}
+
+function offerRoutes(app, to) {
+  const reply = offerDetailReply;
+  app.get('/offers', driver({ query: offerListQuery, reply: pageOf(offerReply) }), to(listOffers));
+  app.get('/offers/:requestId', driver({ reply }), to(openOffer));
+  app.put('/offers/:requestId/quote', driver({ body: quoteBody, reply: quoteReply }), to(sendQuote));
+  app.post('/offers/:requestId/skip', driver({ reply }), to(skipOffer));
+  app.delete('/offers/:requestId/skip', driver({ reply }), to(unskipOffer));
+  app.post('/offers/:requestId/keep', driver({ reply }), to(keepOffer));
+  app.post('/offers/:requestId/release', driver({ reply }), to(releaseOffer));
+}
+
+function quoteRoutes(app, to) {
+  const reply = quoteReply;
+  app.post('/quotes/:id/accept', passenger({ body: acceptBody, reply }), to(acceptQuote));
+  app.post('/quotes/:id/unaccept', passenger({ reply }), to(unacceptQuote));
+  app.post('/quotes/:id/withdraw', driver({ reply }), to(withdrawQuote));
+  app.post('/quotes/:id/decline', driver({ reply }), to(declineQuote));
+  app.post('/quotes/:id/confirm', driver({ body: confirmBody, reply }), to(confirmQuote));
+}
+
 export function registerTrips(app, context) {
-  app.post('/requests/reach', passenger({ body: reachBody, reply: reachReply }), ({ user, body }) =>
-    countReach(context, user, body),
-  );
-  app.post('/requests', passenger({ body: requestBody, reply: requestReply }), ({ user, body }) =>
-    sendRequest(context, user, body),
-  );
-  app.get(
-    '/requests',
-    passenger({ query: requestListQuery, reply: pageOf(requestReply) }),
-    ({ user, query }) => listRequests(context, user, query),
-  );
-  app.get('/requests/:id', passenger({ reply: requestDetailReply }), ({ user, params }) =>
-    readRequestDetail(context, user, params.id),
-  );
-  app.post('/requests/:id/cancel', passenger({ reply: requestReply }), ({ user, params }) =>
-    cancelRequest(context, user, params.id),
-  );
+  const to = handlerFor(context);
+  requestRoutes(app, to);
+  offerRoutes(app, to);
+  quoteRoutes(app, to);
+  const traveller = route({ roles: ['passenger', 'driver'], reply: activityReply });
+  app.get('/me/activity', traveller, to(readActivity));
 
-  app.get(
-    '/offers',
-    driver({ query: offerListQuery, reply: pageOf(offerReply) }),
-    ({ user, query }) => listOffers(context, user, query),
-  );
-  app.get('/offers/:requestId', driver({ reply: offerReply }), ({ user, params }) =>
-    openOffer(context, user, params.requestId),
-  );
-  app.put(
-    '/offers/:requestId/quote',
-    driver({ body: quoteBody, reply: quoteReply }),
-    ({ user, params, body }) => sendQuote(context, user, params.requestId, body),
-  );
-
-  app.post(
-    '/quotes/:id/accept',
-    passenger({ body: acceptBody, reply: quoteReply }),
-    ({ user, params, body }) => acceptQuote(context, user, params.id, body),
-  );
-  for (const move of ['withdraw', 'decline']) {
-    app.post(`/quotes/:id/${move}`, driver({ reply: quoteReply }), ({ user, params }) =>
-      takeBackQuote(context, user, params.id, move),
-    );
-  }
-  app.post(
-    '/quotes/:id/confirm',
-    driver({ body: confirmBody, reply: quoteReply }),
-    ({ user, params, body }) => confirmQuote(context, user, params.id, body),
-  );
-
-  app.get(
-    '/me/activity',
-    route({ roles: ['passenger', 'driver'], reply: activityReply }),
-    ({ user }) => readActivity(context, user),
-  );
-
-  followLeavers(context);
-  context.jobs.hourly('expire and complete requests', (job) => settleOverdue(context, job));
+  followAccounts(context);
+  followDrivers(context);
+  context.jobs.hourly('expire, release and complete requests', (job) => makeTimedMoves(context, job));
+  context.jobs.hourly('prune recipients', (job) => pruneRecipients(context, job));
 }

@@ -1,10 +1,10 @@
 import {
-  addressOf,
+  blankLinesOf,
+  linesOf,
   offerStage,
   quoteStatusUnder,
   rejectionCode,
   requestStatusAt,
-  routePoints,
 } from '#core';
 import { isActive } from '../accounts/index.js';
 import { isoTime } from '../platform/clock.js';
@@ -12,34 +12,23 @@ import { fileUrl } from '../platform/files/index.js';
 import { closedReasonOf } from './refusals.js';
 import { holdOf } from './rows.js';
 
-// What each role may see of a trip, in three layers. A field that no layer lists reaches nobody.
+// What each role may see of a trip, in three layers: its outline, core's `linesOf`, and its guest.
+// A field that no layer lists reaches nobody.
 
-/** For every recipient, for good. The fields of the other layers are here, empty. */
+/** For every recipient, for good. */
 const outline = (trip, status, hold) => ({
   id: trip.id,
   passengerId: trip.passengerId,
   type: trip.type,
   fromPlaceId: trip.fromPlaceId,
   fromName: trip.fromName,
-  fromDetail: null,
-  fromAddress: trip.fromName,
   fromLat: trip.fromLat,
   fromLng: trip.fromLng,
   fromRegion: trip.fromRegion,
   fromProvince: trip.fromProvince,
   fromMunicipality: trip.fromMunicipality,
-  stops: trip.stops.map(({ placeId, name, waitMinutes, lat, lng }) => ({
-    placeId,
-    name,
-    detail: null,
-    waitMinutes,
-    lat,
-    lng,
-  })),
   toPlaceId: trip.toPlaceId,
   toName: trip.toName,
-  toDetail: null,
-  toAddress: trip.toName,
   toLat: trip.toLat,
   toLng: trip.toLng,
   route: trip.route,
@@ -49,8 +38,6 @@ const outline = (trip, status, hold) => ({
   childSeats: trip.childSeats,
   departAt: isoTime(trip.departAt),
   returnAt: isoTime(trip.returnAt),
-  note: '',
-  travelNumber: null,
   guestName: null,
   guestPhone: null,
   target: trip.target,
@@ -62,26 +49,12 @@ const outline = (trip, status, hold) => ({
   createdAt: isoTime(trip.createdAt),
 });
 
-/** For every recipient while the request is open, and afterwards for the booked one. */
-function lines(trip) {
-  const points = routePoints(trip);
-  return {
-    fromDetail: trip.fromDetail,
-    fromAddress: addressOf(points[0]),
-    stops: trip.stops,
-    toDetail: trip.toDetail,
-    toAddress: trip.toPlaceId && addressOf(points.at(-1)),
-    note: trip.note,
-    travelNumber: trip.travelNumber,
-  };
-}
-
 /** For the booked driver alone. */
 const guest = ({ guestName, guestPhone }) => ({ guestName, guestPhone });
 
 /** All of a trip, as `tripOf` gives it, for its passenger. */
 export const showWholeTrip = (trip, status) =>
-  Object.assign(outline(trip, status, holdOf('passenger', trip, status)), lines(trip), guest(trip), {
+  Object.assign(outline(trip, status, holdOf('passenger', trip, status)), linesOf(trip), guest(trip), {
     bookedQuoteId: trip.bookedQuoteId,
   });
 
@@ -137,7 +110,7 @@ export function showOffer({ trip, passenger, quote = null, payment = null, own =
   const { stage, closedCode } = offerStage({ ...stateOf(status, quote), approved: own.approved });
   const booked = stage === 'booked';
   const offer = outline(trip, status, booked ? holdOf('driver', trip, status) : null);
-  if (booked || status === 'open') Object.assign(offer, lines(trip));
+  Object.assign(offer, booked || status === 'open' ? linesOf(trip) : blankLinesOf(trip));
   if (booked) Object.assign(offer, guest(trip));
   if (quote?.confirmedAt) offer.bookedQuoteId = quote.id;
 

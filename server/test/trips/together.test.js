@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
+import { quoteBody } from '#core';
 import { authenticate } from '../../src/accounts/index.js';
 import { readRequestDetail } from '../../src/trips/requestDetail.js';
 import { sendQuote } from '../../src/trips/sendQuote.js';
@@ -9,7 +10,6 @@ import { openRequest } from './scene.js';
 // Calls of one turn of the event loop share a statement. Over HTTP that is left to chance, so these
 // go to the use cases.
 
-const TERMS = { message: '', tollsIncluded: false, waitingMinutes: 0, childSeats: 0 };
 const outcomes = async (calls) =>
   (await Promise.allSettled(calls)).map(({ value, reason }) => value ?? reason.status);
 
@@ -18,12 +18,7 @@ test('quotes stored together each get their own answer', async (t) => {
   const { context } = server;
   const [userA, userB] = await Promise.all([a, b].map((d) => authenticate(context.db, d.token)));
   const quote = (user, { vehicles }, priceCents, message = '') =>
-    sendQuote(context, user, request.id, {
-      ...TERMS,
-      vehicleId: vehicles[0].id,
-      priceCents,
-      message,
-    });
+    sendQuote(context, user, request.id, quoteBody.parse({ vehicleId: vehicles[0].id, priceCents, message }));
 
   const text = '"Ciao" \\ 😀\n100';
   const [first, stolen, again, fromB] = await outcomes([
