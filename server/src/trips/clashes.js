@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
-import { CLASH_WINDOW, DAY, lastDeparture, LIMITS, tripsClash } from '#core';
+import { CLASH_WINDOW, DAY, estimateRoute, lastDeparture, LIMITS, tripsClash } from '#core';
 import { isoTime } from '../platform/clock.js';
 import { isAmong, prepared } from '../platform/database/index.js';
 import { hasStatus, quotesWithRequests } from './fragments.js';
-import { roadBetween } from './roads.js';
 import { HEADING_COLUMNS, tripOf } from './rows.js';
 
 const WHERE_AND_WHEN = [
@@ -44,7 +43,7 @@ export async function bookingsAround(executor, driverIds, trips, now) {
 /** An offer's `clashes`: those of a driver's bookings that are in the way of a trip, soonest first. */
 export const clashesOf = (trip, bookings = []) =>
   bookings
-    .filter((booking) => booking.id !== trip.id && tripsClash(trip, booking, roadBetween))
+    .filter((booking) => booking.id !== trip.id && tripsClash(trip, booking, estimateRoute))
     .sort((a, b) => a.departAt - b.departAt)
     .map(({ id, type, fromName, toName, durationHours, departAt, returnAt }) => ({
       requestId: id,

@@ -1,19 +1,19 @@
 import {
   departureProblem,
+  estimateRoute,
   findPlace,
   italianDay,
   partyProblem,
   phrase,
   placeFields,
+  placeLabel,
   problemWords,
   returnProblem,
   routeOf,
   routePoints,
   routeProblem,
-  storedPlaceLabel,
 } from '#core';
 import { badField } from '../platform/errors.js';
-import { roadBetween } from './roads.js';
 
 function placeAt(field, placeId) {
   const place = findPlace(placeId);
@@ -49,11 +49,11 @@ export function describeTrip({ driverIds: _chosen, ...body }, now) {
     partyProblem(body);
   if (problem) throw badField(problem.field, () => problemWords(problem));
 
-  const trip = { ...body, ...placeFields(plan, storedPlaceLabel) };
+  const trip = { ...body, ...placeFields(plan, placeLabel) };
   return {
     ...trip,
     stops: JSON.stringify(trip.stops),
-    route: JSON.stringify(routeOf(trip, roadBetween)),
+    route: JSON.stringify(routeOf(trip, estimateRoute)),
     routeKey: routeKeyOf(trip),
     departAt,
     departDay: italianDay(departAt),

@@ -1,4 +1,5 @@
 import {
+  estimateRoute,
   holdFor,
   inLanguage,
   italianDay,
@@ -9,14 +10,13 @@ import {
   tripTitle,
 } from '#core';
 import { isoTime } from '../platform/clock.js';
-import { roadBetween } from './roads.js';
 
 // Stored rows as the values that core's rules take.
 
 /** A request's row with its `stops` and `route` read. */
 export function tripOf(request) {
   const trip = { ...request, stops: JSON.parse(request.stops) };
-  trip.route = request.route ? JSON.parse(request.route) : routeOf(trip, roadBetween);
+  trip.route = request.route ? JSON.parse(request.route) : routeOf(trip, estimateRoute);
   return trip;
 }
 

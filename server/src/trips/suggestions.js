@@ -1,15 +1,12 @@
 import { sql } from 'kysely';
-import { distancesOf, kmBetween, suggestPrice, vehicleFor } from '#core';
+import { distancesOf, estimateRoute, kmBetween, suggestPrice, vehicleFor } from '#core';
 import { nestedRows } from '../platform/database/index.js';
 import { columnsOf } from './fragments.js';
-import { roadBetween } from './roads.js';
 
 // What a driver's base, rates and earlier quotes say about a request. Nobody else sees any of it.
 
-export function kmFromBase(basePlaceId, trip) {
-  const km = basePlaceId ? kmBetween(basePlaceId, trip.fromPlaceId, roadBetween) : null;
-  return km && Math.round(km);
-}
+export const kmFromBase = (basePlaceId, trip) =>
+  basePlaceId ? kmBetween(basePlaceId, trip.fromPlaceId, estimateRoute) : null;
 
 const ratedVehicles = nestedRows(
   columnsOf('vehicles', ['id', 'seats', 'luggage', 'minimumCents', 'perKmCents', 'perHourCents']),
@@ -28,7 +25,7 @@ export const suggestionColumns = (db, driverId) => [
 export function showSuggestions(trip, status) {
   const { fleet, basePlaceId, lastPriceCents } = trip;
   const vehicles = status === 'open' ? ratedVehicles.read(fleet) : [];
-  const distances = vehicles.length && distancesOf(trip, basePlaceId, roadBetween);
+  const distances = vehicles.length && distancesOf(trip, basePlaceId, estimateRoute);
   const priced = vehicles
     .map((vehicle) => ({ ...vehicle, price: suggestPrice(trip, distances, vehicle) }))
     .filter(({ price }) => price);

@@ -119,7 +119,7 @@ test('a request expires at departure for every read and write, before the job ru
   await socket.waitFor('offer:new', ({ id }) => id === marker.id);
   assert.deepEqual(statusesOf({ quotes: socket.received('quote:update') }), ['rejected']);
   assert.deepEqual(socket.received('request:update'), [
-    { requestId: request.id, status: 'expired', change: 'status' },
+    { requestId: request.id, status: 'expired', change: 'status', involved: true, unseen: false },
   ]);
   assert.deepEqual(await detail(), before);
 });

@@ -22,8 +22,17 @@ test('a quote reaches the passenger live, with its driver, vehicle and inclusion
     priceCents: 12000,
     driverName: 'Driver A',
     tripTitle: 'Roma (RM) → Positano (SA)',
+    trip: {
+      type: 'transfer',
+      fromName: 'Roma (RM)',
+      stops: [],
+      toName: 'Positano (SA)',
+      durationHours: null,
+      returnAt: null,
+    },
   });
-  const [{ driver, papers: _papers, unreadMessages: _unread, ...shown }] = (await detail()).quotes;
+  const [compared] = (await detail()).quotes;
+  const { driver, papers: _papers, payNow: _payNow, unreadMessages: _unread, ...shown } = compared;
   assert.deepEqual(shown, { ...quote, ...terms, kmIncluded: 300 });
   assert.deepEqual((await offer(a)).quote, quote);
   assert.equal(quote.vehicle.photoUrl, photos[0]);
@@ -108,12 +117,17 @@ test('a withdrawn quote can be sent again, and a declined one is final', async (
   assert.deepEqual(statusesOf(await detail()), ['declined', 'sent']);
 });
 
-test('a quote keeps its copy of the vehicle, which cannot be deleted meanwhile', async (t) => {
+test('a quote keeps its copy of the vehicle, which cannot shrink or go meanwhile', async (t) => {
   const { a, quoteA, detail } = await quotedRequest(t);
   const path = `/driver/vehicles/${quoteA.vehicleId}`;
-  await a.patch(path, { model: 'Smaller', seats: 2 });
-  await refused(a.delete(path), 409, 'vehicle_in_use');
+  const namesTheTrip = /Roma \(RM\) → Positano \(SA\) on \w{3} \d+/;
+  for (const changes of [{ model: 'Smaller' }, { seats: 3 }, { luggage: 3 }]) {
+    await refused(a.patch(path, changes), 409, 'vehicle_in_use', namesTheTrip);
+  }
+  await refused(a.delete(path), 409, 'vehicle_in_use', namesTheTrip);
+  await a.patch(path, { seats: 5, plate: 'AB123CD' });
   await a.post(`/quotes/${quoteA.id}/withdraw`);
+  await a.patch(path, { model: 'Smaller', seats: 2 });
   await a.delete(path);
   assert.deepEqual((await detail()).quotes[0].vehicle, quoteA.vehicle);
 });
