@@ -4,6 +4,7 @@ import { createRequire } from 'node:module';
 import { after, test } from 'node:test';
 import { startServer } from '../../server/test/support/server.js';
 import { launchChromium, openPage } from './browser.js';
+import { layoutFaults } from './measure.js';
 
 const SCREENSHOTS = new URL('../screenshots/', import.meta.url).pathname;
 const AXE = await readFile(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
@@ -53,38 +54,45 @@ async function shoot(page, name) {
 const LAYOUTS = {
   narrow: { width: 320, height: 568 },
   large: { width: 390, height: 844, fontSize: '150%' },
-  wide: { width: 1280, height: 800 },
+  wide: { width: 1440, height: 900 },
 };
 
-async function shootLayouts(page, name) {
+/** Checks and saves the screen in each of `LAYOUTS`, and gives the faults. */
+async function tryLayouts(page, name) {
   const original = page.viewportSize();
   const apply = async ({ fontSize = '', ...size }) => {
     // The app reads the text size again when the window changes.
     await page.evaluate((value) => (document.documentElement.style.fontSize = value), fontSize);
     await page.setViewportSize(size);
-    await page.waitForTimeout(250);
+    await page.waitForTimeout(150);
   };
+  const faults = [];
   for (const [layout, settings] of Object.entries(LAYOUTS)) {
     await apply(settings);
     await shoot(page, `${name}.${layout}`);
+    faults.push(...(await page.evaluate(layoutFaults)).map((fault) => `${layout}: ${fault}`));
   }
   await apply(original);
+  return faults;
 }
 
-/**
- * Checks the screen with axe and saves it as e2e/screenshots/NAME.png. With ALL_LAYOUTS=1 it is
- * also saved at 320 wide, with large text and in a wide window.
- */
-export async function inspect(page, name) {
-  await page.evaluate(AXE);
-  const { violations } = await page.evaluate(() => window.axe.run());
+/** Saves the screen as e2e/screenshots/NAME.png, and gives what axe and `layoutFaults` find. */
+export async function faultsOf(page, name, { allLayouts = process.env.ALL_LAYOUTS } = {}) {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(AXE);
+  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
   await shoot(page, name);
-  if (process.env.ALL_LAYOUTS) await shootLayouts(page, name);
+  return [
+    ...violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+    ...(await page.evaluate(layoutFaults)),
+    ...(allLayouts ? await tryLayouts(page, name) : []),
+  ].map((fault) => `${name}: ${fault}`);
+}
 
-  const serious = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-  assert.deepEqual(serious, [], `axe on ${name}`);
+/** Fails on any of those. With ALL_LAYOUTS=1, also at 320 wide, with large text and at 1440. */
+export async function inspect(page, name) {
+  assert.deepEqual(await faultsOf(page, name), []);
 }
 
 const shown = (locator) => locator.filter({ visible: true });

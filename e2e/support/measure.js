@@ -38,7 +38,9 @@ export function layoutFaults() {
   const elements = [...document.body.querySelectorAll('*')].filter(
     (element) => (hasText(element) || element.matches(CONTROLS)) && isShown(element),
   );
+  const { scrollWidth, clientWidth } = document.documentElement;
   return [
+    ...(scrollWidth > clientWidth + SLACK ? ['the page scrolls sideways'] : []),
     ...elements.filter(sticksOut).map((element) => `sticks out: ${nameOf(element)}`),
     ...elements.filter(isTooSmall).map((element) => `too small: ${nameOf(element)}`),
   ];

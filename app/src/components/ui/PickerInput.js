@@ -35,7 +35,11 @@ const MODES = {
   },
 };
 
-export function PickerInput({ mode, label, value, onChange, min, max, className, ref }) {
+const InlineFrame = ({ children }) => <View>{children}</View>;
+
+/** Inside a sheet or a dialog it must be `inline`: on iOS a Modal within a Modal can freeze. */
+export function PickerInput({ mode, label, value, onChange, min, max, inline, className, ref }) {
+  const Frame = inline ? InlineFrame : Sheet;
   const { icon, display, pattern, toDate, show, start } = MODES[mode];
   const [turning, setTurning] = useState(null);
   const options = {
@@ -75,7 +79,7 @@ export function PickerInput({ mode, label, value, onChange, min, max, className,
         <Icon name={icon} size={18} tone="hint" />
       </Tappable>
       {turning && (
-        <Sheet title={label} onClose={() => setTurning(null)}>
+        <Frame title={label} onClose={() => setTurning(null)}>
           <View className="items-center">
             <DateTimePicker
               {...options}
@@ -95,7 +99,7 @@ export function PickerInput({ mode, label, value, onChange, min, max, className,
               setTurning(null);
             }}
           />
-        </Sheet>
+        </Frame>
       )}
     </>
   );
