@@ -34,13 +34,16 @@ export const countries = curatedRows('countries').map(([code, name, names]) => (
   names: items(names),
 }));
 
-/** The regions that the first two digits of a postcode can lie in. */
-export const regionsByPostcode = {};
+/** By province, two lists: how its postcodes begin, and how some of them used to. */
+export const postcodes = Object.fromEntries(
+  curatedRows('postcodes').map(([abbr, now, before]) => [
+    abbr,
+    [now.split(' '), before?.split(' ') ?? []],
+  ]),
+);
 
-for (const [name, postcodes, names] of curatedRows('regions')) {
-  const region = regions.find((area) => area.name === name);
-  region.names.push(...items(names));
-  for (const digits of postcodes.split(' ')) (regionsByPostcode[digits] ??= []).push(region.code);
+for (const [name, names] of curatedRows('regions')) {
+  regions.find((area) => area.name === name).names.push(...items(names));
 }
 
 for (const [abbr, names] of curatedRows('provinces')) {

@@ -2,7 +2,7 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 import { ROLE } from '../../core/src/places/search/key-index.js';
-import { countries, provinces, regions, regionsByPostcode } from './areas.js';
+import { countries, postcodes, provinces, regions } from './areas.js';
 import { places } from './curated-places.js';
 import { buildIndex } from './search-index.js';
 import { lakeShapes, neighbourShapes, provinceShapes } from './shapes.js';
@@ -72,7 +72,7 @@ const areas = [...regions, ...provinces, ...countries];
 
 write('areas', 'Data: ISTAT (CC BY 3.0 IT).', {
   AREAS: areas.map((area) => ({ ...area, names: undefined })),
-  REGIONS_BY_POSTCODE: regionsByPostcode,
+  POSTCODES: postcodes,
 });
 write(
   'places',

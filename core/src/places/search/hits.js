@@ -1,7 +1,7 @@
 // A hit says that a run of the query's words, `from` up to `to`, is a name in some row of an index.
 import { COVER, ROLE, lookUp, lookUpMisspelt } from './key-index.js';
 import { PART } from './query.js';
-import { COMMON_WORDS } from './vocabulary.js';
+import { COMMON_WORDS, ITALY } from './vocabulary.js';
 
 const MAX_NAME_WORDS = 8;
 const MAX_MISSPELT_WORDS = 4;
@@ -37,6 +37,9 @@ function collector(hits, words, from, to, unfinished) {
 
 const isInLabel = (word) => word?.part === PART.street || word?.part === PART.label;
 const isNumeric = ({ part }) => part === PART.number || part === PART.postcode;
+// "Italy" is no slip for Itala, nor "IT" at the end of an address the start of Itri.
+const isAboutCountry = ({ text, part }, i) =>
+  ITALY.has(text) || (i > 0 && part === PART.filler && text.startsWith('it'));
 const joinKeys = (key, next) => (key && next ? `${key} ${next}` : key || next);
 
 // "Villa" and "San" begin hundreds of names, and name nothing when other words follow. Nor can a
@@ -57,7 +60,7 @@ function isTooShort(words, from, to, key) {
 export function findHits(index, words) {
   const hits = [];
   words.forEach((first, from) => {
-    if (first.part === PART.street || isNumeric(first)) return;
+    if (first.part === PART.street || isNumeric(first) || isAboutCountry(first, from)) return;
     let key = '';
     let joined = '';
     const end = Math.min(words.length, from + MAX_NAME_WORDS);
@@ -97,6 +100,7 @@ export function findMisspeltHits(index, words, wanted) {
       // A slip can turn a last word into a connective.
       key = joinKeys(word === last ? word.key || word.text : word.key, key);
       if (key.length < MIN_LETTERS_FOR_EDITS[1] || isInLabel(word)) continue;
+      if (isAboutCountry(word, from)) continue;
       if (!(word.key || from === 0) || isTooShort(words, from, to, key)) continue;
       if (!wanted(maskOf(from, to))) continue;
       const unfinished = key.length >= MIN_LETTERS_FOR_UNFINISHED_TYPO;
@@ -113,7 +117,7 @@ function joinedName(words) {
   const isOneName = words.every(
     (word) => word.clause === 1 && !isInLabel(word) && !isNumeric(word),
   );
-  return isOneName ? words.map((word) => word.text).join('') : '';
+  return isOneName && !ITALY.has(words[0]?.text) ? words.map((word) => word.text).join('') : '';
 }
 
 // "Iskia" and "Jenova" are Italian sounds in another language's spelling.

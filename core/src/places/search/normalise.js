@@ -20,6 +20,7 @@ const WORD = new RegExp(
   'gi',
 );
 const NOT_ASCII = /[^ -~]/;
+const PLAIN_LETTERS = { ß: 'ss', æ: 'ae', ø: 'o', œ: 'oe', đ: 'd', ł: 'l', ı: 'i' };
 
 /** Lower case with no accents. */
 export function fold(text) {
@@ -28,7 +29,7 @@ export function fold(text) {
   return lower
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/ß/g, 'ss');
+    .replace(/[ßæøœđłı]/g, (letter) => PLAIN_LETTERS[letter]);
 }
 
 /** The words of a text, folded, each with its `start` and `end` in the text. */

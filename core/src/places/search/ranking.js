@@ -1,10 +1,11 @@
 // A reading takes one hit as the place's name and accounts for the other words: they say where the
 // place lies, or what kind it is, or they are left over as the street line. Points are on the scale
 // of a place's weight, where ten points are a tenfold population.
-import { AREAS, REGIONS_BY_POSTCODE } from '../data/areas.js';
+import { AREAS } from '../data/areas.js';
 import { recordAt } from '../directory.js';
 import { isTerminal } from '../labels.js';
 import { COVER, ROLE } from './key-index.js';
+import { postcodeFits } from './postcodes.js';
 import { PART } from './query.js';
 
 // By role, then by cover: the whole key, its first words, its first letters.
@@ -16,6 +17,7 @@ const MATCH_POINTS = {
   [ROLE.code]: [-16],
 };
 const EDIT_POINTS = [0, -36, -52];
+const WELL_KNOWN_WEIGHT = 42;
 const POINTS = {
   codeInCapitals: 40,
   qualifier: -3,
@@ -48,6 +50,10 @@ export function matchPoints({ role, cover, edits }) {
 /** Whether a hit is all of a name that the place is known by, rightly spelt. */
 export const isWholeName = ({ role, cover, edits }) =>
   role <= ROLE.otherName && cover === COVER.all && edits === 0;
+
+/** Whether a reading is the whole name of a place that most travellers would know. */
+export const isWellKnown = ({ hit }) =>
+  isWholeName(hit) && recordAt(hit.row).weight >= WELL_KNOWN_WEIGHT;
 
 const isWholeQualifier = ({ role, cover }) => cover === COVER.all && role !== ROLE.laterWords;
 
@@ -85,8 +91,10 @@ function takeQualifiers(reading, groups) {
     for (const hit of groups.get(key) ?? []) if (!(hit.mask & reading.used)) found.push(hit);
   }
   for (const hit of found.sort(byLengthAndFit)) {
-    if (hit.mask & reading.used) continue;
+    // Two slips at once would make a place of almost any two words.
+    if (hit.mask & reading.used || (hit.edits > 0 && reading.hit.edits > 0)) continue;
     reading.used |= hit.mask;
+    reading.isQualified = true;
     reading.points += qualifierPoints(hit, reading.hit);
   }
 }
@@ -104,8 +112,7 @@ function takeKindWords(reading, words) {
 }
 
 function postcodePoints({ hit, place }, postcode, i) {
-  const regions = postcode.length === 5 && REGIONS_BY_POSTCODE[postcode.slice(0, 2)];
-  const agrees = regions && regions.includes(place.region);
+  const agrees = postcodeFits(postcode, place);
   return (agrees ? POINTS.postcodeAgrees : 0) + (i === hit.from - 1 ? POINTS.afterPostcode : 0);
 }
 
@@ -152,7 +159,8 @@ function read(hit, words, qualifiers, isAddress) {
   if (hit.from === 0 && isWholeName(hit) && opensStreetLine(words[hit.to], first)) {
     reading.points += POINTS.beforeStreetLine;
   }
-  if (isTerminal(place) && !takeKindWords(reading, words)) {
+  reading.isAskedFor = isTerminal(place) && takeKindWords(reading, words);
+  if (isTerminal(place) && !reading.isAskedFor) {
     if (isAddress) reading.points += POINTS.terminalInAddress;
     else if (!isWholeName(hit)) reading.points += POINTS.terminalNotAskedFor;
   }
@@ -166,7 +174,8 @@ function read(hit, words, qualifiers, isAddress) {
 
 /**
  * The best reading for each place that was hit, best first, as `{place, hit, points, used,
- * unexplained}`; the last two are bit masks of the words.
+ * unexplained, isQualified, isAskedFor}`. `used` and `unexplained` are bit masks of the words; the
+ * last two say whether other words gave its surroundings, and its kind.
  */
 export function rank(words, hits, areaHits) {
   const qualifiers = groupQualifiers(words, hits, areaHits);

@@ -1,15 +1,10 @@
-import { recordAt } from '../directory.js';
 import { findBroadHits } from './broad-hits.js';
+import { credibleAmong } from './credible.js';
 import { findGarbledHits, findHits, findHitsByEar, findMisspeltHits, maskOf } from './hits.js';
 import { areaIndex, placeIndex } from './indexes.js';
-import { isWholeName, rank } from './ranking.js';
+import { isWellKnown, rank } from './ranking.js';
 
 const MAX_POINTS_BEHIND = 52;
-// A name that is spelt right may still be a slip for a better known one, unless it is well known.
-const WELL_KNOWN_WEIGHT = 42;
-
-const isBeyondDoubt = ({ hit }) =>
-  isWholeName(hit) && recordAt(hit.row).weight >= WELL_KNOWN_WEIGHT;
 
 /** The likely readings of a query, best first. Typos are only looked for while there is doubt. */
 export function readingsOf(words) {
@@ -17,22 +12,24 @@ export function readingsOf(words) {
   const index = placeIndex();
   const areaHits = findHits(areaIndex(), words);
   let hits = [...findHits(index, words), ...findBroadHits(words, areaHits)];
-  let readings = rank(words, hits, areaHits);
+  const ranked = () => credibleAmong(rank(words, hits, areaHits), words, areaHits);
+  let readings = ranked();
 
   function add(moreHits) {
     if (moreHits.length === 0) return;
     hits = hits.concat(moreHits);
-    readings = rank(words, hits, areaHits);
+    readings = ranked();
   }
 
+  // A name that is spelt right may still be a slip for a better known one, unless it is well known.
   const everyWord = maskOf(0, words.length);
   const [best] = readings;
   if (!best || best.unexplained) {
     add(findMisspeltHits(index, words, (mask) => mask & (best?.unexplained ?? everyWord)));
-  } else if (!isBeyondDoubt(best)) {
+  } else if (!isWellKnown(best)) {
     add(findMisspeltHits(index, words, (mask) => mask === best.hit.mask || mask === everyWord));
   }
-  if (!best || !isBeyondDoubt(best)) add(findHitsByEar(index, words));
+  if (!best || !isWellKnown(best)) add(findHitsByEar(index, words));
   if (!readings[0] || readings[0].unexplained) add(findGarbledHits(index, words));
 
   return readings.filter(({ points }) => points >= readings[0].points - MAX_POINTS_BEHIND);

@@ -1,16 +1,100 @@
-import { readQuery } from './query.js';
+import { storedArea } from '../area-table.js';
+import { firstRows, recordAt } from '../directory.js';
+import { isTerminal } from '../labels.js';
+import { nearestPlace } from '../nearest.js';
+import { sharesClause } from './credible.js';
+import { COVER, ROLE } from './key-index.js';
+import { fold } from './normalise.js';
+import { readPosition } from './position.js';
+import { PART, readQuery } from './query.js';
+import { isWellKnown } from './ranking.js';
 import { readingsOf } from './readings.js';
+import { statedProvince } from './stated-province.js';
 import { streetLine } from './street-line.js';
 
 const MAX_RESULTS = 8;
+const POINTS_OF_A_CLEAR_LEAD = 15;
+const SIZE_OF_A_CITY = 47;
+const CLOSING_ABBREVIATION = /[, ]+[A-Z]{2}$/;
+const NO_READING = { used: 0, hit: { from: 0, to: -1 } };
+
+const withDetail = (place, detail) => (detail ? { ...place, detail } : { ...place });
+
+const isAddress = (words) =>
+  words.some(
+    ({ part, clause }) =>
+      clause > 1 || part === PART.street || part === PART.label || part === PART.postcode,
+  );
+
+// The best known towns of some provinces, after those that the provinces are named for.
+function townsOf(abbreviations) {
+  const isNamesake = ({ name, province }) => storedArea('province', province).name.startsWith(name);
+  return firstRows(
+    2 * MAX_RESULTS,
+    (place) => place.kind === 'municipality' && abbreviations.includes(place.provinceAbbr),
+  )
+    .map((row) => recordAt(row).place)
+    .sort((a, b) => isNamesake(b) - isNamesake(a))
+    .slice(0, MAX_RESULTS);
+}
+
+function isInDoubt([best, ...others], words, stated) {
+  const { hit, place, points } = best;
+  if (best.isAskedFor) return false;
+  if (stated && !place.country && !stated.fits(place))
+    return hit.role !== ROLE.code && !isTerminal(place);
+  if (sharesClause(best, words)) return !isWellKnown(best);
+  if (stated || best.isQualified) return false;
+  // There is a Hotel Roma in most towns, but a Grand Hotel Tremezzo only there.
+  if (words[hit.from].part === PART.label)
+    return !isWellKnown(best) || recordAt(hit.row).size >= SIZE_OF_A_CITY;
+  const isRival = (other) =>
+    other.place.province !== place.province &&
+    other.hit.cover === COVER.all &&
+    other.points > points - POINTS_OF_A_CLEAR_LEAD;
+  return isAddress(words) && (hit.edits > 0 || others.some(isRival));
+}
+
+function readWords(text) {
+  const words = readQuery(text);
+  const stated = statedProvince(words);
+  const readings = readingsOf(words).slice(0, MAX_RESULTS);
+  const places = readings.map((one) => withDetail(one.place, streetLine(text, words, one)));
+  if (readings.length > 0 && !isInDoubt(readings, words, stated))
+    return { places, askTown: false, detail: '' };
+
+  // A name that fills its clause is meant as the town, though perhaps as another of that name.
+  const [best] = readings;
+  const line = streetLine(text, words, best && !sharesClause(best, words) ? best : NO_READING);
+  const detail = stated ? line.replace(CLOSING_ABBREVIATION, '') : line;
+  if (places.length === 0 && stated)
+    places.push(...townsOf(stated.provinces).map((town) => withDetail(town, detail)));
+  return { places, askTown: words.length > 1 || places.length > 0, detail };
+}
+
+function readSpot({ position, name }) {
+  if (!position) {
+    const named = readWords(name);
+    return named.places.length > 0 ? named : { places: [], askTown: true, detail: name };
+  }
+  const place = nearestPlace(position.lat, position.lng);
+  if (!place) return { places: [], askTown: false, detail: '' };
+  // A town alone would lose the spot, which the driver can paste into a map.
+  const spot = [position.lat, position.lng].map((degrees) => +degrees.toFixed(5)).join(', ');
+  const [title] = name.split(',');
+  const detail = title && fold(title) !== fold(place.name) ? title : spot;
+  return { places: [withDetail(place, detail)], askTown: false, detail: '' };
+}
+
+/**
+ * Reads a name, an address, coordinates or a map's link as `{places, askTown, detail}`. `askTown`
+ * says that the text does not tell its town for sure: `places` are then guesses or none, and
+ * `detail` is the street or hotel to keep while the town is asked for.
+ */
+export function readAddress(text) {
+  const spot = readPosition(text);
+  return spot ? readSpot(spot) : readWords(text);
+}
 
 /** Up to eight places for what was typed, best first. `detail` keeps the street or hotel. */
-export function searchPlaces(text) {
-  const words = readQuery(text);
-  return readingsOf(words)
-    .slice(0, MAX_RESULTS)
-    .map((reading) => {
-      const detail = streetLine(text, words, reading);
-      return detail ? { ...reading.place, detail } : { ...reading.place };
-    });
-}
+export const searchPlaces = (text) => readAddress(text).places;

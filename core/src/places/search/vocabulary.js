@@ -78,11 +78,25 @@ export const VENUE_WORDS = new Set(
   ),
 );
 
-/** Words that add nothing to a place's name. */
-export const FILLER_WORDS = new Set(
+/** Names that so many hotels have that they do not tell of the town that has them too. */
+export const HOTEL_NAMES = new Set(
   list(
-    'italia italy italien italie it ita provincia province prov regione region comune citta ' +
+    'aurora bellavista belvedere centrale corona cristallo europa fontana giardino ' +
+      'margherita marina miramare montana paradiso posta regina riviera serena stella vittoria',
+  ),
+);
+
+/** Connectives that say "in" or "of" a town, unlike those that bind the words of one name. */
+export const LOCATING_WORDS = new Set(list('a ad at d di in near of presso to'));
+
+export const ITALY = new Set(list('italia italy italien italie'));
+
+/** Words that add nothing to a place's name. */
+export const FILLER_WORDS = new Set([
+  ...ITALY,
+  ...list(
+    'it ita provincia province prov regione region comune citta ' +
       'metropolitana metropolitan capitale capital cap city town centro centre center storico downtown zentrum ' +
       'frazione fraz localita loc isola island terminal arrivi arrivals partenze departures',
   ),
-);
+]);
