@@ -21,6 +21,9 @@ export function italianClock(instant) {
 
 export const italianDay = (instant) => italianClock(instant).day;
 
+export const dayAfter = (day, days = 1) =>
+  new Date(Date.parse(day) + days * DAY).toISOString().slice(0, 10);
+
 /**
  * The instants, earliest first, at which Italian clocks show this day and time: none in the hour
  * that spring skips, two in the hour that autumn repeats, and otherwise one.

@@ -1,6 +1,8 @@
 import { t } from '@lingui/core/macro';
+import { routePoints } from '@private-driver/core/trip';
 import { roadLine } from '@private-driver/core/words/trip';
 import { Linking, View } from 'react-native';
+import { useRoads } from '../map/useRoads';
 import { Fact } from '../ui/Fact';
 import { Icon } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
@@ -13,21 +15,45 @@ export function RoadLine({ trip: { route } }) {
   ) : null;
 }
 
-/** The road's length and time, and a link to it in a maps app. */
-export function RoadFacts({ trip }) {
-  const link = mapsLink(trip);
+/** For each point that a car cannot reach, where drivers usually pick up and drop off. */
+export function CarFreeNotes({ trip }) {
+  const roads = useRoads();
+  const names = new Map(routePoints(trip).map(({ placeId, name }) => [placeId, name]));
+  return [...names].map(([placeId, place]) => {
+    const access = roads?.carAccess(placeId);
+    if (!access) return null;
+    const drop = access.dropName;
+    return (
+      <Fact key={placeId} icon="walk-outline" tone="accent">
+        {t`Cars cannot reach the door in ${place}. Drivers usually stop at ${drop}.`}
+      </Fact>
+    );
+  });
+}
+
+export function OpenInMaps({ trip }) {
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-      <RoadLine trip={trip} />
-      <Tappable
-        role="link"
-        aria-label={t`Open in Maps`}
-        className="-my-1.5 flex-row items-center gap-2"
-        onPress={() => Linking.openURL(link)}
-      >
-        <Icon name="open-outline" size={16} tone="accent" />
-        <Text tone="accent">{t`Open in Maps`}</Text>
-      </Tappable>
-    </View>
+    <Tappable
+      role="link"
+      aria-label={t`Open in Maps`}
+      className="-my-1.5 flex-row items-center gap-2 self-start"
+      onPress={() => Linking.openURL(mapsLink(trip))}
+    >
+      <Icon name="open-outline" size={16} tone="accent" />
+      <Text tone="accent">{t`Open in Maps`}</Text>
+    </Tappable>
+  );
+}
+
+/** The road's length and time, a link to it in a maps app, and where a car cannot go. */
+export function RoadFacts({ trip }) {
+  return (
+    <>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <RoadLine trip={trip} />
+        <OpenInMaps trip={trip} />
+      </View>
+      <CarFreeNotes trip={trip} />
+    </>
   );
 }

@@ -1,12 +1,12 @@
-import { counted } from '@private-driver/core/trip';
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useDispatch } from 'react-redux';
 import { AreaPicker } from '../../../components/places/AreaPicker';
 import { Button } from '../../../components/ui/Button';
 import { Callout } from '../../../components/ui/Callout';
 import { Pill } from '../../../components/ui/Pills';
-import { tripEdited } from './draftSlice';
+import { FieldNote } from '../../../components/ui/TextField';
+import { otherAreaLabel } from './areaWords';
 
 const WIDER_LEVELS = { municipality: ['province', 'region'], province: ['region'], region: [] };
 
@@ -14,65 +14,78 @@ const codesOf = (areas) =>
   Object.fromEntries(Object.entries(areas).map(([level, { code }]) => [level, code]));
 
 /** Under the chosen level: the area of the trip's other end in one tap, and a picker for the rest. */
-export function AreaChoices({ trip, route, recipients: { modes, target, ends } }) {
-  const dispatch = useDispatch();
+export function AreaChoices({ choice, recipients: { chosen, ends }, onChange }) {
   const [picking, setPicking] = useState(false);
-  const choose = (codes) => dispatch(tripEdited({ areaCodes: { ...trip.areaCodes, ...codes } }));
-  const shortcuts = ends
-    .map((areas, index) => ({ areas, end: index || !route.from.region ? 'Arrival' : 'Departure' }))
-    .filter(({ areas }, index) => !index || areas[target].code !== ends[0][target].code)
-    .filter(({ areas }) => areas[target].code !== modes[target].area.code);
+  const { level, code, name } = chosen.area;
+  const choose = (codes) => onChange({ areaCodes: { ...choice.areaCodes, ...codes } });
+  const others = ends.filter(({ areas }, index) => {
+    const isRepeat = index > 0 && areas[level].code === ends[0].areas[level].code;
+    return !isRepeat && areas[level].code !== code;
+  });
+  const isElsewhere = ends.every(({ areas }) => areas[level].code !== code);
 
   // The areas around the picked one follow it, so that "wider" always means wider than this.
   const pick = (area) =>
     choose({
-      [target]: area.code,
-      ...Object.fromEntries(WIDER_LEVELS[target].map((level) => [level, area[level]])),
+      [level]: area.code,
+      ...Object.fromEntries(WIDER_LEVELS[level].map((wider) => [wider, area[wider]])),
     });
 
-  return (
-    <View className="flex-row flex-wrap gap-x-2">
-      {shortcuts.map(({ areas, end }) => (
-        <Pill
-          key={end}
-          role="button"
-          icon="location"
-          label={`${end}: ${areas[target].name}`}
-          onPress={() => choose(codesOf(areas))}
-        />
-      ))}
+  function shortcut({ isDeparture, areas }) {
+    const area = areas[level].name;
+    return (
       <Pill
+        key={areas[level].code}
         role="button"
-        icon="search"
-        label={`Other ${target}`}
-        onPress={() => setPicking(true)}
+        icon="swap-horizontal"
+        label={isDeparture ? t`Departure: ${area}` : t`Arrival: ${area}`}
+        // The departure's areas are the default, and so follow a change of departure.
+        onPress={() => (isDeparture ? onChange({ areaCodes: {} }) : choose(codesOf(areas)))}
       />
-      {picking && <AreaPicker level={target} onPick={pick} onClose={() => setPicking(false)} />}
-    </View>
+    );
+  }
+
+  return (
+    <>
+      <FieldNote hint={isElsewhere && t`The trip neither starts nor ends in ${name}.`} />
+      <View className="flex-row flex-wrap gap-x-2">
+        {others.map(shortcut)}
+        <Pill
+          role="button"
+          icon="search"
+          label={otherAreaLabel(level)}
+          onPress={() => setPicking(true)}
+        />
+      </View>
+      {picking && <AreaPicker level={level} onPick={pick} onClose={() => setPicking(false)} />}
+    </>
   );
 }
 
 /** When the chosen area has no driver: the smallest one around it that has. */
-export function WiderArea({ recipients: { modes, target } }) {
-  const dispatch = useDispatch();
-  const { area, reach } = modes[target];
-  if (reach?.drivers !== 0) return null;
-  const level = WIDER_LEVELS[target].find((wider) => modes[wider].reach?.drivers > 0);
-  const wider = modes[level];
+export function WiderArea({ recipients: { modes, chosen }, onChange }) {
+  if (chosen.reach?.drivers !== 0) return null;
+  const level = WIDER_LEVELS[chosen.area.level].find((wider) => modes[wider].reach?.drivers > 0);
+  const { name } = chosen.area;
+  if (!level) {
+    return <Callout tone="accent" message={t`No driver serves ${name} yet. Try another area.`} />;
+  }
 
+  const area = modes[level].area.name;
+  const count = modes[level].reach.drivers;
+  const drivers = plural(count, { one: '# driver', other: '# drivers' });
   return (
-    <Callout
-      tone="accent"
-      message={`No driver serves ${area.name} yet.${wider ? '' : ' Try another area.'}`}
-    >
-      {wider && (
-        <Button
-          compact
-          variant="secondary"
-          label={`Widen to ${level === 'province' ? 'the province of ' : ''}${wider.area.name}: ${counted(wider.reach.drivers, 'driver')}`}
-          onPress={() => dispatch(tripEdited({ target: level }))}
-        />
-      )}
+    <Callout tone="accent" message={t`No driver serves ${name} yet.`}>
+      <Button
+        compact
+        variant="secondary"
+        label={
+          level === 'province'
+            ? t`Widen to the province of ${area}: ${drivers}`
+            : t`Widen to ${area}: ${drivers}`
+        }
+        onPress={() => onChange({ target: level })}
+      />
     </Callout>
   );
 }

@@ -1,106 +1,81 @@
-import { formatItalianTime } from '@private-driver/core/words/time';
-import { italianClock, italianDay, tripEnd } from '@private-driver/core/time';
-import { addDays } from 'date-fns/addDays';
+import { t } from '@lingui/core/macro';
+import { dayAfter, italianClock, italianDay, likelyArrival, tripEnd } from '@private-driver/core/time';
+import { formatDay, formatItalianTime } from '@private-driver/core/words/time';
 import { format } from 'date-fns/format';
-import { useRef } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { DateField, TimeField } from '../../../components/ui/DateField';
 import { Fact } from '../../../components/ui/Fact';
-import { Pills } from '../../../components/ui/Pills';
 import { Section } from '../../../components/ui/Section';
 import { FieldNote } from '../../../components/ui/TextField';
 import { departureChosen } from './draftSlice';
 import { departureDays } from './readDraft';
+import { TimeFields } from './TimeFields';
 
-function nearDays(now, min) {
-  const today = italianDay(now);
-  const tomorrow = format(addDays(new Date(`${today}T12:00`), 1), 'yyyy-MM-dd');
-  return [
-    { value: today, label: 'Today' },
-    { value: tomorrow, label: 'Tomorrow' },
-  ].filter(({ value }) => value >= min);
-}
+const pickupHint = (kind) =>
+  ({
+    airport: t`Give the time of the pickup, not of the landing. Allow for passport control and bags.`,
+    station: t`Give the time of the pickup, a few minutes after the train gets in.`,
+  })[kind];
 
 /** What the device's own clock reads at an instant, when that is not what Italy's do. */
 function deviceTime(instant) {
-  const { day, time } = italianClock(instant);
-  const isSame = format(instant, 'yyyy-MM-dd HH:mm') === `${day} ${time}`;
-  return isSame ? null : format(instant, 'EEE d MMM, HH:mm');
+  const [day, time] = format(instant, 'yyyy-MM-dd HH:mm').split(' ');
+  const italy = italianClock(instant);
+  return day === italy.day && time === italy.time ? null : `${formatDay(day, 'weekday')}, ${time}`;
+}
+
+function Ending({ summary, now }) {
+  if (summary.type === 'time') {
+    const time = formatItalianTime(tripEnd(summary), now);
+    return <Fact icon="flag-outline">{t`Ends ${time} Italy time`}</Fact>;
+  }
+  const arrival = likelyArrival(summary);
+  if (!arrival) {
+    return summary.route?.ferry ? (
+      <Fact icon="boat-outline">{t`The arrival depends on the ferry`}</Fact>
+    ) : null;
+  }
+  const sameDay = italianDay(arrival) === italianDay(summary.departAt);
+  const time = sameDay ? italianClock(arrival).time : formatItalianTime(arrival, now);
+  return <Fact icon="flag-outline">{t`Likely arrival about ${time}, without traffic`}</Fact>;
 }
 
 /** The choice in words, since a browser's 07/10 can be read two ways. */
-function ChosenTime({ trip, now }) {
-  const ownTime = deviceTime(trip.departAt);
+function ChosenTime({ summary, now }) {
+  const time = formatItalianTime(summary.departAt, now);
+  const ownTime = deviceTime(summary.departAt);
   return (
     <>
-      <Fact icon="calendar-outline">Leaves {formatItalianTime(trip.departAt, now)} Italy time</Fact>
-      {ownTime && <Fact icon="globe-outline">That is {ownTime} where you are</Fact>}
-      {trip.type === 'time' && (
-        <Fact icon="flag-outline">Ends {formatItalianTime(tripEnd(trip), now)} Italy time</Fact>
-      )}
+      <Fact icon="calendar-outline">{t`Pickup ${time} Italy time`}</Fact>
+      {ownTime && <Fact icon="globe-outline">{t`That is ${ownTime} where you are`}</Fact>}
+      <Ending summary={summary} now={now} />
     </>
   );
 }
 
-/** The date and time in Italy. A missing part counts as an error only when `insisting`. */
-export function DepartureFields({ draft: { trip, timeRefusal }, departure, now, insisting }) {
+/** The pickup's date and time in Italy. */
+export function DepartureFields({ draft, departure, summary, now, insisting }) {
   const dispatch = useDispatch();
-  const timePicker = useRef(null);
-  const choose = (changes) => dispatch(departureChosen(changes));
-  const { departAt, instants, incomplete, problem } = departure;
-  const error = timeRefusal ?? (incomplete && !insisting ? null : problem);
+  const { trip, route, timeRefusal } = draft;
+  const reading = timeRefusal ? { ...departure, problem: timeRefusal } : departure;
   const days = departureDays(now);
+  const today = italianDay(now);
 
   return (
-    <Section title="When, in Italy time">
+    <Section title={t`Pickup, in Italy time`}>
       <View className="gap-1.5">
-        <View className="flex-row flex-wrap gap-3">
-          <View className="min-w-[10.5rem] flex-[6]">
-            <DateField
-              label="Date"
-              {...days}
-              value={trip.day}
-              invalid={Boolean(error) && !(incomplete && trip.day)}
-              onChange={(day) => {
-                choose({ day });
-                if (!trip.time) timePicker.current?.followOn();
-              }}
-            />
-          </View>
-          <View className="min-w-[9rem] flex-[5]">
-            <TimeField
-              ref={timePicker}
-              label="Time"
-              value={trip.time}
-              invalid={Boolean(error) && !(incomplete && trip.time)}
-              onChange={(time) => choose({ time })}
-            />
-          </View>
-        </View>
-        <FieldNote error={error} />
-        {instants.length === 2 ? (
-          <>
-            <FieldNote hint={`Clocks go back that night, so ${trip.time} comes twice.`} />
-            <Pills
-              label={`Which ${trip.time}`}
-              options={[
-                { value: 0, label: 'First, summer time' },
-                { value: 1, label: 'Second, winter time' },
-              ]}
-              value={trip.repeatedHour}
-              onChange={(repeatedHour) => choose({ repeatedHour })}
-            />
-          </>
-        ) : (
-          <Pills
-            label="Near dates"
-            options={nearDays(now, days.min)}
-            value={trip.day}
-            onChange={(day) => choose({ day })}
-          />
-        )}
-        {!error && departAt && <ChosenTime trip={{ ...trip, departAt }} now={now} />}
+        <FieldNote hint={pickupHint(route.from.kind)} />
+        <TimeFields
+          labels={{ date: t`Date`, time: t`Time`, shortcuts: t`Near dates` }}
+          value={trip}
+          shortcuts={[
+            { value: today, label: t`Today` },
+            { value: dayAfter(today), label: t`Tomorrow` },
+          ].filter(({ value }) => value >= days.min)}
+          onChange={(changes) => dispatch(departureChosen(changes))}
+          {...{ reading, days, insisting }}
+        />
+        {!reading.problem && <ChosenTime summary={summary} now={now} />}
       </View>
     </Section>
   );

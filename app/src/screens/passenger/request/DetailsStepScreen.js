@@ -1,20 +1,24 @@
-import { tripDetailsBody } from '@private-driver/core/contracts';
+import { t } from '@lingui/core/macro';
 import { tripTitle } from '@private-driver/core/words/trip';
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Button, IconButton } from '../../../components/ui/Button';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
-import { useDraft } from './useDraft';
 import { useNow } from '../../../hooks/useNow';
-import { useOpenStep } from './useOpenStep';
 import { useFormValues, useSchemaForm } from '../../../hooks/useSchemaForm';
-import { useStepGuard } from './useStepGuard';
-import { timeRefused, tripEdited } from './draftSlice';
-import { readDeparture, stepNeeded } from './readDraft';
 import { DepartureFields } from './DepartureFields';
-import { PartyFields } from './PartyFields';
+import { DirectoryWait } from './DirectoryWait';
+import { timeRefused, tripEdited } from './draftSlice';
+import { ReturnTooEarly, SentMeanwhile } from './DraftWarnings';
+import { KeptDetails } from './KeptDetails';
+import { PartyFields, TravelNumberField } from './PartyFields';
+import { detailsSchema, readTimes, stepNeeded } from './readDraft';
+import { ReturnFields } from './ReturnFields';
 import { StepProgress } from './StepProgress';
+import { useDraft } from './useDraft';
+import { useOpenStep } from './useOpenStep';
+import { useStepGuard } from './useStepGuard';
 
 function DetailsForm({ draft }) {
   const dispatch = useDispatch();
@@ -25,12 +29,12 @@ function DetailsForm({ draft }) {
   const { trip, route } = draft;
 
   const form = useSchemaForm({
-    schema: tripDetailsBody,
+    schema: detailsSchema,
     defaultValues,
     onSubmit() {
-      const { problem, incomplete } = readDeparture(trip, Date.now());
-      if (problem && !incomplete) dispatch(timeRefused(problem));
-      if (!problem && !draft.timeRefusal) openStep('RecipientsStep');
+      const { departure, back } = readTimes(trip, Date.now());
+      if (departure.problem && !departure.incomplete) dispatch(timeRefused(departure.problem));
+      if (!departure.problem && !back?.problem && !draft.timeRefusal) openStep('RecipientsStep');
     },
   });
   const details = useFormValues(form);
@@ -38,18 +42,21 @@ function DetailsForm({ draft }) {
     if (details !== defaultValues) dispatch(tripEdited({ details }));
   }, [details, defaultValues, dispatch]);
 
+  const { departure, back, fields } = readTimes(trip, now);
+  const summary = { ...route.summary, ...fields };
+  const meetsArrival = ['airport', 'station'].includes(route.from.kind);
   // The field at fault may have scrolled out of sight.
-  const isHeldUp = insisting && route && stepNeeded(draft, route, now) === 'DetailsStep';
+  const isHeldUp = insisting && stepNeeded(draft, route, now) === 'DetailsStep';
 
   return (
     <Screen
-      title="Trip details"
-      subtitle={route && !route.missing && tripTitle(route.summary)}
+      title={t`Trip details`}
+      subtitle={tripTitle(route.summary)}
       actions={
         <IconButton
           icon="create-outline"
           tone="accent"
-          label="Change the route"
+          label={t`Change the route`}
           onPress={() => openStep('RouteStep')}
         />
       }
@@ -57,11 +64,11 @@ function DetailsForm({ draft }) {
         <>
           {isHeldUp && (
             <Text variant="small" role="status" className="text-center">
-              One of the fields needs your attention
+              {t`One of the fields needs your attention`}
             </Text>
           )}
           <Button
-            label="Next"
+            label={t`Next`}
             onPress={() => {
               setInsisting(true);
               form.submit();
@@ -71,13 +78,17 @@ function DetailsForm({ draft }) {
       }
     >
       <StepProgress step="DetailsStep" />
-      <DepartureFields
-        draft={draft}
-        departure={readDeparture(trip, now)}
-        now={now}
-        insisting={insisting}
-      />
-      <PartyFields form={form} />
+      <SentMeanwhile draft={draft} />
+      {trip.copyOf && <KeptDetails form={form} copied={trip.copyOf.details} />}
+      <DepartureFields {...{ draft, departure, summary, now, insisting }} />
+      {meetsArrival && (
+        <TravelNumberField form={form} hint={t`Optional. It lets the driver follow a delay`} />
+      )}
+      {trip.type === 'transfer' && (
+        <ReturnFields reading={back} {...{ trip, summary, now, insisting }} />
+      )}
+      <ReturnTooEarly {...{ trip, summary, now }} />
+      <PartyFields form={form} withTravelNumber={!meetsArrival} />
     </Screen>
   );
 }
@@ -85,5 +96,13 @@ function DetailsForm({ draft }) {
 export function DetailsStepScreen() {
   const draft = useDraft();
   useStepGuard('DetailsStep', draft);
+
+  if (!draft.route || draft.route.missing) {
+    return (
+      <Screen title={t`Trip details`}>
+        <DirectoryWait />
+      </Screen>
+    );
+  }
   return <DetailsForm key={draft.serial} draft={draft} />;
 }

@@ -1,98 +1,145 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { Button } from '../../../components/ui/Button';
+import { Callout } from '../../../components/ui/Callout';
 import { Chip } from '../../../components/ui/Chip';
 import { SearchList, SearchRow } from '../../../components/ui/SearchList';
 import { Sheet } from '../../../components/ui/Sheet';
-import { EmptyState, Waiting } from '../../../components/ui/States';
+import { EmptyState } from '../../../components/ui/States';
 import { Text } from '../../../components/ui/Text';
-import { ENDS, KINDS } from './ends';
+import { DirectoryWait } from './DirectoryWait';
 import { LocationStatus } from './LocationStatus';
+import { matchOwnPlaces, ownPlaces } from './ownPlaces';
+import { KIND_ICONS, pointLabels } from './pointLabels';
+import { useSavedPlacesQuery } from './savedPlacesApi';
 
-function Heading({ children }) {
+const SHOWN_RECENT = 5;
+
+function Group({ title, children }) {
+  if (children.length === 0) return null;
   return (
-    <Text variant="label" role="heading" aria-level={3} className="pb-1 pt-5">
+    <>
+      <Text variant="label" role="heading" aria-level={3} className="pb-1 pt-5">
+        {title}
+      </Text>
       {children}
-    </Text>
+    </>
   );
 }
 
-function PlaceSearch({ end, draft, location, onLocate, onPick }) {
-  const { directory, route, recentPlaces } = draft;
-  const [text, setText] = useState('');
-  const matches = directory && text.trim() ? directory.searchPlaces(text) : null;
-  const otherEnd = end === 'from' ? 'to' : 'from';
+/** A point that the trip already has is dimmed but can be picked, for another street of its town. */
+function PlaceRow({ place, slot, draft: { trip, route, directory }, text, onPick }) {
+  const { title, detail } = place;
+  const used = !title && route.points.find((at) => at.slot !== slot && at.place?.id === place.id);
+  const tag = used ? pointLabels(trip, used.slot).name : place.iata;
+  const name = title || directory.placeName(place);
+  const where = title ? directory.placeLabel(place) : directory.placeContext(place);
+  return (
+    <SearchRow
+      icon={place.icon ?? KIND_ICONS[place.kind]}
+      tone={used ? 'muted' : slot === 'from' ? 'accent' : 'info'}
+      name={name}
+      ranges={directory.matchedRanges(name, text)}
+      detail={[detail !== title && detail, where].filter(Boolean).join(' · ')}
+      trailing={tag && <Chip tone="muted" label={tag} />}
+      onPress={() => onPick(place)}
+    />
+  );
+}
 
-  // The other end is dimmed but can be picked, for a trip between two streets of one town.
-  function row(place) {
-    const isOtherEnd = place.id === route[otherEnd]?.id;
-    const tag = isOtherEnd ? ENDS[otherEnd].name : place.iata;
-    return (
-      <SearchRow
-        key={place.id}
-        icon={KINDS[place.kind].icon}
-        tone={isOtherEnd ? 'muted' : ENDS[end].tone}
-        name={place.name}
-        ranges={directory.matchedRanges(place.name, text)}
-        detail={[place.detail, directory.placeContext(place)].filter(Boolean).join(' · ')}
-        trailing={tag && <Chip tone="muted" label={tag} />}
-        onPress={() => onPick(place)}
-      />
-    );
+function findPlaces(directory, own, text) {
+  const { first, inTown } = matchOwnPlaces(directory, own, text);
+  const { places, askTown, detail } = directory.readAddress(text);
+  return {
+    places: [...first, ...places.slice(0, 1), ...inTown, ...places.slice(1)],
+    unplacedLine: askTown && first.length === 0 ? (detail ?? '') : null,
+  };
+}
+
+function PlaceSearch({ slot, draft, location, onLocate, onPick }) {
+  const { directory, trip, recentPlaces } = draft;
+  const { data: savedPlaces } = useSavedPlacesQuery();
+  const [text, setText] = useState('');
+  /** The street or hotel that was typed without a town, while its town is being looked for. */
+  const [keptLine, setKeptLine] = useState('');
+  const own = directory && ownPlaces(directory, savedPlaces, recentPlaces);
+  const found = own && text.trim() ? findPlaces(directory, own, text) : null;
+  const needsTown = typeof found?.unplacedLine === 'string';
+
+  const pick = (place) => onPick({ ...place, detail: place.detail || keptLine });
+  const row = (place) => (
+    <PlaceRow
+      key={[place.id, place.title].join()}
+      {...{ place, slot, draft, text }}
+      onPick={pick}
+    />
+  );
+  function askForTown() {
+    setKeptLine(found.unplacedLine || keptLine);
+    setText('');
   }
 
-  function beforeTyping() {
-    const recent = recentPlaces
-      .map(({ id, line }) => ({ ...directory.findPlace(id), detail: line }))
-      .filter(({ id }) => id);
-    const isRecent = (airport) => recent.some(({ id }) => id === airport.id);
-    return (
-      <>
-        <SearchRow icon="locate" tone="success" name="Use my location" onPress={onLocate} />
-        {location.status && (
-          <View className="pt-3">
-            <LocationStatus location={location} />
-          </View>
-        )}
-        {recent.length > 0 && <Heading>Recent</Heading>}
-        {recent.map(row)}
-        <Heading>Main airports</Heading>
+  const beforeTyping = () => (
+    <>
+      <SearchRow icon="locate" tone="success" name={t`Use my location`} onPress={onLocate} />
+      {location.status && (
+        <View className="pt-3">
+          <LocationStatus location={location} />
+        </View>
+      )}
+      <Group title={t`Saved`}>{own.saved.map(row)}</Group>
+      <Group title={t`Recent`}>{own.recent.slice(0, SHOWN_RECENT).map(row)}</Group>
+      <Group title={t`Main airports`}>
         {directory
           .mainAirports()
-          .filter((airport) => !isRecent(airport))
+          .filter(({ id }) => !own.recent.slice(0, SHOWN_RECENT).some((place) => place.id === id))
           .map(row)}
-      </>
-    );
-  }
+      </Group>
+    </>
+  );
 
   return (
     <SearchList
-      label={`Search for the ${ENDS[end].name.toLowerCase()}`}
-      placeholder="Town, airport or address"
+      key={keptLine}
+      label={pointLabels(trip, slot).search}
+      placeholder={keptLine ? t`Name of the town` : t`Town, airport or address`}
       value={text}
       onChangeText={(typed) => {
         location.cancel();
         setText(typed);
       }}
       submitBehavior="submit"
-      onSubmitEditing={() => matches?.length && onPick(matches[0])}
+      onSubmitEditing={() => (needsTown ? askForTown() : found?.places[0] && pick(found.places[0]))}
     >
-      {directory ? (matches?.map(row) ?? beforeTyping()) : <Waiting />}
-      {matches?.length === 0 && (
+      {Boolean(keptLine) && !needsTown && (
+        <Callout
+          title={t`Which town is it in?`}
+          message={t`“${keptLine}” is kept as the street or hotel.`}
+        />
+      )}
+      {needsTown && (
+        <Callout role="status" title={t`Which town is it in?`}>
+          <Button compact variant="secondary" label={t`Type the town`} onPress={askForTown} />
+        </Callout>
+      )}
+      {directory ? (found?.places.map(row) ?? (!keptLine && beforeTyping())) : <DirectoryWait />}
+      {found?.places.length === 0 && !needsTown && (
         <EmptyState
           icon="search-outline"
-          title="No place matches"
-          message="Try the town alone, or an airport code such as FCO. The street or hotel can be added afterwards."
+          title={t`No place matches`}
+          message={t`Try the town alone, or an airport code such as FCO. The street or hotel can be added afterwards.`}
         />
       )}
     </SearchList>
   );
 }
 
-/** The search for one `end`. It stays open, with an empty box, when the end changes. */
+/** The search for one `slot`. It stays open, with an empty box, when the slot changes. */
 export function PlaceSheet({ onClose, ...props }) {
   return (
-    <Sheet tall title={ENDS[props.end].prompt} onClose={onClose}>
-      <PlaceSearch key={props.end} {...props} />
+    <Sheet tall title={pointLabels(props.draft.trip, props.slot).prompt} onClose={onClose}>
+      <PlaceSearch key={props.slot} {...props} />
     </Sheet>
   );
 }

@@ -1,95 +1,103 @@
+import { plural, t } from '@lingui/core/macro';
 import { ratingLine } from '@private-driver/core/words/terms';
-import { counted } from '@private-driver/core/trip';
 import { ActivityIndicator, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { Avatar } from '../../../components/files/Picture';
 import { areaLabel } from '../../../components/places/AreaPicker';
 import { ChoiceRow } from '../../../components/ui/ChoiceRow';
-import { Avatar } from '../../../components/files/Picture';
 import { Text } from '../../../components/ui/Text';
-import { tripEdited } from './draftSlice';
 import { colors } from '../../../styles/tokens';
-import { AreaChoices, WiderArea } from './AreaChoices';
+import { modeTitle, reachWords } from './areaWords';
 
-const TITLES = {
-  region: 'Region',
-  province: 'Province',
-  municipality: 'Municipality',
-  favourites: 'Favourites',
-};
-
-function Reach({ mode: { reach, counting }, chosen }) {
+function Reach({ mode: { reach, counting }, chosen, onlyNew }) {
   if (!reach) {
-    return counting ? <ActivityIndicator aria-label="Counting" color={colors.muted} /> : null;
+    return counting ? <ActivityIndicator aria-label={t`Counting`} color={colors.muted} /> : null;
   }
+  const { drivers: count, fitting } = reach;
   return (
     <View className="shrink items-end">
-      <Text tone={chosen ? 'accent' : 'ink'}>{counted(reach.drivers, 'driver')}</Text>
-      {reach.drivers > 0 && (
-        <Text variant="small" className="text-right">
-          {reach.fitting} with room
-        </Text>
-      )}
+      <Text tone={chosen ? 'accent' : 'ink'} className="text-right">
+        {onlyNew
+          ? plural(count, { one: '# more driver', other: '# more drivers' })
+          : plural(count, { one: '# driver', other: '# drivers' })}
+      </Text>
+      {count > 0 && <Text variant="small" className="text-right">{t`${fitting} with room`}</Text>}
     </View>
   );
 }
 
-function favouritesDetail({ favourites, driverIds, modes }) {
-  if (!favourites) return 'Drivers you have saved';
-  if (favourites.length === 0) return 'No favourites yet. Add them from a driver’s profile';
-  if (!modes.favourites.recipients) return 'None of them can take requests now';
-  return `${driverIds.length} of ${favourites.length} chosen`;
+function favouritesDetail({ favourites, modes }) {
+  if (!favourites) return t`Drivers you have saved`;
+  if (favourites.length === 0) return t`No favourites yet. Add them from a driver’s profile`;
+  if (!modes.favourites.recipients) return t`None of them can take requests now`;
+  const [chosen, all] = [modes.favourites.drivers.length, favourites.length];
+  return t`${chosen} of ${all} chosen`;
 }
 
-function FavouriteChoices({ recipients: { favourites = [], driverIds } }) {
-  const dispatch = useDispatch();
+function FavouriteChoices({ recipients: { favourites = [], modes }, onChange }) {
+  const driverIds = modes.favourites.drivers.map(({ id }) => id);
+  return favourites.map((driver) => {
+    const chosen = driverIds.includes(driver.id);
+    const toggled = chosen ? driverIds.filter((id) => id !== driver.id) : [...driverIds, driver.id];
+    return (
+      <ChoiceRow
+        key={driver.id}
+        role="checkbox"
+        title={driver.displayName}
+        detail={driver.available ? ratingLine(driver) : t`Not taking requests now`}
+        leading={<Avatar size={36} path={driver.photoUrl} name={driver.displayName} />}
+        chosen={chosen}
+        disabled={!driver.available}
+        onPress={() => onChange({ driverIds: toggled })}
+      />
+    );
+  });
+}
+
+function SameDriver({ choice: { sameDriver, target }, recipients: { favourites }, onChange }) {
+  const isFavourite = !favourites || favourites.some(({ id }) => id === sameDriver.id);
   return (
-    <View className="gap-2 pl-4">
-      {favourites.map((driver) => {
-        const chosen = driverIds.includes(driver.id);
-        const toggled = chosen
-          ? driverIds.filter((id) => id !== driver.id)
-          : [...driverIds, driver.id];
-        return (
-          <ChoiceRow
-            key={driver.id}
-            role="checkbox"
-            title={driver.displayName}
-            detail={driver.available ? ratingLine(driver) : 'Not taking requests now'}
-            leading={<Avatar size={36} path={driver.photoUrl} name={driver.displayName} />}
-            chosen={chosen}
-            disabled={!driver.available}
-            onPress={() => dispatch(tripEdited({ driverIds: toggled }))}
-          />
-        );
-      })}
-    </View>
+    <ChoiceRow
+      title={t`Same driver`}
+      detail={sameDriver.displayName}
+      note={
+        isFavourite
+          ? t`Only the driver who is booked for the way out`
+          : t`Only the driver who is booked for the way out, who also joins your favourites`
+      }
+      chosen={target === 'driver'}
+      onPress={() => onChange({ target: 'driver' })}
+    />
   );
 }
 
-/** The four ways to address drivers, each with its count, and the choices under the chosen one. */
-export function RecipientModes({ draft: { trip, route }, recipients }) {
-  const dispatch = useDispatch();
+/**
+ * The ways to address drivers, each with its count and whom it reaches. Children go under the
+ * chosen area. `onlyNew` says that the counts leave out those who have the request already.
+ */
+export function RecipientModes({ onlyNew = false, children, ...props }) {
+  const { choice, recipients, onChange } = props;
   return (
-    <View role="radiogroup" aria-label="Who receives the request" className="gap-2">
+    <View role="radiogroup" aria-label={t`Who receives the request`} className="gap-2">
+      {choice.sameDriver && <SameDriver {...props} />}
       {Object.entries(recipients.modes).map(([target, mode]) => {
-        const chosen = target === recipients.target;
+        const chosen = target === choice.target;
+        const anyFavourite = mode.recipients && t`Only the ones you tick, wherever they work`;
         return (
           <View key={target} className="gap-1.5">
             <ChoiceRow
-              title={TITLES[target]}
+              title={modeTitle(target)}
               detail={mode.area ? areaLabel(mode.area) : favouritesDetail(recipients)}
-              trailing={<Reach mode={mode} chosen={chosen} />}
+              trailing={<Reach {...{ mode, chosen, onlyNew }} />}
+              note={mode.area ? reachWords(mode.area) : anyFavourite}
               chosen={chosen}
               disabled={!mode.recipients}
-              onPress={() => dispatch(tripEdited({ target }))}
+              onPress={() => onChange({ target })}
             />
-            {chosen && mode.area && (
-              <>
-                <WiderArea recipients={recipients} />
-                <AreaChoices trip={trip} route={route} recipients={recipients} />
-              </>
+            {chosen && (
+              <View className="gap-1.5 pl-4">
+                {mode.area ? children : <FavouriteChoices {...props} />}
+              </View>
             )}
-            {chosen && !mode.area && <FavouriteChoices recipients={recipients} />}
           </View>
         );
       })}

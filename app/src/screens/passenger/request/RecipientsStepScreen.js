@@ -1,145 +1,118 @@
-import { formatItalianTime } from '@private-driver/core/words/time';
-import { counted } from '@private-driver/core/trip';
+import { plural, t } from '@lingui/core/macro';
+import { actionsOf } from '@private-driver/core/lifecycle';
 import { partySummary, tripTitle } from '@private-driver/core/words/trip';
-import { useEffect, useState } from 'react';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { View } from 'react-native';
-import { Button, IconButton } from '../../../components/ui/Button';
-import { Callout, Failure } from '../../../components/ui/Callout';
-import { Card } from '../../../components/ui/Card';
-import { Dialog } from '../../../components/ui/Dialog';
+import { useDispatch } from 'react-redux';
+import { Callout } from '../../../components/ui/Callout';
 import { Screen } from '../../../components/ui/Screen';
 import { Section } from '../../../components/ui/Section';
-import { Waiting } from '../../../components/ui/States';
-import { Text } from '../../../components/ui/Text';
-import { TripFacts, TripRoute } from '../../../components/trip/TripSummary';
-import { useDraft } from './useDraft';
 import { useNow } from '../../../hooks/useNow';
-import { useOpenStep } from './useOpenStep';
+import { useRequestQuery } from '../../../store/tripsApi';
+import { useWide } from '../../../styles/useWide';
+import { AreaChoices, WiderArea } from './AreaChoices';
+import { DirectoryWait } from './DirectoryWait';
+import { tripEdited } from './draftSlice';
+import { MoreAreas } from './MoreAreas';
+import { readTimes } from './readDraft';
+import { RecipientModes } from './RecipientModes';
+import { RequestReview } from './RequestReview';
+import { EarlierVersionDialog, ReleaseDialog } from './SendDialogs';
+import { SendFooter } from './SendFooter';
+import { StepProgress } from './StepProgress';
+import { useDraft } from './useDraft';
 import { useRecipients } from './useRecipients';
 import { useSendDraft } from './useSendDraft';
 import { useStepGuard } from './useStepGuard';
-import { readDeparture } from './readDraft';
-import { RecipientModes } from './RecipientModes';
-import { StepProgress } from './StepProgress';
 
-const TITLE = 'Choose drivers';
-const DOUBLE_TAP_MS = 500;
-
-/** Send takes the place of Step 2's Next, so the second half of a double tap must not reach it. */
-function useJustOpened() {
-  const [justOpened, setJustOpened] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setJustOpened(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return justOpened;
+function LostFavourites({ recipients: { lostFavourites: count, chosen } }) {
+  if (!count) return null;
+  const message = chosen.drivers.length
+    ? plural(count, {
+        one: '# of the drivers you chose is left out: no longer a favourite, or not taking requests.',
+        other:
+          '# of the drivers you chose are left out: no longer favourites, or not taking requests.',
+      })
+    : t`None of the drivers you chose can be asked now. Choose who receives it.`;
+  return <Callout tone="accent" role="status" title={t`The recipients have changed`} message={message} />;
 }
 
-function SummaryPart({ label, step, children }) {
-  const openStep = useOpenStep();
+function NoVehicleFits({ reach, summary }) {
+  if (!reach?.drivers || reach.fitting !== 0) return null;
+  const party = partySummary(summary);
   return (
-    <View className="flex-row gap-2">
-      <View className="flex-1">{children}</View>
-      <IconButton
-        icon="create-outline"
-        tone="accent"
-        label={label}
-        className="-mr-2 -mt-2.5"
-        onPress={() => openStep(step)}
-      />
-    </View>
-  );
-}
-
-function EarlierVersionDialog({ sender: { earlier, replaceEarlier, keepEarlier, dismiss } }) {
-  const when = formatItalianTime(earlier.departAt);
-  return (
-    <Dialog
-      title="An earlier version was sent"
-      message={`It reached the drivers before you made changes: ${tripTitle(earlier)}, ${when}, ${partySummary(earlier)}.`}
-      onClose={dismiss}
-      actions={
-        <>
-          <Button
-            label={earlier.status === 'open' ? 'Cancel it and send this one' : 'Send this one too'}
-            onPress={replaceEarlier}
-          />
-          <Button compact variant="quiet" label="Keep only the earlier one" onPress={keepEarlier} />
-        </>
-      }
+    <Callout
+      icon="bus"
+      message={t`None of these drivers has one vehicle with room for ${party}. They can offer several vehicles in one quote.`}
     />
   );
 }
 
-function Recipients({ draft, summary }) {
-  const recipients = useRecipients(draft);
-  const mode = recipients.modes[recipients.target];
-  const sender = useSendDraft(mode.recipients);
-  const justOpened = useJustOpened();
-  const { drivers, fitting } = mode.reach ?? {};
+/** The booking that the draft repeats, for as long as it is on hold and can be released. */
+function useHeldBooking({ copyOf }) {
+  const { currentData: booking } = useRequestQuery(copyOf?.heldId ?? skipToken);
+  return { booking, releasable: Boolean(booking) && actionsOf('passenger', booking).release };
+}
+
+function Recipients({ draft, summary, now }) {
+  const dispatch = useDispatch();
+  const wide = useWide();
+  const { trip, route, directory } = draft;
+  const { from, to } = route;
+  const recipients = useRecipients({ choice: trip, from, to, directory, party: trip.details });
+  const { booking, releasable } = useHeldBooking(trip);
+  const sender = useSendDraft(recipients.chosen, { pauseAfter: releasable });
+  const choosing = { choice: trip, recipients, onChange: (change) => dispatch(tripEdited(change)) };
+  const column = wide ? 'flex-1 gap-5' : 'gap-5';
 
   return (
     <Screen
-      title={TITLE}
+      wide={wide}
+      title={t`Choose drivers`}
       subtitle={tripTitle(summary)}
       footer={
-        <>
-          <Failure error={sender.error} />
-          {mode.reach && (
-            <Text variant="small" role="status" className="text-center">
-              {drivers
-                ? `${counted(drivers, 'driver')} will receive it`
-                : 'No driver would receive it'}
-            </Text>
-          )}
-          <Button
-            label="Send"
-            icon="paper-plane"
-            busy={justOpened || sender.sending}
-            disabled={drivers === 0 || !mode.recipients}
-            onPress={sender.send}
-          />
-        </>
+        <View className="w-full max-w-column gap-2 self-center">
+          <SendFooter chosen={recipients.chosen} summary={summary} sender={sender} />
+        </View>
       }
     >
       <StepProgress step="RecipientsStep" />
-      <Section title="Who receives it">
-        <RecipientModes draft={draft} recipients={recipients} />
-      </Section>
-      {drivers > 0 && fitting === 0 && (
-        <Callout
-          tone="accent"
-          message={`None of these drivers has one vehicle with room for ${partySummary(summary)}. They can still quote.`}
-        />
-      )}
-      <Section title="Your request">
-        <Card>
-          <SummaryPart label="Change the route" step="RouteStep">
-            <TripRoute trip={summary} />
-          </SummaryPart>
-          <View className="h-px bg-hairline" />
-          <SummaryPart label="Change the details" step="DetailsStep">
-            <TripFacts trip={summary} />
-          </SummaryPart>
-        </Card>
-      </Section>
+      {trip.target === 'favourites' && <LostFavourites recipients={recipients} />}
+      <View className={wide ? 'flex-row gap-8' : 'gap-5'}>
+        <View className={column}>
+          <RequestReview draft={draft} summary={summary} now={now} />
+        </View>
+        <View className={column}>
+          <Section title={t`Who receives it`}>
+            <NoVehicleFits reach={recipients.chosen.reach} summary={summary} />
+            <RecipientModes {...choosing}>
+              <WiderArea {...choosing} />
+              <AreaChoices {...choosing} />
+              <MoreAreas {...choosing} />
+            </RecipientModes>
+          </Section>
+        </View>
+      </View>
+      {sender.addressSheet}
       {sender.earlier && <EarlierVersionDialog sender={sender} />}
+      {sender.sent && <ReleaseDialog booking={booking} onClose={sender.finish} />}
     </Screen>
   );
 }
 
 export function RecipientsStepScreen() {
   const draft = useDraft();
-  const { departAt } = readDeparture(draft.trip, useNow());
+  const now = useNow();
+  const { fields } = readTimes(draft.trip, now);
   useStepGuard('RecipientsStep', draft);
 
-  if (!draft.route || draft.route.missing || !departAt) {
+  if (!draft.route || draft.route.missing || !fields.departAt) {
     return (
-      <Screen title={TITLE}>
-        <Waiting />
+      <Screen title={t`Choose drivers`}>
+        <DirectoryWait />
       </Screen>
     );
   }
-  const summary = { ...draft.route.summary, ...draft.trip.details, departAt };
-  return <Recipients draft={draft} summary={summary} />;
+  const summary = { ...draft.route.summary, ...draft.trip.details, ...fields };
+  return <Recipients draft={draft} summary={summary} now={now} />;
 }

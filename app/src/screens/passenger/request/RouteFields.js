@@ -1,89 +1,115 @@
+import { t } from '@lingui/core/macro';
+import { LIMITS } from '@private-driver/core/limits';
+import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { Button } from '../../../components/ui/Button';
-import { useMyLocation } from './useMyLocation';
-import { endsSwapped, placePicked, tripEdited } from './draftSlice';
-import { DurationFields } from './DurationFields';
-import { LocationStatus } from './LocationStatus';
+import { Button, IconButton } from '../../../components/ui/Button';
+import { endsSwapped, placePicked, stopRemoved, tripEdited } from './draftSlice';
+import { isStarted, NOWHERE, pointAt } from './draftTrip';
 import { PlaceSelector } from './PlaceSelector';
 import { PlaceSheet } from './PlaceSheet';
+import { StopControls } from './StopControls';
 
-/** The departure, with the arrival of a transfer or the hours of a time-based service. */
-export function RouteFields({ draft }) {
+const Action = (props) => <Button compact variant="quiet" {...props} />;
+const Remove = (props) => <IconButton icon="close" tone="muted" {...props} />;
+
+const townOf = (place) => place?.municipality ?? place?.id;
+
+/** The points of the route in order, the buttons that add to it, and the search for a place. */
+export function RouteFields({ draft, location, searching, onSearch }) {
   const dispatch = useDispatch();
   const { trip, route, directory } = draft;
-  const location = useMyLocation(directory);
-  const [searching, setSearching] = useState(null);
   const [located, setLocated] = useState(null);
   const isTransfer = trip.type === 'transfer';
 
-  function search(end) {
+  function search(slot) {
     location.cancel();
-    setSearching(end);
+    onSearch(slot);
   }
 
-  function pick({ id, detail }) {
-    dispatch(placePicked({ end: searching, id, line: detail }));
+  function put(slot, place) {
+    const sameTown = townOf(place) === townOf(directory.findPlace(pointAt(trip, slot)?.id));
+    dispatch(placePicked({ slot, id: place.id, line: place.detail, sameTown }));
+  }
+
+  function pick(place) {
+    put(searching, place);
     search(searching === 'from' && isTransfer && !route.to ? 'to' : null);
   }
 
   // This does not lead on to the arrival: the passenger should first see what was picked.
-  const locate = (end) => () =>
-    location.locate(({ id }) => {
-      dispatch(placePicked({ end, id }));
-      setLocated({ end, id });
-      setSearching(null);
+  const locate = (slot) => () =>
+    location.locate((place) => {
+      put(slot, place);
+      setLocated({ slot, id: place.id });
+      onSearch(null);
     });
 
-  const selector = (end) => (
+  const selector = (slot, props) => (
     <PlaceSelector
-      end={end}
+      key={slot}
+      slot={slot}
       draft={draft}
       hint={
-        located?.end === end &&
-        located.id === trip[end].id &&
-        'The nearest place to you. Tap it to choose another.'
+        located?.slot === slot &&
+        located.id === pointAt(trip, slot).id &&
+        t`The nearest place to you. Tap it to choose another.`
       }
-      onPress={() => search(end)}
+      onPress={() => search(slot)}
+      {...props}
     />
+  );
+
+  function stopSelector({ slot }, index) {
+    const number = index + 1;
+    return selector(slot, {
+      action: <Remove label={t`Remove stop ${number}`} onPress={() => dispatch(stopRemoved(slot))} />,
+      children: <StopControls draft={draft} index={index} />,
+    });
+  }
+
+  const removeEnd = (
+    <Remove label={t`Remove the end`} onPress={() => dispatch(tripEdited({ finish: NOWHERE }))} />
   );
 
   return (
     <View className="gap-2">
       {selector('from')}
-      {isTransfer && selector('to')}
+      {trip.stops.map(stopSelector)}
+      {isTransfer ? selector('to') : trip.finish.id && selector('finish', { action: removeEnd })}
       <View className="-mx-3 -my-1 flex-row flex-wrap justify-between">
-        <Button
-          compact
-          variant="quiet"
-          icon="locate"
-          label="Use my location"
-          disabled={!directory}
-          onPress={locate('from')}
-        />
-        {isTransfer && draft.started && (
-          <Button
-            compact
-            variant="quiet"
+        {!trip.from.id && (
+          <Action
+            icon="locate"
+            label={t`Use my location`}
+            disabled={!directory}
+            onPress={locate('from')}
+          />
+        )}
+        {trip.stops.length < LIMITS.stops && (
+          <Action icon="add" label={t`Add a stop`} onPress={() => search(nanoid())} />
+        )}
+        {isTransfer && isStarted(trip) && (
+          <Action
             icon="swap-vertical"
-            label="Swap"
-            aria-label="Swap departure and arrival"
+            label={t`Swap`}
+            aria-label={t`Swap departure and arrival`}
             onPress={() => dispatch(endsSwapped())}
           />
         )}
+        {!isTransfer && !trip.finish.id && (
+          <Action
+            icon="flag-outline"
+            label={t`Ends at…`}
+            aria-label={t`Ends at`}
+            onPress={() => search('finish')}
+          />
+        )}
       </View>
-      {!searching && <LocationStatus location={location} />}
-      {!isTransfer && (
-        <DurationFields
-          value={trip.durationHours}
-          error={route?.errors.duration}
-          onChange={(durationHours) => dispatch(tripEdited({ durationHours }))}
-        />
-      )}
       {searching && (
         <PlaceSheet
-          end={searching}
+          slot={searching}
           draft={draft}
           location={location}
           onLocate={locate(searching)}

@@ -1,36 +1,94 @@
+import { t } from '@lingui/core/macro';
+import { roadLine } from '@private-driver/core/words/trip';
 import { useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { Button } from '../../../components/ui/Button';
-import { ConfirmDialog } from '../../../components/ui/Dialog';
 import { MapAboveSheet } from '../../../components/map/RouteMap';
+import { useDirectory } from '../../../components/places/useDirectory';
+import { CarFreeNotes, OpenInMaps } from '../../../components/trip/RoadFacts';
+import { Button } from '../../../components/ui/Button';
+import { Callout } from '../../../components/ui/Callout';
+import { Panes } from '../../../components/ui/Panes';
 import { Screen } from '../../../components/ui/Screen';
 import { Tabs } from '../../../components/ui/Tabs';
 import { Text } from '../../../components/ui/Text';
 import { BackButton } from '../../../components/ui/TopBar';
-import { useDraft } from './useDraft';
-import { useOpenStep } from './useOpenStep';
-import { copyOffered, draftReplaced, tripEdited } from './draftSlice';
 import { radii } from '../../../styles/tokens';
+import { useWide } from '../../../styles/useWide';
+import { classes } from '../../../utils/classes';
+import { ReplaceDraftDialog, StartAgainDialog } from './DraftDialogs';
+import { tripEdited } from './draftSlice';
+import { isStarted } from './draftTrip';
+import { SentMeanwhile, TooFewHours } from './DraftWarnings';
+import { DurationFields } from './DurationFields';
+import { LocationStatus } from './LocationStatus';
 import { RouteFields } from './RouteFields';
 import { StepProgress } from './StepProgress';
+import { useDraft } from './useDraft';
+import { useMyLocation } from './useMyLocation';
+import { useOpenStep } from './useOpenStep';
 
-const SERVICES = [
-  { value: 'transfer', label: 'Transfer' },
-  { value: 'time', label: 'Time-based' },
-];
 // The map takes what the sheet leaves of the window, within these bounds.
-const SHEET_HEIGHT = 500;
-const MAP_HEIGHT = { min: 210, max: 420 };
+const SHEET_HEIGHT = 560;
+const MAP_HEIGHT = { min: 190, max: 420 };
+
+/** What is missing, or else the road, over Next. */
+function RouteFooter({ route }) {
+  const openStep = useOpenStep();
+  const { failed, retry } = useDirectory.useFailure();
+  const missing = route ? route.missing : t`Loading the list of places…`;
+  const road = route && roadLine(route.summary.route);
+
+  if (failed) {
+    return (
+      <>
+        <Callout tone="danger" message={t`The list of places did not load`} />
+        <Button label={t`Try again`} onPress={retry} />
+      </>
+    );
+  }
+  return (
+    <>
+      {Boolean(missing || road) && (
+        <Text variant={missing ? 'small' : 'body'} role="status" className="text-center">
+          {missing || road}
+        </Text>
+      )}
+      <Button label={t`Next`} disabled={Boolean(missing)} onPress={() => openStep('DetailsStep')} />
+    </>
+  );
+}
+
+function RouteHeading({ trip }) {
+  const [clearing, setClearing] = useState(false);
+  return (
+    <View className="-mb-2 -mt-1 min-h-11 flex-row flex-wrap content-center items-center justify-between">
+      <Text variant="title" role="heading" aria-level={1}>
+        {trip.type === 'time' ? t`By the hour` : t`Where to?`}
+      </Text>
+      {isStarted(trip) && (
+        <Button
+          compact
+          variant="quiet"
+          label={t`Start again`}
+          className="-mr-3"
+          onPress={() => setClearing(true)}
+        />
+      )}
+      {clearing && <StartAgainDialog onClose={() => setClearing(false)} />}
+    </View>
+  );
+}
 
 export function RouteStepScreen() {
   const dispatch = useDispatch();
-  const openStep = useOpenStep();
   const draft = useDraft();
+  const { trip, route, directory } = draft;
+  const location = useMyLocation(directory);
+  const [searching, setSearching] = useState(null);
+  const wide = useWide();
   const window = useWindowDimensions();
-  const [clearing, setClearing] = useState(false);
-  const { trip, route, offeredCopy } = draft;
-  const missing = route ? route.missing : 'Loading the list of places…';
+  const summary = route?.summary ?? {};
 
   // On a small phone the hours would be below the fold, and Next would send them unseen.
   const scroller = useRef(null);
@@ -44,86 +102,70 @@ export function RouteStepScreen() {
     hoursComing.current = false;
   }
 
-  return (
+  const mapHeight = Math.min(MAP_HEIGHT.max, Math.max(MAP_HEIGHT.min, window.height - SHEET_HEIGHT));
+  const form = (
     <Screen
       scroll={false}
+      pane={wide}
       className="bg-sheet"
       footer={
         <>
-          {missing && (
-            <Text variant="small" role="status" className="text-center">
-              {missing}
-            </Text>
-          )}
-          <Button
-            label="Next"
-            disabled={Boolean(missing)}
-            onPress={() => openStep('DetailsStep')}
-          />
+          {!searching && <LocationStatus location={location} />}
+          <RouteFooter route={route} />
         </>
       }
     >
+      <BackButton filled className={wide ? 'ml-4 mt-3' : 'absolute left-3 top-2 z-10'} />
       <ScrollView
         ref={scroller}
         onContentSizeChange={showHours}
         className="flex-1"
         keyboardShouldPersistTaps="handled"
       >
-        <MapAboveSheet
-          trip={route?.summary ?? {}}
-          covered={radii.sheet}
-          height={Math.min(MAP_HEIGHT.max, Math.max(MAP_HEIGHT.min, window.height - SHEET_HEIGHT))}
-        />
-        <View className="-mt-8 gap-3 rounded-t-sheet border-t border-edge bg-sheet px-5 pb-2 pt-5">
+        {!wide && <MapAboveSheet trip={summary} covered={radii.sheet} height={mapHeight} />}
+        <View
+          className={classes(
+            'gap-3 bg-sheet px-5 pb-2 pt-5',
+            !wide && '-mt-8 rounded-t-sheet border-t border-edge',
+          )}
+        >
           <StepProgress step="RouteStep" />
-          <View className="-mb-2 -mt-1 min-h-11 flex-row flex-wrap content-center items-center justify-between">
-            <Text variant="title" role="heading" aria-level={1}>
-              {trip.type === 'time' ? 'By the hour' : 'Where to?'}
-            </Text>
-            {draft.started && (
-              <Button
-                compact
-                variant="quiet"
-                label="Start again"
-                className="-mr-3"
-                onPress={() => setClearing(true)}
-              />
-            )}
-          </View>
+          <RouteHeading trip={trip} />
+          <SentMeanwhile draft={draft} />
           <Tabs
-            label="Type of service"
-            options={SERVICES}
+            label={t`Type of service`}
+            options={[
+              { value: 'transfer', label: t`Transfer` },
+              { value: 'time', label: t`Time-based` },
+            ]}
             value={trip.type}
             onChange={chooseService}
           />
-          <RouteFields draft={draft} />
+          <RouteFields {...{ draft, location, searching }} onSearch={setSearching} />
+          {trip.type === 'time' && (
+            <DurationFields
+              value={trip.durationHours}
+              error={route?.hoursError}
+              onChange={(durationHours) => dispatch(tripEdited({ durationHours }))}
+            />
+          )}
+          {route && !route.missing && (
+            <>
+              <TooFewHours summary={summary} />
+              <CarFreeNotes trip={summary} />
+              {summary.route && <OpenInMaps trip={summary} />}
+            </>
+          )}
         </View>
       </ScrollView>
-      <BackButton filled className="absolute left-3 top-2" />
-      {clearing && (
-        <ConfirmDialog
-          danger
-          title="Start again?"
-          message="Everything entered for this request is cleared."
-          confirmLabel="Clear the draft"
-          cancelLabel="Keep my draft"
-          onConfirm={() => dispatch(draftReplaced())}
-          onClose={() => setClearing(false)}
-        />
-      )}
-      {offeredCopy && (
-        <ConfirmDialog
-          title="Replace your draft?"
-          message="You have a request that is not sent yet. The copied trip would take its place."
-          confirmLabel="Replace it"
-          cancelLabel="Keep my draft"
-          onConfirm={() => {
-            dispatch(draftReplaced(offeredCopy));
-            openStep('DetailsStep');
-          }}
-          onClose={() => dispatch(copyOffered(null))}
-        />
-      )}
+      {draft.offeredTrip && route && <ReplaceDraftDialog draft={draft} />}
     </Screen>
+  );
+
+  if (!wide) return form;
+  return (
+    <Panes side={form}>
+      <MapAboveSheet trip={summary} covered={0} />
+    </Panes>
   );
 }

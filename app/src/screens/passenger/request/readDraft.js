@@ -1,4 +1,5 @@
-import { requestBody, tripDetailsBody } from '@private-driver/core/contracts';
+import { t } from '@lingui/core/macro';
+import { requestBody, stopBody, tripDetailsBody } from '@private-driver/core/contracts';
 import {
   departureProblem,
   earliestDeparture,
@@ -6,48 +7,73 @@ import {
   italianInstants,
   latestDeparture,
 } from '@private-driver/core/time';
-import { routeProblem } from '@private-driver/core/trip';
+import {
+  partyProblem,
+  placeFields,
+  returnProblem,
+  routeOf,
+  routeProblem,
+} from '@private-driver/core/trip';
 import { problemWords } from '@private-driver/core/words/problems';
+import { lastSlot, pointAt, slotsOf } from './draftTrip';
 
-const [TRANSFER, TIME_BASED] = requestBody.options;
+const TIME_BASED = requestBody.options[1];
 const wordsOf = (problem) => problem && problemWords(problem);
 const messageOf = (schema, value) => schema.safeParse(value).error?.issues[0].message;
 
-/** The fields of a request's body that Step 1 fills: those of the active service type alone. */
-export const routeFields = ({ type, from, to, durationHours }) => ({
-  type,
-  fromPlaceId: from.id,
-  fromDetail: from.line,
-  ...(type === 'transfer' ? { toPlaceId: to.id, toDetail: to.line } : { durationHours }),
+/** Step 2's fields apart from the times, with the rule that spans them. */
+export const detailsSchema = tripDetailsBody.superRefine((details, context) => {
+  const problem = partyProblem(details);
+  if (problem) context.addIssue({ code: 'custom', path: [problem.field], message: wordsOf(problem) });
 });
 
-/**
- * A draft's route: its places `from` and `to`, the `errors` of its typed fields, what is still
- * `missing`, and a `summary` in the shape of a sent request.
- */
-export function readRoute(trip, { findPlace, placeLabel }) {
-  const fields = routeFields(trip);
-  const [from, to] = [fields.fromPlaceId, fields.toPlaceId].map(findPlace);
-  const errors = {
-    from: messageOf(TRANSFER.shape.fromDetail, fields.fromDetail),
-    to: messageOf(TRANSFER.shape.toDetail, fields.toDetail),
-    duration:
-      trip.type === 'time' ? messageOf(TIME_BASED.shape.durationHours, trip.durationHours) : null,
+/** The fields of a request's body that Step 1 fills: those of the chosen service type alone. */
+export function routeFields(trip) {
+  const { type, from, stops, durationHours } = trip;
+  const last = trip[lastSlot(trip)];
+  return {
+    type,
+    fromPlaceId: from.id,
+    fromDetail: from.line,
+    stops: stops.map(({ id, line, waitMinutes }) => ({ placeId: id, detail: line, waitMinutes })),
+    toPlaceId: last.id,
+    toDetail: last.line,
+    ...(type === 'time' && { durationHours }),
   };
-  const missing =
-    wordsOf(routeProblem({ ...fields, from, to })) ??
-    errors.duration ??
-    (errors.from || errors.to ? 'Correct the street line' : null);
-  const describe = (end, place) =>
-    place && {
-      [`${end}Name`]: placeLabel(place),
-      [`${end}Lat`]: place.lat,
-      [`${end}Lng`]: place.lng,
-      [`${end}Province`]: place.province,
-    };
+}
 
-  const summary = { ...fields, ...describe('from', from), ...describe('to', to) };
-  return { from, to, errors, missing, summary };
+function readPoint(trip, slot, findPlace) {
+  const { id, line, waitMinutes } = pointAt(trip, slot);
+  return {
+    slot,
+    place: findPlace(id),
+    detail: line,
+    waitMinutes,
+    lineError: messageOf(stopBody.shape.detail, line),
+    waitError: waitMinutes === undefined ? null : messageOf(stopBody.shape.waitMinutes, waitMinutes),
+  };
+}
+
+/**
+ * A draft's route: its `points` with their errors, its places `from` and `to`, what is still
+ * `missing`, and a `summary` in the shape of a sent request, whose road waits for `roads`.
+ */
+export function readRoute(trip, { findPlace, placeLabel }, roads) {
+  const { type, durationHours } = trip;
+  const points = slotsOf(trip).map((slot) => readPoint(trip, slot, findPlace));
+  const [{ place: from, detail: fromDetail }] = points;
+  const { place: to, detail: toDetail } = points.at(-1);
+  const plan = { type, from, fromDetail, stops: points.slice(1, -1), to, toDetail };
+  const hoursError = type === 'time' && messageOf(TIME_BASED.shape.durationHours, durationHours);
+  const missing =
+    wordsOf(routeProblem(plan)) ||
+    hoursError ||
+    (points.some(({ lineError }) => lineError) && t`Correct the street line`) ||
+    (points.some(({ waitError }) => waitError) && t`Correct the wait`);
+
+  const fields = { type, durationHours, ...placeFields(plan, placeLabel) };
+  const route = from && roads ? routeOf(fields, roads.estimateRoute) : null;
+  return { points, from, to, hoursError, missing, summary: { ...fields, route } };
 }
 
 /** The first and last day in Italy on which a trip can leave. */
@@ -57,27 +83,39 @@ export const departureDays = (now) => ({
 });
 
 /**
- * A draft's `departAt`, and the `problem` that keeps it from being sent. `instants` has two
- * entries in the hour that autumn repeats.
+ * The `instant` of a day and a clock time, and the `problem` with it, which `check` gives once it
+ * is known. `instants` has two entries in the hour that autumn repeats.
  */
-export function readDeparture({ day, time, repeatedHour }, now) {
+function readTime({ day, time, repeatedHour }, check) {
   if (!day || !time) {
-    const lacking = [!day && 'date', !time && 'time'].filter(Boolean).join(' and ');
-    return { instants: [], incomplete: true, problem: `Choose a ${lacking}` };
+    const problem = day ? t`Choose a time` : time ? t`Choose a date` : t`Choose a date and time`;
+    return { instants: [], incomplete: true, problem };
   }
   const instants = italianInstants(day, time);
   if (instants.length === 0) {
-    const problem = `There is no ${time} that night: clocks in Italy jump from 02:00 to 03:00`;
+    const problem = t`There is no ${time} that night: clocks in Italy jump from 02:00 to 03:00`;
     return { instants, problem };
   }
-  const departAt = instants.length === 1 ? instants[0] : instants[repeatedHour];
-  if (!departAt) return { instants, incomplete: true, problem: `Choose which ${time} you mean` };
-  return { instants, departAt, problem: wordsOf(departureProblem(departAt, now)) };
+  const instant = instants.length === 1 ? instants[0] : instants[repeatedHour];
+  if (!instant) return { instants, incomplete: true, problem: t`Choose which ${time} you mean` };
+  return { instants, instant, problem: wordsOf(check(instant)) };
+}
+
+/** A draft's `departure` and, if it has a return, `back`, and the `fields` that they give a body. */
+export function readTimes(trip, now) {
+  const departure = readTime(trip, (instant) => departureProblem(instant, now));
+  const departAt = departure.instant;
+  const back =
+    trip.type === 'transfer' && trip.back
+      ? readTime(trip.back, (returnAt) => departAt && returnProblem({ departAt, returnAt }))
+      : null;
+  return { departure, back, fields: { departAt, returnAt: back?.instant ?? null } };
 }
 
 /** The first step that still needs input. */
 export function stepNeeded({ trip, timeRefusal }, route, now) {
   if (route.missing) return 'RouteStep';
-  const badTime = timeRefusal || readDeparture(trip, now).problem;
-  return badTime || messageOf(tripDetailsBody, trip.details) ? 'DetailsStep' : 'RecipientsStep';
+  const { departure, back } = readTimes(trip, now);
+  const badTime = timeRefusal || departure.problem || back?.problem;
+  return badTime || messageOf(detailsSchema, trip.details) ? 'DetailsStep' : 'RecipientsStep';
 }

@@ -1,17 +1,19 @@
+import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
+import { useRoads } from '../../../components/map/useRoads';
+import { useDirectory } from '../../../components/places/useDirectory';
 import { selectDraft } from './draftSlice';
 import { readRoute } from './readDraft';
-import { useDirectory } from '../../../components/places/useDirectory';
 
 /** The draft with its `route` read from the `directory`. Both are null until that has loaded. */
 export function useDraft() {
   const draft = useSelector(selectDraft);
   const directory = useDirectory();
-  const { from, to } = draft.trip;
-  return {
-    ...draft,
-    started: Boolean(from.id || to.id),
-    directory,
-    route: directory && readRoute(draft.trip, directory),
-  };
+  const roads = useRoads();
+  const { trip } = draft;
+  const route = useMemo(
+    () => directory && readRoute(trip, directory, roads),
+    [trip, directory, roads],
+  );
+  return { ...draft, directory, route };
 }

@@ -3,6 +3,9 @@ import { useCallback } from 'react';
 
 export const STEPS = ['RouteStep', 'DetailsStep', 'RecipientsStep'];
 
+/** A copy comes with its route. */
+export const firstStepFor = ({ copyOf }) => (copyOf ? 'DetailsStep' : 'RouteStep');
+
 /** Gives a function that shows a step from anywhere, and leaves no later step under it. */
 export function useOpenStep() {
   const navigation = useNavigation();

@@ -1,8 +1,8 @@
 import { useStore } from 'react-redux';
-import { copyOffered, draftReplaced, selectDraft } from './draftSlice';
-import { BLANK_TRIP } from './draftTrip';
+import { draftReplaced, selectDraft, tripOffered } from './draftSlice';
+import { BLANK_TRIP, isStarted } from './draftTrip';
 import { repeatOf, returnOf } from './tripCopies';
-import { useOpenStep } from './useOpenStep';
+import { firstStepFor, useOpenStep } from './useOpenStep';
 
 /** The ways to start a request. Over a draft in progress, Step 1 asks first. */
 export function useStartRequest() {
@@ -10,9 +10,10 @@ export function useStartRequest() {
   const openStep = useOpenStep();
 
   function start(trip) {
-    const { edited } = selectDraft(getState());
-    dispatch(edited ? copyOffered(trip) : draftReplaced(trip));
-    openStep(edited || !trip.from.id ? 'RouteStep' : 'DetailsStep');
+    const draft = selectDraft(getState());
+    const mustAsk = draft.edited && isStarted(draft.trip);
+    dispatch(mustAsk ? tripOffered(trip) : draftReplaced(trip));
+    openStep(mustAsk ? 'RouteStep' : firstStepFor(trip));
   }
 
   return {
