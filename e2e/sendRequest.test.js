@@ -107,7 +107,7 @@ journey('check 5: with no favourites that mode is disabled', async ({ server, op
   assert.equal((await rieti.get('/offers')).items.length, 0);
 });
 
-journey('a transfer takes at most 12 taps, and its return at most 8', async ({ server, open }) => {
+journey('a transfer takes at most 11 taps, and its return at most 8', async ({ server, open }) => {
   const passenger = await cast(server);
   await createDriver(server, { areas: [{ level: 'municipality', placeCode: POSITANO }] });
   const page = await open(passenger);
@@ -244,6 +244,53 @@ journey('a draft changed after a lost reply is not taken for the old one', async
     [3, 'open'],
     [1, 'cancelled'],
   ]);
+});
+
+journey('what happens around an unanswered Send is not lost', async ({ server, open }) => {
+  const passenger = await cast(server);
+  const page = await open(passenger);
+  await enterTransfer(page, IN_JULY);
+  let answer;
+  const held = new Promise((resolve) => (answer = resolve));
+  await page.route(`${server.url}/requests`, (route) => held.then(() => route.continue()), {
+    times: 1,
+  });
+  await tap(page, 'Send');
+  await tap(page, 'Back');
+  await fill(page, 'Note for the drivers', 'Two skis');
+  answer();
+  await see(page, 'Your request went out before these changes');
+
+  const [first] = await requestsOf(passenger);
+  await passenger.post(`/requests/${first.id}/cancel`);
+  await tap(page, 'Next');
+  const { status, note } = await send(page, passenger);
+  assert.deepEqual([status, note], ['open', 'Two skis']);
+});
+
+journey('New request asks about a draft, and each tab keeps its own', async ({ server, open }) => {
+  const page = await open(await cast(server));
+  await enterTransfer(page, IN_JULY);
+  await tap(page, 'Other province');
+  await fill(page, 'Search for a province', 'rieti');
+  await tap(page, /^Rieti/);
+  await tap(page, 'Change the route');
+  await tap(page, /^Arrival:/);
+  await pickPlace(page, 'arrival', 'como', /^Como/);
+
+  const other = await page.context().newPage();
+  await other.goto('');
+  await tap(other, 'New request');
+  await inspect(other, 'replace-draft');
+  await tap(other, 'Start a new request');
+  await tap(other, /^Departure:/);
+  await pickPlace(other, 'departure', 'siena', /^Siena/);
+
+  await page.goto('new/drivers');
+  await see(page, 'Roma Fiumicino Airport → Como (CO)');
+  await control(page, /^Province Rieti/, 'radio').waitFor();
+  await other.reload();
+  await control(other, 'Departure: Siena (SI)').waitFor();
 });
 
 journey('My Requests pages and searches, and Repeat asks before replacing', async (world) => {

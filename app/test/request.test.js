@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { italianClock, MINUTE } from '@private-driver/core/time';
 import { screen, waitFor } from '@testing-library/react-native';
 import { format } from 'date-fns/format';
@@ -25,6 +26,8 @@ jest.mock('expo-location', () => ({
 const realNow = Date.now;
 const NEXT_YEAR = new Date().getFullYear() + 1;
 const JULY_DAY = `${NEXT_YEAR}-07-10`;
+const ELSEWHERE_CODE = '015';
+const ELSEWHERE = { areas: [{ level: 'province', placeCode: ELSEWHERE_CODE }] };
 
 let driver;
 let person;
@@ -70,7 +73,7 @@ describe.each([
   test('a transfer is sent in Italian time', async () => {
     await openApp({ person });
     await enterRoute();
-    await see('228 km in a straight line');
+    await see(/^about 2\d\d km · \d h/);
     await tap('Next');
     await enterDeparture();
     await see(new RegExp(`10 Jul, ${ownTime} where you are`));
@@ -181,6 +184,7 @@ test('"Use my location" leads to Settings when blocked, and otherwise shows its 
 
   permission.mockResolvedValue({ status: 'denied', granted: false, canAskAgain: false });
   await tap('Use my location');
+  await see(/Location is not allowed/);
   await tap('Open Settings');
   expect(openSettings).toHaveBeenCalled();
 
@@ -210,4 +214,89 @@ test('a request found by its guest gives a return trip for the same party', asyn
     guestName: 'Room 12',
     travelNumber: null,
   });
+});
+
+test('a draft that 1.0.0 stored opens whole, and its unused arrival is not sent', async () => {
+  const trip = {
+    type: 'time',
+    from: { id: people.ROMA, line: 'Hotel Raphaël', typed: true },
+    to: { id: people.POSITANO, line: '', typed: false },
+    durationHours: 3,
+    day: JULY_DAY,
+    time: '10:00',
+    repeatedHour: null,
+    details: {
+      passengers: 2,
+      luggage: 0,
+      note: '',
+      childSeats: 0,
+      travelNumber: '',
+      guestName: 'Room 12',
+      guestPhone: '333 123 4567',
+    },
+    target: 'province',
+    areaCodes: {},
+    driverIds: null,
+  };
+  const draft = { trip, edited: true, offeredCopy: null, tried: null, serial: 3, recentPlaces: [] };
+  await AsyncStorage.setItem('draft', JSON.stringify(draft));
+  await openApp({ person });
+  await tap(/Continue your draft/);
+
+  expect(await send()).toMatchObject([
+    { fromDetail: 'Hotel Raphaël', toPlaceId: null, stops: [], guestPhone: '+393331234567' },
+  ]);
+});
+
+test('a repeat keeps its favourites, shows its guest, and says when one has gone', async () => {
+  const [second, third] = await Promise.all([1, 2].map(() => people.createDriver(server, ELSEWHERE)));
+  for (const { id } of [driver, second, third]) await person.put(`/favourites/${id}`);
+  const recipients = { target: 'favourites', targetCode: null, driverIds: [driver.id, second.id] };
+  await people.sendRequest(person, { ...recipients, guestName: 'Room 12', note: 'Skis' });
+  await person.delete(`/favourites/${second.id}`);
+  await openApp({ person, path: 'requests' });
+  await tap('Repeat');
+  await see(/Guest: Room 12/);
+  await tap('Next');
+  await see('The recipients have changed');
+  await see(/You already have an open request for this same trip/);
+
+  await tap('Change the details');
+  await tap('Clear these');
+  await tap('Next');
+  expect((await send())[0]).toMatchObject({ driverIds: [driver.id], guestName: null, note: '' });
+});
+
+test('the return of a booking goes to its driver, and warns when it leaves first', async () => {
+  const booked = await people.createDriver(server, ELSEWHERE);
+  const departAt = `${JULY_DAY}T16:00:00.000Z`;
+  const request = await people.sendRequest(person, { departAt, targetCode: ELSEWHERE_CODE });
+  await people.book(person, booked, await people.sendQuote(booked, request));
+  await openApp({ person, path: 'requests' });
+  await tap('Return trip');
+  await enterDeparture();
+  await see(/This return leaves before the outward trip/);
+  await pickTime('Time', '23:00');
+  await tap('Next');
+
+  expect(await screen.findByRole('radio', { name: /Same driver/ })).toBeChecked();
+  expect((await send())[0]).toMatchObject({ driverIds: [booked.id], recipientCount: 1 });
+});
+
+test('sending the repeat of a booking on hold offers to release it', async () => {
+  const gone = await people.createDriver(server);
+  const request = await people.sendRequest(person);
+  await people.book(person, gone, await people.sendQuote(gone, request));
+  await gone.delete('/me');
+  await openApp({ person, path: `requests/${request.id}` });
+  await tap(/^Repeat/);
+  await tap('Next');
+  await see('1 driver will receive it');
+  await tap('Send');
+  await see('Sent. Release the booking on hold?');
+  await tap('Release booking');
+
+  await waitFor(() => expect(screen.queryByText('Step 3 of 3')).not.toBeOnTheScreen());
+  const { items } = await person.get('/requests');
+  expect(items.map(({ status }) => status)).toEqual(['open', 'cancelled']);
 });
