@@ -1,5 +1,7 @@
 import { formatList, formatNumber, say } from '../language.js';
+import { shownName } from '../places/names.js';
 import { roundMinutes, tripEnd } from '../time.js';
+import { addressOf, waitingAtStops } from '../trip.js';
 import { formatHours, formatItalianTime, formatMinutes } from './time.js';
 
 const NAMED_STOPS = 2;
@@ -10,7 +12,7 @@ const stopCount = (count) => say('{count, plural, one {# stop} other {# stops}}'
 export function tripTitle({ type, fromName, stops = [], toName, durationHours, returnAt }) {
   const between =
     stops.length > NAMED_STOPS ? [stopCount(stops.length)] : stops.map(({ name }) => name);
-  const way = [fromName, ...between, toName].filter(Boolean).join(' → ');
+  const way = [fromName, ...between, toName].filter(Boolean).map(shownName).join(' → ');
   if (type === 'time') return `${way} · ${formatHours(durationHours)}`;
   return returnAt ? say('{way} and back', { way }) : way;
 }
@@ -31,11 +33,10 @@ export const waitLine = ({ waitMinutes }) =>
   waitMinutes ? say('{time} wait', { time: formatMinutes(waitMinutes) }) : null;
 
 /** "via Pompei (NA), 2 h 30 wait", or null without stops. */
-export function stopsLine({ stops = [] }) {
-  if (!stops.length) return null;
-  const via = say('via {places}', { places: formatList(stops.map(({ name }) => name)) });
-  const waitMinutes = stops.reduce((total, stop) => total + (stop.waitMinutes ?? 0), 0);
-  return [via, waitLine({ waitMinutes })].filter(Boolean).join(', ');
+export function stopsLine(trip) {
+  if (!trip.stops?.length) return null;
+  const places = formatList(trip.stops.map(({ name }) => shownName(name)));
+  return [say('via {places}', { places }), waitLine({ waitMinutes: waitingAtStops(trip) })].filter(Boolean).join(', ');
 }
 
 /**
@@ -44,7 +45,7 @@ export function stopsLine({ stops = [] }) {
  */
 export function tripFacts(trip, { now, lines = true } = {}) {
   const { type, stops = [], returnAt } = trip;
-  const address = (name, detail) => (lines && detail ? `${detail}, ${name}` : name);
+  const address = (name, detail) => addressOf({ name: shownName(name), detail: lines && detail });
   const when = (instant) => say('{time} Italy time', { time: formatItalianTime(instant, now) });
   const hours = () =>
     say('{hours}, until {time}', {

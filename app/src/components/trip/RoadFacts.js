@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { shownName } from '@private-driver/core/places/names';
 import { routePoints } from '@private-driver/core/trip';
 import { roadLine } from '@private-driver/core/words/trip';
 import { Linking, View } from 'react-native';
@@ -18,7 +19,7 @@ export function RoadLine({ trip: { route } }) {
 /** For each point that a car cannot reach, where drivers usually pick up and drop off. */
 export function CarFreeNotes({ trip }) {
   const roads = useRoads();
-  const names = new Map(routePoints(trip).map(({ placeId, name }) => [placeId, name]));
+  const names = new Map(routePoints(trip).map(({ placeId, name }) => [placeId, shownName(name)]));
   return [...names].map(([placeId, place]) => {
     const access = roads?.carAccess(placeId);
     if (!access) return null;

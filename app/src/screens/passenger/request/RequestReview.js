@@ -1,7 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { TripFacts, TripRoute } from '../../../components/trip/TripSummary';
+import { TripRoute } from '../../../components/trip/TripRoute';
+import { TripDetails } from '../../../components/trip/TripSummary';
 import { Button, IconButton } from '../../../components/ui/Button';
 import { Callout } from '../../../components/ui/Callout';
 import { Card } from '../../../components/ui/Card';
@@ -66,7 +67,7 @@ export function RequestReview({ draft, summary, now }) {
           </Part>
           <View className="h-px bg-hairline" />
           <Part label={t`Change the details`} step="DetailsStep">
-            <TripFacts trip={summary} />
+            <TripDetails trip={summary} />
           </Part>
         </Card>
       </Section>
