@@ -77,4 +77,3 @@ export function TripRoute({ trip, brief = false }) {
     </View>
   );
 }
-

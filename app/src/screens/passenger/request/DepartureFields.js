@@ -1,5 +1,11 @@
 import { t } from '@lingui/core/macro';
-import { dayAfter, italianClock, italianDay, likelyArrival, tripEnd } from '@private-driver/core/time';
+import {
+  dayAfter,
+  italianClock,
+  italianDay,
+  likelyArrival,
+  tripEnd,
+} from '@private-driver/core/time';
 import { formatDay, formatItalianTime } from '@private-driver/core/words/time';
 import { format } from 'date-fns/format';
 import { View } from 'react-native';

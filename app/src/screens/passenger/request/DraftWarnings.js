@@ -40,7 +40,9 @@ export function ReturnTooEarly({ trip: { copyOf }, summary, now }) {
   if (!departAt) return null;
   if (departAt <= copyOf?.outwardAt) {
     const time = formatItalianTime(copyOf.outwardAt, now);
-    return <Warning message={t`This return leaves before the outward trip, which is on ${time}.`} />;
+    return (
+      <Warning message={t`This return leaves before the outward trip, which is on ${time}.`} />
+    );
   }
   const arrival = returnAt > departAt && likelyArrival(summary);
   if (!arrival || returnAt >= arrival) return null;

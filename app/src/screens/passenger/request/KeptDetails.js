@@ -22,7 +22,8 @@ export function KeptDetails({ form, copied }) {
     childSeats: childSeatsLine(values.childSeats),
     note: t`Note: ${note}`,
   };
-  const clear = () => kept.forEach((name) => form.api.setFieldValue(name, BLANK_TRIP.details[name]));
+  const clear = () =>
+    kept.forEach((name) => form.api.setFieldValue(name, BLANK_TRIP.details[name]));
 
   return (
     <Callout

@@ -20,12 +20,15 @@ export function MoreAreas({ recipients: { chosen, withArrival }, onChange }) {
     const added = moreAreas.includes(area);
     const count = !added && withArrival.reach?.drivers;
     const total =
-      Number.isInteger(count) && plural(count, { one: '# driver in all', other: '# drivers in all' });
+      Number.isInteger(count) &&
+      plural(count, { one: '# driver in all', other: '# drivers in all' });
     return (
       <ChoiceRow
         key={area.code}
         role="checkbox"
-        title={area.code === withArrival.area?.code ? t`Add the arrival’s drivers` : t`Also send to`}
+        title={
+          area.code === withArrival.area?.code ? t`Add the arrival’s drivers` : t`Also send to`
+        }
         detail={[areaTitle(area), total].filter(Boolean).join(' · ')}
         chosen={added}
         onPress={() => (added ? keep(without(area)) : add(area))}
@@ -38,7 +41,12 @@ export function MoreAreas({ recipients: { chosen, withArrival }, onChange }) {
       {[...moreAreas, ...(withArrival.recipients ? [withArrival.area] : [])].map(row)}
       {moreAreas.length < LIMITS.moreAreas && (
         <View className="flex-row">
-        <Pill role="button" icon="add" label={t`Add another area`} onPress={() => setPicking(true)} />
+          <Pill
+            role="button"
+            icon="add"
+            label={t`Add another area`}
+            onPress={() => setPicking(true)}
+          />
         </View>
       )}
       {picking && (

@@ -34,7 +34,9 @@ export function TravelNumberField(props) {
 /** Folded away until asked for, and open whenever it holds anything. */
 function MoreOptions({ form, withTravelNumber }) {
   const { passengers, childSeats, travelNumber, guestName, guestPhone } = useFormValues(form);
-  const holdsAny = Boolean(childSeats || guestName || guestPhone || (withTravelNumber && travelNumber));
+  const holdsAny = Boolean(
+    childSeats || guestName || guestPhone || (withTravelNumber && travelNumber),
+  );
   const [open, setOpen] = useState(holdsAny);
   if (holdsAny && !open) setOpen(true);
 

@@ -20,11 +20,13 @@ export function PlaceSelector({ slot, draft, hint, action, onPress, children }) 
   const { trip, route, directory } = draft;
   const labels = pointLabels(trip, slot);
   const { place, detail, lineError } = route?.points.find((point) => point.slot === slot) ?? {};
-  const label = place ? directory.placeLabel(place) : t`Choose a place`;
+  const label = place ? directory.shownName(directory.placeLabel(place)) : t`Choose a place`;
 
   return (
     <View className="gap-1.5">
-      <View className={classes('rounded-field border bg-card', place ? 'border-accent' : 'border-edge')}>
+      <View
+        className={classes('rounded-field border bg-card', place ? 'border-accent' : 'border-edge')}
+      >
         <View className="flex-row items-center">
           <Tappable
             aria-label={`${labels.name}: ${label}`}

@@ -34,7 +34,9 @@ function PlaceRow({ place, slot, draft: { trip, route, directory }, text, onPick
   const used = !title && route.points.find((at) => at.slot !== slot && at.place?.id === place.id);
   const tag = used ? pointLabels(trip, used.slot).name : place.iata;
   const name = title || directory.placeName(place);
-  const where = title ? directory.placeLabel(place) : directory.placeContext(place);
+  const where = title
+    ? directory.shownName(directory.placeLabel(place))
+    : directory.placeContext(place);
   return (
     <SearchRow
       icon={place.icon ?? KIND_ICONS[place.kind]}

@@ -34,7 +34,9 @@ function LostFavourites({ recipients: { lostFavourites: count, chosen } }) {
           '# of the drivers you chose are left out: no longer favourites, or not taking requests.',
       })
     : t`None of the drivers you chose can be asked now. Choose who receives it.`;
-  return <Callout tone="accent" role="status" title={t`The recipients have changed`} message={message} />;
+  return (
+    <Callout tone="accent" role="status" title={t`The recipients have changed`} message={message} />
+  );
 }
 
 function NoVehicleFits({ reach, summary }) {

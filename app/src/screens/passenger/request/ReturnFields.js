@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { LIMITS } from '@private-driver/core/limits';
+import { shownName } from '@private-driver/core/places/names';
 import { dayAfter } from '@private-driver/core/time';
 import { formatItalianTime } from '@private-driver/core/words/time';
 import { View } from 'react-native';
@@ -28,7 +29,7 @@ export function ReturnFields({ trip: { day, back }, reading, summary, now, insis
     );
   }
 
-  const { fromName, toName } = summary;
+  const [fromName, toName] = [summary.fromName, summary.toName].map(shownName);
   const time = !reading.problem && formatItalianTime(reading.instant, now);
   const nearDays = day
     ? [
@@ -52,7 +53,9 @@ export function ReturnFields({ trip: { day, back }, reading, summary, now, insis
       }
     >
       <View className="gap-1.5">
-        <FieldNote hint={t`Straight from ${toName} to ${fromName}, with one driver and one price.`} />
+        <FieldNote
+          hint={t`Straight from ${toName} to ${fromName}, with one driver and one price.`}
+        />
         <TimeFields
           labels={{ date: t`Return date`, time: t`Return time`, shortcuts: t`Near return dates` }}
           value={back}

@@ -64,7 +64,9 @@ export function RouteFields({ draft, location, searching, onSearch }) {
   function stopSelector({ slot }, index) {
     const number = index + 1;
     return selector(slot, {
-      action: <Remove label={t`Remove stop ${number}`} onPress={() => dispatch(stopRemoved(slot))} />,
+      action: (
+        <Remove label={t`Remove stop ${number}`} onPress={() => dispatch(stopRemoved(slot))} />
+      ),
       children: <StopControls draft={draft} index={index} />,
     });
   }

@@ -102,7 +102,10 @@ export function RouteStepScreen() {
     hoursComing.current = false;
   }
 
-  const mapHeight = Math.min(MAP_HEIGHT.max, Math.max(MAP_HEIGHT.min, window.height - SHEET_HEIGHT));
+  const mapHeight = Math.min(
+    MAP_HEIGHT.max,
+    Math.max(MAP_HEIGHT.min, window.height - SHEET_HEIGHT),
+  );
   const form = (
     <Screen
       scroll={false}

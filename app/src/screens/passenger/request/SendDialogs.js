@@ -11,7 +11,9 @@ import { useCancelRequestMutation } from '../../../store/tripsApi';
 const inBrief = (request) =>
   [tripTitle(request), formatItalianTime(request.departAt), partySummary(request)].join(', ');
 
-export function EarlierVersionDialog({ sender: { earlier, replaceEarlier, keepEarlier, dismiss } }) {
+export function EarlierVersionDialog({
+  sender: { earlier, replaceEarlier, keepEarlier, dismiss },
+}) {
   const trip = inBrief(earlier);
   return (
     <Dialog
@@ -21,10 +23,17 @@ export function EarlierVersionDialog({ sender: { earlier, replaceEarlier, keepEa
       actions={
         <>
           <Button
-            label={earlier.status === 'open' ? t`Cancel it and send this one` : t`Send this one too`}
+            label={
+              earlier.status === 'open' ? t`Cancel it and send this one` : t`Send this one too`
+            }
             onPress={replaceEarlier}
           />
-          <Button compact variant="quiet" label={t`Keep only the earlier one`} onPress={keepEarlier} />
+          <Button
+            compact
+            variant="quiet"
+            label={t`Keep only the earlier one`}
+            onPress={keepEarlier}
+          />
         </>
       }
     />
@@ -45,7 +54,9 @@ export function ReleaseDialog({ booking, onClose }) {
       onConfirm={() => release({ requestId: booking.id }).unwrap()}
       onClose={onClose}
     >
-      {mayBeCharged(booking.payment) && <Callout tone="accent" message={refundAdvice('passenger')} />}
+      {mayBeCharged(booking.payment) && (
+        <Callout tone="accent" message={refundAdvice('passenger')} />
+      )}
     </ConfirmDialog>
   );
 }

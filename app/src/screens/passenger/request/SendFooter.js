@@ -9,7 +9,8 @@ import { areaTitle } from './areaWords';
 /** Send, under whom the request goes to and whom it is for, however far the page has scrolled. */
 export function SendFooter({ chosen, summary, sender }) {
   const count = chosen.recipients ? chosen.reach?.drivers : 0;
-  const names = chosen.drivers?.map(({ displayName }) => displayName) ?? chosen.areas.map(areaTitle);
+  const names =
+    chosen.drivers?.map(({ displayName }) => displayName) ?? chosen.areas.map(areaTitle);
   const guest = summary.guestName.trim();
 
   return (
@@ -19,7 +20,10 @@ export function SendFooter({ chosen, summary, sender }) {
         {count !== undefined && (
           <Text className="text-center">
             {count
-              ? plural(count, { one: '# driver will receive it', other: '# drivers will receive it' })
+              ? plural(count, {
+                  one: '# driver will receive it',
+                  other: '# drivers will receive it',
+                })
               : t`No driver would receive it`}
           </Text>
         )}

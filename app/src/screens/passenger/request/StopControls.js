@@ -33,7 +33,9 @@ export function StopControls({ draft: { trip, route }, index }) {
       <View className="-mx-3 flex-row flex-wrap">
         {index > 0 && (
           <Button
-            compact variant="quiet" onPress={moveTo(index - 1)}
+            compact
+            variant="quiet"
+            onPress={moveTo(index - 1)}
             icon="arrow-up"
             label={t`Earlier`}
             aria-label={t`Move stop ${number} earlier`}
@@ -41,7 +43,9 @@ export function StopControls({ draft: { trip, route }, index }) {
         )}
         {number < trip.stops.length && (
           <Button
-            compact variant="quiet" onPress={moveTo(index + 1)}
+            compact
+            variant="quiet"
+            onPress={moveTo(index + 1)}
             icon="arrow-down"
             label={t`Later`}
             aria-label={t`Move stop ${number} later`}

@@ -24,7 +24,8 @@ const messageOf = (schema, value) => schema.safeParse(value).error?.issues[0].me
 /** Step 2's fields apart from the times, with the rule that spans them. */
 export const detailsSchema = tripDetailsBody.superRefine((details, context) => {
   const problem = partyProblem(details);
-  if (problem) context.addIssue({ code: 'custom', path: [problem.field], message: wordsOf(problem) });
+  if (problem)
+    context.addIssue({ code: 'custom', path: [problem.field], message: wordsOf(problem) });
 });
 
 /** The fields of a request's body that Step 1 fills: those of the chosen service type alone. */
@@ -50,7 +51,8 @@ function readPoint(trip, slot, findPlace) {
     detail: line,
     waitMinutes,
     lineError: messageOf(stopBody.shape.detail, line),
-    waitError: waitMinutes === undefined ? null : messageOf(stopBody.shape.waitMinutes, waitMinutes),
+    waitError:
+      waitMinutes === undefined ? null : messageOf(stopBody.shape.waitMinutes, waitMinutes),
   };
 }
 

@@ -24,8 +24,8 @@ function useMode(asking, recipients, extra) {
 export function useRecipients({ choice, from, to, directory, party, requestId }) {
   const asking = { passengers: party.passengers, luggage: party.luggage, requestId };
   const ends = [from, to]
-.map((place, index) => ({ isDeparture: index === 0, areas: directory.areasOf(place) }))
-.filter(({ areas }) => areas);
+    .map((place, index) => ({ isDeparture: index === 0, areas: directory.areasOf(place) }))
+    .filter(({ areas }) => areas);
   const areaMode = (level) => {
     const area = directory.findArea(level, choice.areaCodes[level]) ?? ends[0].areas[level];
     return [{ target: level, targetCode: area.code }, { area }];
