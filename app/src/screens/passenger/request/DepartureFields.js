@@ -7,7 +7,7 @@ import {
   tripEnd,
 } from '@private-driver/core/time';
 import { formatDay, formatItalianTime } from '@private-driver/core/words/time';
-import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { Fact } from '../../../components/ui/Fact';
@@ -25,7 +25,7 @@ const pickupHint = (kind) =>
 
 /** What the device's own clock reads at an instant, when that is not what Italy's do. */
 function deviceTime(instant) {
-  const [day, time] = format(instant, 'yyyy-MM-dd HH:mm').split(' ');
+  const [day, time] = formatISO(instant).slice(0, 16).split('T');
   const italy = italianClock(instant);
   return day === italy.day && time === italy.time ? null : `${formatDay(day, 'weekday')}, ${time}`;
 }
