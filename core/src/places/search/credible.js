@@ -2,7 +2,7 @@
 // rest of the address speaks against, since a wrong town is worse than none.
 import { recordAt } from '../directory.js';
 import { COVER, ROLE } from './key-index.js';
-import { fold } from './normalise.js';
+import { fold, isSaint } from './normalise.js';
 import { PART } from './query.js';
 import { isWellKnown, isWholeName } from './ranking.js';
 import { statedProvince } from './stated-province.js';
@@ -13,7 +13,9 @@ const GREAT_CITY_WEIGHT = 54;
 const STREET_LINE_PARTS = [PART.opener, PART.street, PART.label, PART.number];
 // Anything shorter may be the start of a word that is still being typed.
 const MIN_LETTERS_OF_CLOSING_TOWN = 4;
+const MIN_LETTERS_OF_SLIP = 8;
 
+const lettersOf = ({ from, to }, words) => words[to - 1].end - words[from].start;
 const has = (mask, i) => Boolean(mask & (1 << i));
 const isSpeltInFull = ({ cover, edits, role }) =>
   cover === COVER.all && edits === 0 && role !== ROLE.laterWords;
@@ -56,7 +58,7 @@ function closingTown(readings, words, areaHits) {
     words[hit.from].clause > 1 &&
     words[hit.from].part !== PART.label &&
     words[hit.to - 1].part !== PART.opener &&
-    words[hit.to - 1].end - words[hit.from].start >= MIN_LETTERS_OF_CLOSING_TOWN &&
+    lettersOf(hit, words) >= MIN_LETTERS_OF_CLOSING_TOWN &&
     !besideName({ hit }, words, (word) => !isAside(word)) &&
     words.every((word, i) => i < hit.to || isAside(word) || has(areaMask, i));
   const towns = readings.filter(closes);
@@ -92,7 +94,19 @@ function holdsAmongUnknownWords(reading, words) {
   if (hit.role > ROLE.otherName || (hit.edits > 0 && weight < CITY_WEIGHT)) return false;
   if (besideName(reading, words, ({ part }) => STREET_LINE_PARTS.includes(part))) return true;
   const endsClause = words[hit.to]?.clause !== words[hit.from].clause;
-  return place.kind !== 'locality' && endsClause && hit.cover === COVER.all && hit.edits === 0;
+  // Districts are called after saints: "Torino San Paolo" is not in San Paolo.
+  return (
+    place.kind !== 'locality' && endsClause && isSpeltInFull(hit) && !isSaint(words[hit.from].text)
+  );
+}
+
+// An unknown hamlet is often one letter away from some town, the more so the shorter its name.
+function isLongShot({ hit }, words) {
+  if (isSpeltInFull(hit)) return false;
+  if (hit.role > ROLE.otherName) return true;
+  if (hit.edits === 0) return false;
+  const isFamous = recordAt(hit.row).weight >= CITY_WEIGHT;
+  return hit.cover !== COVER.all || (!isFamous && lettersOf(hit, words) < MIN_LETTERS_OF_SLIP);
 }
 
 // With nothing else to say where it is, a name has to convince by itself.
@@ -100,8 +114,7 @@ function standsAlone(reading, words) {
   if (isCommonHotelName(reading, words)) return false;
   if (sharesClause(reading, words)) return holdsAmongUnknownWords(reading, words);
   const isAddress = reading.unexplained || words.some(({ part }) => part === PART.street);
-  const isGuess = !isSpeltInFull(reading.hit) && reading.hit.role > ROLE.otherName;
-  return !(isAddress && isGuess);
+  return !(isAddress && isLongShot(reading, words));
 }
 
 /** The readings that can be believed, in their order. */

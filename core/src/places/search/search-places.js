@@ -7,7 +7,7 @@ import { COVER, ROLE } from './key-index.js';
 import { fold } from './normalise.js';
 import { readPosition } from './position.js';
 import { PART, readQuery } from './query.js';
-import { isWellKnown } from './ranking.js';
+import { isWellKnown, isWholeName } from './ranking.js';
 import { readingsOf } from './readings.js';
 import { statedProvince } from './stated-province.js';
 import { streetLine } from './street-line.js';
@@ -52,7 +52,8 @@ function isInDoubt([best, ...others], words, stated) {
     other.place.province !== place.province &&
     other.hit.cover === COVER.all &&
     other.points > points - POINTS_OF_A_CLEAR_LEAD;
-  return isAddress(words) && (hit.edits > 0 || others.some(isRival));
+  const isGuess = hit.edits > 0 || (!isWholeName(hit) && recordAt(hit.row).size < SIZE_OF_A_CITY);
+  return isAddress(words) && (isGuess || others.some(isRival));
 }
 
 function readWords(text) {
