@@ -2,7 +2,7 @@ const HANDSHAKE = '0{"sid":"down","upgrades":[],"pingInterval":25000,"pingTimeou
 
 /**
  * Stands between a page and the server's socket. Pass `prepare` to `open`. While `holding` is set,
- * frames to the page that it accepts are dropped and listed in `held`; `cut` drops the link, and
+ * frames to the page that it accepts are dropped and listed in `held`, as is the server's closing; `cut` drops the link, and
  * while `down` is set it stays down.
  */
 export function socketLine() {
@@ -22,7 +22,9 @@ export function socketLine() {
           return;
         }
         links.add(link);
-        link.connectToServer().onMessage((frame) => {
+        const server = link.connectToServer();
+        server.onClose(() => line.holding || link.close());
+        server.onMessage((frame) => {
           if (frame.startsWith('40')) line.connections += 1;
           if (line.holding?.(frame)) line.held.push(frame);
           else link.send(frame);

@@ -5,7 +5,7 @@ import { SERVER_URL } from '../config/server';
 const RETRY_REFUSED_MS = 2000;
 const ACK_TIMEOUT_MS = 10_000;
 
-const socket = io(SERVER_URL, { transports: ['websocket'], autoConnect: false });
+const socket = io(SERVER_URL, { transports: ['websocket'], autoConnect: false, timeout: 5000 });
 
 /** Listens to a server event, or to `connect`, and returns a function that stops listening. */
 export function onServerEvent(name, handler) {
@@ -35,6 +35,13 @@ export function stayConnected(token, onRefused) {
     clearTimeout(timer);
     socket.disconnect();
   };
+}
+
+/** Cuts short the wait between two tries to connect, and says whether there was one. */
+export function reconnectNow() {
+  if (!socket.active || socket.connected) return false;
+  socket.disconnect().connect();
+  return true;
 }
 
 export const isConnected = () => socket.connected;

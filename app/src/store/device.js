@@ -5,11 +5,15 @@ export const restored = createAction('device/restored');
 
 export const device = createSlice({
   name: 'device',
-  initialState: { ready: false, linked: true, answered: false },
+  initialState: { ready: false, linked: true, silent: false, answered: false },
   reducers: {
     linkChanged(state, { payload }) {
       state.linked = payload;
       state.answered = false;
+    },
+    lineSilent(state, { payload }) {
+      state.silent = payload;
+      if (payload) state.answered = false;
     },
     serverAnswered(state, { payload }) {
       state.answered = payload;
@@ -21,8 +25,9 @@ export const device = createSlice({
     }),
 });
 
-export const { linkChanged, serverAnswered } = device.actions;
+export const { lineSilent, linkChanged, serverAnswered } = device.actions;
 
 export const selectReady = (state) => state.device.ready;
 /** An answer outweighs the device's word: a computer with no network still reaches localhost. */
-export const selectOnline = ({ device: { linked, answered } }) => linked || answered;
+export const selectOnline = ({ device: { linked, silent, answered } }) =>
+  (linked && !silent) || answered;

@@ -1,4 +1,9 @@
+import { useEffect, useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { isForeground } from '../services/network';
 import { api, dispatchReply, pagedList, tripTags } from './api';
+import { latestRow } from './patching';
+import { isShown, listRead, markShown, offerRead, requestFromRow, requestRead } from './tripCache';
 
 // A refusal means that the trip has moved on, so it is read again after failures too.
 const refreshesTrip = (_reply, error, { requestId }) =>
@@ -28,11 +33,15 @@ const tripMove = (build, list, move, method = 'post') =>
     invalidatesTags: refreshesTrip,
   });
 
-/** The first reading of an offer marks it as seen, which the lists and the badge must follow. */
-function refreshUnreadMarks(id, lifecycle) {
-  if (lifecycle.getCacheEntry().data) return;
-  dispatchReply(() => api.util.invalidateTags(['Activity', 'TripList']))(id, lifecycle);
-}
+const updatesTripsOf = (endpoint) => (arg, lifecycle) => {
+  const askedAt = Date.now();
+  return dispatchReply((list) => listRead(endpoint, list, askedAt))(arg, lifecycle);
+};
+
+const OFFER_LISTS = {
+  booked: { filter: 'booked', when: 'upcoming' },
+  finished: { filter: 'booked', when: 'past' },
+};
 
 /** The editor shows the quote as sent at once, so Send cannot be pressed a second time. */
 const showSavedQuote = (quote) =>
@@ -53,9 +62,15 @@ export const tripsApi = api.injectEndpoints({
     }),
     requests: pagedList(build, (params) => ({ url: '/requests', params }), {
       providesTags: ['TripList'],
+      onQueryStarted: updatesTripsOf('request'),
     }),
     request: build.query({
-      query: (id) => `/requests/${encodeURIComponent(id)}`,
+      query: (id) => ({
+        url: `/requests/${encodeURIComponent(id)}`,
+        // Quotes count as seen, and are not mailed, only when someone can be looking at them.
+        params: isShown(id) && isForeground() ? {} : { peek: 1 },
+      }),
+      onQueryStarted: dispatchReply(requestRead),
       providesTags: (_reply, _error, id) => [{ type: 'Trip', id }],
     }),
     cancelRequest: build.mutation({
@@ -68,13 +83,18 @@ export const tripsApi = api.injectEndpoints({
     keepRequest: tripMove(build, 'requests', 'keep'),
     reviewQuote: quoteMove(build, 'review'),
 
-    offers: pagedList(build, (filter) => ({ url: '/offers', params: { filter } }), {
-      providesTags: ['TripList'],
-    }),
+    offers: pagedList(
+      build,
+      (filter) => ({ url: '/offers', params: OFFER_LISTS[filter] ?? { filter } }),
+      {
+        providesTags: ['TripList'],
+        onQueryStarted: updatesTripsOf('offer'),
+      },
+    ),
     offer: build.query({
       query: (id) => `/offers/${encodeURIComponent(id)}`,
       providesTags: (_reply, _error, id) => [{ type: 'Trip', id }],
-      onQueryStarted: refreshUnreadMarks,
+      onQueryStarted: dispatchReply(offerRead),
     }),
     saveQuote: build.mutation({
       query: ({ requestId, ...data }) => ({
@@ -95,11 +115,25 @@ export const tripsApi = api.injectEndpoints({
   }),
 });
 
+/** The query hook of one trip. Where the server is out of reach, a list's row stands in for it. */
+function tripHook(endpoint, list, fromRow) {
+  return function useTrip(id, options) {
+    useEffect(() => (options?.skip ? undefined : markShown(id)), [id, options?.skip]);
+    const query = tripsApi.endpoints[endpoint].useQuery(id, options);
+    const isOutOfReach = !query.currentData && query.error && !query.error.status;
+    const row = useSelector((state) => (isOutOfReach ? latestRow(state, list, id) : undefined));
+    const data = useMemo(() => row && fromRow(row), [row]);
+    return data ? { ...query, data, currentData: data } : query;
+  };
+}
+
+export const useRequestQuery = tripHook('request', 'requests', requestFromRow);
+export const useOfferQuery = tripHook('offer', 'offers', (row) => row);
+
 export const {
   useReachQuery,
   useSendRequestMutation,
   useRequestsInfiniteQuery,
-  useRequestQuery,
   useCancelRequestMutation,
   useAcceptQuoteMutation,
   useUnacceptQuoteMutation,
@@ -107,7 +141,6 @@ export const {
   useKeepRequestMutation,
   useReviewQuoteMutation,
   useOffersInfiniteQuery,
-  useOfferQuery,
   useSaveQuoteMutation,
   useSkipOfferMutation,
   useUnskipOfferMutation,

@@ -1,0 +1,41 @@
+// What each event does to the cache. Each is `(payload, {dispatch, reread, user})`.
+import { closedOffer } from '@private-driver/core/lifecycle';
+import { addMessage } from '../chatApi';
+import { addToCount } from '../patching';
+import { offerArrived, patchOffer, patchRequest } from '../tripCache';
+
+const tripMoved = ({ requestId }, { reread }) => reread.soon(requestId, 'TripList', 'Activity');
+
+// The request's own reply brings its row up to date, and no badge counts a passenger's quotes.
+const quoteMoved = (quote, tools) =>
+  tools.user.role === 'driver' ? tripMoved(quote, tools) : tools.reread.soon(quote.requestId);
+
+function statusChanged(event, tools) {
+  const { requestId, status, closedCode, involved = true, unseen } = event;
+  if (involved) return tripMoved(event, tools);
+  tools.dispatch(patchOffer(requestId, (offer) => closedOffer(offer, { status, closedCode })));
+  if (unseen) tools.dispatch(addToCount('unseenOffers', -1));
+}
+
+const REQUEST_CHANGES = {
+  status: statusChanged,
+  seen: ({ requestId, seenCount }, { dispatch }) =>
+    dispatch(patchRequest(requestId, { seenCount })),
+  recipients: ({ requestId, recipientCount }, { dispatch }) =>
+    dispatch(patchRequest(requestId, { recipientCount })),
+};
+
+export const REACTIONS = {
+  'offer:new': (offer, { dispatch }) => dispatch(offerArrived(offer)),
+  'quote:new': quoteMoved,
+  'quote:update': quoteMoved,
+  'request:update': (event, tools) => (REQUEST_CHANGES[event.change] ?? tripMoved)(event, tools),
+  'message:new'(message, { dispatch, reread, user }) {
+    dispatch(addMessage(message));
+    if (message.senderId !== user.id) reread.soon(message.requestId, 'Activity');
+  },
+  'driver:update': (_event, { reread, user }) =>
+    user.role === 'driver'
+      ? reread.soon(null, 'OwnDriver', 'TripList', 'Activity')
+      : reread.soon(null, 'Favourites', 'Driver', 'Reach'),
+};
