@@ -69,27 +69,22 @@ const plate = z
   .trim()
   .toUpperCase()
   .regex(/^[A-Z\d][A-Z\dÄÖÜ .-]{1,14}$/, NOT_A_PLATE);
-const rate = (max) =>
-  orElse(
-    wholeNumber(
-      0,
-      max,
-      complaint('Enter an amount of up to {price}', { price: () => formatPrice(max) }),
-    ),
-    null,
-  );
-const rates = z.object(
+function rate(max) {
+  const price = () => formatPrice(max);
+  return wholeNumber(0, max, complaint('Enter an amount of up to {price}', { price })).nullish();
+}
+/** A rate that is left out stays as it is, and null clears it. */
+export const ratesBody = z.object(
   { minimumCents: rate(MAX_PRICE_CENTS), perKmCents: rate(10_000), perHourCents: rate(200_000) },
   complaint('Give the rates in cents'),
 );
-/** `rates` are replaced as a whole. */
 export const vehicleBody = z.object({
   make: requiredText(60, complaint('Enter the make')),
   model: requiredText(60, complaint('Enter the model')),
   seats: wholeNumber(1, 99),
   luggage: wholeNumber(0, 99),
   plate: clearable(plate),
-  rates: rates.nullish(),
+  rates: ratesBody.nullish(),
 });
 /** A repeat with the same `clientKey` adds nothing. */
 export const vehiclePhotoFields = z.object({ clientKey: orElse(clientKey, null) });

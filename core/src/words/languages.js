@@ -1,6 +1,6 @@
 import { formatList, phrase } from '../language.js';
 
-// Hermes has no Intl.DisplayNames.
+// Hermes has no Intl.DisplayNames, and its polyfill's data is far larger than this list.
 const NAMES = {
   it: phrase('Italian'),
   en: phrase('English'),

@@ -16,10 +16,7 @@ const changeVehicle = (context, driverId, id, change) =>
     return findVehicle(trx, driverId, id);
   });
 
-const rateColumns = (rates) =>
-  rates === undefined
-    ? {}
-    : Object.fromEntries(RATE_COLUMNS.map((column) => [column, rates?.[column] ?? null]));
+const NO_RATES = Object.fromEntries(RATE_COLUMNS.map((column) => [column, null]));
 
 const describe = (vehicle) => [vehicleName(vehicle), vehicle.plate].filter(Boolean).join(' · ');
 
@@ -28,7 +25,7 @@ async function updateVehicle(context, trx, before, { rates, ...fields }) {
   const changes = Object.fromEntries(
     Object.entries(fields).filter(([name, value]) => value !== undefined && value !== before[name]),
   );
-  const columns = { ...changes, ...rateColumns(rates) };
+  const columns = { ...changes, ...(rates === null ? NO_RATES : rates) };
   if (!Object.keys(columns).length) return;
   await runHooks(context.hooks.changingVehicle, trx, driverId, before, changes);
   await trx.updateTable('vehicles').set(columns).where('id', '=', vehicleId).execute();
@@ -46,7 +43,7 @@ async function insertVehicle({ clock }, trx, driverId, { rates, ...fields }) {
   const id = randomUUID();
   await trx
     .insertInto('vehicles')
-    .values({ id, driverId, ...fields, ...rateColumns(rates), createdAt: clock.now() })
+    .values({ id, driverId, ...fields, ...rates, createdAt: clock.now() })
     .execute();
   await noteChange(trx, driverId, 'vehicle', { vehicleId: id });
   return id;

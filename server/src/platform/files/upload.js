@@ -1,36 +1,49 @@
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { open, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import multipart from '@fastify/multipart';
-import { LIMITS } from '#core';
+import { LIMITS, phrase } from '#core';
 import { isStorageTrouble } from '../database/index.js';
 import { ApiError, badField, badInput, parseInput } from '../errors.js';
-import { prepareFile, tooLarge } from './prepare.js';
+import { prepareFile, refusedFile } from './prepare.js';
 
 const FORM = { files: 1, fields: 10, fieldSize: 1024, fileSize: LIMITS.fileBytes };
 /** Room for the fields and the form's own framing. */
 const FORM_OVERHEAD = 64 * 1024;
-const overTheLimit = () => tooLarge(`${LIMITS.fileBytes / 1024 ** 2} MB`);
 
 /** Lets the routes of this Fastify scope take multipart forms. */
 export const acceptUploads = (scope) =>
   scope.register(multipart, { limits: FORM, throwFileSizeLimit: false });
 
-/** Writes the form's file to `path` and gives its other fields, which may come in any order. */
-async function receive(request, path) {
+/** A temporary file that has no name, so that the system frees it however the process ends. */
+async function openNameless() {
+  const path = join(tmpdir(), `private-driver-upload-${randomUUID()}`);
+  const handle = await open(path, 'wx+', 0o600);
+  await rm(path);
+  return handle;
+}
+
+async function readWhole(handle) {
+  const { size } = await handle.stat();
+  return (await handle.read(Buffer.alloc(size), 0, size, 0)).buffer;
+}
+
+/** Writes the form's file to `handle` and gives its other fields, which may come in any order. */
+async function receive(request, handle) {
   const typed = {};
   let upload;
   try {
     for await (const part of request.parts()) {
-      if (part.file) await writeFile(path, (upload = part).file);
+      if (part.file) await handle.writeFile((upload = part).file);
       else typed[part.fieldname] = part.value;
     }
   } catch (error) {
     if (isStorageTrouble(error)) throw error;
-    throw badInput('The upload could not be read. Send one file at a time, and try again');
+    throw badInput(phrase('The upload could not be read. Send one file at a time, and try again'));
   }
-  if (upload?.fieldname !== 'file') throw badField('file', 'Choose a file');
-  if (upload.file.truncated) throw overTheLimit();
+  if (upload?.fieldname !== 'file') throw badField('file', phrase('Choose a file'));
+  if (upload.file.truncated) throw refusedFile('bytes');
   return typed;
 }
 
@@ -49,17 +62,16 @@ function inTurn(work) {
 export async function readUpload(request) {
   const { fields: contract, pdf } = request.routeOptions.config.upload;
   if (!request.isMultipart()) {
-    throw new ApiError(415, 'wrong_type', 'Send the file as multipart/form-data');
+    throw new ApiError(415, 'wrong_type', phrase('Send the file as multipart/form-data'));
   }
-  if (request.headers['content-length'] > LIMITS.fileBytes + FORM_OVERHEAD) throw overTheLimit();
+  if (request.headers['content-length'] > LIMITS.fileBytes + FORM_OVERHEAD) throw refusedFile('bytes');
 
-  const folder = await mkdtemp(join(tmpdir(), 'private-driver-upload-'));
+  const handle = await openNameless();
   try {
-    const path = join(folder, 'file');
-    const typed = await receive(request, path);
+    const typed = await receive(request, handle);
     const fields = contract && parseInput(contract, typed);
-    return { fields, file: await inTurn(async () => prepareFile(await readFile(path), { pdf })) };
+    return { fields, file: await inTurn(async () => prepareFile(await readWhole(handle), { pdf })) };
   } finally {
-    await rm(folder, { recursive: true, force: true });
+    await handle.close();
   }
 }
