@@ -1,7 +1,7 @@
 export { approveDriver, submitForReview } from './approval.js';
 export { setAreas } from './areas.js';
 export { addDocument } from './documents.js';
-export { addVehicle, addVehiclePhoto } from './fleet.js';
+export { addVehicle, addVehiclePhoto, editVehicle } from './fleet.js';
 export { editProfile, setPhoto } from './profile.js';
 export { shiftRecommendations } from './reputation.js';
 export { findVisibleDriver, selectDrivers } from './records.js';

@@ -26,12 +26,24 @@ import {
   vehicleReply,
   verificationBody,
 } from '#core';
-import { acceptUploads, eraseDiscardedFiles, readUpload, STORED_TYPES } from '../platform/files/index.js';
+import { requireProvedAddress } from '../accounts/index.js';
+import {
+  acceptUploads,
+  eraseDiscardedFiles,
+  readUpload,
+  STORED_TYPES,
+} from '../platform/files/index.js';
 import { runHooks } from '../platform/hooks.js';
 import { ANYONE, route } from '../platform/http.js';
 import { languageOf } from '../platform/languageOf.js';
 import { listReviews } from '../reviews/index.js';
-import { approveDriver, refuseDocument, rejectDriver, submitForReview, verifyDocument } from './approval.js';
+import {
+  approveDriver,
+  refuseDocument,
+  rejectDriver,
+  submitForReview,
+  verifyDocument,
+} from './approval.js';
 import { addArea, removeArea, setAreas } from './areas.js';
 import { addDocument, setDocumentBack } from './documents.js';
 import { serveFile } from './files.js';
@@ -89,21 +101,28 @@ function profileRoutes(app, context) {
     app[method](path, forDriver(ownDriverReply, { body }), labelled(handler));
 
   add('get', '/driver', null, async ({ user }) => {
-await runHooks(context.hooks.profileSeen, context.db, user.id);
-return readOwnProfile(context, context.db, user.id);
-});
-  add('patch', '/driver', driverProfileBody, ({ user, body }) => editProfile(context, user.id, body));
+    await runHooks(context.hooks.profileSeen, context.db, user.id);
+    return readOwnProfile(context, context.db, user.id);
+  });
+  add('patch', '/driver', driverProfileBody, ({ user, body }) =>
+    editProfile(context, user.id, body),
+  );
   add('put', '/driver/areas', areasBody, ({ user, body }) => setAreas(context, user.id, body));
   add('post', '/driver/areas', areaBody, ({ user, body }) => addArea(context, user.id, body));
   add('delete', '/driver/areas/:placeCode', null, ({ user, params }) =>
     removeArea(context, user.id, params.placeCode),
   );
-  add('post', '/driver/submit', null, ({ user }) => submitForReview(context, user.id));
+  add('post', '/driver/submit', null, ({ user }) => {
+    requireProvedAddress(context, user);
+    return submitForReview(context, user.id);
+  });
 }
 
 function fleetRoutes(app, context) {
-  app.post('/driver/vehicles', forDriver(vehicleReply, { body: newVehicleBody }), ({ user, body }) =>
-    addVehicle(context, user.id, body),
+  app.post(
+    '/driver/vehicles',
+    forDriver(vehicleReply, { body: newVehicleBody }),
+    ({ user, body }) => addVehicle(context, user.id, body),
   );
   app.patch(
     '/driver/vehicles/:id',
@@ -123,10 +142,14 @@ async function uploadRoutes(app, context) {
   const upload = (reply, form = {}) =>
     forDriver(reply, { upload: form, limit: { max: 300, window: HOUR } });
 
-  app.post('/driver/photo', upload(ownDriverReply), labelled(async (request) => {
-    const { file } = await readUpload(request);
-    return setPhoto(context, request.user.id, file);
-  }));
+  app.post(
+    '/driver/photo',
+    upload(ownDriverReply),
+    labelled(async (request) => {
+      const { file } = await readUpload(request);
+      return setPhoto(context, request.user.id, file);
+    }),
+  );
   const photoForm = { fields: vehiclePhotoFields };
   app.post('/driver/vehicles/:id/photos', upload(vehicleReply, photoForm), async (request) => {
     const { file, fields } = await readUpload(request);
@@ -144,14 +167,21 @@ async function uploadRoutes(app, context) {
 }
 
 function adminRoutes(app, context) {
-  app.get('/admin/drivers', forAdmin(pageOf(reviewQueueReply), { query: pageQuery }), async ({ user, query }) => {
-await runHooks(context.hooks.queueSeen, context.db, user.id);
-return readQueue(context, query);
-});
-  app.get('/admin/drivers/:userId', forAdmin(reviewedDriverReply), labelled(async ({ user, params }) => {
-await runHooks(context.hooks.queueSeen, context.db, user.id, params.userId);
-return readProfileForReview(context, context.db, params.userId);
-}),
+  app.get(
+    '/admin/drivers',
+    forAdmin(pageOf(reviewQueueReply), { query: pageQuery }),
+    async ({ user, query }) => {
+      await runHooks(context.hooks.queueSeen, context.db, user.id);
+      return readQueue(context, query);
+    },
+  );
+  app.get(
+    '/admin/drivers/:userId',
+    forAdmin(reviewedDriverReply),
+    labelled(async ({ user, params }) => {
+      await runHooks(context.hooks.queueSeen, context.db, user.id, params.userId);
+      return readProfileForReview(context, context.db, params.userId);
+    }),
   );
   app.post(
     '/admin/drivers/:userId/approve',
@@ -163,11 +193,15 @@ return readProfileForReview(context, context.db, params.userId);
     forAdmin(reviewedDriverReply, { body: reasonBody }),
     labelled(({ params, body }) => rejectDriver(context, params.userId, body)),
   );
-  app.post('/admin/documents/:id/verify', forAdmin(documentReply, { body: verificationBody }), ({ params, body }) =>
-    verifyDocument(context, params.id, body),
+  app.post(
+    '/admin/documents/:id/verify',
+    forAdmin(documentReply, { body: verificationBody }),
+    ({ params, body }) => verifyDocument(context, params.id, body),
   );
-  app.post('/admin/documents/:id/refuse', forAdmin(documentReply, { body: refusalBody }), ({ params, body }) =>
-    refuseDocument(context, params.id, body),
+  app.post(
+    '/admin/documents/:id/refuse',
+    forAdmin(documentReply, { body: refusalBody }),
+    ({ params, body }) => refuseDocument(context, params.id, body),
   );
 }
 

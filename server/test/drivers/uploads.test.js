@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { after, test } from 'node:test';
 import sharp from 'sharp';
 import { LIMITS } from '#core';
@@ -19,7 +20,8 @@ const NOISE = await sharp(randomBytes(300 * 300 * 3), {
   .png()
   .toBuffer();
 const NOISY_JPEG = await sharp(NOISE).jpeg().toBuffer();
-const VAST = await picture(7100, 7100).png().toBuffer();
+const VAST = await picture(8000, 8001).png().toBuffer();
+const sample = (name) => readFileSync(new URL(name, import.meta.url));
 const firstHalf = (bytes) => bytes.subarray(0, bytes.length / 2);
 const pdfOf = (size) => Buffer.concat([PDF, Buffer.alloc(size - PDF.length, '\n')]);
 
@@ -85,7 +87,11 @@ const REFUSED = {
   'a PDF cut after an early end mark': [`${PDF}6 0 obj\n<< /Length 9`, 415, /damaged/],
   'one byte over 10 MB': [pdfOf(LIMITS.fileBytes + 1), 413, /10 MB/],
   '14 MB': [pdfOf(14 * 1024 * 1024), 413, /10 MB/],
-  'over 50 megapixels': [VAST, 413, /50 megapixels/],
+  'over 64 megapixels': [VAST, 413, /64 megapixels/],
+  'a PDF with a password': [sample('locked.pdf'), 415, /has a password/],
+  'a signed .p7m': [sample('signed.pdf.p7m'), 415, /signed \.p7m/],
+  'a signed .p7m in base64': [sample('signed.pdf.p7m').toString('base64'), 415, /signed \.p7m/],
+  'a TIFF of two pages': [sample('two-pages.tiff'), 415, /several pages/],
 };
 for (const [name, [bytes, status, message]] of Object.entries(REFUSED)) {
   test(`refuses ${name}, and keeps what was there`, async () => {
@@ -95,6 +101,25 @@ for (const [name, [bytes, status, message]] of Object.entries(REFUSED)) {
     assert.deepEqual(await storedFiles(), before);
   });
 }
+
+const ACCEPTED = {
+  'a PDF that starts with a line break': () => Buffer.concat([Buffer.from('\r\n'), PDF]),
+  'a PDF that is encrypted only against editing': () => sample('read-only.pdf'),
+  'a TIFF of one page': () => picture().tiff().toBuffer(),
+  'the photo of a 50-megapixel phone': () => picture(8160, 6144).jpeg().toBuffer(),
+};
+for (const [name, make] of Object.entries(ACCEPTED)) {
+  test(`accepts ${name}`, async () => {
+    const { fileUrl } = await uploadDocument(driver, ID_CARD, await make());
+    assert.equal((await driver.call('GET', fileUrl)).status, 200);
+  });
+}
+
+test('a refusal is worded in the caller’s language', () =>
+  assert.rejects(uploadDocument(driver.speaking('it'), ID_CARD, sample('locked.pdf')), {
+    code: 'locked_file',
+    message: /^Questo PDF/,
+  }));
 
 test('a photo cannot be a PDF', () =>
   assert.rejects(driver.post('/driver/photo', form(PDF)), { status: 415 }));

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, DRIVER_DOCUMENTS, VEHICLE_DOCUMENTS } from '#core';
+import { markProved } from '../accounts/codes.js';
 import { createClient } from './client.js';
 import { form, JPEG, uploadDocument } from './uploads.js';
 
@@ -19,10 +20,15 @@ const asPerson = (server, { token, user }, password) => ({
 export const logIn = async (server, { email, password }) =>
   asPerson(server, await createClient(server).post('/auth/login', { email, password }), password);
 
-/** Signs up, and gives the user's fields together with a client that is signed in. */
-export async function signUp(server, overrides) {
+/**
+ * Signs up, and gives the user's fields together with a client that is signed in. Where the
+ * server asks for a proved address it is marked so, unless `proved` is false.
+ */
+export async function signUp(server, { proved = true, ...overrides } = {}) {
   const body = { email: `${randomUUID()}@example.com`, password: PASSWORD, ...overrides };
-  return asPerson(server, await createClient(server).post('/auth/signup', body), body.password);
+  const session = await createClient(server).post('/auth/signup', body);
+  if (proved && server.environment?.SMTP_URL) await markProved(server, session.user);
+  return asPerson(server, session, body.password);
 }
 
 export const createPassenger = (server, overrides) =>
