@@ -10,39 +10,54 @@ const row = (page, name) => control(page, `Quote from ${name}`, 'article');
 /** How many of the rows' prices show whole above the bar at the foot of the list. */
 async function pricesInView(page) {
   const bar = await control(page, /^Compare top/).boundingBox();
-  const prices = await page.getByRole('article').getByText(/^€\d+$/).all();
+  const prices = await page
+    .getByRole('article')
+    .getByText(/^€\d+$/)
+    .all();
   const boxes = await Promise.all(prices.map((price) => price.boundingBox()));
   return boxes.filter(({ y, height }) => y + height <= bar.y - 12).length;
 }
 
-journey('of twelve quotes, the cheapest that fits and is paid after is taken', async (world) => {
-  const { passenger, request } = await twelveQuotes(world.server);
-  const page = await world.open(passenger, { path: `requests/${request.id}` });
-  for (const figure of ['Fit: 10 of 12', 'Lowest: €410', 'Middle: €487.50', 'Highest: €640']) {
-    await control(page, figure, 'group').waitFor();
-  }
-  await see(page, 'For Ms Carter');
-  await see(row(page, firm('Positano')), firm('Positano'));
-  await inspect(page, 'twelve');
-  assert.ok((await pricesInView(page)) >= 4);
+journey(
+  'of twelve quotes, the cheapest that fits and is paid after is taken',
+  async (world) => {
+    const { passenger, request } = await twelveQuotes(world.server);
+    const page = await world.open(passenger, { path: `requests/${request.id}` });
+    for (const figure of ['Fit: 10 of 12', 'Lowest: €410', 'Middle: €487.50', 'Highest: €640']) {
+      await control(page, figure, 'group').waitFor();
+    }
+    await see(page, 'For Ms Carter');
+    await see(row(page, firm('Positano')), firm('Positano'));
+    await inspect(page, 'twelve');
+    assert.ok((await pricesInView(page)) >= 4);
 
-  await tap(page, 'Price', 'radio');
-  await tap(page, 'Fits my party', 'checkbox');
-  await tap(page, 'Pay after', 'checkbox');
-  await page.getByRole('article').first().getByRole('button', { name: /^Accept/ }).click();
-  const dialog = page.getByRole('dialog');
-  await see(dialog, 'Pay after the trip');
-  await see(dialog, 'Speaks Italian and English');
-  await see(dialog, 'Price of an extra hour not stated');
-  await tap(page, 'Accept €465');
-  await see(row(page, 'Lucia Ferrara'), 'The driver has yet to confirm');
-  await inspect(page, 'twelve-accepted');
+    await tap(page, 'Price', 'radio');
+    await tap(page, 'Fits my party', 'checkbox');
+    await tap(page, 'Pay after', 'checkbox');
+    await page
+      .getByRole('article')
+      .first()
+      .getByRole('button', { name: /^Accept/ })
+      .click();
+    const dialog = page.getByRole('dialog');
+    await see(dialog, 'Pay after the trip');
+    await see(dialog, 'Speaks Italian and English');
+    await see(dialog, 'Price of an extra hour not stated');
+    await tap(page, 'Accept €465');
+    await see(row(page, 'Lucia Ferrara'), 'The driver has yet to confirm');
+    await inspect(page, 'twelve-accepted');
 
-  await tap(page, 'Take back from Lucia Ferrara');
-  await tap(page, 'Yes, take it back');
-  await control(page, 'Accept Lucia Ferrara').waitFor();
-  await gone(page, 'Waiting for the driver');
-});
+    await tap(page, 'Take back from Lucia Ferrara');
+    await tap(page, 'Yes, take it back');
+    await control(page, 'Accept Lucia Ferrara').waitFor();
+    await gone(page, 'Waiting for the driver');
+
+    await tap(page, 'Pay after', 'checkbox');
+    await tap(page, 'Accept Paolo Greco');
+    await see(dialog, 'The driver may ask you to pay in advance');
+  },
+  { paypal: true },
+);
 
 journey('a wide window shows My Requests beside eight prices, by keyboard', async (world) => {
   const { server } = world;
@@ -56,6 +71,7 @@ journey('a wide window shows My Requests beside eight prices, by keyboard', asyn
   await see(page, '12 new quotes');
   await openTab(page, 'Requests');
   await row(page, 'Paolo Greco').waitFor();
+  await gone(page, '12 new quotes');
   await inspect(page, 'twelve-wide');
   await eventually(async () => (await pricesInView(page)) >= 8, 'eight prices');
 

@@ -1,7 +1,8 @@
-import { plural, t } from '@lingui/core/macro';
+import { plural } from '@lingui/core/macro';
 import { paperFaultsOf, shortfallsOf, termsOf } from '@private-driver/core/words/terms';
-import { Fragment } from 'react';
+import { View } from 'react-native';
 import { Text } from '../../../components/ui/Text';
+import { classes } from '../../../utils/classes';
 
 const DECIDING = ['payment', 'tolls', 'waiting', 'cancellation'];
 const DECIDING_BY_TYPE = { transfer: DECIDING, time: [...DECIDING, 'distance', 'extraHour'] };
@@ -16,7 +17,6 @@ function highlightsOf(quote, trip, commonKeys) {
     ['danger', [...shortfallsOf(quote, trip), ...paperFaultsOf(quote)]],
     ['accent', briefs(({ caution }) => caution)],
     ['ink', briefs(({ key, stated }) => stated && !commonKeys.includes(key))],
-    ['muted', quote.message ? [t`Has a message`] : []],
   ];
 }
 
@@ -30,15 +30,22 @@ export function Highlights({ quote, trip, commonKeys, showsTerms, className }) {
   ].flatMap(([tone, texts]) => texts.map((text) => ({ tone, text })));
 
   return (
-    <Text variant="small" className={className}>
+    <View className={classes('flex-row flex-wrap gap-x-1', className)}>
       {items.map(({ tone, text }, index) => (
-        <Fragment key={text}>
-          {index > 0 && ' · '}
-          <Text variant="small" tone={tone}>
+        <View
+          key={text}
+          className={classes('flex-row gap-1', tone === 'danger' ? 'w-full' : 'max-w-full')}
+        >
+          <Text variant="small" tone={tone} className="shrink">
             {text}
           </Text>
-        </Fragment>
+          {index < items.length - 1 && tone !== 'danger' && (
+            <Text aria-hidden variant="small">
+              ·
+            </Text>
+          )}
+        </View>
       ))}
-    </Text>
+    </View>
   );
 }

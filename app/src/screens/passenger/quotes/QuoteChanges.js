@@ -15,15 +15,14 @@ function Change({ label, before, after }) {
       <Text variant="small" className="w-[30%]">
         {label}
       </Text>
-      <Text variant="small" className="flex-1">
-        <Text variant="small" className="line-through">
+      <View className="flex-1 flex-row flex-wrap gap-x-1">
+        <Text variant="small" className="max-w-full line-through">
           {before}
         </Text>
-        {' → '}
-        <Text variant="small" tone="ink" className="font-bold">
-          {after}
+        <Text variant="small" tone="ink" className="max-w-full">
+          {`→ ${after}`}
         </Text>
-      </Text>
+      </View>
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Pill, Pills } from '../../../components/ui/Pills';
 import { Text } from '../../../components/ui/Text';
+import { useNarrow } from '../../../styles/useNarrow';
 import { useOneLine } from './useOneLine';
 
 const sorts = () => [
@@ -32,6 +33,7 @@ const filters = () => [
 
 export function QuoteControls({ order: { view, arrange } }) {
   const oneLine = useOneLine();
+  const narrow = useNarrow();
   return (
     <View className={oneLine ? 'flex-row flex-wrap justify-between gap-x-4' : undefined}>
       <Pills
@@ -42,13 +44,14 @@ export function QuoteControls({ order: { view, arrange } }) {
         onChange={(sort) => arrange({ sort })}
       />
       <View className="flex-row flex-wrap gap-x-1.5">
-        {filters().map(({ name, ...pill }) => (
+        {filters().map(({ name, label, icon }) => (
           <Pill
             key={name}
             spread={!oneLine}
             chosen={Boolean(view[name])}
             onPress={() => arrange({ [name]: !view[name] })}
-            {...pill}
+            label={label}
+            icon={!narrow && icon}
           />
         ))}
       </View>

@@ -27,7 +27,7 @@ function Summary({ quote, oneLine, unfolded, onUnfold, ...highlights }) {
       className={classes('flex-1', oneLine && 'flex-row items-center gap-4')}
       onPress={() => onUnfold(id, !unfolded)}
     >
-      <View className={oneLine ? 'w-[34%]' : undefined}>
+      <View className={oneLine ? 'w-[38%]' : undefined}>
         <Text role="heading" aria-level={2} className="font-bold">
           {driver.displayName}
         </Text>
@@ -38,11 +38,16 @@ function Summary({ quote, oneLine, unfolded, onUnfold, ...highlights }) {
               {model}
             </Text>
           )}
+          {Boolean(quote.message) && (
+            <View accessible role="img" aria-label={t`Has a message`}>
+              <Icon name="chatbox-ellipses" size={14} tone="info" />
+            </View>
+          )}
           <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={14} tone="accent" />
         </View>
       </View>
       {oneLine && (
-        <View className="w-[26%]">
+        <View className="w-[24%]">
           <Text variant="small" tone="ink">
             {vehiclesLine(quote)}
           </Text>
@@ -131,9 +136,17 @@ export const QuoteRow = memo(function QuoteRow(props) {
           <Summary {...{ quote, trip, commonKeys, showsTerms, oneLine, unfolded, onUnfold }} />
         }
         price={<Price quote={quote} note={oneLine && unitPrice(quote, trip)} />}
-        accept={isOpen && <AcceptButton quote={quote} onAsk={onAsk} />}
+        accept={
+          isOpen && (
+            <AcceptButton
+              quote={quote}
+              variant={unfolded ? 'primary' : 'secondary'}
+              onAsk={onAsk}
+            />
+          )
+        }
       />
-      <Tags quote={quote} {...tags} />
+      <Tags quote={quote} oneLine={oneLine} {...tags} />
       {status === 'accepted' && <TakeBack quote={quote} onAsk={onAsk} />}
       {unfolded && (
         <QuoteCard quote={quote} trip={trip} showsTerms={showsTerms} onProfile={openProfile} />

@@ -22,13 +22,18 @@ function Vehicle({ quote, trip, small }) {
       <VehiclePicture path={quote.vehicle.photoUrl} width={small ? 68 : 96} />
       <View className="flex-1">
         <Text>{vehiclesLine(quote)}</Text>
-        <Text variant="small">
-          {roomLine(quote)}
-          {' · '}
-          <Text variant="small" tone={shortfalls.length ? 'danger' : 'success'}>
+        <View className="flex-row flex-wrap gap-x-2">
+          <Text variant="small" className="max-w-full">
+            {roomLine(quote)}
+          </Text>
+          <Text
+            variant="small"
+            tone={shortfalls.length ? 'danger' : 'success'}
+            className="max-w-full"
+          >
             {shortfalls.join(' · ') || t`Fits your party`}
           </Text>
-        </Text>
+        </View>
       </View>
     </View>
   );

@@ -8,12 +8,13 @@ import { Chip, StatusChip } from '../../../components/ui/Chip';
 import { Icon } from '../../../components/ui/Icon';
 import { Tappable } from '../../../components/ui/Tappable';
 import { Text } from '../../../components/ui/Text';
+import { classes } from '../../../utils/classes';
 
 /** A price of more letters than this is set smaller, so that it keeps to its column. */
 const LONG_PRICE = 8;
 
 /** Tags sit on the row's top edge, so that one which comes or goes moves nothing. */
-export function Tags({ quote, isNew, lowestPrice, bestRated }) {
+export function Tags({ quote, oneLine, isNew, lowestPrice, bestRated }) {
   const praise = papersValid(quote) ? 'success' : 'muted';
   const sent = quote.status === 'sent';
   const tags = {
@@ -23,12 +24,17 @@ export function Tags({ quote, isNew, lowestPrice, bestRated }) {
     rating: bestRated && <Chip oneLine tone={praise} label={t`Best rated`} />,
   };
   return (
-    <View className="pointer-events-none absolute -top-2 left-14 right-2 flex-row justify-end gap-1">
+    <View
+      className={classes(
+        'pointer-events-none absolute -top-2.5 left-14 flex-row justify-end gap-1',
+        oneLine ? 'right-32' : 'right-2',
+      )}
+    >
       {Object.entries(tags)
         .filter(([, tag]) => tag)
         .map(([key, tag]) => (
-          <View key={key} className="shrink rounded-tag bg-page">
-            {tag}
+          <View key={key} className="shrink overflow-hidden rounded-tag bg-page">
+            <View className="-my-0.5">{tag}</View>
           </View>
         ))}
     </View>
@@ -38,14 +44,14 @@ export function Tags({ quote, isNew, lowestPrice, bestRated }) {
 export function Portrait({ driver, onPress }) {
   const { displayName } = driver;
   return (
-    <View>
+    <View className="self-start">
+      <Avatar path={driver.photoUrl} name={displayName} size={44} />
       <Tappable
         aria-label={t`View profile of ${displayName}`}
+        className="absolute inset-0 rounded-full active:bg-scrim"
         disabled={!driver.available}
         onPress={onPress}
-      >
-        <Avatar path={driver.photoUrl} name={displayName} size={44} />
-      </Tappable>
+      />
       {driver.favourite && (
         <View
           accessible

@@ -34,8 +34,7 @@ export function ColumnHead({ quote: { driver, driverId, requestId, status }, nam
   return (
     <View role="columnheader" className="flex-1">
       <Tappable
-        aria-label={driver.displayName}
- accessibilityHint={t`Opens the profile`}
+        accessibilityHint={t`Opens the profile`}
         className="items-center gap-1"
         disabled={!driver.available}
         onPress={() => navigation.navigate('Driver', { driverId, requestId })}
@@ -96,4 +95,3 @@ export function Cell({ cell: { text, note, fault, best }, name, variant, tone = 
     </View>
   );
 }
-

@@ -56,6 +56,7 @@ export function useAcceptQuestion({ request, seen, quote }) {
   const changed = changes.length > 0;
   const wording = JSON.stringify(changes);
   const read = ticked === wording;
+  const unread = changed && !read;
   const { displayName } = quote.driver;
   const price = formatPrice(quote.priceCents);
 
@@ -66,18 +67,24 @@ export function useAcceptQuestion({ request, seen, quote }) {
     children: (
       <>
         {changed && <QuoteChanges changes={changes} quote={quote} trip={request} />}
-        {changed && <ChoiceRow
-          role="checkbox"
-          title={t`I have read the new terms`}
-          chosen={read}
-          onPress={() => setTicked(read ? null : wording)}
-        />}
+        {changed && (
+          <ChoiceRow
+            role="checkbox"
+            title={t`I have read the new terms`}
+            chosen={read}
+            onPress={() => setTicked(read ? null : wording)}
+          />
+        )}
         <Total quote={quote} request={request} />
         <QuoteTerms dense quote={quote} trip={request} />
       </>
     ),
-    notice: <Consequences quote={quote} />,
-    confirm: { label: t`Accept ${price}`, disabled: changed && !read },
+    notice: unread ? (
+      <Text variant="small">{t`To accept, tick the box below the last change.`}</Text>
+    ) : (
+      <Consequences quote={quote} />
+    ),
+    confirm: { label: t`Accept ${price}`, disabled: unread },
     cancelLabel: t`Not now`,
     body: { version: quote.version },
     explains: (error) => changed && error?.code === 'quote_changed',
