@@ -16,6 +16,12 @@ function travelTime(from, to, estimateRoute) {
   return Math.max(byRoad, (distanceKm(from, to) / CROSSING_KM_AN_HOUR) * HOUR);
 }
 
+function drivingTime({ route }, points, estimateRoute) {
+  if (route && !route.ferry) return route.minutes * MINUTE;
+  const legs = points.slice(1).map((to, index) => travelTime(points[index], to, estimateRoute));
+  return legs.reduce((sum, time) => sum + time, 0);
+}
+
 /** Each way of a trip: when and where it starts, and when and where it frees the driver. */
 function waysOf(trip, estimateRoute) {
   const points = routePoints(trip);
@@ -26,18 +32,20 @@ function waysOf(trip, estimateRoute) {
   };
   if (trip.type === 'time') return [way(trip.departAt, trip.durationHours * HOUR, { from, to })];
 
-  const driving = points
-    .slice(1)
-    .reduce((sum, point, index) => sum + travelTime(points[index], point, estimateRoute), 0);
-  const out = way(trip.departAt, driving + waitingAtStops(trip) * MINUTE, { from, to });
+  const out = way(trip.departAt, drivingTime(trip, points, estimateRoute) + waitingAtStops(trip) * MINUTE, { from, to });
   if (!trip.returnAt) return [out];
   return [out, way(trip.returnAt, travelTime(to, from, estimateRoute), { from: to, to: from })];
 }
 
+/** More than any road takes, even round a mountain, so that most pairs need no route. */
+const longestDrive = (from, to) => (5 + distanceKm(from, to) / 15) * HOUR;
+
 function collide(a, b, estimateRoute) {
   const [first, next] = a.start <= b.start ? [a, b] : [b, a];
   if (first.start === next.start) return true;
-  return first.end + travelTime(first.to, next.from, estimateRoute) > next.start;
+  const free = next.start - first.end;
+  if (free > longestDrive(first.to, next.from)) return false;
+  return travelTime(first.to, next.from, estimateRoute) > free;
 }
 
 const departuresOf = ({ departAt, returnAt }) =>

@@ -17,7 +17,7 @@ const selectBookings = prepared((db, $) =>
     .where('quotes.status', '=', sql.lit('booked'))
     .where('quotes.lastDeparture', '>=', $('from'))
     .where('quotes.lastDeparture', '<=', $('latestReturn'))
-    .where(sql`requests."departAt" + 0`, '<=', $('to'))
+    .where('requests.departAt', '<=', $('to'))
     .where(hasStatus(['booked'], $('now'))),
 );
 

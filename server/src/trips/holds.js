@@ -1,10 +1,9 @@
-import { sql } from 'kysely';
 import { holdRefusal, OTHER_PARTY, REQUEST_MOVES, requestStatusAt } from '#core';
 import { userById } from '../accounts/index.js';
 import { paymentsOf } from '../payments/index.js';
 import { lockRows } from '../platform/database/index.js';
 import { announceRequest } from './events.js';
-import { upcomingBookingsOf } from './fragments.js';
+import { hasStatus, upcomingBookingsOf } from './fragments.js';
 import { holdMail, releaseMail } from './warningMails.js';
 import { moveRequests } from './moveRequests.js';
 import { refuseIf } from './refusals.js';
@@ -45,19 +44,17 @@ async function changeHold(context, trx, request, role, absence, news) {
   }
 }
 
+/** The status is checked again, for a row that was released while this waited for it. */
 function lockUpcomingBookings({ clock }, trx, user) {
-  const seqs = upcomingBookingsOf(trx, user, clock.now()).select('requests.seq');
-  return (
-    trx
-      .selectFrom('requests')
-      .selectAll()
-      .where('seq', 'in', seqs)
-      // Checked again on a row that was released while this waited for it.
-      .where(sql`status || ''`, '=', 'booked')
-      .orderBy('seq')
-      .$call(lockRows(trx))
-      .execute()
-  );
+  const now = clock.now();
+  return trx
+    .selectFrom('requests')
+    .selectAll()
+    .where('seq', 'in', upcomingBookingsOf(trx, user, now).select('requests.seq'))
+    .where(hasStatus(['booked'], now))
+    .orderBy('seq')
+    .$call(lockRows(trx))
+    .execute();
 }
 
 /** Puts the bookings of a user, `{id, role}`, on hold. `ownNews` names a mail for that user. */

@@ -1,4 +1,4 @@
-import { findPlace, routePoints } from '#core';
+import { otherNamesOf, routePoints } from '#core';
 import { wordsIn } from '../platform/words.js';
 
 const WORD_LENGTH = 40;
@@ -13,7 +13,7 @@ export const termsIn = (text) =>
 export function wordsOf(request) {
   const points = routePoints({ ...request, stops: JSON.parse(request.stops) });
   const texts = [
-    ...points.flatMap(({ placeId, name, detail }) => [name, detail, findPlace(placeId)?.iata]),
+    ...points.flatMap(({ placeId, name, detail }) => [name, detail, ...otherNamesOf(placeId)]),
     request.guestName,
     request.travelNumber,
   ];

@@ -83,7 +83,7 @@ export function pruneRecipients(context, job) {
       .updateTable('requests')
       .set({ pruned: 1 })
       .where('seq', 'in', seqs)
-      .where(sql`pruned + 0`, '=', 0)
+      .where('pruned', '!=', 1)
       .returning(['seq', 'id'])
       .execute();
     for (const request of claimed) await pruneRequest(trx, request);

@@ -1,4 +1,4 @@
-import { createDriver, createPassenger, sendQuote, sendRequest } from '../support/people.js';
+import { createDriver, createPassenger, logIn, sendQuote, sendRequest } from '../support/people.js';
 import { serverFor } from '../support/suite.js';
 
 export const PRIVATE_TRIP = {
@@ -39,3 +39,22 @@ export const confirm = (driver, { id }, paymentMode = 'pay_later') =>
   driver.post(`/quotes/${id}/confirm`, { paymentMode });
 
 export const statusesOf = ({ quotes }) => quotes.map(({ status }) => status);
+
+export const [SORRENTO, POMPEI, RAVELLO, TIVOLI] = ['063080', '063058', '065104', '058104'];
+
+/** The instant so many milliseconds from now, on the server's clock. */
+export const ahead = (server, time) => new Date(server.clock.now() + time).toISOString();
+
+/** Runs an administrator's `suspend` or `restore` on a user. */
+export const manage = async (server, action, { id }) =>
+  (await server.admin()).post(`/admin/users/${id}/${action}`, { reason: 'A test reason' });
+
+/** Restores a user, and signs them in again. */
+export async function restore(server, user) {
+  await manage(server, 'restore', user);
+  return { ...user, ...(await logIn(server, user)) };
+}
+
+/** Who got each mail whose subject starts so. */
+export const readersOf = async (server, subject) =>
+  (await server.mails()).filter((mail) => mail.subject.startsWith(subject)).map(({ to }) => to);

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
+import { sql } from 'kysely';
 import { quoteBody } from '#core';
 import { authenticate } from '../../src/accounts/index.js';
+import { isPostgres } from '../../src/platform/database/index.js';
 import { readRequestDetail } from '../../src/trips/requestDetail.js';
 import { sendQuote } from '../../src/trips/sendQuote.js';
 import { createPassenger, sendRequest } from '../support/people.js';
@@ -48,4 +50,22 @@ test('requests read together go only to their own passengers', async (t) => {
     answers.map((answer) => answer.id ?? answer),
     [404, request.id, 404, theirs.id],
   );
+});
+
+test("a request that is held delays no stranger's quote", async (t) => {
+  const { server, passenger, a, b, request } = await openRequest(t);
+  const { context } = server;
+  if (!isPostgres(context.db)) return t.skip("SQLite's writers take turns");
+  const free = await sendRequest(passenger);
+  const [userA, userB] = await Promise.all([a, b].map((d) => authenticate(context.db, d.token)));
+  const quote = (user, { vehicles }, { id }) =>
+    sendQuote(context, user, id, quoteBody.parse({ vehicleId: vehicles[0].id, priceCents: 9000 }));
+
+  const { waiting } = await context.db.transaction().execute(async (trx) => {
+    await sql`update requests set status = 'cancelled' where id = ${request.id}`.execute(trx);
+    const waiting = outcomes([quote(userA, a, request)]);
+    assert.equal((await quote(userB, b, free)).status, 'sent');
+    return { waiting };
+  });
+  assert.deepEqual(await waiting, [409]);
 });

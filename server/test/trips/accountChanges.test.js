@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
 import test from 'node:test';
 import { book, sendQuote, sendRequest } from '../support/people.js';
-import { confirm, accept, PRIVATE_TRIP, quotedRequest, statusesOf } from './scene.js';
+import { accept, confirm, manage, PRIVATE_TRIP, quotedRequest, statusesOf } from './scene.js';
 
-const suspend = async (server, { id }) =>
-  (await server.admin()).post(`/admin/users/${id}/suspend`, { reason: 'A test reason' });
+const suspend = (server, user) => manage(server, 'suspend', user);
 const stranded = ({ change }) => change === 'stranded';
 const warnings = async (server) =>
   (await server.mails()).filter(({ subject }) => subject.includes('no longer available'));
