@@ -55,7 +55,7 @@ export function departureProblem(departAt, now) {
 
 /** When a time-based trip ends. Durations are elapsed hours, whatever the clocks do meanwhile. */
 export const tripEnd = ({ departAt, durationHours }) =>
-  new Date(Date.parse(departAt) + durationHours * HOUR).toISOString();
+  new Date(new Date(departAt).getTime() + durationHours * HOUR).toISOString();
 
 /** Minutes from pickup to the end of the road, waits included. Null with no road or with a ferry. */
 export const travelMinutes = ({ route, stops = [] }) =>
@@ -70,5 +70,5 @@ export const roundMinutes = (minutes) => Math.max(5, Math.round(minutes / 5) * 5
 export function likelyArrival(trip) {
   const minutes = travelMinutes(trip);
   if (minutes === null) return null;
-  return new Date(Date.parse(trip.departAt) + roundMinutes(minutes) * MINUTE).toISOString();
+  return new Date(new Date(trip.departAt).getTime() + roundMinutes(minutes) * MINUTE).toISOString();
 }
