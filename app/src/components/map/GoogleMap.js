@@ -1,6 +1,7 @@
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import { colors, mapColors } from '../../styles/tokens';
 import { frame } from './frame';
+import { StopNumber } from './StopNumber';
 
 const paint = (featureType, elementType, color) => ({
   featureType,
@@ -19,8 +20,8 @@ const DARK_STYLE = [
 const coordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
 /** Google's map, framed like the outline. It is a picture: it takes no gestures. */
-export function TripMap({ pins, width, height, inset }) {
-  const { west, east, south, north } = frame({ pins, width, height, inset }).bounds;
+export function TripMap({ pins, line, width, height, inset }) {
+  const { west, east, south, north } = frame({ pins, line, width, height, inset }).bounds;
   return (
     <MapView
       provider={PROVIDER_GOOGLE}
@@ -34,21 +35,25 @@ export function TripMap({ pins, width, height, inset }) {
         longitudeDelta: east - west,
       }}
     >
-      {pins.length === 2 && (
+      {line.map(({ points, ferry }, index) => (
         <Polyline
-          coordinates={pins.map(coordinate)}
+          key={`${index}-${ferry}`}
+          coordinates={points.map(([lat, lng]) => coordinate({ lat, lng }))}
           strokeColor={colors.accentBright}
-          strokeWidth={2}
-          lineDashPattern={[8, 8]}
+          strokeWidth={ferry ? 2 : 3}
+          lineDashPattern={ferry ? [8, 8] : undefined}
         />
-      )}
+      ))}
       {pins.map((pin) => (
         <Marker
-          key={pin.tone}
+          key={pin.key}
           coordinate={coordinate(pin)}
           title={pin.name}
           pinColor={colors[pin.tone]}
-        />
+          anchor={pin.number ? { x: 0.5, y: 0.5 } : undefined}
+        >
+          {pin.number ? <StopNumber number={pin.number} tone={pin.tone} /> : null}
+        </Marker>
       ))}
     </MapView>
   );

@@ -1,15 +1,19 @@
 import { mapTowns, outlines } from '@private-driver/core/places/outline';
 import { memo } from 'react';
 import { Text, View } from 'react-native';
-import Svg, { Circle, G, Line, Path } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 import { colors, mapColors, typeScale } from '../../styles/tokens';
 import { classes } from '../../utils/classes';
 import { frame } from './frame';
-import { pinLabels, townLabels } from './labels';
-import { pathOf, provinceOf } from './shapes';
+import { lineSquares, pinLabels, townLabels } from './labels';
+import { isStop } from './pins';
+import { linePath, pathOf, provinceOf } from './shapes';
+import { STOP_SIZE, StopNumber } from './StopNumber';
 
 // How much of a backdrop's width is left to the text over it.
 const BACKDROP_TEXT = 0.5;
+// Wide enough for the badge of a place that is stopped at several times.
+const STOP_ROOM = 60;
 // The neighbours are cut off at these longitudes.
 const DRAWN = { west: -2, east: 32 };
 
@@ -84,9 +88,25 @@ function Land({ project, size, lifted, alone, backdrop }) {
   );
 }
 
-function OutlineMap({ pins, width, height, inset, backdrop = false }) {
+function Road({ points, ferry }) {
+  const d = linePath(points);
+  return (
+    <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+      {!ferry && <Path d={d} stroke={colors.page} strokeWidth={5.5} opacity={0.7} />}
+      <Path
+        d={d}
+        stroke={colors.accentBright}
+        strokeWidth={ferry ? 2 : 2.5}
+        strokeDasharray={ferry ? [4, 6] : undefined}
+      />
+    </G>
+  );
+}
+
+function OutlineMap({ pins, line, width, height, inset, backdrop = false }) {
   const { project, bounds } = frame({
     pins,
+    line,
     width,
     height,
     inset: backdrop ? { left: width * BACKDROP_TEXT } : inset,
@@ -96,17 +116,20 @@ function OutlineMap({ pins, width, height, inset, backdrop = false }) {
     return { ...place, x, y };
   };
   const points = pins.map(onMap);
-  const [from, to] = points;
+  const stretches = line.map((stretch) => ({
+    ...stretch,
+    points: stretch.points.map(([lat, lng]) => project([lng, lat])),
+  }));
   const lifted = pins.map(provinceOf);
   const showsCut = bounds.west < DRAWN.west || bounds.east > DRAWN.east;
-  const labels = pinLabels(points, width);
+  const room = {
+    road: lineSquares(stretches.map((stretch) => stretch.points)),
+    area: { width, top: pins.length ? inset.top : 0, bottom: height - (inset?.bottom ?? 0) },
+  };
+  const labels = pinLabels(points, room);
   const towns = backdrop
     ? []
-    : townLabels(mapTowns().map(onMap), {
-        pins: points,
-        labels,
-        area: { width, top: from ? inset.top : 0, bottom: height - inset.bottom },
-      });
+    : townLabels(mapTowns().map(onMap), { pins: points, labels, ...room });
 
   return (
     <>
@@ -118,27 +141,31 @@ function OutlineMap({ pins, width, height, inset, backdrop = false }) {
           alone={backdrop || (showsCut && lifted.every(Boolean))}
           backdrop={backdrop}
         />
-        {to && (
-          <Line
-            x1={from.x}
-            y1={from.y}
-            x2={to.x}
-            y2={to.y}
-            stroke={colors.accentBright}
-            strokeWidth={2}
-            strokeDasharray="5 6"
-            strokeLinecap="round"
-          />
-        )}
-        {points.map(({ x, y, tone }) => (
-          <Pin key={tone} x={x} y={y} tone={tone} />
+        {stretches.map((stretch, index) => (
+          <Road key={index} {...stretch} />
         ))}
+        {points
+          .filter((pin) => !isStop(pin))
+          .map(({ key, x, y, tone }) => (
+            <Pin key={key} x={x} y={y} tone={tone} />
+          ))}
       </Svg>
       {towns.map((town) => (
         <TownLabel key={town.name} {...town} />
       ))}
-      {labels.map((label) => (
-        <PinLabel key={label.tone} {...label} />
+      {points
+        .filter(({ number }) => number)
+        .map(({ key, x, y, number, tone }) => (
+          <View
+            key={key}
+            className="absolute items-center"
+            style={{ left: x - STOP_ROOM / 2, top: y - STOP_SIZE / 2, width: STOP_ROOM }}
+          >
+            <StopNumber number={number} tone={tone} />
+          </View>
+        ))}
+      {labels.map(({ key, ...label }) => (
+        <PinLabel key={key} {...label} />
       ))}
     </>
   );

@@ -1,32 +1,29 @@
-import { distanceKm } from '@private-driver/core/places/distance';
-import { useState } from 'react';
+import { t } from '@lingui/core/macro';
+import { routePoints } from '@private-driver/core/trip';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { lazyModuleHook } from '../../hooks/lazyModuleHook';
 import { mapColors } from '../../styles/tokens';
-import { loadGoogleMap } from './loadGoogleMap';
+import { classes } from '../../utils/classes';
+import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
+import { loadGoogleMap } from './loadGoogleMap';
+import { pinsOf } from './pins';
+import { useRoads } from './useRoads';
 
 const useOutline = lazyModuleHook(() => import('./OutlineMap'));
 const useBestMap = loadGoogleMap ? lazyModuleHook(loadGoogleMap) : useOutline;
 
-// Above a sheet, the way back and the distance lie over this much of the top.
+// Above a sheet, the way back lies over this much of the top.
 const TOP_STRIP = 52;
 
-function pinsOf(trip) {
-  const pin = (end, tone) => ({
-    tone,
-    name: trip[`${end}Name`],
-    lat: trip[`${end}Lat`],
-    lng: trip[`${end}Lng`],
-    province: trip[`${end}Province`],
-  });
-  const pins = [pin('from', 'accent'), pin('to', 'info')].filter(({ name }) => name);
-  return pins.length === 2 && trip.fromPlaceId === trip.toPlaceId ? [pins[0]] : pins;
-}
-
-function straightLine([from, to]) {
-  const km = distanceKm(from, to);
-  return `${km < 1 ? 'Under 1' : Math.round(km)} km in a straight line`;
+/** The stretches of a trip's road: none until the roads have loaded, or while it has one place. */
+function useLine(trip) {
+  const roads = useRoads();
+  const placeIds = routePoints(trip)
+    .flatMap(({ placeId }) => placeId ?? [])
+    .join();
+  return useMemo(() => roads?.routeLine(placeIds.split(',')) ?? [], [roads, placeIds]);
 }
 
 /** Fills its parent with a map once both its size and its code are there. */
@@ -44,41 +41,56 @@ function Canvas({ module, ...props }) {
   );
 }
 
-/** The ends of a request or offer on a card, over the distance between them. */
-export function RouteMap({ trip, height }) {
-  const pins = pinsOf(trip);
+function LoadFailure({ covered }) {
+  const map = useBestMap.useFailure();
+  const roads = useRoads.useFailure();
+  if (!map.failed && !roads.failed) return null;
+
+  function retry() {
+    map.retry();
+    roads.retry();
+  }
+
   return (
-    <View className="overflow-hidden rounded-card border border-hairline bg-sheet">
-      <View style={{ height }}>
-        <Canvas module={useBestMap()} pins={pins} inset={{ top: 0, bottom: 0 }} />
-      </View>
-      {pins.length === 2 && (
-        <Text variant="small" tone="ink" className="px-3 py-1.5 text-center">
-          {straightLine(pins)}
-        </Text>
-      )}
+    <View
+      role="alert"
+      className="absolute inset-x-0 mx-2 flex-row items-center justify-between gap-2 rounded-field bg-sheet py-1 pl-3"
+      style={{ bottom: covered + 8 }}
+    >
+      <Text className="flex-1" maxFontSizeMultiplier={1.5}>
+        {map.failed ? t`The map did not load` : t`The road did not load`}
+      </Text>
+      <Button compact variant="quiet" label={t`Try again`} onPress={retry} />
     </View>
   );
 }
 
-/** The same map from edge to edge. `covered` is how much of its bottom lies under a sheet. */
-export function MapAboveSheet({ trip, height, covered }) {
-  const pins = pinsOf(trip);
+function TripView({ trip, height, inset, className, children }) {
   return (
-    <View style={{ height }}>
-      <Canvas module={useBestMap()} pins={pins} inset={{ top: TOP_STRIP, bottom: covered }} />
-      {pins.length === 2 && (
-        <View className="ml-16 mr-3 mt-3 self-end rounded-pill border border-hairline bg-sheet px-3 py-1">
-          <Text variant="small" tone="ink" maxFontSizeMultiplier={1.5}>
-            {straightLine(pins)}
-          </Text>
-        </View>
-      )}
+    <View className={classes(!height && 'flex-1', className)} style={{ height }}>
+      <Canvas module={useBestMap()} pins={pinsOf(trip)} line={useLine(trip)} inset={inset} />
+      <LoadFailure covered={inset.bottom} />
+      {children}
     </View>
   );
 }
+
+/** The road and the points of a request or offer, on a card. With no `height` it fills its parent. */
+export const RouteMap = ({ trip, height }) => (
+  <TripView
+    trip={trip}
+    height={height}
+    inset={{ top: 0, bottom: 0 }}
+    className="overflow-hidden rounded-card border border-hairline"
+  />
+);
+
+/** The same map from edge to edge. `covered` is how much of its bottom lies under a sheet. */
+export const MapAboveSheet = ({ covered = 0, ...props }) => (
+  <TripView inset={{ top: TOP_STRIP, bottom: covered }} {...props} />
+);
 
 /** All of Italy in gold, as the ground of a card whose text takes the left. */
 export function ItalyBackdrop() {
-  return <Canvas module={useOutline()} pins={[]} backdrop />;
+  return <Canvas module={useOutline()} pins={[]} line={[]} backdrop />;
 }

@@ -2,9 +2,10 @@ const ITALY = [
   { lat: 36.6, lng: 6.6 },
   { lat: 47.1, lng: 18.5 },
 ];
-// Pixels to a degree of latitude. Any closer and the outline shows its corners.
-const CLOSEST = { pair: 620, single: 210 };
-const PIN_MARGIN = { x: 64, y: 44 };
+// Pixels to a degree of latitude, on a phone. Any closer and the outline shows its corners.
+const CLOSEST = { route: 900, single: 210 };
+const PHONE_SIZE = 440;
+const PIN_MARGIN = { x: 64, y: 40 };
 const ITALY_MARGIN = { x: 10, y: 10 };
 
 const extent = (points, key) => {
@@ -14,20 +15,23 @@ const extent = (points, key) => {
 };
 
 /**
- * Fits the pins, or all of Italy when there are none, into a box less its `inset`. Gives `project`
- * from `[lng, lat]` to `[x, y]`, and the `bounds` in degrees of what is not covered at the bottom.
+ * Fits the pins and the line, or all of Italy when there are none, into a box less its `inset`. Gives
+ * `project` from `[lng, lat]` to `[x, y]`, and the `bounds` in degrees of what is not covered at the
+ * bottom.
  */
-export function frame({ pins, width, height, inset }) {
+export function frame({ pins, line, width, height, inset }) {
   const { left = 0, bottom = 0 } = inset;
   // Italy's north is narrow enough to pass between whatever lies in the top corners.
   const top = pins.length ? inset.top : 0;
-  const points = pins.length ? pins : ITALY;
+  const road = line.flatMap((stretch) => stretch.points.map(([lat, lng]) => ({ lat, lng })));
+  const points = pins.length ? [...pins, ...road] : ITALY;
+  const enlarged = Math.max(1, Math.min(width, height) / PHONE_SIZE);
   const margin = pins.length ? PIN_MARGIN : ITALY_MARGIN;
   const [lat, lng] = [extent(points, 'lat'), extent(points, 'lng')];
   const squeeze = Math.cos((lat.middle * Math.PI) / 180);
-  const room = (size, edge) => Math.max(size - 2 * edge, size / 3);
+  const room = (size, edge) => Math.max(size - 2 * edge * enlarged, size / 3);
   const scale = Math.min(
-    pins.length === 1 ? CLOSEST.single : CLOSEST.pair,
+    enlarged * (pins.length === 1 ? CLOSEST.single : CLOSEST.route),
     room(width - left, margin.x) / (lng.span * squeeze),
     room(height - top - bottom, margin.y) / lat.span,
   );

@@ -33,6 +33,10 @@ export function provinceOf(pin) {
   return nearest.code;
 }
 
+/** The SVG path through `[x, y]` points. */
+export const linePath = (points) =>
+  `M${points.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
+
 /** One SVG path for those rings of the shapes that reach into the box. */
 export function pathOf(shapes, project, { width, height }) {
   const reachesIn = (ring) =>
@@ -44,6 +48,6 @@ export function pathOf(shapes, project, { width, height }) {
   return shapes
     .flatMap(({ rings }) => rings.map((ring) => ring.map(project)))
     .filter(reachesIn)
-    .map((ring) => `M${ring.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}Z`)
+    .map((ring) => `${linePath(ring)}Z`)
     .join('');
 }
