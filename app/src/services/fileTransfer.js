@@ -21,8 +21,7 @@ async function saveAsJpeg(uri) {
 }
 
 /** What to send for a picked file. Any picture becomes a JPEG, since iOS can hand back raw HEIC. */
-export async function prepareFile({ uri, mimeType, width }) {
-  const isPicture = width !== undefined || mimeType?.startsWith('image/');
+export async function prepareFile({ uri }, isPicture) {
   return new File(isPicture ? await saveAsJpeg(uri) : uri);
 }
 

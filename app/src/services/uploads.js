@@ -1,13 +1,17 @@
+import { t } from '@lingui/core/macro';
 import { LIMITS } from '@private-driver/core/limits';
 import { prepareFile } from './fileTransfer';
-import { pickFiles, UNREADABLE } from './pickers';
+import { newClientKey } from './keys';
+import { isPicture, pickFiles, unreadable } from './pickers';
 
-const SIZE_LIMIT = `${LIMITS.fileBytes / 1024 ** 2} MB`;
-
-const TOO_LARGE = {
-  code: 'too_large',
-  message: `This file is too large. The limit is ${SIZE_LIMIT}`,
-};
+async function readyToSend(asset) {
+  return {
+    name: asset.name ?? asset.fileName ?? t`Photo`,
+    isPicture: isPicture(asset),
+    clientKey: newClientKey(),
+    file: await prepareFile(asset, isPicture(asset)),
+  };
+}
 
 /** Lets the user pick up to `limit` files, and resolves to `{files}` ready to send or `{error}`. */
 export async function chooseFiles(source, limit) {
@@ -15,17 +19,17 @@ export async function chooseFiles(source, limit) {
   if (error) return { error };
   // A browser's picker takes no limit.
   if (picked.length > limit) {
-    return { error: { code: 'too_many', message: `There is room for only ${limit} more` } };
+    return { error: { code: 'too_many', message: t`There is room for only ${limit} more` } };
   }
 
   const files = [];
   try {
     // One at a time, so that memory holds a single decoded picture.
-    for (const asset of picked) {
-      files.push({ name: asset.name ?? asset.fileName ?? 'Photo', file: await prepareFile(asset) });
-    }
+    for (const asset of picked) files.push(await readyToSend(asset));
   } catch {
-    return { error: UNREADABLE };
+    return unreadable();
   }
-  return files.some(({ file }) => file.size > LIMITS.fileBytes) ? { error: TOO_LARGE } : { files };
+  if (!files.some(({ file }) => file.size > LIMITS.fileBytes)) return { files };
+  const size = LIMITS.fileBytes / 1024 ** 2;
+  return { error: { code: 'too_large', message: t`This file is too large. The limit is ${size} MB` } };
 }

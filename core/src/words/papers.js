@@ -10,6 +10,17 @@ const DOCUMENT_NAMES = {
 
 export const documentName = (type) => DOCUMENT_NAMES[type]();
 
+const DOCUMENT_HINTS = {
+  professional_licence: phrase('Your CAP, of type KB or higher, with your driving licence.'),
+  ncc_licence: phrase('The autorizzazione NCC that your municipality issued.'),
+  id_card: phrase('Both sides, as two photos or one PDF.'),
+  insurance: phrase('The certificate of this vehicle’s RC auto policy.'),
+  vehicle_registration: phrase('The libretto, or carta di circolazione.'),
+};
+
+/** Which paper is meant, by the name that it has in Italy. */
+export const documentHint = (type) => DOCUMENT_HINTS[type]();
+
 const PART_NAMES = {
   ...DOCUMENT_NAMES,
   displayName: phrase('Name'),

@@ -1,28 +1,29 @@
+import { t } from '@lingui/core/macro';
 import { Callout } from '../ui/Callout';
 import { EmptyState } from '../ui/States';
 
-const STANDINGS = {
+const statuses = () => ({
   draft: {
     tone: 'accent',
     icon: 'id-card',
-    title: 'Finish your profile',
-    message: 'Requests arrive once your documents have been checked.',
-    action: 'Continue your profile',
+    title: t`Finish your profile`,
+    message: t`Requests arrive once your documents have been checked.`,
+    action: t`Continue your profile`,
   },
   pending: {
     tone: 'info',
     icon: 'hourglass',
-    title: 'Waiting for review',
-    message: 'We are checking your documents. Requests arrive as soon as you are approved.',
-    action: 'View your profile',
+    title: t`Waiting for review`,
+    message: t`We are checking your documents. Requests arrive as soon as you are approved.`,
+    action: t`View your profile`,
   },
   rejected: {
     tone: 'danger',
-    title: 'Not approved yet',
-    action: 'Correct your profile',
+    title: t`Not approved yet`,
+    action: t`Correct your profile`,
   },
-  suspended: { tone: 'danger', title: 'Your account is suspended' },
-};
+  suspended: { tone: 'danger', title: t`Your account is suspended` },
+});
 
 /**
  * Where a driver who is not approved stands. With `onContinue` it takes the place of a list, and its
@@ -30,7 +31,7 @@ const STANDINGS = {
  */
 export function ApprovalState({ driver: { status, statusReason }, onContinue }) {
   if (status === 'approved') return null;
-  const { tone, icon = 'alert-circle', title, message = statusReason, action } = STANDINGS[status];
+  const { tone, icon = 'alert-circle', title, message = statusReason, action } = statuses()[status];
   if (!onContinue) return <Callout tone={tone} icon={icon} title={title} message={message} />;
 
   const variant = status === 'pending' ? 'secondary' : 'primary';

@@ -1,54 +1,80 @@
-import { documentName } from '@private-driver/core/words/papers';
-import { hasBadge } from '@private-driver/core/papers';
-import { formatDay } from '@private-driver/core/words/time';
+import { t } from '@lingui/core/macro';
+import { hasExpired, paperState, paperWarning } from '@private-driver/core/papers';
 import { italianDay } from '@private-driver/core/time';
+import { documentName } from '@private-driver/core/words/papers';
+import { paperVerdict } from '@private-driver/core/words/terms';
+import { formatDay } from '@private-driver/core/words/time';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
-import { Chip } from '../ui/Chip';
 import { Gallery } from '../files/Gallery';
-import { Icon, IconTile } from '../ui/Icon';
 import { PdfViewer } from '../files/PdfViewer';
+import { Chip } from '../ui/Chip';
+import { Icon, IconTile } from '../ui/Icon';
 import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 
-function badgeOf(document, today) {
-  if (hasBadge(document, today)) {
-    return { label: 'Verified', tone: 'success', icon: 'shield-checkmark' };
-  }
-  return document.expiresOn && document.expiresOn < today
-    ? { label: 'Expired', tone: 'danger' }
-    : { label: 'Not checked', tone: 'muted' };
+const paperLabel = {
+  refused: () => t({ message: 'Refused', context: 'document' }),
+  expired: () => t({ message: 'Expired', context: 'document' }),
+  verified: () => t({ message: 'Verified', context: 'document' }),
+};
+
+function badgeOf(document, today, travelDay) {
+  if (document.refusalReason) return { label: paperLabel.refused(), tone: 'danger' };
+  if (hasExpired(document, today)) return { label: paperLabel.expired(), tone: 'danger' };
+  const state = paperState(document, travelDay ?? today);
+  if (state === 'unchecked') return { label: paperVerdict(state), tone: 'muted' };
+  if (state === 'expires') return { label: paperVerdict(state), tone: 'danger' };
+  const provesTrip = !travelDay || state === 'valid';
+  return { label: paperLabel.verified(), tone: provesTrip ? 'success' : 'muted', icon: 'shield-checkmark' };
 }
 
-/** A document with its badge and expiry, which opens on a tap. A button as its child goes beside it. */
-export function DocumentRow({ document, label = documentName(document.type), children }) {
+function expiryOf({ expiresOn }) {
+  if (!expiresOn) return paperVerdict('no_expiry');
+  const day = formatDay(expiresOn);
+  return t`Until ${day}`;
+}
+
+/**
+ * A document with its badge and expiry, which opens on a tap. It is judged on `travelDay`, if given,
+ * and its `own` driver is warned before it expires. A child goes beside it, and `actions` below.
+ */
+export function DocumentRow({ document, travelDay, own = false, actions, children }) {
   const [open, setOpen] = useState(false);
-  const badge = badgeOf(document, italianDay(useNow()));
-  const expiry = document.expiresOn ? `Until ${formatDay(document.expiresOn)}` : 'Expiry not given';
-  const isPdf = document.contentType === 'application/pdf';
-  const viewer = { title: label, onClose: () => setOpen(false) };
+  const today = italianDay(useNow());
+  const badge = badgeOf(document, today, travelDay);
+  const [name, verdict, expiry] = [documentName(document.type), badge.label, expiryOf(document)];
+  const { contentType, fileUrl, backFileUrl, refusalReason } = document;
+  const isPdf = contentType === 'application/pdf';
+  const viewer = { title: name, onClose: () => setOpen(false) };
 
   return (
-    <View className="flex-row items-center gap-2 border-b border-hairline py-2.5">
-      <Tappable
-        aria-label={`Open ${label}, ${badge.label}, ${expiry}`}
-        className="flex-1 flex-row items-center gap-3"
-        onPress={() => setOpen(true)}
-      >
-        <IconTile name={isPdf ? 'document-text-outline' : 'image-outline'} tone="muted" />
-        <View className="flex-1 gap-1">
-          <Text variant="strong">{label}</Text>
-          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-            <Chip {...badge} />
-            <Text variant="small">{expiry}</Text>
+    <View className="gap-2 border-b border-hairline py-2.5">
+      <View className="flex-row items-center gap-2">
+        <Tappable
+          aria-label={t`Open ${name}, ${verdict}, ${expiry}`}
+          className="flex-1 flex-row items-center gap-3"
+          onPress={() => setOpen(true)}
+        >
+          <IconTile name={isPdf ? 'document-text-outline' : 'image-outline'} tone="muted" />
+          <View className="flex-1 gap-1">
+            <Text variant="strong">{name}</Text>
+            <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+              <Chip {...badge} />
+              {own && paperWarning(document, today) === 'expiring' && <Chip label={t`Expires soon`} />}
+              <Text variant="small">{expiry}</Text>
+              {Boolean(backFileUrl) && <Text variant="small">{t`Front and back`}</Text>}
+            </View>
           </View>
-        </View>
-        {!children && <Icon name="chevron-forward" size={18} tone="hint" />}
-      </Tappable>
-      {children}
+          {!children && <Icon name="chevron-forward" size={18} tone="hint" />}
+        </Tappable>
+        {children}
+      </View>
+      {Boolean(refusalReason) && <Text tone="danger">{refusalReason}</Text>}
+      {actions}
       {open && isPdf && <PdfViewer document={document} {...viewer} />}
-      {open && !isPdf && <Gallery photos={[document.fileUrl]} {...viewer} />}
+      {open && !isPdf && <Gallery photos={[fileUrl, backFileUrl].filter(Boolean)} {...viewer} />}
     </View>
   );
 }

@@ -1,8 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../ui/Button';
 import { Icon } from '../ui/Icon';
-import { Picture } from './Picture';
+import { LargePicture } from './LargePicture';
 import { Text } from '../ui/Text';
 import { Viewer } from './Viewer';
 
@@ -15,8 +16,13 @@ export function Gallery({ photos, index = 0, title, onClose }) {
   const [page, setPage] = useState(index);
   const [zoomed, setZoomed] = useState(false);
   const pager = useRef(null);
-  const labelOf = (number) =>
-    photos.length > 1 ? `${title}, picture ${number + 1} of ${photos.length}` : title;
+  const count = photos.length;
+  const shown = page + 1;
+
+  function labelOf(position) {
+    const number = position + 1;
+    return count > 1 ? t`${title}, picture ${number} of ${count}` : title;
+  }
 
   function turnTo(number) {
     setPage(number);
@@ -30,7 +36,7 @@ export function Gallery({ photos, index = 0, title, onClose }) {
       actions={
         <IconButton
           icon={zoomed ? 'contract-outline' : 'expand-outline'}
-          label={zoomed ? 'Zoom out' : 'Zoom in'}
+          label={zoomed ? t`Zoom out` : t`Zoom in`}
           onPress={() => setZoomed(!zoomed)}
         />
       }
@@ -50,7 +56,7 @@ export function Gallery({ photos, index = 0, title, onClose }) {
             onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / width))}
           >
             {photos.map((path, number) => (
-              <Picture
+              <LargePicture
                 key={path}
                 // Only the neighbours are fetched ahead.
                 path={Math.abs(number - page) <= 1 ? path : null}
@@ -60,7 +66,7 @@ export function Gallery({ photos, index = 0, title, onClose }) {
                 style={{ width, height }}
               >
                 <Icon name="image-outline" size={48} tone="outline" />
-              </Picture>
+              </LargePicture>
             ))}
           </ScrollView>
         )}
@@ -70,15 +76,15 @@ export function Gallery({ photos, index = 0, title, onClose }) {
           <IconButton
             filled
             icon="chevron-back"
-            label="Previous picture"
+            label={t`Previous picture`}
             disabled={page <= 0}
             onPress={() => turnTo(page - 1)}
           />
-          <Text aria-live="polite">{`${page + 1} of ${photos.length}`}</Text>
+          <Text aria-live="polite">{t`${shown} of ${count}`}</Text>
           <IconButton
             filled
             icon="chevron-forward"
-            label="Next picture"
+            label={t`Next picture`}
             disabled={page >= photos.length - 1}
             onPress={() => turnTo(page + 1)}
           />
@@ -105,7 +111,7 @@ function Zoomed({ path, label, width, height }) {
         tabIndex={0}
         onContentSizeChange={() => across.current.scrollTo({ x: spare(width), animated: false })}
       >
-        <Picture
+        <LargePicture
           path={path}
           size="full"
           fit="contain"

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { usePdf } from './useStoredFile';
 import { IconButton } from '../ui/Button';
@@ -12,7 +13,7 @@ export function PdfViewer({ document, title, onClose }) {
     <Viewer
       title={title}
       onClose={onClose}
-      actions={uri && <IconButton icon="open-outline" label="Open elsewhere" onPress={handOver} />}
+      actions={uri && <IconButton icon="open-outline" label={t`Open elsewhere`} onPress={handOver} />}
     >
       {uri && <PdfPages uri={uri} title={title} onHandOver={handOver} />}
       {uri === undefined && (
@@ -23,9 +24,9 @@ export function PdfViewer({ document, title, onClose }) {
       {uri === null && (
         <EmptyState
           icon="cloud-offline-outline"
-          title="The document did not load"
-          message="Check your connection."
-          action={{ label: 'Try again', variant: 'secondary', onPress: retry }}
+          title={t`The document did not load`}
+          message={t`Check your connection.`}
+          action={{ label: t`Try again`, variant: 'secondary', onPress: retry }}
         />
       )}
     </Viewer>

@@ -1,8 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Gallery } from './Gallery';
-import { Picture } from './Picture';
-import { Tappable } from '../ui/Tappable';
+import { LargePicture } from './LargePicture';
+
+const photoLabel = (number, title) => t`Photo ${number} of ${title}`;
 
 /** Photos, two to a row, that open in the gallery. `corner(photo, number)` is laid over each. */
 export function PhotoGrid({ photos, title, corner }) {
@@ -13,9 +15,7 @@ export function PhotoGrid({ photos, title, corner }) {
     <View className="-m-1 flex-row flex-wrap">
       {photos.map((photo, index) => (
         <View key={photo} className="w-1/2 p-1">
-          <Tappable aria-label={`Photo ${index + 1} of ${title}`} onPress={() => setShown(index)}>
-            <Picture path={photo} className="aspect-[3/2] rounded-tile bg-control" />
-          </Tappable>
+          <LargePicture path={photo} label={photoLabel(index + 1, title)} className="aspect-[3/2] rounded-tile bg-control" onPress={() => setShown(index)} />
           {corner && <View className="absolute right-2 top-2">{corner(photo, index + 1)}</View>}
         </View>
       ))}

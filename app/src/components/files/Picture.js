@@ -4,9 +4,8 @@ import { classes } from '../../utils/classes';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-/** A stored picture that fills a box. Its children show until it has loaded, or if there is none. */
-export function Picture({ path, size, label, fit = 'cover', className, style, children }) {
-  const uri = usePicture(path, size);
+/** A picture that fills a box. Its children show until there is a `uri`. */
+export function PictureFrame({ uri, label, fit = 'cover', className, style, children }) {
   return (
     <View
       {...(label
@@ -19,6 +18,11 @@ export function Picture({ path, size, label, fit = 'cover', className, style, ch
       {uri && <Image source={{ uri }} resizeMode={fit} style={StyleSheet.absoluteFill} />}
     </View>
   );
+}
+
+/** A small stored picture. One that fails keeps its children, and loads on reconnecting. */
+export function Picture({ path, size, ...frame }) {
+  return <PictureFrame uri={usePicture(path, size).uri} {...frame} />;
 }
 
 const firstLetters = (name) =>

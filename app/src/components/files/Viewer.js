@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../ui/Button';
@@ -22,7 +23,7 @@ export function Viewer({ title, actions, onClose, children }) {
             {title}
           </Text>
           {actions}
-          <IconButton icon="close" label="Close" onPress={onClose} />
+          <IconButton icon="close" label={t`Close`} onPress={onClose} />
         </View>
         {children}
       </View>

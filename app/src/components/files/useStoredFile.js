@@ -27,9 +27,9 @@ function useStoredFile(path, name) {
   };
 }
 
-/** The address of a stored picture, once it can be shown. */
+/** A stored picture, at the size for lists or in 'full'. */
 export const usePicture = (path, size = 'small') =>
-  useStoredFile(path && `${path}?size=${size}`, 'picture.jpg').uri;
+  useStoredFile(path && `${path}?size=${size}`, 'picture.jpg');
 
 export function usePdf({ type, fileUrl }, title) {
   const file = useStoredFile(fileUrl, `${type}.pdf`);

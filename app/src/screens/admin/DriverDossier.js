@@ -1,18 +1,22 @@
+import { t } from '@lingui/core/macro';
+import { formatEmail } from '@private-driver/core/email';
 import { formatPhone } from '@private-driver/core/phone';
-import { vehicleRoom } from '@private-driver/core/words/terms';
+import { languagesLine } from '@private-driver/core/words/languages';
+import { profilePartName } from '@private-driver/core/words/papers';
+import { vehicleName, vehicleRoom } from '@private-driver/core/words/terms';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AvatarButton } from '../../components/files/AvatarButton';
-import { Button } from '../../components/ui/Button';
-import { Callout, Failure } from '../../components/ui/Callout';
+import { Callout } from '../../components/ui/Callout';
 import { StatusChip } from '../../components/ui/Chip';
-import { DocumentRow } from '../../components/driver/DocumentRow';
+import { areaLevelName } from '../../components/driver/areaLevels';
 import { Fact } from '../../components/ui/Fact';
 import { Gallery } from '../../components/files/Gallery';
 import { PhotoGrid } from '../../components/files/PhotoGrid';
 import { Section } from '../../components/ui/Section';
 import { Text } from '../../components/ui/Text';
-import { useVerifyDocumentMutation } from './adminApi';
+import { DossierDocuments } from './DossierDocuments';
+import { ProfileChanges } from './ProfileChanges';
 
 function Identity({ driver }) {
   const { displayName, photoUrl, status, email, phone, paypalId } = driver;
@@ -24,7 +28,7 @@ function Identity({ driver }) {
           <AvatarButton
             driver={driver}
             icon="expand"
-            label="Enlarge the photo"
+            label={t`Enlarge the photo`}
             onPress={() => setEnlarged(true)}
           />
         )}
@@ -36,7 +40,7 @@ function Identity({ driver }) {
         </View>
       </View>
       <View className="gap-1.5">
-        <Fact icon="mail-outline">{email}</Fact>
+        <Fact icon="mail-outline">{formatEmail(email)}</Fact>
         {phone && <Fact icon="call-outline">{formatPhone(phone)}</Fact>}
         {paypalId && <Fact icon="logo-paypal">{paypalId}</Fact>}
       </View>
@@ -52,65 +56,40 @@ function Identity({ driver }) {
   );
 }
 
-/** Approval verifies every document, so only an approved driver's are verified one by one. */
-function Documents({ driver, vehicleId = null }) {
-  const [verify, { error, isLoading, originalArgs }] = useVerifyDocumentMutation();
-  const documents = driver.documents.filter((document) => document.vehicleId === vehicleId);
-  if (documents.length === 0) return <Text tone="muted">No documents</Text>;
-
-  return (
-    <>
-      <View>
-        {documents.map((document) => (
-          <DocumentRow key={document.id} document={document}>
-            {driver.status === 'approved' && !document.verified && (
-              <Button
-                compact
-                variant="secondary"
-                label="Verify"
-                busy={isLoading && originalArgs.id === document.id}
-                onPress={() => verify({ id: document.id })}
-              />
-            )}
-          </DocumentRow>
-        ))}
-      </View>
-      <Failure error={error} />
-    </>
-  );
-}
-
-/** Everything that a driver has handed in. */
-export function DriverDossier({ driver }) {
-  const { statusReason, missing, vehicles, areas, notes } = driver;
+/** Everything that a driver has handed in. `revision` is the one that the reader began with. */
+export function DriverDossier({ driver, revision }) {
+  const { statusReason, missing, vehicles, areas, languages, notes } = driver;
   return (
     <>
       <Identity driver={driver} />
-      {statusReason && <Callout tone="muted" title="Reason given" message={statusReason} />}
+      {statusReason && <Callout tone="muted" title={t`Reason given`} message={statusReason} />}
+      <ProfileChanges driver={driver} />
       {missing.length > 0 && (
-        <Callout
-          tone="accent"
-          title="Missing"
-          message={missing.map(({ label }) => label).join(', ')}
-        />
+        <Callout tone="accent" title={t`Missing`} message={missing.map(({ key }) => profilePartName(key)).join(', ')} />
       )}
-      <Section title="Documents">
-        <Documents driver={driver} />
+      <Section title={t`Documents`}>
+        <DossierDocuments driver={driver} revision={revision} />
       </Section>
-      {vehicles.map(({ id, make, model, seats, luggage, photos }) => (
-        <Section key={id} title={`${make} ${model}`}>
-          <Fact icon="people-outline">{vehicleRoom({ seats, luggage })}</Fact>
-          <Documents driver={driver} vehicleId={id} />
-          <PhotoGrid photos={photos} title={`${make} ${model}`} />
+      {vehicles.map((vehicle) => (
+        <Section key={vehicle.id} title={vehicleName(vehicle)}>
+          <Fact icon="people-outline">{vehicleRoom(vehicle)}</Fact>
+          {Boolean(vehicle.plate) && <Fact icon="car-outline">{vehicle.plate}</Fact>}
+          <DossierDocuments driver={driver} vehicleId={vehicle.id} revision={revision} />
+          <PhotoGrid photos={vehicle.photos} title={vehicleName(vehicle)} />
         </Section>
       ))}
       {areas.length > 0 && (
-        <Section title="Service areas">
-          <Text>{areas.map(({ name, level }) => `${name} (${level})`).join(', ')}</Text>
+        <Section title={t`Service areas`}>
+          <Text>{areas.map(({ name, level }) => `${name} (${areaLevelName(level).toLowerCase()})`).join(', ')}</Text>
+        </Section>
+      )}
+      {languages?.length > 0 && (
+        <Section title={t`Languages`}>
+          <Text>{languagesLine(languages)}</Text>
         </Section>
       )}
       {Boolean(notes) && (
-        <Section title="Notes">
+        <Section title={t`Notes`}>
           <Text>{notes}</Text>
         </Section>
       )}

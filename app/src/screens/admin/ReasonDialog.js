@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { reasonBody } from '@private-driver/core/contracts';
 import { LIMITS } from '@private-driver/core/limits';
 import { Button } from '../../components/ui/Button';
@@ -23,12 +24,12 @@ export function ReasonDialog({ confirmLabel, onConfirm, onClose, ...props }) {
       actions={
         <>
           <SubmitButton form={form} variant="danger" label={confirmLabel} />
-          <Button compact variant="quiet" label="Cancel" onPress={onClose} />
+          <Button compact variant="quiet" label={t`Cancel`} onPress={onClose} />
         </>
       }
       {...props}
     >
-      <FormField form={form} name="reason" label="Reason" multiline limit={LIMITS.reason} />
+      <FormField form={form} name="reason" label={t`Reason`} multiline limit={LIMITS.reason} />
     </Dialog>
   );
 }

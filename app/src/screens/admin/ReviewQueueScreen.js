@@ -1,5 +1,5 @@
+import { plural, t } from '@lingui/core/macro';
 import { formatItalianTime } from '@private-driver/core/words/time';
-import { counted } from '@private-driver/core/trip';
 import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Card } from '../../components/ui/Card';
@@ -17,7 +17,8 @@ import { useReviewQueueInfiniteQuery } from './adminApi';
 const POLL_MS = 10_000;
 
 function WaitingDriver({ driver, onPress }) {
-  const now = useNow();
+  const { status, uncheckedDocuments: count, newPhoto } = driver;
+  const time = formatItalianTime(driver.waitingSince, useNow());
   return (
     <Card onPress={onPress}>
       <View className="flex-row items-center gap-3">
@@ -26,12 +27,10 @@ function WaitingDriver({ driver, onPress }) {
           <Text variant="strong" className="max-w-full">
             {driver.displayName}
           </Text>
-          {driver.status === 'pending' ? (
-            <Chip label="Awaits approval" />
-          ) : (
-            <Chip tone="info" label={counted(driver.uncheckedDocuments, 'new document')} />
-          )}
-          <Text variant="small">Since {formatItalianTime(driver.waitingSince, now)}</Text>
+{status === 'pending' && <Chip label={t`Awaits approval`} />}
+{status !== 'pending' && count > 0 && <Chip tone="info" label={plural(count, { one: '# new document', other: '# new documents' })} />}
+{status !== 'pending' && newPhoto && <Chip tone="info" label={t`New photo`} />}
+          <Text variant="small">{t`Since ${time}`}</Text>
         </View>
         <Icon name="chevron-forward" size={18} tone="hint" />
       </View>
@@ -44,7 +43,7 @@ export function ReviewQueueScreen({ navigation }) {
   const query = useReviewQueueInfiniteQuery(undefined, { pollingInterval });
 
   return (
-    <Screen title="Review" subtitle="Longest waiting first" scroll={false}>
+    <Screen title={t`Review`} subtitle={t`Longest waiting first`} scroll={false}>
       <PagedList
         query={query}
         renderItem={(driver) => (
@@ -56,8 +55,8 @@ export function ReviewQueueScreen({ navigation }) {
         empty={
           <EmptyState
             icon="shield-checkmark-outline"
-            title="Nothing to review"
-            message="New drivers and new documents appear here."
+            title={t`Nothing to review`}
+            message={t`New drivers and new documents appear here.`}
           />
         }
       />

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+import { formatEmail } from '@private-driver/core/email';
 import { formatPhone } from '@private-driver/core/phone';
 import { View } from 'react-native';
 import { Button } from '../../components/ui/Button';
@@ -7,15 +9,14 @@ import { Fact } from '../../components/ui/Fact';
 import { RoleChips } from '../../components/person/RoleChips';
 import { Text } from '../../components/ui/Text';
 
-export function UserCard({ user, isSelf, onOpen, onChangeStanding }) {
+export function UserCard({ user, isSelf, onOpen, onSuspendOrRestore }) {
   const name = user.displayName || user.email;
-  const verb = user.suspendedAt ? 'Restore' : 'Suspend';
 
   return (
     <Card>
       <View>
         <Text variant="strong">{name}</Text>
-        <Text variant="small">{user.email}</Text>
+        <Text variant="small">{formatEmail(user.email)}</Text>
         {Boolean(user.phone) && <Text variant="small">{formatPhone(user.phone)}</Text>}
       </View>
       <View className="flex-row flex-wrap gap-2">
@@ -30,8 +31,8 @@ export function UserCard({ user, isSelf, onOpen, onChangeStanding }) {
               compact
               variant="neutral"
               className="grow"
-              label="Documents"
-              aria-label={`Documents of ${name}`}
+              label={t`Documents`}
+              aria-label={t`Documents of ${name}`}
               onPress={onOpen}
             />
           )}
@@ -39,9 +40,9 @@ export function UserCard({ user, isSelf, onOpen, onChangeStanding }) {
             compact
             variant={user.suspendedAt ? 'secondary' : 'neutral'}
             className="grow"
-            label={verb}
-            aria-label={`${verb} ${name}`}
-            onPress={onChangeStanding}
+            label={user.suspendedAt ? t`Restore` : t`Suspend`}
+            aria-label={user.suspendedAt ? t`Restore ${name}` : t`Suspend ${name}`}
+            onPress={onSuspendOrRestore}
           />
         </View>
       )}

@@ -14,11 +14,14 @@ const adminApi = api.injectEndpoints({
     reviewQueue: pagedList(build, () => ({ url: '/admin/drivers' }), reads),
     driverForReview: build.query({
       query: (id) => `/admin/drivers/${encodeURIComponent(id)}`,
+      // A decision must start from the profile as it is now.
+      keepUnusedDataFor: 0,
       ...reads,
     }),
     approveDriver: decision(build, 'drivers', 'approve'),
     rejectDriver: decision(build, 'drivers', 'reject'),
     verifyDocument: decision(build, 'documents', 'verify'),
+    refuseDocument: decision(build, 'documents', 'refuse'),
     users: pagedList(build, (q) => ({ url: '/admin/users', params: { q } }), reads),
     suspendUser: decision(build, 'users', 'suspend'),
     restoreUser: decision(build, 'users', 'restore'),
@@ -31,6 +34,7 @@ export const {
   useApproveDriverMutation,
   useRejectDriverMutation,
   useVerifyDocumentMutation,
+  useRefuseDocumentMutation,
   useUsersInfiniteQuery,
   useSuspendUserMutation,
   useRestoreUserMutation,

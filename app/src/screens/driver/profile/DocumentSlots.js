@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { documentName } from '@private-driver/core/words/papers';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -15,14 +16,14 @@ export function DocumentSlots({ documents, types, vehicleId = null }) {
   return (
     <View>
       {types.map((type) => {
-        const label = documentName(type);
+        const name = documentName(type);
         const open = () => setUploading({ type, replacing: Boolean(held(type)) });
         return held(type) ? (
-          <DocumentRow key={type} document={held(type)}>
+          <DocumentRow key={type} own document={held(type)}>
             <IconButton
               filled
               icon="cloud-upload-outline"
-              label={`Replace ${label}`}
+              label={t`Replace ${name}`}
               onPress={open}
             />
           </DocumentRow>
@@ -30,8 +31,8 @@ export function DocumentSlots({ documents, types, vehicleId = null }) {
           <MenuRow
             key={type}
             icon="add"
-            title={label}
-            detail="Add a photo or a PDF"
+            title={name}
+            detail={t`Add a photo or a PDF`}
             onPress={open}
           />
         );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Button } from '../../../components/ui/Button';
 import { QueryList } from '../../../components/ui/PagedList';
 import { Screen } from '../../../components/ui/Screen';
@@ -8,10 +9,10 @@ import { VehicleCard } from './VehicleCard';
 export function FleetScreen({ navigation }) {
   const query = useOwnDriverQuery();
   const { vehicles, documents } = query.currentData ?? {};
-  const add = { label: 'Add vehicle', icon: 'add', onPress: () => navigation.navigate('Vehicle') };
+  const add = { label: t`Add vehicle`, icon: 'add', onPress: () => navigation.navigate('Vehicle') };
 
   return (
-    <Screen title="Fleet" scroll={false} footer={vehicles?.length > 0 && <Button {...add} />}>
+    <Screen title={t`Fleet`} scroll={false} footer={vehicles?.length > 0 && <Button {...add} />}>
       <QueryList
         query={query}
         items={vehicles}
@@ -19,8 +20,8 @@ export function FleetScreen({ navigation }) {
         empty={
           <EmptyState
             icon="car-sport-outline"
-            title="No vehicles yet"
-            message="Each quote names one of your vehicles, and passengers see its photos."
+            title={t`No vehicles yet`}
+            message={t`Each quote names one of your vehicles, and passengers see its photos.`}
             action={add}
           />
         }

@@ -1,110 +1,79 @@
-import { DRIVER_DOCUMENTS, missingForReview } from '@private-driver/core/papers';
+import { plural, t } from '@lingui/core/macro';
+import { DRIVER_DOCUMENTS } from '@private-driver/core/papers';
 import { formatPhone } from '@private-driver/core/phone';
-import { counted } from '@private-driver/core/trip';
+import { languagesLine } from '@private-driver/core/words/languages';
 import { View } from 'react-native';
-import { Button } from '../../../components/ui/Button';
-import { Failure } from '../../../components/ui/Callout';
-import { Card } from '../../../components/ui/Card';
 import { ApprovalState } from '../../../components/driver/ApprovalState';
+import { PaperWarnings } from '../../../components/driver/PaperWarnings';
 import { MenuRow } from '../../../components/ui/MenuRow';
-import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Screen } from '../../../components/ui/Screen';
 import { Section } from '../../../components/ui/Section';
 import { Loaded } from '../../../components/ui/States';
-import { Text } from '../../../components/ui/Text';
-import { useSubmitForReviewMutation } from './onboardingApi';
 import { useOwnDriverQuery } from '../../../store/ownDriverApi';
+import { BaseRow } from './BaseRow';
 import { DocumentSlots } from './DocumentSlots';
 import { ProfileHead } from './ProfileHead';
 import { ServiceAreas } from './ServiceAreas';
+import { Checklist, SubmitForReview } from './Submission';
 import { VehicleCard } from './VehicleCard';
 
-const STEPS = missingForReview({ documents: [], areas: [], vehicles: [] }).length;
-
-function Checklist({ missing }) {
-  const done = STEPS - missing.length;
-  return (
-    <Card>
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Text variant="strong">{missing.length ? 'Get ready for review' : 'Ready for review'}</Text>
-        <Text tone="accent">
-          {done} of {STEPS}
-        </Text>
-      </View>
-      <ProgressBar label="Profile" value={done / STEPS} />
-      <Text tone="muted">
-        {missing.length
-          ? `Still to add: ${missing.map(({ label }) => label).join(', ')}`
-          : 'Submit your profile, and we check your documents.'}
-      </Text>
-      {missing.length > 0 && <Text variant="small">Each step is saved as a draft.</Text>}
-    </Card>
-  );
-}
-
-function SubmitForReview() {
-  const [submit, { error, isLoading }] = useSubmitForReviewMutation();
-  return (
-    <>
-      <Failure error={error} />
-      <Button label="Submit for review" busy={isLoading} onPress={submit} />
-    </>
-  );
-}
-
 function Profile({ driver, open }) {
-  const { status, missing, documents, vehicles } = driver;
+  const { status, missing, documents, vehicles, languages } = driver;
+const count = vehicles.length;
   return (
     <>
       <ProfileHead driver={driver} />
       {status !== 'draft' && <ApprovalState driver={driver} />}
+<PaperWarnings driver={driver} />
       {(status === 'draft' || (status !== 'approved' && missing.length > 0)) && (
         <Checklist missing={missing} />
       )}
       {status === 'approved' && (
         <MenuRow
           icon="share-social-outline"
-          title="Invite contacts"
-          detail="Each hotel or agency that saves you is a recommendation"
+          title={t`Invite contacts`}
+          detail={t`Each hotel or agency that saves you is a recommendation`}
           onPress={open('Invite')}
         />
       )}
-      <Section title="Documents">
+      <Section title={t`Documents`}>
         <DocumentSlots documents={documents} types={DRIVER_DOCUMENTS} />
       </Section>
-      <Section title="Service areas">
+      <Section title={t`Service areas`}>
         <ServiceAreas areas={driver.areas} />
+<BaseRow driver={driver} />
       </Section>
-      <Section title="Fleet">
+      <Section title={t`Fleet`}>
         {vehicles.length === 1 ? (
           <VehicleCard vehicle={vehicles[0]} documents={documents} />
         ) : (
           <MenuRow
             icon={vehicles.length ? 'car-sport-outline' : 'add'}
-            title={vehicles.length ? counted(vehicles.length, 'vehicle') : 'Add your vehicle'}
-            detail="With insurance, registration and photos"
+            title={vehicles.length ? plural(count, { one: '# vehicle', other: '# vehicles' }) : t`Add your vehicle`}
+            detail={t`With insurance, registration and photos`}
             onPress={open(vehicles.length ? 'Fleet' : 'Vehicle')}
           />
         )}
       </Section>
-      <Section title="About you">
+      <Section title={t`About you`}>
         <View>
           <MenuRow
             icon="person-outline"
-            title="Name and phone"
-            detail={formatPhone(driver.phone) ?? 'Add your phone number'}
+            title={t`Name and phone`}
+            detail={formatPhone(driver.phone) ?? t`Add your phone number`}
             onPress={open('EditProfile')}
           />
+<MenuRow icon="language-outline" title={t`Languages`} detail={languages?.length ? languagesLine(languages) : t`Optional. Shown on your quotes`} onPress={open('Languages')} />
           <MenuRow
             icon="logo-paypal"
-            title="PayPal ID"
-            detail={driver.paypalId ?? 'Optional. Add it to be paid in advance'}
+            title={t`PayPal ID`}
+            detail={driver.paypalId ?? t`Optional. Add it to be paid in advance`}
             onPress={open('Paypal')}
           />
           <MenuRow
             icon="create-outline"
-            title="Notes"
-            detail={driver.notes ? 'Shown on your profile' : 'Optional. Languages and services'}
+            title={t`Notes`}
+            detail={driver.notes ? t`Shown on your profile` : t`Optional. Experience and services`}
             onPress={open('Notes')}
           />
         </View>
@@ -122,7 +91,7 @@ export function OnboardingScreen({ navigation }) {
 
   return (
     // The key drops a refusal that lists something which has since been added.
-    <Screen title="Profile" footer={maySubmit && <SubmitForReview key={missing.length} />}>
+    <Screen title={t`Profile`} footer={maySubmit && <SubmitForReview key={missing.length} />}>
       <Loaded query={query}>{(driver) => <Profile driver={driver} open={open} />}</Loaded>
     </Screen>
   );

@@ -1,26 +1,42 @@
+import { t } from '@lingui/core/macro';
 import { AREA_LEVELS } from '@private-driver/core/contracts';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { areaLevelName } from '../../../components/driver/areaLevels';
 import { AreaPicker } from '../../../components/places/AreaPicker';
 import { Button, IconButton } from '../../../components/ui/Button';
 import { Failure } from '../../../components/ui/Callout';
 import { IconTile } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
-import { useSetAreasMutation } from './onboardingApi';
+import { useAddAreaMutation, useRemoveAreaMutation } from './profileApi';
 
-const LEVEL_NAMES = { region: 'Region', province: 'Province', municipality: 'Municipality' };
+const addLabel = (level) =>
+  ({ region: t`Add a region`, province: t`Add a province`, municipality: t`Add a municipality` })[level];
+
+const removeLabel = ({ level, name }) =>
+  ({
+    region: t`Remove the region of ${name}`,
+    province: t`Remove the province of ${name}`,
+    municipality: t`Remove the municipality of ${name}`,
+  })[level];
 
 export function ServiceAreas({ areas }) {
   const [picking, setPicking] = useState(null);
-  // Each save sends the whole list, so one must end before the next starts.
-  const [setAreas, { error, isLoading: saving }] = useSetAreasMutation();
-  const save = (list) => setAreas(list.map(({ level, placeCode }) => ({ level, placeCode })));
-  const add = ({ level, code }) => save([...areas, { level, placeCode: code }]);
+  const [addArea] = useAddAreaMutation();
+  const [removeArea] = useRemoveAreaMutation();
+  // One at a time, since each reply is shown as the whole profile.
+  const [{ saving, error }, setAttempt] = useState({});
+
+  async function save(call) {
+    setAttempt({ saving: true });
+    setAttempt(await call);
+  }
+  const add = ({ level, code }) => save(addArea({ level, placeCode: code }));
 
   return (
     <View className="gap-3">
       {areas.length === 0 ? (
-        <Text tone="muted">Where do you work? You get the requests sent to these areas.</Text>
+        <Text tone="muted">{t`Where do you work? You get the requests sent to these areas.`}</Text>
       ) : (
         <View>
           {areas.map((area) => (
@@ -31,14 +47,14 @@ export function ServiceAreas({ areas }) {
               <IconTile name="map-outline" />
               <View className="flex-1">
                 <Text variant="strong">{area.name}</Text>
-                <Text variant="small">{LEVEL_NAMES[area.level]}</Text>
+                <Text variant="small">{areaLevelName(area.level)}</Text>
               </View>
               <IconButton
                 icon="close"
                 tone="muted"
-                label={`Remove the ${area.level} of ${area.name}`}
+                label={removeLabel(area)}
                 disabled={saving}
-                onPress={() => save(areas.filter((other) => other !== area))}
+                onPress={() => save(removeArea(area.placeCode))}
               />
             </View>
           ))}
@@ -53,8 +69,8 @@ export function ServiceAreas({ areas }) {
             variant="neutral"
             className="grow"
             icon="add"
-            label={LEVEL_NAMES[level]}
-            aria-label={`Add a ${level}`}
+            label={areaLevelName(level)}
+            aria-label={addLabel(level)}
             disabled={saving}
             onPress={() => setPicking(level)}
           />

@@ -1,43 +1,54 @@
+import { t } from '@lingui/core/macro';
 import { vehicleBody } from '@private-driver/core/contracts';
 import { VEHICLE_DOCUMENTS } from '@private-driver/core/papers';
+import { vehicleName } from '@private-driver/core/words/terms';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { IconButton } from '../../../components/ui/Button';
 import { ConfirmDialog } from '../../../components/ui/Dialog';
 import { DiscardGuard } from '../../../components/ui/DiscardGuard';
 import { FormControl, FormField, SubmitButton } from '../../../components/ui/Form';
+import { MenuRow } from '../../../components/ui/MenuRow';
 import { Screen } from '../../../components/ui/Screen';
 import { Section } from '../../../components/ui/Section';
-import { EmptyState, Unloaded } from '../../../components/ui/States';
 import { Stepper } from '../../../components/ui/Stepper';
 import { Text } from '../../../components/ui/Text';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { useDeleteVehicleMutation, useSaveVehicleMutation } from './onboardingApi';
+import { newClientKey } from '../../../services/keys';
 import { DocumentSlots } from './DocumentSlots';
+import { editedFields } from './editedFields';
+import { useDeleteVehicleMutation, useSaveVehicleMutation } from './profileApi';
+import { ratesLine } from './rates';
 import { VehiclePhotos } from './VehiclePhotos';
-import { WithOwnDriver } from './WithOwnDriver';
+import { WithOwnVehicle } from './WithOwnDriver';
 
 const BLANK = { make: '', model: '', seats: 4, luggage: 3 };
-const COUNTS = [
-  { name: 'seats', label: 'Seats', hint: 'Without the driver', icon: 'people-outline' },
-  { name: 'luggage', label: 'Luggage', hint: 'Suitcases that fit', icon: 'briefcase-outline' },
+const counts = () => [
+  { name: 'seats', label: t`Seats`, hint: t`Without the driver`, icon: 'people-outline' },
+  { name: 'luggage', label: t`Luggage`, hint: t`Suitcases that fit`, icon: 'briefcase-outline' },
 ];
 
-function useVehicleForm({ id, make, model, seats, luggage }, onSaved) {
-  const [saveVehicle] = useSaveVehicleMutation();
-  return useSchemaForm({
+const useVehicleForm = ({ make, model, plate, seats, luggage }, onSubmit) =>
+  useSchemaForm({
     schema: vehicleBody,
-    defaultValues: { make, model, seats, luggage },
-    onSubmit: async (body) => onSaved(await saveVehicle({ id, ...body }).unwrap()),
+    defaultValues: { make, model, plate: plate ?? '', seats, luggage },
+    onSubmit,
   });
-}
 
 function VehicleFields({ form }) {
   return (
     <>
-      <FormField form={form} name="make" label="Make" autoCorrect={false} />
-      <FormField form={form} name="model" label="Model" autoCorrect={false} />
-      {COUNTS.map(({ name, ...look }) => {
+      <FormField form={form} name="make" label={t`Make`} autoCorrect={false} />
+      <FormField form={form} name="model" label={t`Model`} autoCorrect={false} />
+      <FormField
+        form={form}
+        name="plate"
+        label={t`Plate`}
+        hint={t`Optional. A passenger sees it only once booked`}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      {counts().map(({ name, ...look }) => {
         const { minValue, maxValue } = vehicleBody.shape[name];
         return (
           <FormControl key={name} form={form} name={name}>
@@ -52,50 +63,66 @@ function VehicleFields({ form }) {
 /** Documents and photos belong to a saved vehicle, so saving turns this screen into its editor. */
 function NewVehicle() {
   const navigation = useNavigation();
-  const form = useVehicleForm(BLANK, ({ id }) => navigation.setParams({ vehicleId: id }));
+  const [saveVehicle] = useSaveVehicleMutation();
+  const [clientKey] = useState(newClientKey);
+  const form = useVehicleForm(BLANK, async (body) => {
+    const { id } = await saveVehicle({ ...body, clientKey }).unwrap();
+    navigation.setParams({ vehicleId: id });
+  });
   return (
-    <Screen title="New vehicle" footer={<SubmitButton form={form} label="Save and continue" />}>
+    <Screen title={t`New vehicle`} footer={<SubmitButton form={form} label={t`Save and continue`} />}>
       <VehicleFields form={form} />
-      <Text tone="muted">Next come its documents and photos.</Text>
+      <Text tone="muted">{t`Next come its documents, photos and rates.`}</Text>
       <DiscardGuard when={form.unsaved} />
     </Screen>
   );
 }
 
 function SavedVehicle({ vehicle, documents }) {
+  const { id } = vehicle;
   const navigation = useNavigation();
-  const form = useVehicleForm(vehicle, () => navigation.goBack());
+  const [saveVehicle] = useSaveVehicleMutation();
   const [deleteVehicle] = useDeleteVehicleMutation();
   const [deleting, setDeleting] = useState(false);
+  const form = useVehicleForm(vehicle, async (body) => {
+    await saveVehicle({ id, ...editedFields(form, body) }).unwrap();
+    navigation.goBack();
+  });
 
   async function remove() {
-    await deleteVehicle(vehicle.id).unwrap();
+    await deleteVehicle(id).unwrap();
     navigation.goBack();
   }
 
   return (
     <Screen
-      title={`${vehicle.make} ${vehicle.model}`}
-      actions={
-        <IconButton icon="trash-outline" label="Delete vehicle" onPress={() => setDeleting(true)} />
-      }
-      footer={<SubmitButton form={form} label="Save" />}
+      title={vehicleName(vehicle)}
+      actions={<IconButton icon="trash-outline" label={t`Delete vehicle`} onPress={() => setDeleting(true)} />}
+      footer={<SubmitButton form={form} label={t`Save`} />}
     >
-      <Section title="Documents">
-        <DocumentSlots documents={documents} types={VEHICLE_DOCUMENTS} vehicleId={vehicle.id} />
+      <Section title={t`Documents`}>
+        <DocumentSlots documents={documents} types={VEHICLE_DOCUMENTS} vehicleId={id} />
+      </Section>
+      <Section title={t`Prices`}>
+        <MenuRow
+          icon="calculator-outline"
+          title={t`Rates`}
+          detail={ratesLine(vehicle.rates) ?? t`Optional. For a suggested price on each request`}
+          onPress={() => navigation.navigate('Rates', { vehicleId: id })}
+        />
       </Section>
       <VehiclePhotos vehicle={vehicle} />
-      <Section title="Details">
+      <Section title={t`Details`}>
+        <Text variant="small">{t`After a change of make, model or plate we check its documents again.`}</Text>
         <VehicleFields form={form} />
-        <Text variant="small">After a change of make or model we check its documents again.</Text>
       </Section>
       <DiscardGuard when={form.unsaved && !deleting} />
       {deleting && (
         <ConfirmDialog
           danger
-          title="Delete this vehicle?"
-          message="Its documents and photos are deleted with it."
-          confirmLabel="Delete"
+          title={t`Delete this vehicle?`}
+          message={t`Its documents and photos are deleted with it.`}
+          confirmLabel={t`Delete`}
           onConfirm={remove}
           onClose={() => setDeleting(false)}
         />
@@ -109,21 +136,8 @@ export function VehicleScreen({ route }) {
   if (!vehicleId) return <NewVehicle />;
 
   return (
-    <WithOwnDriver title="Vehicle">
-      {({ vehicles, documents }, query) => {
-        const vehicle = vehicles.find(({ id }) => id === vehicleId);
-        if (vehicle)
-          return <SavedVehicle key={vehicleId} vehicle={vehicle} documents={documents} />;
-        return (
-          <Screen title="Vehicle">
-            {query.isFetching || query.error ? (
-              <Unloaded query={query} />
-            ) : (
-              <EmptyState icon="car-sport-outline" title="This vehicle is not in your fleet" />
-            )}
-          </Screen>
-        );
-      }}
-    </WithOwnDriver>
+    <WithOwnVehicle title={t`Vehicle`} vehicleId={vehicleId}>
+      {(vehicle, { documents }) => <SavedVehicle key={vehicleId} vehicle={vehicle} documents={documents} />}
+    </WithOwnVehicle>
   );
 }

@@ -1,44 +1,47 @@
 import { useEffect, useRef, useState } from 'react';
 import { chooseFiles } from '../../../services/uploads';
-import { useUploadMutation } from './onboardingApi';
+import { useUploadMutation } from './profileApi';
 
-/**
- * Picks files and sends them in turn as a 'photo', 'document' or 'vehiclePhoto'. `files` are those
- * not yet sent, so `send()` after a failure retries only them. `progress` runs from 0 to 1 while
- * sending. Unmounting cancels.
- */
-export function useUpload({ kind, fields = {}, limit = 1, onDone }) {
+/** The same bytes would be refused again. */
+const isFinal = ({ status }) => status === 413 || status === 415;
+
+/** Picks files and sends them in turn. `progress` runs from 0 to 1. Unmounting cancels. */
+export function useUpload() {
   const [upload] = useUploadMutation();
-  const [state, setState] = useState({ files: [] });
+  const [state, setState] = useState({});
   const transfer = useRef(null);
-  useEffect(() => () => transfer.current?.abort(), []);
+  const cancel = () => transfer.current?.abort();
+  useEffect(() => cancel, []);
 
   /** Resolves to the files that were picked. */
-  async function choose(source) {
+  async function choose(source, limit) {
     const { signal } = (transfer.current = new AbortController());
-    setState({ files: state.files, choosing: source });
+    setState({ choosing: source });
     const { files = [], error } = await chooseFiles(source, limit);
-    setState({ files: files.length || error ? files : state.files, error });
+    setState({ error });
     return signal.aborted ? [] : files;
   }
 
-  async function send(files = state.files) {
+  /**
+   * `callFor(file, the reply to the file before)` gives `{url, fields}`. Resolves to null when all
+   * have gone, or else to `{index, refused}` for the one that failed or was cancelled.
+   */
+  async function send(files, callFor) {
     const { signal } = (transfer.current = new AbortController());
-    for (const [index, { file }] of files.entries()) {
-      const onProgress = (part) => setState({ files, progress: (index + part) / files.length });
+    let reply;
+    for (const [index, picked] of files.entries()) {
+      const onProgress = (part) => setState({ progress: (index + part) / files.length });
       onProgress(0);
-      const { error } = await upload({ kind, fields, file, signal, onProgress });
-      if (signal.aborted) return;
+      const call = { ...callFor(picked, reply), file: picked.file, signal, onProgress };
+      const { data, error } = await upload(call);
       if (error) {
-        // The same bytes would be refused again.
-        const refused = error.status === 413 || error.status === 415;
-        setState({ files: files.slice(refused ? index + 1 : index), error });
-        return;
+        setState(signal.aborted ? {} : { error });
+        return { index, refused: isFinal(error) };
       }
+      reply = data;
     }
-    onDone();
+    return null;
   }
 
-  const clear = () => setState({ files: [] });
-  return { ...state, sending: state.progress !== undefined, choose, send, clear };
+  return { ...state, sending: state.progress !== undefined, choose, send, cancel };
 }

@@ -12,25 +12,16 @@ const repliesWithProfile = {
   ),
 };
 
-const UPLOAD_PATHS = {
-  photo: () => '/driver/photo',
-  document: () => '/driver/documents',
-  vehiclePhoto: ({ vehicleId }) => `/driver/vehicles/${vehicleId}/photos`,
-};
-
 /** A driver's changes to their own profile and fleet. */
-const onboardingApi = ownDriverApi.injectEndpoints({
+const profileApi = ownDriverApi.injectEndpoints({
   endpoints: (build) => ({
     editDriver: change(
       build,
       (data) => ({ url: '/driver', method: 'patch', data }),
       repliesWithProfile,
     ),
-    setAreas: change(
-      build,
-      (areas) => ({ url: '/driver/areas', method: 'put', data: { areas } }),
-      repliesWithProfile,
-    ),
+    addArea: change(build, (data) => ({ url: '/driver/areas', method: 'post', data }), repliesWithProfile),
+    removeArea: change(build, (placeCode) => ({ url: `/driver/areas/${placeCode}`, method: 'delete' }), repliesWithProfile),
     submitForReview: change(
       build,
       () => ({ url: '/driver/submit', method: 'post' }),
@@ -46,9 +37,8 @@ const onboardingApi = ownDriverApi.injectEndpoints({
       url: `/driver/vehicles/${vehicleId}/photos/${photo.split('/').at(-1)}`,
       method: 'delete',
     })),
-    upload: change(build, ({ kind, fields, ...transfer }) => ({
+    upload: change(build, ({ fields = {}, ...transfer }) => ({
       send: sendFile,
-      url: UPLOAD_PATHS[kind](fields),
       fields: Object.fromEntries(Object.entries(fields).filter(([, value]) => value)),
       ...transfer,
     })),
@@ -57,10 +47,11 @@ const onboardingApi = ownDriverApi.injectEndpoints({
 
 export const {
   useEditDriverMutation,
-  useSetAreasMutation,
+  useAddAreaMutation,
+useRemoveAreaMutation,
   useSubmitForReviewMutation,
   useSaveVehicleMutation,
   useDeleteVehicleMutation,
   useDeleteVehiclePhotoMutation,
   useUploadMutation,
-} = onboardingApi;
+} = profileApi;

@@ -1,0 +1,82 @@
+import { t } from '@lingui/core/macro';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useDirectory } from '../../../components/places/useDirectory';
+import { Button } from '../../../components/ui/Button';
+import { Failure } from '../../../components/ui/Callout';
+import { Screen } from '../../../components/ui/Screen';
+import { SearchList, SearchRow } from '../../../components/ui/SearchList';
+import { EmptyState, Waiting } from '../../../components/ui/States';
+import { Text } from '../../../components/ui/Text';
+import { useEditDriverMutation } from './profileApi';
+import { WithOwnDriver } from './WithOwnDriver';
+
+function Places({ text, disabled, onPick }) {
+  const directory = useDirectory();
+  const { failed, retry } = useDirectory.useFailure();
+  if (failed) {
+    const action = { label: t`Try again`, variant: 'secondary', onPress: retry };
+    return <EmptyState icon="cloud-offline-outline" title={t`The places did not load`} action={action} />;
+  }
+  if (!text.trim()) return null;
+  if (!directory) return <Waiting />;
+
+  const places = directory.searchPlaces(text);
+  if (places.length === 0) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        title={t`No such place`}
+        message={t`Try its Italian name, or only the first letters.`}
+      />
+    );
+  }
+  return places.map((place) => (
+    <SearchRow
+      key={place.id}
+      icon="location-outline"
+      name={place.name}
+      ranges={directory.matchedRanges(place.name, text)}
+      detail={directory.placeContext(place)}
+      disabled={disabled}
+      onPress={() => onPick(place.id)}
+    />
+  ));
+}
+
+function BaseChoice({ baseName }) {
+  const navigation = useNavigation();
+  const [editDriver, { error, isLoading }] = useEditDriverMutation();
+  const [text, setText] = useState('');
+
+  async function save(basePlaceId) {
+    const { data } = await editDriver({ basePlaceId });
+    if (data && navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <Screen title={t`Your base`} scroll={false} footer={error && <Failure error={error} />}>
+      <View className="gap-2 px-5 pb-3 pt-5">
+        <Text tone="muted">
+          {t`Where your vehicles start from. Requests show how far they are from it, and suggested prices count the empty run. Only you see it.`}
+        </Text>
+        {Boolean(baseName) && (
+          <View className="flex-row items-center justify-between gap-3">
+            <Text variant="strong" className="shrink">
+              {baseName}
+            </Text>
+            <Button compact variant="quiet" label={t`Remove`} disabled={isLoading} onPress={() => save(null)} />
+          </View>
+        )}
+      </View>
+      <SearchList label={t`Search for your base`} placeholder={t`Town, airport or station`} value={text} onChangeText={setText}>
+        <Places text={text} disabled={isLoading} onPick={save} />
+      </SearchList>
+    </Screen>
+  );
+}
+
+export function BaseScreen() {
+  return <WithOwnDriver title={t`Your base`}>{({ baseName }) => <BaseChoice baseName={baseName} />}</WithOwnDriver>;
+}
