@@ -43,8 +43,6 @@ export async function pickFiles(source, limit) {
     const { assets } = await open(limit);
     return { files: assets ?? [] };
   } catch (error) {
-    return /permission/i.test(`${error.code} ${error.message}`)
-      ? denied(source)
-      : unreadable();
+    return /permission/i.test(`${error.code} ${error.message}`) ? denied(source) : unreadable();
   }
 }

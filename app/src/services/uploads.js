@@ -31,5 +31,7 @@ export async function chooseFiles(source, limit) {
   }
   if (!files.some(({ file }) => file.size > LIMITS.fileBytes)) return { files };
   const size = LIMITS.fileBytes / 1024 ** 2;
-  return { error: { code: 'too_large', message: t`This file is too large. The limit is ${size} MB` } };
+  return {
+    error: { code: 'too_large', message: t`This file is too large. The limit is ${size} MB` },
+  };
 }

@@ -11,7 +11,7 @@ const DOCUMENT_NAMES = {
 export const documentName = (type) => DOCUMENT_NAMES[type]();
 
 const DOCUMENT_HINTS = {
-  professional_licence: phrase('Your CAP, of type KB or higher, with your driving licence.'),
+  professional_licence: phrase('Your CAP of type KB, or your CQC, with your driving licence.'),
   ncc_licence: phrase('The autorizzazione NCC that your municipality issued.'),
   id_card: phrase('Both sides, as two photos or one PDF.'),
   insurance: phrase('The certificate of this vehicle’s RC auto policy.'),

@@ -27,7 +27,11 @@ function badgeOf(document, today, travelDay) {
   if (state === 'unchecked') return { label: paperVerdict(state), tone: 'muted' };
   if (state === 'expires') return { label: paperVerdict(state), tone: 'danger' };
   const provesTrip = !travelDay || state === 'valid';
-  return { label: paperLabel.verified(), tone: provesTrip ? 'success' : 'muted', icon: 'shield-checkmark' };
+  return {
+    label: paperLabel.verified(),
+    tone: provesTrip ? 'success' : 'muted',
+    icon: 'shield-checkmark',
+  };
 }
 
 function expiryOf({ expiresOn }) {
@@ -62,7 +66,9 @@ export function DocumentRow({ document, travelDay, own = false, actions, childre
             <Text variant="strong">{name}</Text>
             <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
               <Chip {...badge} />
-              {own && paperWarning(document, today) === 'expiring' && <Chip label={t`Expires soon`} />}
+              {own && paperWarning(document, today) === 'expiring' && (
+                <Chip label={t`Expires soon`} />
+              )}
               <Text variant="small">{expiry}</Text>
               {Boolean(backFileUrl) && <Text variant="small">{t`Front and back`}</Text>}
             </View>

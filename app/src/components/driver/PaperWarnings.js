@@ -28,19 +28,23 @@ export function warningLine(paper, document, today) {
 export function PaperWarnings({ driver: { documents, vehicles }, onOpen }) {
   const today = italianDay(useNow());
   const warned = documents.filter((document) => paperWarning(document, today));
-  if (warned.length === 0) return null;
+  const count = warned.length;
+  if (count === 0) return null;
 
   const lines = warned
     .slice(0, NAMED_PAPERS)
     .map((document) => warningLine(paperTitle(document, vehicles), document, today));
-  const others = warned.length - lines.length;
+  const others = count - lines.length;
   if (others) lines.push(plural(others, { one: 'And # more', other: 'And # more' }));
   const inForce = warned.every((document) => paperWarning(document, today) === 'expiring');
 
   return (
     <Callout
       tone={inForce ? 'accent' : 'danger'}
-      title={plural(warned.length, { one: 'A document to replace', other: '# documents to replace' })}
+      title={plural(count, {
+        one: 'A document to replace',
+        other: '# documents to replace',
+      })}
       message={lines.join('\n')}
     >
       {onOpen && <Button compact variant="neutral" label={t`Open your profile`} onPress={onOpen} />}

@@ -13,7 +13,9 @@ export function PdfViewer({ document, title, onClose }) {
     <Viewer
       title={title}
       onClose={onClose}
-      actions={uri && <IconButton icon="open-outline" label={t`Open elsewhere`} onPress={handOver} />}
+      actions={
+        uri && <IconButton icon="open-outline" label={t`Open elsewhere`} onPress={handOver} />
+      }
     >
       {uri && <PdfPages uri={uri} title={title} onHandOver={handOver} />}
       {uri === undefined && (

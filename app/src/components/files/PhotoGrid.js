@@ -15,7 +15,12 @@ export function PhotoGrid({ photos, title, corner }) {
     <View className="-m-1 flex-row flex-wrap">
       {photos.map((photo, index) => (
         <View key={photo} className="w-1/2 p-1">
-          <LargePicture path={photo} label={photoLabel(index + 1, title)} className="aspect-[3/2] rounded-tile bg-control" onPress={() => setShown(index)} />
+          <LargePicture
+            path={photo}
+            label={photoLabel(index + 1, title)}
+            className="aspect-[3/2] rounded-tile bg-control"
+            onPress={() => setShown(index)}
+          />
           {corner && <View className="absolute right-2 top-2">{corner(photo, index + 1)}</View>}
         </View>
       ))}

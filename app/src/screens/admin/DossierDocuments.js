@@ -67,7 +67,11 @@ export function DossierDocuments({ driver, vehicleId = null, revision }) {
         <DocumentRow
           key={document.id}
           document={document}
-          actions={status === 'approved' && <DocumentActions document={document} vehicles={vehicles} revision={revision} />}
+          actions={
+            status === 'approved' && (
+              <DocumentActions document={document} vehicles={vehicles} revision={revision} />
+            )
+          }
         />
       ))}
     </View>

@@ -65,7 +65,11 @@ export function DriverDossier({ driver, revision }) {
       {statusReason && <Callout tone="muted" title={t`Reason given`} message={statusReason} />}
       <ProfileChanges driver={driver} />
       {missing.length > 0 && (
-        <Callout tone="accent" title={t`Missing`} message={missing.map(({ key }) => profilePartName(key)).join(', ')} />
+        <Callout
+          tone="accent"
+          title={t`Missing`}
+          message={missing.map(({ key }) => profilePartName(key)).join(', ')}
+        />
       )}
       <Section title={t`Documents`}>
         <DossierDocuments driver={driver} revision={revision} />
@@ -80,7 +84,11 @@ export function DriverDossier({ driver, revision }) {
       ))}
       {areas.length > 0 && (
         <Section title={t`Service areas`}>
-          <Text>{areas.map(({ name, level }) => `${name} (${areaLevelName(level).toLowerCase()})`).join(', ')}</Text>
+          <Text>
+            {areas
+              .map(({ name, level }) => `${name} (${areaLevelName(level).toLowerCase()})`)
+              .join(', ')}
+          </Text>
         </Section>
       )}
       {languages?.length > 0 && (

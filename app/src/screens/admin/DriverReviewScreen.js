@@ -6,7 +6,11 @@ import { Button } from '../../components/ui/Button';
 import { Callout, Failure } from '../../components/ui/Callout';
 import { Screen } from '../../components/ui/Screen';
 import { Unloaded } from '../../components/ui/States';
-import { useApproveDriverMutation, useDriverForReviewQuery, useRejectDriverMutation } from './adminApi';
+import {
+  useApproveDriverMutation,
+  useDriverForReviewQuery,
+  useRejectDriverMutation,
+} from './adminApi';
 import { DriverDossier } from './DriverDossier';
 import { ReasonDialog } from './ReasonDialog';
 import { useExpiredQuestion } from './useExpiredQuestion';
@@ -21,7 +25,9 @@ function Review({ driver, onReadAgain }) {
   const [rejecting, setRejecting] = useState(false);
   const { askFirst, question } = useExpiredQuestion(vehicles);
   const pending = status === 'pending';
-  const toVerify = documents.filter(({ verified, refusalReason }) => !refusalReason && (pending || !verified));
+  const toVerify = documents.filter(
+    ({ verified, refusalReason }) => !refusalReason && (pending || !verified),
+  );
 
   async function approveAndLeave() {
     const { error } = await approve({ id, revision });
@@ -36,7 +42,10 @@ function Review({ driver, onReadAgain }) {
   const askWhy = { variant: 'danger', onPress: () => setRejecting(true) };
   const changed = driver.revision !== revision && (
     <>
-      <Callout tone="danger" message={t`The driver has just changed their profile. Check it again`} />
+      <Callout
+        tone="danger"
+        message={t`The driver has just changed their profile. Check it again`}
+      />
       <Button label={t`See what changed`} onPress={onReadAgain} />
     </>
   );
@@ -90,5 +99,11 @@ export function DriverReviewScreen({ route }) {
       </Screen>
     );
   }
-  return <Review key={`${driver.id} ${reading}`} driver={driver} onReadAgain={() => setReading(reading + 1)} />;
+  return (
+    <Review
+      key={`${driver.id} ${reading}`}
+      driver={driver}
+      onReadAgain={() => setReading(reading + 1)}
+    />
+  );
 }

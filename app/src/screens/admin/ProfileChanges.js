@@ -16,11 +16,15 @@ export function ProfileChanges({ driver: { status, earlierReason, changes = [], 
   const isFirstReview = status === 'pending' && !earlierReason;
   return (
     <>
-      {Boolean(earlierReason) && <Callout tone="muted" title={t`Rejected earlier`} message={earlierReason} />}
+      {Boolean(earlierReason) && (
+        <Callout tone="muted" title={t`Rejected earlier`} message={earlierReason} />
+      )}
       {(lines.length > 0 || Boolean(earlierReason)) && (
         <Callout
           tone="info"
-          title={isFirstReview ? t`Changed since it was submitted` : t`Changed since the last review`}
+          title={
+            isFirstReview ? t`Changed since it was submitted` : t`Changed since the last review`
+          }
           message={lines.join('\n') || t`No change is on record`}
         />
       )}

@@ -27,9 +27,14 @@ function WaitingDriver({ driver, onPress }) {
           <Text variant="strong" className="max-w-full">
             {driver.displayName}
           </Text>
-{status === 'pending' && <Chip label={t`Awaits approval`} />}
-{status !== 'pending' && count > 0 && <Chip tone="info" label={plural(count, { one: '# new document', other: '# new documents' })} />}
-{status !== 'pending' && newPhoto && <Chip tone="info" label={t`New photo`} />}
+          {status === 'pending' && <Chip label={t`Awaits approval`} />}
+          {status !== 'pending' && count > 0 && (
+            <Chip
+              tone="info"
+              label={plural(count, { one: '# new document', other: '# new documents' })}
+            />
+          )}
+          {status !== 'pending' && newPhoto && <Chip tone="info" label={t`New photo`} />}
           <Text variant="small">{t`Since ${time}`}</Text>
         </View>
         <Icon name="chevron-forward" size={18} tone="hint" />

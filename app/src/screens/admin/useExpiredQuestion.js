@@ -26,7 +26,7 @@ export function useExpiredQuestion(vehicles) {
       message={asking.lines.join('\n')}
       confirmLabel={t`Accept anyway`}
       // It does not wait, so that it has closed before the act closes the screen under it.
-onConfirm={() => void asking.act()}
+      onConfirm={() => void asking.act()}
       onClose={() => setAsking(null)}
     />
   );

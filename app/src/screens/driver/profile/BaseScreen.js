@@ -17,7 +17,9 @@ function Places({ text, disabled, onPick }) {
   const { failed, retry } = useDirectory.useFailure();
   if (failed) {
     const action = { label: t`Try again`, variant: 'secondary', onPress: retry };
-    return <EmptyState icon="cloud-offline-outline" title={t`The places did not load`} action={action} />;
+    return (
+      <EmptyState icon="cloud-offline-outline" title={t`The places did not load`} action={action} />
+    );
   }
   if (!text.trim()) return null;
   if (!directory) return <Waiting />;
@@ -66,11 +68,22 @@ function BaseChoice({ baseName }) {
             <Text variant="strong" className="shrink">
               {baseName}
             </Text>
-            <Button compact variant="quiet" label={t`Remove`} disabled={isLoading} onPress={() => save(null)} />
+            <Button
+              compact
+              variant="quiet"
+              label={t`Remove`}
+              disabled={isLoading}
+              onPress={() => save(null)}
+            />
           </View>
         )}
       </View>
-      <SearchList label={t`Search for your base`} placeholder={t`Town, airport or station`} value={text} onChangeText={setText}>
+      <SearchList
+        label={t`Search for your base`}
+        placeholder={t`Town, airport or station`}
+        value={text}
+        onChangeText={setText}
+      >
         <Places text={text} disabled={isLoading} onPick={save} />
       </SearchList>
     </Screen>
@@ -78,5 +91,9 @@ function BaseChoice({ baseName }) {
 }
 
 export function BaseScreen() {
-  return <WithOwnDriver title={t`Your base`}>{({ baseName }) => <BaseChoice baseName={baseName} />}</WithOwnDriver>;
+  return (
+    <WithOwnDriver title={t`Your base`}>
+      {({ baseName }) => <BaseChoice baseName={baseName} />}
+    </WithOwnDriver>
+  );
 }

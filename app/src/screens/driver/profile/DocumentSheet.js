@@ -83,20 +83,30 @@ export function DocumentSheet({ type, vehicleId, replacing, onClose }) {
           <SourceRows upload={upload} sources={[...PICTURE_SOURCES, 'files']} onChoose={choose} />
         </>
       )}
-      {front && <ChosenFile name={front.name} caption={back && t`Front side`} action={dropFrom(0, t`Change`)} />}
-      {back && <ChosenFile name={back.name} caption={t`Back side`} action={dropFrom(1, t`Remove`)} />}
-      {front?.isPicture && !back && (addingBack ? (
-        <SourceRows upload={upload} sources={PICTURE_SOURCES} onChoose={choose} />
-      ) : (
-        <Button
-          compact
-          variant="neutral"
-          icon="add"
-          label={t`Add a photo of the back`}
-          disabled={upload.sending}
-          onPress={() => setAddingBack(true)}
+      {front && (
+        <ChosenFile
+          name={front.name}
+          caption={back && t`Front side`}
+          action={dropFrom(0, t`Change`)}
         />
-      ))}
+      )}
+      {back && (
+        <ChosenFile name={back.name} caption={t`Back side`} action={dropFrom(1, t`Remove`)} />
+      )}
+      {front?.isPicture &&
+        !back &&
+        (addingBack ? (
+          <SourceRows upload={upload} sources={PICTURE_SOURCES} onChoose={choose} />
+        ) : (
+          <Button
+            compact
+            variant="neutral"
+            icon="add"
+            label={t`Add a photo of the back`}
+            disabled={upload.sending}
+            onPress={() => setAddingBack(true)}
+          />
+        ))}
       {/* The end of an upload closes this sheet, which freezes iOS if a picker is open over it. */}
       {front && !upload.sending && (
         <DateField

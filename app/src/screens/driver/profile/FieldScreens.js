@@ -15,7 +15,15 @@ import { editedFields } from './editedFields';
 import { useEditDriverMutation } from './profileApi';
 import { WithOwnDriver } from './WithOwnDriver';
 
-function FieldForm({ driver, title, lead, name, blank = '', control: Control = FormField, ...field }) {
+function FieldForm({
+  driver,
+  title,
+  lead,
+  name,
+  blank = '',
+  control: Control = FormField,
+  ...field
+}) {
   const navigation = useNavigation();
   const [editDriver] = useEditDriverMutation();
   const form = useSchemaForm({
@@ -84,7 +92,11 @@ function LanguagePills(binding) {
               key={code}
               label={capitalised(languageName(code))}
               chosen={value.includes(code)}
-              onPress={() => onChange(value.includes(code) ? value.filter((other) => other !== code) : [...value, code])}
+              onPress={() =>
+                onChange(
+                  value.includes(code) ? value.filter((other) => other !== code) : [...value, code],
+                )
+              }
             />
           ))}
           <FieldNote error={error} />

@@ -31,9 +31,18 @@ function Invitation({ driver: { displayName, inviteUrl, status } }) {
     >
       <Text variant="title">{t`Bring your clients with you`}</Text>
       <View className="gap-3">
-        <Fact icon="heart" tone="accent">{t`Your link opens your profile, where they add you to their favourites`}</Fact>
-        <Fact icon="ribbon" tone="accent">{t`Each hotel, agency or company that does so is a recommendation`}</Fact>
-        <Fact icon="car-sport" tone="accent">{t`Other drivers can join with it too, for free`}</Fact>
+        <Fact
+          icon="heart"
+          tone="accent"
+        >{t`Your link opens your profile, where they add you to their favourites`}</Fact>
+        <Fact
+          icon="ribbon"
+          tone="accent"
+        >{t`Each hotel, agency or company that does so is a recommendation`}</Fact>
+        <Fact
+          icon="car-sport"
+          tone="accent"
+        >{t`Other drivers can join with it too, for free`}</Fact>
       </View>
       {approved ? (
         <Card>
@@ -50,5 +59,9 @@ function Invitation({ driver: { displayName, inviteUrl, status } }) {
 }
 
 export function InviteScreen() {
-  return <WithOwnDriver title={t`Invite contacts`}>{(driver) => <Invitation driver={driver} />}</WithOwnDriver>;
+  return (
+    <WithOwnDriver title={t`Invite contacts`}>
+      {(driver) => <Invitation driver={driver} />}
+    </WithOwnDriver>
+  );
 }

@@ -19,12 +19,12 @@ import { VehicleCard } from './VehicleCard';
 
 function Profile({ driver, open }) {
   const { status, missing, documents, vehicles, languages } = driver;
-const count = vehicles.length;
+  const count = vehicles.length;
   return (
     <>
       <ProfileHead driver={driver} />
       {status !== 'draft' && <ApprovalState driver={driver} />}
-<PaperWarnings driver={driver} />
+      <PaperWarnings driver={driver} />
       {(status === 'draft' || (status !== 'approved' && missing.length > 0)) && (
         <Checklist missing={missing} />
       )}
@@ -41,7 +41,7 @@ const count = vehicles.length;
       </Section>
       <Section title={t`Service areas`}>
         <ServiceAreas areas={driver.areas} />
-<BaseRow driver={driver} />
+        <BaseRow driver={driver} />
       </Section>
       <Section title={t`Fleet`}>
         {vehicles.length === 1 ? (
@@ -49,7 +49,11 @@ const count = vehicles.length;
         ) : (
           <MenuRow
             icon={vehicles.length ? 'car-sport-outline' : 'add'}
-            title={vehicles.length ? plural(count, { one: '# vehicle', other: '# vehicles' }) : t`Add your vehicle`}
+            title={
+              vehicles.length
+                ? plural(count, { one: '# vehicle', other: '# vehicles' })
+                : t`Add your vehicle`
+            }
             detail={t`With insurance, registration and photos`}
             onPress={open(vehicles.length ? 'Fleet' : 'Vehicle')}
           />
@@ -63,7 +67,14 @@ const count = vehicles.length;
             detail={formatPhone(driver.phone) ?? t`Add your phone number`}
             onPress={open('EditProfile')}
           />
-<MenuRow icon="language-outline" title={t`Languages`} detail={languages?.length ? languagesLine(languages) : t`Optional. Shown on your quotes`} onPress={open('Languages')} />
+          <MenuRow
+            icon="language-outline"
+            title={t`Languages`}
+            detail={
+              languages?.length ? languagesLine(languages) : t`Optional. Shown on your quotes`
+            }
+            onPress={open('Languages')}
+          />
           <MenuRow
             icon="logo-paypal"
             title={t`PayPal ID`}

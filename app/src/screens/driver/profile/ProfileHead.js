@@ -27,7 +27,9 @@ export function ProfileHead({ driver }) {
           {approved && <Rating driver={driver} />}
         </View>
         {approved && (
-          <Text variant="small">{plural(count, { one: '# recommendation', other: '# recommendations' })}</Text>
+          <Text variant="small">
+            {plural(count, { one: '# recommendation', other: '# recommendations' })}
+          </Text>
         )}
         {!driver.photoUrl && <Text variant="small">{t`Tap the circle to add your photo`}</Text>}
       </View>
@@ -35,7 +37,11 @@ export function ProfileHead({ driver }) {
         <PhotoSheet
           url="/driver/photo"
           title={t`Your photo`}
-          hint={approved ? t`Passengers see it on every quote, and we check a new one. Face the camera in good light.` : t`Passengers see it on every quote. Face the camera in good light.`}
+          hint={
+            approved
+              ? t`Passengers see it on every quote, and we check a new one. Face the camera in good light.`
+              : t`Passengers see it on every quote. Face the camera in good light.`
+          }
           onClose={() => setChoosing(false)}
         />
       )}

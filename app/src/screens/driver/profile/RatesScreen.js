@@ -31,7 +31,11 @@ function RatesForm({ driver, vehicle }) {
   });
 
   return (
-    <Screen title={t`Rates`} subtitle={vehicleName(vehicle)} footer={<SubmitButton form={form} label={t`Save`} />}>
+    <Screen
+      title={t`Rates`}
+      subtitle={vehicleName(vehicle)}
+      footer={<SubmitButton form={form} label={t`Save`} />}
+    >
       <Text tone="muted">
         {t`VAT included. Each request opens with a price worked out from these, for you to change or send. Only you see them.`}
       </Text>

@@ -11,7 +11,9 @@ import { Text } from '../../../components/ui/Text';
 import { useAddAreaMutation, useRemoveAreaMutation } from './profileApi';
 
 const addLabel = (level) =>
-  ({ region: t`Add a region`, province: t`Add a province`, municipality: t`Add a municipality` })[level];
+  ({ region: t`Add a region`, province: t`Add a province`, municipality: t`Add a municipality` })[
+    level
+  ];
 
 const removeLabel = ({ level, name }) =>
   ({

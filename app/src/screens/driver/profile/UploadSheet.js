@@ -18,7 +18,11 @@ function sourceRow(source) {
   return {
     camera: { icon: 'camera-outline', title: t`Take a photo` },
     library: { icon: 'images-outline', title: t`Choose from your photos` },
-    files: { icon: 'document-outline', title: t`Choose a file`, detail: t`PDF or picture, up to ${size} MB` },
+    files: {
+      icon: 'document-outline',
+      title: t`Choose a file`,
+      detail: t`PDF or picture, up to ${size} MB`,
+    },
   }[source];
 }
 
@@ -59,12 +63,19 @@ function UploadFooter({ upload: { error, sending, progress, cancel }, blocked, o
     <Footer>
       {error?.code === 'denied' ? (
         <Callout tone="danger" message={error.message}>
-          <Button compact variant="neutral" label={t`Open Settings`} onPress={() => Linking.openSettings()} />
+          <Button
+            compact
+            variant="neutral"
+            label={t`Open Settings`}
+            onPress={() => Linking.openSettings()}
+          />
         </Callout>
       ) : (
         <Failure error={error} />
       )}
-      {onSend && <Button label={error ? t`Try again` : t`Upload`} disabled={blocked} onPress={onSend} />}
+      {onSend && (
+        <Button label={error ? t`Try again` : t`Upload`} disabled={blocked} onPress={onSend} />
+      )}
     </Footer>
   );
 }

@@ -29,11 +29,9 @@ export function VehicleCard({ vehicle, documents }) {
       <View className="flex-row items-center gap-3">
         <VehiclePicture path={photos[0]} />
         <View className="flex-1">
-          <Text variant="strong">
-            {vehicleName(vehicle)}
-          </Text>
+          <Text variant="strong">{vehicleName(vehicle)}</Text>
           <Text variant="small">{vehicleRoom(vehicle)}</Text>
-{Boolean(plate) && <Text variant="small">{plate}</Text>}
+          {Boolean(plate) && <Text variant="small">{plate}</Text>}
           <Text variant="small">
             {count ? plural(count, { one: '# photo', other: '# photos' }) : t`No photos yet`}
           </Text>
@@ -41,9 +39,17 @@ export function VehicleCard({ vehicle, documents }) {
         <Icon name="chevron-forward" size={18} tone="hint" />
       </View>
       {Boolean(rates) && <Fact icon="calculator-outline">{ratesLine(rates)}</Fact>}
-{papers.filter((paper) => paperWarning(paper, today)).map((paper) => (
-<Fact key={paper.id} icon="alert-circle" tone={paperWarning(paper, today) === 'expiring' ? 'accent' : 'danger'}>{warningLine(documentName(paper.type), paper, today)}</Fact>
-))}
+      {papers
+        .filter((paper) => paperWarning(paper, today))
+        .map((paper) => (
+          <Fact
+            key={paper.id}
+            icon="alert-circle"
+            tone={paperWarning(paper, today) === 'expiring' ? 'accent' : 'danger'}
+          >
+            {warningLine(documentName(paper.type), paper, today)}
+          </Fact>
+        ))}
       {lacking.length > 0 && (
         <Fact icon="alert-circle" tone="accent">
           {t`To add: ${names}`}

@@ -13,7 +13,7 @@ export function VehiclePhotos({ vehicle: { id: vehicleId, make, model, photos } 
   const [adding, setAdding] = useState(false);
   const [deleting, setDeleting] = useState(null);
   const max = LIMITS.vehiclePhotos;
-const room = max - photos.length;
+  const room = max - photos.length;
 
   return (
     <Section title={t`Photos`}>

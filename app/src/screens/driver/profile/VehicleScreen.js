@@ -28,12 +28,13 @@ const counts = () => [
   { name: 'luggage', label: t`Luggage`, hint: t`Suitcases that fit`, icon: 'briefcase-outline' },
 ];
 
-const useVehicleForm = ({ make, model, plate, seats, luggage }, onSubmit) =>
-  useSchemaForm({
-    schema: vehicleBody,
-    defaultValues: { make, model, plate: plate ?? '', seats, luggage },
-    onSubmit,
-  });
+const formValues = ({ make, model, plate, seats, luggage }) => ({
+  make,
+  model,
+  plate: plate ?? '',
+  seats,
+  luggage,
+});
 
 function VehicleFields({ form }) {
   return (
@@ -65,12 +66,19 @@ function NewVehicle() {
   const navigation = useNavigation();
   const [saveVehicle] = useSaveVehicleMutation();
   const [clientKey] = useState(newClientKey);
-  const form = useVehicleForm(BLANK, async (body) => {
-    const { id } = await saveVehicle({ ...body, clientKey }).unwrap();
-    navigation.setParams({ vehicleId: id });
+  const form = useSchemaForm({
+    schema: vehicleBody,
+    defaultValues: formValues(BLANK),
+    async onSubmit(body) {
+      const { id } = await saveVehicle({ ...body, clientKey }).unwrap();
+      navigation.setParams({ vehicleId: id });
+    },
   });
   return (
-    <Screen title={t`New vehicle`} footer={<SubmitButton form={form} label={t`Save and continue`} />}>
+    <Screen
+      title={t`New vehicle`}
+      footer={<SubmitButton form={form} label={t`Save and continue`} />}
+    >
       <VehicleFields form={form} />
       <Text tone="muted">{t`Next come its documents, photos and rates.`}</Text>
       <DiscardGuard when={form.unsaved} />
@@ -84,9 +92,13 @@ function SavedVehicle({ vehicle, documents }) {
   const [saveVehicle] = useSaveVehicleMutation();
   const [deleteVehicle] = useDeleteVehicleMutation();
   const [deleting, setDeleting] = useState(false);
-  const form = useVehicleForm(vehicle, async (body) => {
-    await saveVehicle({ id, ...editedFields(form, body) }).unwrap();
-    navigation.goBack();
+  const form = useSchemaForm({
+    schema: vehicleBody,
+    defaultValues: formValues(vehicle),
+    async onSubmit(body) {
+      await saveVehicle({ id, ...editedFields(form, body) }).unwrap();
+      navigation.goBack();
+    },
   });
 
   async function remove() {
@@ -97,7 +109,13 @@ function SavedVehicle({ vehicle, documents }) {
   return (
     <Screen
       title={vehicleName(vehicle)}
-      actions={<IconButton icon="trash-outline" label={t`Delete vehicle`} onPress={() => setDeleting(true)} />}
+      actions={
+        <IconButton
+          icon="trash-outline"
+          label={t`Delete vehicle`}
+          onPress={() => setDeleting(true)}
+        />
+      }
       footer={<SubmitButton form={form} label={t`Save`} />}
     >
       <Section title={t`Documents`}>
@@ -137,7 +155,9 @@ export function VehicleScreen({ route }) {
 
   return (
     <WithOwnVehicle title={t`Vehicle`} vehicleId={vehicleId}>
-      {(vehicle, { documents }) => <SavedVehicle key={vehicleId} vehicle={vehicle} documents={documents} />}
+      {(vehicle, { documents }) => (
+        <SavedVehicle key={vehicleId} vehicle={vehicle} documents={documents} />
+      )}
     </WithOwnVehicle>
   );
 }

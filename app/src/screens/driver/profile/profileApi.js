@@ -20,8 +20,16 @@ const profileApi = ownDriverApi.injectEndpoints({
       (data) => ({ url: '/driver', method: 'patch', data }),
       repliesWithProfile,
     ),
-    addArea: change(build, (data) => ({ url: '/driver/areas', method: 'post', data }), repliesWithProfile),
-    removeArea: change(build, (placeCode) => ({ url: `/driver/areas/${placeCode}`, method: 'delete' }), repliesWithProfile),
+    addArea: change(
+      build,
+      (data) => ({ url: '/driver/areas', method: 'post', data }),
+      repliesWithProfile,
+    ),
+    removeArea: change(
+      build,
+      (placeCode) => ({ url: `/driver/areas/${placeCode}`, method: 'delete' }),
+      repliesWithProfile,
+    ),
     submitForReview: change(
       build,
       () => ({ url: '/driver/submit', method: 'post' }),
@@ -48,7 +56,7 @@ const profileApi = ownDriverApi.injectEndpoints({
 export const {
   useEditDriverMutation,
   useAddAreaMutation,
-useRemoveAreaMutation,
+  useRemoveAreaMutation,
   useSubmitForReviewMutation,
   useSaveVehicleMutation,
   useDeleteVehicleMutation,

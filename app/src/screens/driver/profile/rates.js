@@ -16,7 +16,9 @@ const typedRate = z.string().transform((text, context) => {
 export const ratesForm = z.object(eachRate((name) => typedRate.pipe(ratesBody.shape[name])));
 
 export const typedRates = (rates) =>
-  eachRate((name) => (Number.isInteger(rates?.[name]) ? formatPrice(rates[name]).replace(/[€\s]/g, '') : ''));
+  eachRate((name) =>
+    Number.isInteger(rates?.[name]) ? formatPrice(rates[name]).replace(/[€\s]/g, '') : '',
+  );
 
 /** "At least €60 · €1.50 a km · €55 an hour", or null without rates. */
 export function ratesLine(rates) {

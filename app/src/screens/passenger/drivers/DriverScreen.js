@@ -1,4 +1,6 @@
-import { recommendedLine } from '@private-driver/core/words/terms';
+import { t } from '@lingui/core/macro';
+import { recommendedLine, speaksLine } from '@private-driver/core/words/terms';
+import { formatDay } from '@private-driver/core/words/time';
 import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Failure } from '../../../components/ui/Callout';
@@ -14,17 +16,23 @@ import { useDriverQuery, useSetFavouriteMutation } from '../../../store/driversA
 import { Contacts } from './Contacts';
 import { Fleet } from './Fleet';
 import { Reviews } from './Reviews';
+import { useQuotedTrip } from './useQuotedTrip';
 
 const NAMED_AREAS = 6;
 
 function areasLine(areas) {
-  const names = areas.slice(0, NAMED_AREAS).map(({ name }) => name);
-  const others = areas.length - names.length;
-  return `Works in ${names.join(', ')}${others ? ` and ${others} more` : ''}`;
+  const places = areas
+    .slice(0, NAMED_AREAS)
+    .map(({ name }) => name)
+    .join(', ');
+  const others = areas.length - NAMED_AREAS;
+  return others > 0 ? t`Works in ${places} and ${others} more` : t`Works in ${places}`;
 }
 
-function Profile({ driver }) {
+function Profile({ driver, trip }) {
   const { displayName, notes, areas, documents } = driver;
+  const speaks = speaksLine(driver);
+  const day = trip.travelDay && formatDay(trip.travelDay);
   const recommended = recommendedLine(driver);
   return (
     <Body>
@@ -41,20 +49,24 @@ function Profile({ driver }) {
         )}
       </View>
       <Contacts driver={driver} />
-      <Section title="About">
+      <Section title={t`About`}>
         {Boolean(notes) && <Text>{notes}</Text>}
+        {speaks && <Fact icon="language-outline">{speaks}</Fact>}
         {areas.length > 0 && <Fact icon="map-outline">{areasLine(areas)}</Fact>}
       </Section>
-      <Section title="Licences">
+      <Section title={t`Licences`}>
+        {day && (
+          <Text tone="muted">{t`Papers are shown as they stand for your trip on ${day}.`}</Text>
+        )}
         <View>
           {documents
             .filter(({ vehicleId }) => !vehicleId)
             .map((document) => (
-              <DocumentRow key={document.id} document={document} />
+              <DocumentRow key={document.id} document={document} travelDay={trip.travelDay} />
             ))}
         </View>
       </Section>
-      <Fleet driver={driver} />
+      <Fleet driver={driver} trip={trip} />
       <Reviews driver={driver} />
     </Body>
   );
@@ -68,7 +80,7 @@ function FavouriteButton({ driver: { id, favourite } }) {
       <Button
         variant={favourite ? 'secondary' : 'primary'}
         icon={favourite ? 'heart' : 'heart-outline'}
-        label={favourite ? 'Remove from favourites' : 'Add to favourites'}
+        label={favourite ? t`Remove from favourites` : t`Add to favourites`}
         busy={isLoading}
         onPress={() => setFavourite({ driverId: id, favourite: !favourite })}
       />
@@ -78,12 +90,14 @@ function FavouriteButton({ driver: { id, favourite } }) {
 
 export function DriverScreen({ route }) {
   const query = useDriverQuery(route.params.driverId);
+  const trip = useQuotedTrip(route.params);
   // A saved profile is no longer shown once the server says that the driver has gone.
-  const shown = query.error?.status === 404 ? { ...query, currentData: undefined } : query;
+  const shown =
+    query.error?.status === 404 || trip.loading ? { ...query, currentData: undefined } : query;
   const driver = shown.currentData;
   return (
-    <Screen title="Driver" scroll={false} footer={driver && <FavouriteButton driver={driver} />}>
-      <Loaded query={shown}>{() => <Profile driver={driver} />}</Loaded>
+    <Screen title={t`Driver`} scroll={false} footer={driver && <FavouriteButton driver={driver} />}>
+      <Loaded query={shown}>{() => <Profile driver={driver} trip={trip} />}</Loaded>
     </Screen>
   );
 }

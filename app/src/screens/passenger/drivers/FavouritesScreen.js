@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { recommendedLine } from '@private-driver/core/words/terms';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -12,15 +13,16 @@ import { EmptyState } from '../../../components/ui/States';
 import { Tappable } from '../../../components/ui/Tappable';
 import { Text } from '../../../components/ui/Text';
 import { useFavouritesQuery, useSetFavouriteMutation } from '../../../store/driversApi';
+import { useStartRequest } from '../request';
 
 function FavouriteCard({ driver, onOpen, onRemove }) {
   const { displayName, available } = driver;
-  const note = available ? recommendedLine(driver) : 'Not available, and receives no requests';
+  const note = available ? recommendedLine(driver) : t`Not available, and receives no requests`;
   return (
     <Card>
       <View className="flex-row items-center gap-1">
         <Tappable
-          accessibilityHint="Opens the profile"
+          accessibilityHint={t`Opens the profile`}
           className="flex-1 flex-row items-center gap-3"
           disabled={!available}
           onPress={onOpen}
@@ -37,7 +39,7 @@ function FavouriteCard({ driver, onOpen, onRemove }) {
         <IconButton
           icon="heart"
           tone="accent"
-          label={`Remove ${displayName} from favourites`}
+          label={t`Remove ${displayName} from favourites`}
           onPress={onRemove}
         />
       </View>
@@ -49,25 +51,25 @@ export function FavouritesScreen({ navigation }) {
   const query = useFavouritesQuery();
   const [setFavourite] = useSetFavouriteMutation();
   const [removing, setRemoving] = useState(null);
+  const { newRequest } = useStartRequest();
+  const name = removing?.displayName;
 
   return (
-    <Screen title="Favourites" scroll={false}>
+    <Screen title={t`Favourites`} scroll={false}>
       <QueryList
         query={query}
         items={query.currentData}
         header={
           query.currentData?.length > 0 ? (
-            <Text tone="muted">
-              A new request can go to these drivers alone, wherever they work.
-            </Text>
+            <Text tone="muted">{t`A new request can go to these drivers alone, wherever they work.`}</Text>
           ) : null
         }
         empty={
           <EmptyState
             icon="heart-outline"
-            title="No favourites yet"
-            message="Add a driver from their profile or their invite link, and you can send requests straight to them."
-            action={{ label: 'New request', onPress: () => navigation.navigate('RouteStep') }}
+            title={t`No favourites yet`}
+            message={t`Add a driver from their profile or their invite link, and you can send requests straight to them.`}
+            action={{ label: t`New request`, onPress: newRequest }}
           />
         }
         renderItem={(driver) => (
@@ -81,10 +83,10 @@ export function FavouritesScreen({ navigation }) {
       {removing && (
         <ConfirmDialog
           danger
-          title={`Remove ${removing.displayName}?`}
-          message="Requests to your favourites will no longer reach this driver."
-          confirmLabel="Remove"
-          cancelLabel="Keep"
+          title={t`Remove ${name}?`}
+          message={t`Requests to your favourites will no longer reach this driver.`}
+          confirmLabel={t`Remove`}
+          cancelLabel={t`Keep`}
           onConfirm={() => setFavourite({ driverId: removing.id, favourite: false }).unwrap()}
           onClose={() => setRemoving(null)}
         />

@@ -1,6 +1,7 @@
+import { plural, t } from '@lingui/core/macro';
 import { formatDay } from '@private-driver/core/words/time';
 import { italianDay } from '@private-driver/core/time';
-import { counted } from '@private-driver/core/trip';
+import { formatRating } from '@private-driver/core/words/rating';
 import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Failure } from '../../../components/ui/Callout';
@@ -12,12 +13,15 @@ import { useReviewsInfiniteQuery } from '../../../store/driversApi';
 
 const STARS = [5, 4, 3, 2, 1];
 
+const starsLine = (count) => plural(count, { one: '# star', other: '# stars' });
+const reviewsLine = (count) => plural(count, { one: '# review', other: '# reviews' });
+
 function Spread({ driver: { ratingAvg, ratingCount, ratingSpread } }) {
   return (
     <View className="flex-row items-center gap-5">
       <View className="items-center">
-        <Text variant="hero">{ratingAvg.toFixed(1)}</Text>
-        <Text variant="small">{counted(ratingCount, 'review')}</Text>
+        <Text variant="hero">{formatRating(ratingAvg)}</Text>
+        <Text variant="small">{reviewsLine(ratingCount)}</Text>
       </View>
       <View className="flex-1">
         {STARS.map((stars) => (
@@ -25,7 +29,7 @@ function Spread({ driver: { ratingAvg, ratingCount, ratingSpread } }) {
             key={stars}
             accessible
             role="img"
-            aria-label={`${counted(stars, 'star')}: ${counted(ratingSpread[stars - 1], 'review')}`}
+            aria-label={`${starsLine(stars)}: ${reviewsLine(ratingSpread[stars - 1])}`}
             className="flex-row items-center gap-2"
           >
             <Text variant="small" className="min-w-3">
@@ -50,7 +54,7 @@ function Spread({ driver: { ratingAvg, ratingCount, ratingSpread } }) {
 function Review({ review: { passengerName, stars, text, createdAt } }) {
   return (
     <View className="gap-1 border-t border-hairline pt-3">
-      <View accessible role="img" aria-label={counted(stars, 'star')} className="flex-row gap-0.5">
+      <View accessible role="img" aria-label={starsLine(stars)} className="flex-row gap-0.5">
         {STARS.map((_, index) => (
           <Icon key={index} name="star" size={14} tone={index < stars ? 'accent' : 'outline'} />
         ))}
@@ -68,11 +72,11 @@ export function Reviews({ driver }) {
   const reviews = usePagedItems(query) ?? driver.reviews;
 
   return (
-    <Section title="Reviews">
+    <Section title={t`Reviews`}>
       {driver.ratingCount > 0 ? (
         <Spread driver={driver} />
       ) : (
-        <Text tone="muted">No reviews yet. Only passengers of a completed trip can leave one.</Text>
+        <Text tone="muted">{t`No reviews yet. Only passengers of a completed trip can leave one.`}</Text>
       )}
       {reviews.map((review) => (
         <Review key={review.id} review={review} />
@@ -82,7 +86,7 @@ export function Reviews({ driver }) {
         <Button
           compact
           variant="quiet"
-          label="More reviews"
+          label={t`More reviews`}
           busy={query.isFetchingNextPage}
           onPress={query.fetchNextPage}
         />
