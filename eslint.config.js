@@ -65,12 +65,12 @@ const NOT_WORDS = {
     '^[^A-Z\\s]\\S*$',
     '^[A-Z0-9_-]+$',
     '^[^a-zA-Z]*$',
-    '^(T12:00|HH:mm)$',
+    '^(T12:00|HH:mm|Bearer ?)$',
     // Style classes, among which one at least has a hyphen.
     '^(?=.*\\w-[\\w\\[])[a-z0-9:/.\\[\\]%# -]+$',
     '^(Private Driver|PayPal|WhatsApp)$',
     // The cache's tags.
-    '^(Me|Activity|TripList|Trip|Reach|OwnDriver|SavedPlaces)$',
+    '^(Me|Activity|TripList|Trip|Reach|OwnDriver|SavedPlaces|Messages|Admin)$',
     `^(${ROUTE_NAMES.join('|')})$`,
   ],
   ignoreNames: [

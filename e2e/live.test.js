@@ -18,8 +18,9 @@ const QUIET_MS = 1200;
 function countCalls(page) {
   const calls = [];
   page.on('request', (request) => {
-    const { protocol, pathname } = new URL(request.url());
-    if (protocol === 'http:' && !/^\/(app|files|health)/.test(pathname)) calls.push(pathname);
+    const { protocol, pathname, search } = new URL(request.url());
+    if (protocol === 'http:' && !/^\/(app|files|health)/.test(pathname))
+      calls.push(pathname + search);
   });
   return async (action) => {
     await pause(QUIET_MS);
