@@ -37,9 +37,12 @@ export async function up(db) {
     .execute();
   await db.schema.createIndex('noticeDrafts_due').on('noticeDrafts').column('dueAt').execute();
 
-  await perReader('noticeSubjects')
-    .addColumn('subject', 'text', required)
-    .addPrimaryKeyConstraint('noticeSubjects_key', ['userId', 'kind', 'subject'])
+  // A draft's subjects come several to a row, joined by commas.
+  await perReader('noticeSubjects').addColumn('subjects', 'text', required).execute();
+  await db.schema
+    .createIndex('noticeSubjects_draft')
+    .on('noticeSubjects')
+    .columns(['userId', 'kind'])
     .execute();
 
   await perReader('unseenNews')

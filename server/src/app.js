@@ -3,6 +3,7 @@ import { authenticate, registerAccounts } from './accounts/index.js';
 import { registerChat } from './chat/index.js';
 import { registerDrivers } from './drivers/index.js';
 import { registerFavourites } from './favourites/index.js';
+import { registerNotices } from './notices/index.js';
 import { registerPayments } from './payments/index.js';
 import { systemClock } from './platform/clock.js';
 import { openDatabase } from './platform/database/index.js';
@@ -30,6 +31,7 @@ const MODULES = [
   registerChat,
   registerReviews,
   registerPayments,
+  registerNotices,
 ];
 
 /**

@@ -42,11 +42,6 @@ export const storageUnavailable = () =>
     phrase('The server cannot reach its storage just now. Try again in a moment'),
   );
 
-/** Throws a `{code, message}` from one of core's lifecycle rules as a 409. Null passes. */
-export function refuseIf(refusal) {
-  if (refusal) throw conflict(refusal.code, refusal.message);
-}
-
 /** The input as its contract reads it, or a 400 with the first problem of each field. */
 export function parseInput(schema, input) {
   const { success, data } = schema.safeParse(input ?? {});

@@ -48,6 +48,7 @@ export function createHttpServer(settings) {
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(notFound(), request, reply));
   app.setValidatorCompiler(({ schema }) => (input) => ({ value: parseInput(schema, input) }));
+  // Only tests check replies against their contracts: it adds a sixth to the busiest read.
   app.setSerializerCompiler(() => JSON.stringify);
   app.removeContentTypeParser('text/plain');
   return app;
@@ -60,8 +61,12 @@ function sendError(error, request, reply) {
 
 const tryAgainIn = (ms) =>
   ms < MINUTE
-    ? phrase('Too many tries. Try again in {count, plural, one {# second} other {# seconds}}', { count: Math.ceil(ms / 1000) })
-    : phrase('Too many tries. Try again in {count, plural, one {# minute} other {# minutes}}', { count: Math.ceil(ms / MINUTE) });
+    ? phrase('Too many tries. Try again in {count, plural, one {# second} other {# seconds}}', {
+        count: Math.ceil(ms / 1000),
+      })
+    : phrase('Too many tries. Try again in {count, plural, one {# minute} other {# minutes}}', {
+        count: Math.ceil(ms / MINUTE),
+      });
 
 /** Puts every route added afterwards behind sign-in, its roles and its rate limit. */
 export async function guardRoutes(app, { settings, authenticate }) {
@@ -102,7 +107,9 @@ export async function guardRoutes(app, { settings, authenticate }) {
       request.user = await authenticate(/^Bearer +(\S+)$/i.exec(headers.authorization)?.[1]);
       const { role } = request.user;
       if (roles !== SIGNED_IN && !roles.includes(role)) {
-        throw forbidden(role ? phrase('Your account cannot do this') : phrase('Choose Passenger or Driver first'));
+        throw forbidden(
+          role ? phrase('Your account cannot do this') : phrase('Choose Passenger or Driver first'),
+        );
       }
     }
     for (const name in params) {

@@ -57,7 +57,7 @@ for (const [route, statuses, names = '', makeBody] of firstOfEachRoute) {
     );
     const caller = ENDS_ITS_TOKEN.includes(route)
       ? await createPassenger(server)
-      : callers[allowed];
+      : callers[allowed ?? 'anonymous'];
     const scene = createScene(server, callers);
     const path = await pathOf(pattern, names, scene);
     const good = await makeBody?.(scene, caller);

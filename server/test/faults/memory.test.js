@@ -37,10 +37,10 @@ test('the largest files, many at once, are taken, refused and sent within the me
   const largest = pdfOf(LIMITS.fileBytes);
   const tooLarge = Buffer.concat([largest, Buffer.from(' ')]);
   const [jpeg, progressive, png, tooManyPixels] = await Promise.all([
-    picture(8000, 6250).jpeg({ optimiseCoding: false }).toBuffer(),
-    picture(8000, 6250).jpeg({ progressive: true }).withMetadata({ orientation: 6 }).toBuffer(),
-    picture(8000, 6250).png({ compressionLevel: 1 }).toBuffer(),
-    picture(8000, 6251).jpeg({ optimiseCoding: false }).toBuffer(),
+    picture(8000, 8000).jpeg({ optimiseCoding: false }).toBuffer(),
+    picture(8000, 8000).jpeg({ progressive: true }).withMetadata({ orientation: 6 }).toBuffer(),
+    picture(8000, 8000).png({ compressionLevel: 1 }).toBuffer(),
+    picture(8000, 8001).jpeg({ optimiseCoding: false }).toBuffer(),
   ]);
 
   await underCap(t, async (server) => {

@@ -1,11 +1,12 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { chown, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { connect, createServer } from 'node:net';
+import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { simpleParser } from 'mailparser';
+import { freePort } from '../../../scripts/postgres.js';
 import { eventually } from './client.js';
 
 const EXIM = '/usr/sbin/exim4';
@@ -54,14 +55,6 @@ plain:
   server_condition = \${if and {{eq{$auth2}{trips}}{eq{$auth3}{${PASSWORD}}}}}
 `;
 
-async function freePort() {
-  const probe = createServer();
-  await once(probe.listen(0, '127.0.0.1'), 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
-
 async function listens(port) {
   const socket = connect(port, '127.0.0.1');
   const connected = await once(socket, 'connect').then(
@@ -74,7 +67,7 @@ async function listens(port) {
 
 /**
  * Debian's Exim on loopback, with STARTTLS and a password, in a folder of its own. `settings` reach
- * it and trust its certificate; `mails()` are those delivered, and `log()` is its own account.
+ * it and trust its certificate, and `mails()` are those delivered.
  */
 export async function eximServer(t) {
   const folder = await mkdtemp(join(tmpdir(), 'private-driver-exim-'));
@@ -112,7 +105,6 @@ export async function eximServer(t) {
       MAIL_FROM: 'Trips <trips@example.com>',
       NODE_EXTRA_CA_CERTS: inside('certificate.pem'),
     },
-    log: () => readFile(inside('mainlog'), 'utf8'),
     async mails() {
       const names = await readdir(inside('inbox/new')).catch(() => []);
       return Promise.all(

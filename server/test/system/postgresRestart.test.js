@@ -19,6 +19,7 @@ test('a PostgreSQL restart is a 503, after which writes and events carry on', as
   const [one, two] = await Promise.all([serve(), serve()]);
   const load = await createLoad(one);
   const connectDriver = () => createClient(two, load.driver.token).connect();
+  const health = async () => (await createClient(one).call('GET', '/health')).status;
   let socket = await connectDriver();
 
   for (const mode of STOPS) {
@@ -28,12 +29,14 @@ test('a PostgreSQL restart is a 503, after which writes and events carry on', as
     await postgres.stop(mode);
     for (const error of await writing) assert.equal(error.status, 503, one.process.output);
     await refused(load.passenger.get('/requests'), 503, 'unavailable', /Try again/);
+    await eventually(async () => (await health()) === 503);
     await assert.rejects(connectDriver(), ({ data }) => data.status === 503);
 
     // The socket may have missed events, so it is dropped, and its app reads everything again.
     const dropped = once(socket, 'disconnect', { signal: AbortSignal.timeout(60_000) });
     await postgres.start();
     assert.equal((await dropped)[0], 'transport close');
+    await eventually(async () => (await health()) === 204);
     socket = await connectDriver();
     const { id } = await sendRequest(load.passenger);
     await socket.waitFor('offer:new', ({ requestId }) => requestId === id);

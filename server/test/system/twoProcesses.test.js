@@ -28,7 +28,12 @@ async function addDrivers(environment, count) {
   return transact(context.db, async (trx) => {
     const tokens = [];
     while (tokens.length < count) {
-      const fields = { email: `${randomUUID()}@example.com`, displayName: 'D', role: 'driver' };
+      const fields = {
+        email: `${randomUUID()}@example.com`,
+        displayName: 'D',
+        role: 'driver',
+        emailProved: 1,
+      };
       const user = await openAccount(context, trx, fields);
       await trx
         .insertInto('serviceAreas')
@@ -100,8 +105,29 @@ test('two server processes on one PostgreSQL', async (t) => {
     await refused(through(two, a).get('/me'), 403, 'suspended');
   });
 
+  const tokens = await addDrivers(environment, CROWD);
+
+  await t.test(
+    'of a thousand drivers, those connected to neither are mailed, once each',
+    async () => {
+      const present = await Promise.all(
+        [one, two].map((server, n) => createClient(server, tokens[n]).connect()),
+      );
+      const { id } = await sendRequest(passenger);
+      const readers = () =>
+        inbox.notices
+          .filter(({ text, to }) => text.includes(id) && to.text !== b.email)
+          .map(({ to }) => to.text);
+      await eventually(() => readers().length >= CROWD - present.length);
+      await Promise.all([one, two].map((server) => server.process.end('SIGTERM')));
+      await Promise.all([one, two].map((server) => server.start()));
+
+      assert.equal(new Set(readers()).size, readers().length);
+      assert.equal(readers().length, CROWD - present.length);
+    },
+  );
+
   await t.test('a request reaches a thousand drivers, once each', async () => {
-    const tokens = await addDrivers(environment, CROWD);
     const sockets = [];
     while (sockets.length < CROWD) {
       const next = tokens.slice(sockets.length, sockets.length + 100);

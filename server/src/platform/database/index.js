@@ -6,7 +6,7 @@ import { ConnectionError, openPool, postgresDialect } from './postgres.js';
 import { isPostgres } from './prepared.js';
 import { EMPTY_LOG, sqliteDialect } from './sqlite.js';
 
-export { coalesced, coalesced as batched } from './coalesced.js';
+export { coalesced } from './coalesced.js';
 export { isAmong, jsonRecords, jsonTable, nestedRows } from './json.js';
 export { isPostgres, prepared } from './prepared.js';
 

@@ -1,4 +1,6 @@
-import { ANYONE } from '../callers.js';
+import { ANYONE, CALLERS } from '../callers.js';
+
+const WITHOUT_THE_KEY = CALLERS.map(() => 404);
 
 export default [
   ['GET /', ANYONE],
@@ -7,4 +9,6 @@ export default [
   ['GET /health', ANYONE],
   ['GET /info', ANYONE],
   ['GET /openapi.json', ANYONE],
+  ['GET /unsubscribe/:key', WITHOUT_THE_KEY],
+  ['POST /unsubscribe/:key', WITHOUT_THE_KEY],
 ];
