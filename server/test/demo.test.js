@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { listAreas } from '#core';
+import { DAY, listAreas } from '#core';
 import {
   ADMINISTRATOR,
   HOTEL_DESK,
@@ -25,7 +25,12 @@ const DATA_DIR = await mkdtemp(join(tmpdir(), 'private-driver-demo-'));
 const database = await freshPostgresDatabase();
 const environment = { PORT: 0, DATA_DIR, DATABASE_URL: database?.url };
 const breaches = [];
-const options = { second: 40, ...contractChecks((error) => breaches.push(error)) };
+const printed = [];
+const options = {
+  second: 40,
+  onMail: (mail) => printed.push(mail),
+  ...contractChecks((error) => breaches.push(error)),
+};
 const cleanUps = [];
 
 let demo = await startDemo(environment, options);
@@ -77,21 +82,60 @@ test('Fiumicino to Positano brings a dozen quotes that are worth comparing', asy
   assert.ok(spread(({ priceCents }) => priceCents).size >= 8);
   assert.equal(spread(({ papers }) => Object.values(papers)).size, 4);
   assert.equal(spread(({ tollsIncluded }) => tollsIncluded).size, 2);
+  assert.equal(spread(({ payLater }) => payLater).size, 2);
+  for (const term of ['freeCancelHours', 'extraHourCents', 'extraKmCents']) {
+    assert.ok(spread((quote) => quote[term]).size >= 3, term);
+  }
+  assert.ok(spread(({ driver }) => driver.languages).size >= 5);
   const ratings = spread(({ driver }) => `${driver.ratingCount} at ${driver.ratingAvg}`);
   for (const rating of ['0 at 0', '1 at 5', '40 at 4.9']) assert.ok(ratings.has(rating), rating);
 });
 
-test('prices follow hours and vehicle size, above a minimum fare', async () => {
+test('prices follow hours, vehicle size, stops, waits and a return, above a minimum fare', async () => {
   const passenger = await createPassenger(server);
   const priceOf = async (trip) => {
     const request = await sendRequest(passenger, trip);
     const detail = await detailWhen(passenger, request, (found) => quoteOf(found, 'Giulia'));
     return quoteOf(detail, 'Giulia').priceCents;
   };
-  const twoHours = await priceOf({ type: 'time', durationHours: 2 });
-  assert.equal(await priceOf({ type: 'time', durationHours: 4 }), twoHours * 2);
-  assert.ok((await priceOf({ type: 'time', durationHours: 2, passengers: 12 })) > twoHours);
-  assert.ok((await priceOf({ toPlaceId: '058091', toDetail: 'Next door' })) >= 4500);
+  const hours = (durationHours) => ({ type: 'time', toPlaceId: undefined, durationHours });
+  const viaPerugia = (waitMinutes) => ({ stops: [{ placeId: '054039', waitMinutes }] });
+  const [twoHours, fourHours, minibus, nextDoor, plain, detour, waiting, andBack] =
+    await Promise.all(
+      [
+        hours(2),
+        hours(4),
+        { ...hours(2), passengers: 12 },
+        { toPlaceId: '058091', toDetail: 'Next door' },
+        {},
+        viaPerugia(0),
+        viaPerugia(120),
+        { returnAt: new Date(Date.now() + 5 * DAY).toISOString() },
+      ].map(priceOf),
+    );
+  assert.equal(fourHours, twoHours * 2);
+  assert.ok(minibus > twoHours && nextDoor >= 4500);
+  assert.ok(plain < detour && detour < waiting && andBack > plain * 1.5);
+});
+
+test('a large party is offered several vehicles', async () => {
+  const passenger = await createPassenger(server);
+  const request = await sendRequest(passenger, { passengers: 38, luggage: 30 });
+  const detail = await detailWhen(passenger, request, (found) => quoteOf(found, 'Davide'));
+  const { vehicleCount, vehicle } = quoteOf(detail, 'Davide');
+  assert.deepEqual([vehicleCount, vehicle.seats], [5, 8]);
+});
+
+test('the played driver is mailed a request, and finds a price suggested; nobody else is mailed', async () => {
+  const toDrivers = () =>
+    printed.filter(({ lane, recipient }) => lane === 'notice' && recipient.includes('@demo.'));
+  const { text } = await eventually(() => toDrivers()[0]);
+  assert.deepEqual(
+    toDrivers().map(({ recipient }) => recipient),
+    [PLAYED_DRIVER.email],
+  );
+  const [, path] = /\/app(\/offers\/\S+)/.exec(text);
+  assert.ok((await (await signInAs(PLAYED_DRIVER)).get(path)).suggestedPriceCents > 0);
 });
 
 test('a simulated driver chats, confirms and is paid through the stand-in', async () => {
@@ -152,6 +196,10 @@ test('starting again keeps the data and tops up what was used; a real server ref
   await admin.post(`/admin/users/${favourites[0]}/suspend`, { reason: 'Trying it out' });
   await played.delete('/me');
 
+  // As release 1.0.0 left them.
+  await demo.context.db.updateTable('vehicles').set({ plate: null }).execute();
+  await demo.context.db.updateTable('driverProfiles').set({ languages: '' }).execute();
+
   await demo.stop();
   await assert.rejects(start(readSettings(environment)), /holds demo accounts/);
   demo = await startDemo(environment, options);
@@ -167,6 +215,8 @@ test('starting again keeps the data and tops up what was used; a real server ref
     (await hotel.get('/favourites')).items.filter(({ available }) => available).length,
     3,
   );
+  const { vehicles, languages } = await admin.get(`/admin/drivers/${favourites[0]}`);
+  assert.ok(languages.length && vehicles.every(({ plate }) => plate));
   const { status, paypalId, areas } = await (await signInAs(PLAYED_DRIVER)).get('/driver');
   assert.deepEqual([status, paypalId, areas.length], ['approved', PLAYED_DRIVER.email, 20]);
 });
