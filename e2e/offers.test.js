@@ -107,7 +107,7 @@ journey(
 
     const hourly = await sendRequest(passenger, { type: 'time', durationHours: 4 });
     await page.goto(`offers/${hourly.id}`);
-    await see(page, 'Includes: Tolls and parking · 15 min free waiting');
+    await see(page, 'Tolls included · 15 min wait');
     await fill(page, 'Price', '€ 300');
     await fill(page, 'Kilometres included (optional)', '1.200');
     await tap(page, /^Send quote/);

@@ -15,7 +15,7 @@ const paying = (name, run, pageOptions) =>
         ...pageOptions,
       });
       const openDriver = () => open(trip.driver, { path: `offers/${trip.request.id}` });
-      await run({ ...trip, page, openDriver, book: server.paypal.book });
+      await run({ ...trip, server, page, openDriver, book: server.paypal.book });
     },
     { paypal: true },
   );
@@ -91,10 +91,41 @@ paying(
     await tap(driverPage, 'Check your PayPal ID');
     await fill(driverPage, 'PayPal e-mail or merchant ID', 'mended@example.com');
     await tap(driverPage, 'Save');
-    await see(driverPage, 'Booked');
+    await see(driverPage, 'Not paid yet');
+    await see(page, 'Payment due');
 
     await tap(page, 'Retry payment');
     await answerAtPaypal(page, 'Pay');
     await see(driverPage, 'Paid into your PayPal account');
   },
+);
+
+paying(
+  'in Italian, a paid booking is shared, goes on hold and is released',
+  async ({ page, server, driver }) => {
+    await tap(page, 'Paga ora');
+    const [tab] = await Promise.all([
+      page.context().waitForEvent('page'),
+      tap(page, 'Continua su PayPal'),
+    ]);
+    await tap(tab, 'Paga');
+    await see(tab, 'Pagamento ricevuto');
+    await tap(page, 'Torna alla prenotazione');
+    await inspect(page, 'booking-it');
+    await tap(page, 'Condividi la prenotazione');
+    await tap(page, 'Includi il prezzo', 'checkbox');
+    await see(page, 'Pagamento: Pagato');
+    await inspect(page, 'booking-share-it');
+    await tap(page, 'Chiudi');
+
+    await (await server.admin()).post(`/admin/users/${driver.id}/suspend`, { reason: 'Test' });
+    await see(page, 'In sospeso: il tuo autista non è più disponibile');
+    await inspect(page, 'booking-on-hold-it');
+    await tap(page, 'Annulla la prenotazione');
+    await tap(page, 'Sì, annullala');
+    await see(page, 'Questa prenotazione è stata annullata');
+    await see(page, 'Per riavere i soldi');
+    await inspect(page, 'booking-released-it');
+  },
+  { locale: 'it-IT' },
 );

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   fill,
@@ -52,6 +53,68 @@ test('a request is quoted with the smallest vehicle that fits, and the inclusion
   expect(screen.getByRole('checkbox', { name: /Tolls and parking/ })).toBeChecked();
 });
 
+test('terms stored by release 1.0.0 open, and the new ones are sent and remembered', async () => {
+  const passenger = await people.createPassenger(server);
+  const driver = await people.createDriver(server, { vehicles: FLEET });
+  const later = await people.sendRequest(passenger);
+  const group = await people.sendRequest(passenger, { passengers: 38 });
+  const stored = { tollsIncluded: true, waitingMinutes: 30, childSeats: 0, kmIncluded: null };
+  await AsyncStorage.setItem('inclusions', JSON.stringify(stored));
+  await openApp({ person: driver, path: `offers/${group.id}` });
+
+  await fill('Price', "1'200");
+  await tap('Offer 3 vehicles');
+  await tap(/Pay after the trip/, 'checkbox');
+  await fill('Free cancellation, hours before', '48');
+  await fill('Extra km, €', 'two');
+  await tap('Send and next');
+  await see(/^Not sent/);
+  await fill('Extra km, €', '1,80');
+  await tap('Send and next');
+  await see(/^Sent €1,200 for/);
+  await fill('Price', '120.–');
+  await tap('Send quote · €120');
+  await see('Quote sent: €120');
+
+  const terms = { ...stored, payLater: true, freeCancelHours: 48, extraKmCents: 180 };
+  const quoteOn = async ({ id }) => (await driver.get(`/offers/${id}`)).quote;
+  expect(await quoteOn(group)).toMatchObject({ ...terms, priceCents: 120000, vehicleCount: 3 });
+  expect(await quoteOn(later)).toMatchObject({ ...terms, priceCents: 12000, vehicleCount: 1 });
+});
+
+test('a price being typed is overtaken by an acceptance, and a promise leaves only Pay Later', async () => {
+  const passenger = await people.createPassenger(server);
+  const driver = await people.createDriver(server);
+  const request = await people.sendRequest(passenger);
+  const quote = await people.sendQuote(driver, request, { priceCents: 30000, payLater: true });
+  await openApp({ person: driver, path: `offers/${request.id}` });
+  await fill('Price', '350');
+  await passenger.post(`/quotes/${quote.id}/accept`, { version: quote.version });
+
+  await see('Your price of €350 was not sent');
+  await see(/accepted your quote of €300 first/);
+  await see('The passenger pays you after the trip, as your quote promised');
+  expect(screen.queryByRole('button', { name: 'Confirm & Pay Now' })).toBeNull();
+});
+
+test('a trip booked elsewhere since the offer was opened is named before Confirm', async () => {
+  const { passenger, driver, request } = await openAccepted();
+  await see('Your quote is accepted');
+  const other = await people.sendRequest(passenger, {
+    type: 'time',
+    durationHours: 8,
+    departAt: request.departAt,
+  });
+  await people.book(passenger, driver, await people.sendQuote(driver, other));
+
+  await tap('Confirm & Pay Later');
+  await see('Book both trips?');
+  await see(/8 hours/);
+  expect((await driver.get(`/offers/${request.id}`)).stage).toBe('accepted');
+  await tap('Confirm anyway');
+  await see('Booked: the job is yours');
+});
+
 test('without a PayPal ID only Pay Later books the trip, and then the contacts show', async () => {
   const { passenger } = await openAccepted({ driver: { paypalId: undefined } });
   await see('Pay Now needs a PayPal ID in your profile');
@@ -61,7 +124,11 @@ test('without a PayPal ID only Pay Later books the trip, and then the contacts s
   await tap('Confirm & Pay Later');
   await see(passenger.email);
   await passenger.delete('/me');
-  await see('The passenger is no longer available');
+  await see('On hold: the passenger is no longer available');
+  expect(screen.queryByText(/the job is yours/)).toBeNull();
+  await tap('Release booking');
+  await tap('Release');
+  await see('This booking was released');
 });
 
 test('a driver who has lost reads why', async () => {

@@ -7,7 +7,8 @@ export const orderBody = z.object({ quoteId: id });
 
 /**
  * `problem` says why it failed; `payee` is for the driver to mend. `processing` means that PayPal
- * holds a capture that has not settled, so no new try is possible.
+ * may hold the money, so no new try is possible. It has two special cases: `checking`, while it is
+ * not known whether the payer is charged, and `disputed`, once they have contested the charge.
  */
 export const paymentReply = z.object({
   id,
@@ -17,9 +18,11 @@ export const paymentReply = z.object({
   providerRef: z.string().nullable(),
   problem: z.enum(['cancelled', 'declined', 'payee']).nullable(),
   processing: z.boolean(),
+  checking: z.boolean(),
+  disputed: z.boolean(),
 });
 export const orderReply = z.object({ id, approvalUrl: z.string() });
-export const orderOutcomeReply = z.object({ id, status: paymentStatus });
+export const orderOutcomeReply = z.object({ id, status: paymentStatus, checking: z.boolean() });
 
 /** The pages, under the server's public address, to which PayPal sends the payer back. */
 export const PAYPAL_RETURN_PATH = '/payments/paypal/return';

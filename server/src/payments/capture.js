@@ -3,10 +3,11 @@ import { HOUR } from '#core';
 import { changePayment } from './changes.js';
 import { findingIn, problemOf, recordFinding } from './findings.js';
 import { PaypalRefusal } from './paypalClient.js';
-import { holdsMoney, isSettled } from './records.js';
+import { holdsMoney, wasPaid } from './records.js';
 
-/** PayPal promises no longer than this for approval and capture. */
-const ORDER_LIFETIME = 3 * HOUR;
+/** PayPal gives an order three hours to reach the payer, and three more to be approved and captured. */
+export const ORDER_LIFETIME = 6 * HOUR;
+const WAITING = { kind: 'waiting' };
 const CAPTURED_ELSEWHERE = ['ORDER_ALREADY_CAPTURED', 'ORDER_COMPLETION_IN_PROGRESS'];
 
 /**
@@ -16,10 +17,11 @@ const CAPTURED_ELSEWHERE = ['ORDER_ALREADY_CAPTURED', 'ORDER_COMPLETION_IN_PROGR
 const claimCapture = (context, { id, paymentId }, { approved, payerReturned }) =>
   changePayment(context, paymentId, async (payment, { setOrder }) => {
     const order = payment.orders.find((candidate) => candidate.id === id);
-    if (isSettled(payment) || !payment.driverAvailable) return null;
+    if (wasPaid(payment) || payment.obstacle) return null;
     if (order.status === 'capturing') return order.captureKey;
 
-    const waits = order.status === 'open' || (order.status === 'refused' && payerReturned);
+    const waits =
+      order.status === 'refused' ? payerReturned : ['open', 'unread'].includes(order.status);
     if (!approved || !waits || payment.orders.some(holdsMoney)) return null;
     const captureKey = randomUUID();
     await setOrder(order, { status: 'capturing', captureKey });
@@ -54,24 +56,34 @@ async function capture(context, payment, { providerRef }, captureKey) {
   return findingIn(await paypal.readOrder(providerRef), payment.amountCents);
 }
 
+/** What PayPal holds of an order. When it cannot be asked, that is recorded before the throw. */
+async function readOrder(context, order, isOld) {
+  try {
+    return await context.paypal.readOrder(order.providerRef);
+  } catch (error) {
+    // An old order that we never tried to capture can no longer cost anything.
+    await recordFinding(context, order, { kind: isOld && !holdsMoney(order) ? 'gone' : 'unread' });
+    throw error;
+  }
+}
+
 /**
  * Reads an order from PayPal, captures it if the payer has approved it, and records the result.
  * Safe to call at any time, from anywhere. Gives whether the payer ever approved it.
  */
 export async function readBack(context, payment, order, { payerReturned = false } = {}) {
-  const remote = await context.paypal.readOrder(order.providerRef);
+  const isOld = context.clock.now() - order.createdAt > ORDER_LIFETIME;
+  const remote = await readOrder(context, order, isOld);
   const approved = remote?.status === 'APPROVED';
+  const exists = remote && remote.status !== 'VOIDED';
   let finding = findingIn(remote, payment.amountCents);
 
-  if (!remote || remote.status === 'VOIDED') {
-    finding ??= { kind: 'gone' };
-  } else if (!finding && (approved || order.status === 'capturing')) {
+  if (!finding && exists && (approved || order.status === 'capturing')) {
     const captureKey = await claimCapture(context, order, { approved, payerReturned });
-    if (captureKey) finding = await capture(context, payment, order, captureKey);
+    // With no finding yet, another caller's capture is under way, and that caller records it.
+    if (captureKey) finding = (await capture(context, payment, order, captureKey)) ?? WAITING;
+    else if (payment.obstacle && !isOld) finding = { kind: 'barred' };
   }
-  const isOld = context.clock.now() - order.createdAt > ORDER_LIFETIME;
-  if (!finding && isOld) finding = { kind: 'outdated' };
-
-  if (finding) await recordFinding(context, order, finding);
+  await recordFinding(context, order, finding ?? (exists && !isOld ? WAITING : { kind: 'gone' }));
   return approved || remote?.status === 'COMPLETED';
 }

@@ -1,13 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { formatItalianTime, HOUR, PAYPAL_CANCEL_PATH, PAYPAL_RETURN_PATH } from '#core';
+import {
+  formatItalianTime,
+  HOUR,
+  inLanguage,
+  PAYPAL_CANCEL_PATH,
+  PAYPAL_RETURN_PATH,
+  say,
+} from '#core';
 import { lockAccount } from '../accounts/index.js';
+import { transact } from '../platform/database/index.js';
 import { notFound } from '../platform/errors.js';
 import { findEarlierCapture } from './capture.js';
-import { changePayment, failed } from './changes.js';
+import { changePayment, changePaymentIn, failed } from './changes.js';
 import { problemOf } from './findings.js';
 import { PaypalRefusal } from './paypalClient.js';
-import { findPayment, holdsMoney, isSettled } from './records.js';
-import { orderRefusal, payNowOff, paypalRefused } from './refusals.js';
+import { findPayment, holdsMoney, wasPaid } from './records.js';
+import { orderRefusal, paypalRefused, refusalOf } from './refusals.js';
 import { readBackOrders } from './watch.js';
 
 /** An order this young is handed out again, since the payer still has ample time with it. */
@@ -16,11 +24,10 @@ const REUSE_WITHIN = HOUR;
 const EARLIER_TRIES_KEPT = 2;
 
 /** The order for this try, stored before PayPal hears of it, or null when there is no payee. */
-const chooseOrder = (context, { id, driverId }) =>
-  changePayment(context, id, async (_payment, { trx, setOrder }) => {
-    // Holding the driver's row keeps a deletion from missing the PayPal ID that is copied below.
-    await lockAccount(trx, driverId);
-    const payment = await findPayment(context, trx, 'id', id);
+async function chooseOrder(context, trx, { id, driverId }) {
+  // Holding the driver's row keeps a deletion from missing the PayPal ID that is copied below.
+  await lockAccount(trx, driverId);
+  return changePaymentIn(context, trx, id, async (payment, { setOrder }) => {
     const refusal = orderRefusal(payment);
     if (refusal) throw refusal;
     if (!payment.paypalId) return null;
@@ -49,12 +56,13 @@ const chooseOrder = (context, { id, driverId }) =>
       .returningAll()
       .executeTakeFirst();
   });
+}
 
 /** Marks the payment failed, unless it has been paid meanwhile, and throws the reason. */
 async function giveUp(context, { id }, order, problem) {
   throw await changePayment(context, id, async (payment, { setPayment, setOrder }) => {
     if (order) await setOrder(order, { status: 'closed' });
-    if (isSettled(payment) || payment.orders.some(holdsMoney)) return orderRefusal(payment);
+    if (wasPaid(payment) || payment.orders.some(holdsMoney)) return orderRefusal(payment);
     await setPayment(failed(problem));
     return paypalRefused(problem);
   });
@@ -65,11 +73,13 @@ async function placeOrder(context, payment, order) {
   try {
     return await paypal.createOrder({
       key: order.id,
-      // PayPal takes one payment for each invoice and payee: a second guard against paying twice.
+      // A payee's account may be set to refuse a second payment of one invoice.
       invoiceId: payment.id,
       amountCents: payment.amountCents,
       payee: order.payee,
-      description: `Private Driver trip on ${formatItalianTime(payment.departAt)}`,
+      description: inLanguage(payment.payerLanguage, () =>
+        say('Private Driver trip on {time}', { time: formatItalianTime(payment.departAt) }),
+      ),
       returnUrl: settings.publicUrl + PAYPAL_RETURN_PATH,
       cancelUrl: settings.publicUrl + PAYPAL_CANCEL_PATH,
     });
@@ -85,10 +95,10 @@ async function placeOrder(context, payment, order) {
 export async function createOrder(context, user, quoteId) {
   const payment = await findPayment(context, context.db, 'quoteId', quoteId);
   if (payment?.passengerId !== user.id) throw notFound('payment');
-  if (!context.paypal) throw payNowOff();
-  if (!isSettled(payment)) await readBackOrders(context, payment);
+  if (!context.paypal) throw refusalOf('pay_now_off');
+  if (!wasPaid(payment)) await readBackOrders(context, payment);
 
-  const order = await chooseOrder(context, payment);
+  const order = await transact(context.db, (trx) => chooseOrder(context, trx, payment));
   if (!order) return giveUp(context, payment, null, 'payee');
   if (order.providerRef) return { id: order.providerRef, approvalUrl: order.approvalUrl };
 

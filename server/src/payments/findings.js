@@ -1,15 +1,18 @@
-import { parsePrice } from '#core';
+import { centsOf } from './amounts.js';
 import { changePayment, failed } from './changes.js';
-import { holdsMoney, isSettled } from './records.js';
+import { holdsMoney, UNCAPTURED, wasPaid } from './records.js';
 
 // A finding is what we have learnt about one order, as `{kind, problem?}`:
 //   paid, refunded  its capture says so
 //   held            PayPal has the money, but the driver does not
+//   disputed        the payer has contested its capture
 //   declined        its capture failed for good
 //   refused         PayPal would not capture it under `captureKey`
+//   waiting         it has no capture, and none is due
+//   unread          PayPal could not be asked
 //   abandoned       the payer came back without approving it
-//   gone            PayPal no longer has it
-//   outdated        its time to be paid has run out
+//   barred          the payer approved it, but the booking can take no money
+//   gone            PayPal no longer has it, or its time to be paid has run out
 
 /** Whose problem one of PayPal's refusals is. */
 export function problemOf({ issue }) {
@@ -24,6 +27,7 @@ const PAYEE_REASONS = [
   'INTERNATIONAL_WITHDRAWAL',
   'RECEIVING_PREFERENCE_MANDATES_MANUAL_ACTION',
 ];
+const DISPUTE_REASONS = ['BUYER_COMPLAINT', 'CHARGEBACK'];
 
 /** The finding in an order's captures, or null while it has none. Its own status proves nothing. */
 export function findingIn(remoteOrder, amountCents) {
@@ -31,12 +35,14 @@ export function findingIn(remoteOrder, amountCents) {
   const capture = remoteOrder.captures.find(({ status }) => !/^(DECLINED|FAILED)$/.test(status));
   if (!capture) return { kind: 'declined' };
 
-  const { status, amount, statusDetails } = capture;
+  const { status, amount, statusDetails: { reason } = {} } = capture;
   if (status === 'REFUNDED') return { kind: 'refunded' };
-  const inFull = amount?.currencyCode === 'EUR' && parsePrice(amount.value) === amountCents;
-  if (inFull && (status === 'COMPLETED' || status === 'PARTIALLY_REFUNDED'))
+  if (status === 'PENDING' && DISPUTE_REASONS.includes(reason)) return { kind: 'disputed' };
+  const inFull = amount?.currencyCode === 'EUR' && centsOf(amount.value) === amountCents;
+  if (inFull && (status === 'COMPLETED' || status === 'PARTIALLY_REFUNDED')) {
     return { kind: 'paid' };
-  return { kind: 'held', problem: PAYEE_REASONS.includes(statusDetails?.reason) ? 'payee' : null };
+  }
+  return { kind: 'held', problem: PAYEE_REASONS.includes(reason) ? 'payee' : null };
 }
 
 /**
@@ -45,28 +51,39 @@ export function findingIn(remoteOrder, amountCents) {
  */
 function effectOf({ kind, problem, captureKey }, payment, order) {
   const { providerRef } = order;
-  const settle = (status) => ({ status, providerRef, problem: null, processing: 0 });
+  const clear = { providerRef, problem: null, processing: 0, disputed: 0 };
+  const withPaypal = { ...clear, status: 'pending', processing: 1 };
 
-  if (isSettled(payment)) {
-    if (payment.providerRef !== providerRef) return ['closed'];
-    if (kind === 'refunded') return ['closed', settle('refunded')];
-    return payment.requestStatus === 'completed' ? ['closed'] : [];
-  }
-  if (kind === 'paid') return ['captured', settle('paid')];
-  if (kind === 'refunded') return ['closed', settle('refunded')];
+  if (wasPaid(payment) && payment.providerRef !== providerRef) return ['closed'];
+  if (payment.status === 'refunded') return [];
+  if (kind === 'refunded') return ['closed', { ...clear, status: 'refunded' }];
+  if (kind === 'disputed') return ['captured', { ...withPaypal, disputed: 1 }];
+  if (payment.status === 'paid') return [];
+  if (kind === 'paid') return ['captured', { ...clear, status: 'paid' }];
   if (kind === 'abandoned') {
     const isLatestTry = payment.status === 'pending' && payment.providerRef === providerRef;
     return isLatestTry && !payment.orders.some(holdsMoney) ? [null, failed('cancelled')] : [];
   }
   if (order.status === 'closed') return [];
-  if (kind === 'held')
-    return ['captured', { status: 'pending', providerRef, problem, processing: 1 }];
-  if (kind === 'declined') return ['closed', failed('declined')];
-  if (kind === 'gone') return order.status === 'captured' ? [] : ['closed'];
-  if (kind === 'outdated') return holdsMoney(order) ? [] : ['closed'];
 
-  const isOurTry = order.status === 'capturing' && order.captureKey === captureKey;
-  return isOurTry ? [problem === 'cancelled' ? 'open' : 'refused', failed(problem)] : [];
+  switch (kind) {
+    case 'held':
+      return ['captured', { ...withPaypal, problem }];
+    case 'declined':
+      return ['closed', failed('declined')];
+    case 'unread':
+      return order.status === 'open' ? ['unread'] : [];
+    case 'waiting':
+      return order.status === 'unread' ? ['open'] : [];
+    case 'barred':
+      return UNCAPTURED.includes(order.status) ? ['closed'] : [];
+    case 'gone':
+      return order.status === 'captured' ? [] : ['closed'];
+    default: {
+      const isOurTry = order.status === 'capturing' && order.captureKey === captureKey;
+      return isOurTry ? [problem === 'cancelled' ? 'open' : 'refused', failed(problem)] : [];
+    }
+  }
 }
 
 export const recordFinding = (context, { id, paymentId }, finding) =>

@@ -1,4 +1,5 @@
 import escapeHtml from 'escape-html';
+import { i18n, LANGUAGES } from '#core';
 
 const STYLE = `
   :root { color-scheme: dark }
@@ -26,11 +27,14 @@ const element = (tag, text) => (text ? `<${tag}>${escapeHtml(text)}</${tag}>` : 
 const button = ([value, label]) =>
   `<button name="choice" value="${escapeHtml(value)}">${escapeHtml(label)}</button>`;
 
-/** Sends a small page in the app's look. `choices` maps each posted value to its button's label. */
+/**
+ * Sends a small page in the app's look, marked as being in the language in use. `choices` maps each
+ * posted value to its button's label.
+ */
 export function sendPage(reply, { brand, title, amount, lines, choices, link }) {
   return reply.type('text/html; charset=utf-8').header('cache-control', 'no-store')
     .send(`<!doctype html>
-<html lang="en-GB">
+<html lang="${LANGUAGES[i18n.locale].tag}">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <link rel="icon" href="data:,">

@@ -1,17 +1,21 @@
 import { randomUUID } from 'node:crypto';
+import { paymentOf } from '../../src/payments/index.js';
 import { book, createDriver, createPassenger, sendQuote, sendRequest } from './people.js';
 
 /** A trip of €120.50 that is booked with Pay Now, and the calls with which its passenger pays. */
-export async function bookWithPayNow(server, { paypalId = `${randomUUID()}@example.com` } = {}) {
+export async function bookWithPayNow(
+  server,
+  { paypalId = `${randomUUID()}@example.com`, ...trip } = {},
+) {
   const passenger = await createPassenger(server);
   const driver = await createDriver(server, { paypalId });
-  const request = await sendRequest(passenger);
+  const request = await sendRequest(passenger, trip);
   const sent = await sendQuote(driver, request, { priceCents: 12050 });
   const quote = await book(passenger, driver, sent, 'pay_now');
   const finish = (action) => async (order) =>
     (await passenger.post(`/payments/paypal/order/${order.id}/${action}`)).status;
 
-  const trip = {
+  const booking = {
     passenger,
     driver,
     request,
@@ -20,20 +24,21 @@ export async function bookWithPayNow(server, { paypalId = `${randomUUID()}@examp
     order: () => passenger.post('/payments/paypal/order', { quoteId: quote.id }),
     /** A new order that the payer has approved. `result` is what its capture will come to. */
     async approvedOrder(result) {
-      const order = await trip.order();
+      const order = await booking.order();
       server.paypal.book.approve(order.id, result);
       return order;
     },
     capture: finish('capture'),
     cancel: finish('cancel'),
-    /** The stored payment in words, such as "failed cancelled". Asking reads nothing back. */
+    /** The payment in words, such as "failed cancelled". Asking reads nothing back. */
     async state() {
-      const { status, problem, processing } = await server.context.db
-        .selectFrom('payments')
-        .selectAll()
-        .where('quoteId', '=', quote.id)
-        .executeTakeFirst();
-      return [status, processing && 'processing', problem].filter(Boolean).join(' ');
+      const { status, problem, processing, checking, disputed } = await paymentOf(
+        server.context.db,
+        quote.id,
+      );
+      const doubt =
+        (checking && 'checking') || (disputed && 'disputed') || (processing && 'processing');
+      return [status, doubt, problem].filter(Boolean).join(' ');
     },
     /** The ids of this trip's orders whose money has left the payer. */
     async charges() {
@@ -42,7 +47,7 @@ export async function bookWithPayNow(server, { paypalId = `${randomUUID()}@examp
       return charged.filter(({ unit }) => unit.invoice_id === payment.id).map(({ id }) => id);
     },
   };
-  return trip;
+  return booking;
 }
 
 /** Presses a button of the stand-in's approval page, and gives the page that the payer ends on. */

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { formatPhone } from '@private-driver/core/phone';
 import { View } from 'react-native';
 import { ContactButtons } from '../person/ContactButtons';
@@ -25,7 +26,9 @@ export function BookingContacts({ party, binding, ...contacts }) {
       <ContactButtons {...contacts} />
       {binding && (
         <Text variant="small">
-          The booking binds you both. Agree any change or cancellation directly with the {party}.
+          {party === 'driver'
+            ? t`The booking binds you both. Agree any change or cancellation directly with the driver.`
+            : t`The booking binds you both. Agree any change or cancellation directly with the passenger.`}
         </Text>
       )}
     </>

@@ -1,75 +1,71 @@
+import { t } from '@lingui/core/macro';
 import { formatPrice } from '@private-driver/core/money';
 import { useState } from 'react';
-import { Button } from '../../../components/ui/Button';
-import { Failure } from '../../../components/ui/Callout';
-import { ConfirmDialog } from '../../../components/ui/Dialog';
 import { PricePanel } from '../../../components/trip/PricePanel';
-import { Body, Footer } from '../../../components/ui/Screen';
-import { Text } from '../../../components/ui/Text';
-import { useServerInfoQuery } from '../../../store/accountApi';
-import { useConfirmQuoteMutation, useDeclineQuoteMutation } from '../../../store/tripsApi';
-import { OfferTrip } from './OfferTrip';
+import { Button } from '../../../components/ui/Button';
+import { ConfirmDialog } from '../../../components/ui/Dialog';
+import { Footer } from '../../../components/ui/Screen';
+import { useDeclineQuoteMutation } from '../../../store/tripsApi';
+import { useNarrow } from '../../../styles/useNarrow';
+import { ClashWarning } from './ClashWarning';
+import { ConfirmButtons, usePayNowObstacle } from './ConfirmButtons';
+import { OfferBody } from './OfferBody';
 import { PaypalIdButton } from './PaypalIdButton';
 import { QuoteTerms } from './QuoteTerms';
 
-/** The passenger has accepted: the driver confirms, and so books the trip, or declines. */
-export function AcceptedOffer({ offer, driver }) {
-  const [confirm, attempt] = useConfirmQuoteMutation();
+function Decline({ offer }) {
   const [decline] = useDeclineQuoteMutation();
-  const [declining, setDeclining] = useState(false);
-  const serverHasPaypal = useServerInfoQuery().data?.payNow !== false;
-  const payNow = serverHasPaypal && Boolean(driver.paypalId);
-  const ids = { requestId: offer.id, quoteId: offer.quote.id };
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <Button compact variant="quiet" label={t`Decline`} onPress={() => setAsking(true)} />
+      {asking && (
+        <ConfirmDialog
+          danger
+          title={t`Decline this trip?`}
+          message={t`The passenger is told, and you cannot quote for this request again.`}
+          confirmLabel={t`Decline the trip`}
+          onConfirm={() => decline({ requestId: offer.id, quoteId: offer.quote.id }).unwrap()}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
 
-  function confirmation(paymentMode, possible = true) {
-    const busy = attempt.isLoading && attempt.originalArgs.paymentMode === paymentMode;
-    return {
-      busy,
-      disabled: !possible || (attempt.isLoading && !busy),
-      onPress: () => confirm({ ...ids, paymentMode }),
-    };
-  }
+/** The passenger has accepted: the driver confirms, and so books the trip, or declines. */
+export function AcceptedOffer({ offer, driver, reload, overtaken }) {
+  const lacksPaypalId = usePayNowObstacle(offer.quote, driver) === 'no_paypal_id';
+  // With little room, a third button in the footer would hide the trip.
+  const narrow = useNarrow();
 
   return (
     <>
-      <Body>
-        <PricePanel
-          label="Your quote is accepted"
-          amount={formatPrice(offer.quote.priceCents)}
-          note="The first accepted driver to confirm gets the job, and it binds you both. The passenger pays now through PayPal, or later, after the trip."
-        />
-        {serverHasPaypal && !payNow && <PaypalIdButton label="Add a PayPal ID" />}
-        <OfferTrip offer={offer} />
-        <QuoteTerms quote={offer.quote} />
-      </Body>
+      <OfferBody
+        offer={offer}
+        notes={
+          <>
+            {overtaken}
+            <ClashWarning offer={offer} />
+            <PricePanel
+              label={t`Your quote is accepted`}
+              amount={formatPrice(offer.quote.priceCents)}
+              note={t`The first accepted driver to confirm gets the job, and it binds you both.`}
+            />
+          </>
+        }
+        lead={
+          <>
+            {narrow && <Decline offer={offer} />}
+            {lacksPaypalId && <PaypalIdButton label={t`Add a PayPal ID`} />}
+            <QuoteTerms offer={offer} driver={driver} />
+          </>
+        }
+      />
       <Footer>
-        <Failure error={attempt.error} />
-        {!payNow && (
-          <Text variant="small" className="text-center">
-            {serverHasPaypal
-              ? 'Pay Now needs a PayPal ID in your profile'
-              : 'Pay Now is off: this server is not set up for PayPal'}
-          </Text>
-        )}
-        <Button compact={!payNow} label="Confirm & Pay Now" {...confirmation('pay_now', payNow)} />
-        <Button
-          compact={payNow}
-          variant={payNow ? 'secondary' : 'primary'}
-          label="Confirm & Pay Later"
-          {...confirmation('pay_later')}
-        />
-        <Button compact variant="quiet" label="Decline" onPress={() => setDeclining(true)} />
+        <ConfirmButtons offer={offer} driver={driver} reload={reload} />
+        {!narrow && <Decline offer={offer} />}
       </Footer>
-      {declining && (
-        <ConfirmDialog
-          danger
-          title="Decline this trip?"
-          message="The passenger is told, and you cannot quote for this request again."
-          confirmLabel="Decline the trip"
-          onConfirm={() => decline(ids).unwrap()}
-          onClose={() => setDeclining(false)}
-        />
-      )}
     </>
   );
 }

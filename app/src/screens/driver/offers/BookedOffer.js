@@ -1,42 +1,35 @@
+import { t } from '@lingui/core/macro';
 import { BookingContacts } from '../../../components/booking/BookingContacts';
+import { OnHold } from '../../../components/booking/OnHold';
+import { PaymentSummary } from '../../../components/booking/PaymentSummary';
 import { Callout } from '../../../components/ui/Callout';
 import { Card } from '../../../components/ui/Card';
-import { PaymentSummary } from '../../../components/booking/PaymentSummary';
-import { Body } from '../../../components/ui/Screen';
 import { Section } from '../../../components/ui/Section';
 import { Text } from '../../../components/ui/Text';
-import { isStranded } from './offerLabels';
-import { OfferTrip } from './OfferTrip';
+import { useKeepOfferMutation, useReleaseOfferMutation } from '../../../store/tripsApi';
+import { ClashWarning } from './ClashWarning';
+import { OfferBody } from './OfferBody';
 import { PaypalIdButton } from './PaypalIdButton';
 import { QuoteTerms } from './QuoteTerms';
 
-function standingOf(offer) {
-  if (isStranded(offer)) {
-    return {
-      tone: 'danger',
-      title: 'The passenger is no longer available',
-      message: 'Their account was suspended or deleted, so do not count on this booking.',
-    };
-  }
-  return offer.status === 'completed'
-    ? { tone: 'success', title: 'Trip completed' }
-    : { tone: 'success', title: 'Booked: the job is yours' };
+function BookingState({ offer }) {
+  const keep = useKeepOfferMutation();
+  const [release] = useReleaseOfferMutation();
+  if (offer.onHold) return <OnHold role="driver" trip={offer} keep={keep} release={release} />;
+  const title = offer.status === 'completed' ? t`Trip completed` : t`Booked: the job is yours`;
+  return <Callout tone="success" title={title} />;
 }
 
-export function BookedOffer({ offer, onChat }) {
-  const { passenger, quote, payment, guestName, guestPhone } = offer;
+function Contacts({ offer, onChat }) {
+  const { passenger, guestName, guestPhone } = offer;
   return (
-    <Body>
-      <Callout {...standingOf(offer)} />
-      <OfferTrip offer={offer} withMap={false} />
-      <PaymentSummary role="driver" priceCents={quote.priceCents} payment={payment} />
-      {payment?.problem === 'payee' && <PaypalIdButton label="Check your PayPal ID" />}
+    <>
       <Card>
-        <Section title="Passenger">
+        <Section title={t`Passenger`}>
           <Text variant="strong">{passenger.displayName}</Text>
           <BookingContacts
             party="passenger"
-            binding={offer.status === 'booked' && !isStranded(offer)}
+            binding={offer.status === 'booked' && !offer.onHold}
             phone={passenger.phone}
             email={passenger.email}
             unread={offer.unreadMessages}
@@ -46,13 +39,35 @@ export function BookedOffer({ offer, onChat }) {
       </Card>
       {Boolean(guestPhone) && (
         <Card>
-          <Section title="Guest">
+          <Section title={t`Guest`}>
             {Boolean(guestName) && <Text variant="strong">{guestName}</Text>}
             <BookingContacts phone={guestPhone} />
           </Section>
         </Card>
       )}
-      <QuoteTerms quote={quote} />
-    </Body>
+    </>
+  );
+}
+
+export function BookedOffer({ offer, driver, onChat }) {
+  return (
+    <OfferBody
+      offer={offer}
+      notes={
+        <>
+          <BookingState offer={offer} />
+          <ClashWarning offer={offer} />
+        </>
+      }
+      lead={
+        <>
+          <PaymentSummary role="driver" priceCents={offer.quote.priceCents} trip={offer} />
+          {offer.payment?.problem === 'payee' && <PaypalIdButton label={t`Check your PayPal ID`} />}
+          <Contacts offer={offer} onChat={onChat} />
+        </>
+      }
+    >
+      <QuoteTerms offer={offer} driver={driver} />
+    </OfferBody>
   );
 }

@@ -1,54 +1,55 @@
+import { t } from '@lingui/core/macro';
+import { actionsOf } from '@private-driver/core/lifecycle';
 import { formatPrice } from '@private-driver/core/money';
-import { counted } from '@private-driver/core/trip';
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { TripFacts } from '../../../components/trip/TripFacts';
+import { TripRoute } from '../../../components/trip/TripRoute';
 import { Card } from '../../../components/ui/Card';
 import { Chip, StatusChip } from '../../../components/ui/Chip';
-import { Fact } from '../../../components/ui/Fact';
 import { Text } from '../../../components/ui/Text';
-import { TripFacts, TripRoute } from '../../../components/trip/TripSummary';
-import { isStranded, offerStatus } from './offerLabels';
+import { offerStatus } from './offerLabels';
+import { OfferTags } from './OfferTags';
+import { Remarks } from './Remarks';
+import { SkipButton, SkippedNote } from './Skipping';
 
-function Remark({ offer }) {
-  if (offer.stage === 'closed') return <Text tone="muted">{offer.closedReason}</Text>;
-  if (offer.stage === 'accepted') return <Text tone="accent">Confirm to get the job</Text>;
-  if (!isStranded(offer)) return null;
-  return (
-    <Fact icon="alert-circle" tone="danger">
-      The passenger is no longer available
-    </Fact>
-  );
-}
-
-export const IncomingCard = memo(function IncomingCard({ offer }) {
-  const navigation = useNavigation();
-  const { stage, quote, unreadMessages } = offer;
+/** Beside an editor `isOpen` decides the gold edge. Otherwise it marks what waits for the driver. */
+export const IncomingCard = memo(function IncomingCard({ offer, isOpen, onOpen, onSkipped }) {
+  const { stage, quote } = offer;
+  const can = actionsOf('driver', offer);
+  if (can.unskip) return <SkippedNote offer={offer} />;
   const unseen = stage === 'open' && !offer.seenAt && !quote;
 
   return (
-    <Card
-      chosen={unseen || stage === 'accepted'}
-      onPress={() => navigation.navigate('Offer', { requestId: offer.id })}
-    >
-      <View className="flex-row flex-wrap items-center gap-2">
-        {unseen ? <Chip label="New" icon="ellipse" /> : <StatusChip status={offerStatus(offer)} />}
-        {unreadMessages > 0 && (
-          <Chip tone="info" icon="chatbubble" label={counted(unreadMessages, 'new message')} />
-        )}
-        {quote && stage !== 'open' && (
-          <Text
-            variant="heading"
-            tone={stage === 'closed' ? 'muted' : 'accent'}
-            className="ml-auto"
-          >
-            {formatPrice(quote.priceCents)}
-          </Text>
-        )}
-      </View>
-      <TripRoute brief trip={offer} />
-      <TripFacts brief trip={offer} />
-      <Remark offer={offer} />
-    </Card>
+    <View>
+      <Card
+        chosen={isOpen ?? (unseen || stage === 'accepted')}
+        aria-current={isOpen}
+        onPress={() => onOpen(offer.id)}
+      >
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          {unseen ? (
+            <Chip label={t({ message: 'New', context: 'offers' })} icon="ellipse" />
+          ) : (
+            <StatusChip status={offerStatus(offer)} />
+          )}
+          {quote && stage !== 'open' && (
+            <Text variant="heading" tone={stage === 'closed' ? 'muted' : 'accent'}>
+              {formatPrice(quote.priceCents)}
+            </Text>
+          )}
+        </View>
+        <View className="gap-1.5">
+          <TripRoute brief trip={offer} />
+          <TripFacts trip={offer} />
+        </View>
+        <OfferTags marksNote offer={offer} />
+        <Remarks offer={offer} />
+      </Card>
+      {/* It lies over the card, since a button cannot hold another. */}
+      {can.skip && (
+        <SkipButton offer={offer} className="absolute right-1 top-1.5" onSkipped={onSkipped} />
+      )}
+    </View>
   );
 });

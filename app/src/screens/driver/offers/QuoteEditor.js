@@ -1,105 +1,95 @@
+import { t } from '@lingui/core/macro';
 import { LIMITS } from '@private-driver/core/limits';
-import { formatPrice } from '@private-driver/core/money';
+import { parsePrice } from '@private-driver/core/money';
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useStore } from '@tanstack/react-form';
+import { useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../components/ui/Button';
 import { Callout } from '../../../components/ui/Callout';
-import { ConfirmDialog } from '../../../components/ui/Dialog';
 import { DiscardGuard } from '../../../components/ui/DiscardGuard';
-import { FormControl, FormField } from '../../../components/ui/Form';
-import { Body, Footer } from '../../../components/ui/Screen';
+import { FormField } from '../../../components/ui/Form';
+import { Footer } from '../../../components/ui/Screen';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { selectLastInclusions } from './inclusionsSlice';
-import { useSaveQuoteMutation, useWithdrawQuoteMutation } from '../../../store/tripsApi';
-import { useNarrow } from '../../../styles/useNarrow';
-import { InclusionFields } from './InclusionFields';
-import { OfferMap, OfferTrip } from './OfferTrip';
+import { useSaveQuoteMutation } from '../../../store/tripsApi';
+import { useWide } from '../../../styles/useWide';
+import { ClashWarning } from './ClashWarning';
+import { SendFooter, SentFooter } from './EditorFooter';
+import { selectLastTerms } from './inclusionsSlice';
+import { OfferBody } from './OfferBody';
 import { PriceField } from './PriceField';
 import { quoteForm, startingValues } from './quoteForm';
-import { SendButton } from './SendButton';
+import { QuoteState } from './QuoteState';
+import { TermFields } from './TermFields';
 import { VehicleChoice } from './VehicleChoice';
 
-function Withdraw({ quote, ...props }) {
-  const [asking, setAsking] = useState(false);
-  const [withdraw] = useWithdrawQuoteMutation();
-  return (
-    <>
-      <Button label="Withdraw quote" onPress={() => setAsking(true)} {...props} />
-      {asking && (
-        <ConfirmDialog
-          danger
-          title="Withdraw your quote?"
-          message="The passenger can no longer accept it. You can send it again while the request is open."
-          confirmLabel="Withdraw"
-          cancelLabel="Keep it"
-          onConfirm={() => withdraw({ requestId: quote.requestId, quoteId: quote.id }).unwrap()}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </>
-  );
-}
-
-function QuoteForm({ offer, vehicles }) {
-  const lastInclusions = useSelector(selectLastInclusions);
-  const [defaultValues] = useState(() => startingValues(offer, vehicles, lastInclusions));
+function QuoteForm({ offer, driver, onEdit, onSent, onNext }) {
+  const { vehicles } = driver;
+  const lastTerms = useSelector(selectLastTerms);
+  const [defaultValues] = useState(() => startingValues(offer, vehicles, lastTerms));
   const [saveQuote] = useSaveQuoteMutation();
   const priceInput = useRef();
+  const goesOn = useRef(false);
   const form = useSchemaForm({
-    schema: quoteForm,
+    schema: quoteForm(offer),
     defaultValues,
-    onSubmit: (body) => saveQuote({ requestId: offer.id, ...body }).unwrap(),
+    async onSubmit(body) {
+      const quote = await saveQuote({ requestId: offer.id, ...body }).unwrap();
+      onSent(quote, goesOn.current);
+    },
   });
-  const { quote } = offer;
-  const isSent = offer.stage === 'quoted';
-  // With little room, the map would push the price out of sight.
-  const priceFirst = useNarrow();
 
-  async function send() {
+  const edited = useStore(form.api.store, (state) => !state.isDefaultValue);
+  const price = useStore(form.api.store, (state) => parsePrice(state.values.priceCents));
+  useEffect(() => onEdit(edited ? { priceCents: price } : null), [edited, price, onEdit]);
+
+  async function send(andNext) {
+    goesOn.current = andNext;
     await form.submit();
     if (form.api.getFieldMeta('priceCents')?.errors.length) priceInput.current?.focus();
   }
 
+  const isAsSent = offer.stage === 'quoted' && !edited && !form.submitting;
+  // At a desk, Enter does what the gold button does. A key that is held down does it once.
+  const deskKeys = useWide() &&
+    Platform.OS === 'web' && {
+      autoFocus: true,
+      blurOnSubmit: false,
+      onSubmitEditing({ nativeEvent }) {
+        if (nativeEvent.repeat) return;
+        if (isAsSent) onNext?.();
+        else send(false);
+      },
+    };
+
   return (
     <>
-      <Body>
-        {isSent && (
-          <Callout
-            tone="success"
-            title={`Quote sent: ${formatPrice(quote.priceCents)}`}
-            message="You can change it until the passenger accepts."
-          />
-        )}
-        {quote && !isSent && (
-          <Callout tone="muted" message="You withdrew this quote. You can send it again." />
-        )}
-        <OfferTrip offer={offer} withMap={!priceFirst} />
-        <FormField form={form} name="priceCents" as={PriceField} ref={priceInput} />
-        {priceFirst && <OfferMap offer={offer} />}
-        <FormControl form={form} name="vehicleId">
-          {(field) => <VehicleChoice offer={offer} vehicles={vehicles} {...field} />}
-        </FormControl>
-        <InclusionFields form={form} offer={offer} />
+      <OfferBody
+        offer={offer}
+        notes={
+          <>
+            <QuoteState offer={offer} />
+            <ClashWarning offer={offer} />
+          </>
+        }
+        lead={<PriceField {...{ form, offer, driver }} ref={priceInput} {...deskKeys} />}
+      >
+        <VehicleChoice {...{ form, offer, vehicles }} />
+        <TermFields form={form} offer={offer} />
         <FormField
           form={form}
           name="message"
-          label="Message (optional)"
+          label={t`Message (optional)`}
           multiline
           limit={LIMITS.quoteMessage}
         />
-      </Body>
+      </OfferBody>
       <Footer>
-        {isSent && !form.unsaved && !form.submitting ? (
-          <Withdraw quote={quote} variant="neutral" />
+        {isAsSent ? (
+          <SentFooter quote={offer.quote} onNext={onNext} />
         ) : (
-          <SendButton
-            form={form}
-            offer={offer}
-            vehicles={vehicles}
-            verb={isSent ? 'Update quote' : 'Send quote'}
-            onPress={send}
-          />
+          <SendFooter {...{ form, offer, vehicles }} hasNext={Boolean(onNext)} onSend={send} />
         )}
       </Footer>
       <DiscardGuard when={form.unsaved} />
@@ -107,16 +97,17 @@ function QuoteForm({ offer, vehicles }) {
   );
 }
 
-/** Sends, edits or withdraws the driver's quote. */
-export function QuoteEditor({ offer, driver: { vehicles } }) {
+/**
+ * Sends, edits or withdraws the driver's quote. `onEdit` hears of unsent changes, as `{priceCents}`
+ * or null, and `onSent(quote, goesOn)` of each one sent. `onNext` is set while a request waits.
+ */
+export function QuoteEditor(props) {
   const navigation = useNavigation();
-  if (vehicles.length > 0) return <QuoteForm offer={offer} vehicles={vehicles} />;
-  return (
-    <Body>
-      <OfferTrip offer={offer} />
-      <Callout tone="accent" message="A quote names a vehicle, and your fleet is empty.">
-        <Button compact label="Add a vehicle" onPress={() => navigation.navigate('Vehicle')} />
-      </Callout>
-    </Body>
+  if (props.driver.vehicles.length > 0) return <QuoteForm {...props} />;
+  const noFleet = (
+    <Callout tone="accent" message={t`A quote names a vehicle, and your fleet is empty.`}>
+      <Button compact label={t`Add a vehicle`} onPress={() => navigation.navigate('Vehicle')} />
+    </Callout>
   );
+  return <OfferBody offer={props.offer} lead={noFleet} />;
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Button } from '../../../components/ui/Button';
 import { Body, Footer } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
@@ -11,18 +12,24 @@ function openPaypal(url) {
 }
 
 /** The page that PayPal returns to finishes the payment, and the app hears of it from the server. */
-export function Approval({ url, onExit, children }) {
+export function Approval({ url, payable, onExit, children }) {
+  if (!payable) return <Body>{children}</Body>;
   return (
     <>
       <Body>
         {children}
         <Text tone="muted" className="text-center">
-          PayPal opens in a new tab. This page follows as soon as you have paid.
+          {t`PayPal opens in a new tab. This page follows as soon as you have paid.`}
         </Text>
       </Body>
       <Footer>
-        <Button icon="logo-paypal" label="Continue to PayPal" onPress={() => openPaypal(url)} />
-        <Button compact variant="quiet" label="Cancel payment" onPress={() => onExit('cancel')} />
+        <Button icon="logo-paypal" label={t`Continue to PayPal`} onPress={() => openPaypal(url)} />
+        <Button
+          compact
+          variant="quiet"
+          label={t`Cancel payment`}
+          onPress={() => onExit('cancel')}
+        />
       </Footer>
     </>
   );

@@ -1,77 +1,87 @@
+import { plural, t } from '@lingui/core/macro';
+import { actionsOf } from '@private-driver/core/lifecycle';
 import { formatPrice } from '@private-driver/core/money';
-import { counted } from '@private-driver/core/trip';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { AgreedTerms } from '../../../components/booking/AgreedTerms';
 import { BookingContacts } from '../../../components/booking/BookingContacts';
+import { OnHold } from '../../../components/booking/OnHold';
+import { PaymentSummary } from '../../../components/booking/PaymentSummary';
+import { Released } from '../../../components/booking/Released';
 import { Button } from '../../../components/ui/Button';
 import { Callout } from '../../../components/ui/Callout';
 import { Card } from '../../../components/ui/Card';
-import { PaymentSummary } from '../../../components/booking/PaymentSummary';
-import { useRepeatTrip } from '../request/useRepeatTrip';
-import {
-  bookedQuoteOf,
-  canPay,
-  describePayment,
-  hasLostDriver,
-} from '../../../components/booking/paymentState';
+import { Section } from '../../../components/ui/Section';
+import { useCancelRequestMutation, useKeepRequestMutation } from '../../../store/tripsApi';
+import { useStartRequest } from '../request';
 import { BookedDriver } from './BookedDriver';
+import { bookedQuoteOf } from './bookedQuote';
+import { ShareBooking } from './ShareBooking';
 
-function Stranded({ request }) {
-  const { repeat } = useRepeatTrip();
+function BookingState({ request }) {
+  const { repeat } = useStartRequest();
+  const keep = useKeepRequestMutation();
+  const [release] = useCancelRequestMutation();
+  const repeatButton = (
+    <Button
+      compact
+      className="grow"
+      variant={request.hold?.returned ? 'neutral' : 'primary'}
+      icon="repeat"
+      label={t`Repeat`}
+      onPress={() => repeat(request)}
+    />
+  );
+
+  if (request.onHold) {
+    return (
+      <OnHold role="passenger" trip={request} keep={keep} release={release}>
+        {repeatButton}
+      </OnHold>
+    );
+  }
+  if (request.status === 'cancelled') return <Released role="passenger" trip={request} />;
   return (
-    <Callout
-      tone="danger"
-      title="Your driver is no longer available"
-      message="Do not count on this booking. Repeat the request to get quotes from other drivers."
-    >
-      <Button compact icon="repeat" label="Repeat" onPress={() => repeat(request)} />
-    </Callout>
+    request.status === 'booked' && <Callout tone="success" title={t`Your driver has confirmed`} />
   );
 }
 
-/** The driver, the payment and the review of a booked or completed request. */
+function OwnReview({ review: { stars, text } }) {
+  const title = plural(stars, { one: 'You gave # star', other: 'You gave # stars' });
+  return <Callout tone="success" icon="star" title={title} message={text} />;
+}
+
+/** The driver, the payment, the terms and the review of a request that is or was booked. */
 export function BookingPanel({ request }) {
   const navigation = useNavigation();
-  const { id: requestId, status, payment, review } = request;
+  const { id: requestId, status, onHold, payment, review } = request;
   const quote = bookedQuoteOf(request);
   const { driver, priceCents } = quote;
-  const stranded = hasLostDriver(request);
-  const binding = status === 'booked' && !stranded;
-  const payable = canPay(request);
-  // Nothing is owed to a driver who has gone, so only money that has moved is shown.
-  const showsPayment = !stranded || (payment && !describePayment(payment, 'passenger').payable);
+  const price = formatPrice(priceCents);
+  const binding = status === 'booked' && !onHold;
+  const can = actionsOf('passenger', request);
 
   return (
     <View className="gap-3">
-      {stranded && <Stranded request={request} />}
-      {binding && <Callout tone="success" title="Your driver has confirmed" />}
-      {showsPayment && (
-        <PaymentSummary role="passenger" priceCents={priceCents} payment={payment} />
-      )}
-      {payable && (
+      <BookingState request={request} />
+      <PaymentSummary role="passenger" priceCents={priceCents} trip={request} />
+      {can.pay && (
         <Button
           icon="logo-paypal"
-          label={payment.status === 'failed' ? 'Retry payment' : 'Pay now'}
-          accessibilityHint={`Pay ${formatPrice(priceCents)} through PayPal`}
+          label={payment.status === 'failed' ? t`Retry payment` : t`Pay now`}
+          accessibilityHint={t`Pay ${price} through PayPal`}
           onPress={() => navigation.navigate('Payment', { requestId })}
         />
       )}
-      {status === 'completed' && !review && (
+      {can.review && (
         <Button
-          variant={payable ? 'secondary' : 'primary'}
+          variant={can.pay ? 'secondary' : 'primary'}
           icon="star"
-          label="Rate"
+          label={t`Rate`}
           onPress={() => navigation.navigate('Rate', { requestId })}
         />
       )}
-      {review && (
-        <Callout
-          tone="success"
-          icon="star"
-          title={`You gave ${counted(review.stars, 'star')}`}
-          message={review.text}
-        />
-      )}
+      {review && <OwnReview review={review} />}
       <Card>
         <BookedDriver
           quote={quote}
@@ -88,6 +98,14 @@ export function BookingPanel({ request }) {
           onChat={() => navigation.navigate('Chat', { requestId, driverId: driver.id })}
         />
       </Card>
+      {binding && <ShareBooking request={request} />}
+      {status !== 'cancelled' && (
+        <Card>
+          <Section title={t`Agreed terms`}>
+            <AgreedTerms quote={quote} trip={request} />
+          </Section>
+        </Card>
+      )}
     </View>
   );
 }

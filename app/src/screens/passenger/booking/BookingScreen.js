@@ -1,4 +1,4 @@
-import { isBooking } from '@private-driver/core/lifecycle';
+import { t } from '@lingui/core/macro';
 import { tripTitle } from '@private-driver/core/words/trip';
 import { Screen } from '../../../components/ui/Screen';
 import { EmptyState, Loaded } from '../../../components/ui/States';
@@ -15,10 +15,10 @@ export function BookingScreen({ title, requestId, children }) {
     >
       <Loaded query={query}>
         {(request) =>
-          isBooking(request.status) ? (
+          request.bookedQuoteId ? (
             children(request, query.refetch)
           ) : (
-            <EmptyState icon="receipt-outline" title="This request is not booked" />
+            <EmptyState icon="receipt-outline" title={t`This request is not booked`} />
           )
         }
       </Loaded>

@@ -1,14 +1,16 @@
+import { t } from '@lingui/core/macro';
 import { ActivityIndicator, View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Callout, Failure } from '../../../components/ui/Callout';
 import { Card } from '../../../components/ui/Card';
 import { PaymentSummary } from '../../../components/booking/PaymentSummary';
+import { Released } from '../../../components/booking/Released';
 import { Body, Footer } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { colors } from '../../../styles/tokens';
-import { bookedQuoteOf } from '../../../components/booking/paymentState';
 import { Approval } from './Approval';
 import { BookedDriver } from './BookedDriver';
+import { bookedQuoteOf } from './bookedQuote';
 import { BookingScreen } from './BookingScreen';
 import { useCheckout } from './useCheckout';
 
@@ -19,18 +21,19 @@ function Checkout({ request, reload, onDone }) {
   if (busy) {
     return (
       <View className="flex-1 items-center justify-center gap-3">
-        <ActivityIndicator size="large" aria-label="Waiting" color={colors.accent} />
-        <Text tone="muted">Checking with PayPal…</Text>
+        <ActivityIndicator size="large" aria-label={t`Waiting`} color={colors.accent} />
+        <Text tone="muted">{t`Checking with PayPal…`}</Text>
       </View>
     );
   }
 
   const summary = (
     <>
-      {quote.driver.available ? null : (
-        <Callout tone="danger" message="This driver is no longer available, and cannot be paid." />
+      {request.onHold && (
+        <Callout tone="danger" message={t`This booking is on hold, and cannot be paid.`} />
       )}
-      <PaymentSummary role="passenger" priceCents={quote.priceCents} payment={request.payment} />
+      {request.status === 'cancelled' && <Released role="passenger" trip={request} />}
+      <PaymentSummary role="passenger" priceCents={quote.priceCents} trip={request} />
       <Card>
         <BookedDriver quote={quote} />
       </Card>
@@ -38,7 +41,7 @@ function Checkout({ request, reload, onDone }) {
   );
   if (order) {
     return (
-      <Approval url={order.approvalUrl} onExit={finish}>
+      <Approval url={order.approvalUrl} payable={payable} onExit={finish}>
         {summary}
       </Approval>
     );
@@ -49,11 +52,11 @@ function Checkout({ request, reload, onDone }) {
       <Body>{summary}</Body>
       <Footer>
         <Failure error={error} />
-        {payable && <Button icon="refresh" label="Retry payment" onPress={start} />}
+        {payable && <Button icon="refresh" label={t`Retry payment`} onPress={start} />}
         <Button
           compact={payable}
           variant={payable ? 'quiet' : 'primary'}
-          label="Back to the booking"
+          label={t`Back to the booking`}
           onPress={onDone}
         />
       </Footer>
@@ -64,7 +67,7 @@ function Checkout({ request, reload, onDone }) {
 export function PaymentScreen({ navigation, route: { params } }) {
   const { requestId } = params;
   return (
-    <BookingScreen title="Payment" requestId={requestId}>
+    <BookingScreen title={t`Payment`} requestId={requestId}>
       {(request, reload) => (
         <Checkout
           key={requestId}

@@ -1,6 +1,7 @@
+import { plural, t } from '@lingui/core/macro';
 import { reviewBody } from '@private-driver/core/contracts';
+import { actionsOf } from '@private-driver/core/lifecycle';
 import { LIMITS } from '@private-driver/core/limits';
-import { counted } from '@private-driver/core/trip';
 import { View } from 'react-native';
 import { Card } from '../../../components/ui/Card';
 import { DiscardGuard } from '../../../components/ui/DiscardGuard';
@@ -13,24 +14,25 @@ import { Text } from '../../../components/ui/Text';
 import { FieldNote } from '../../../components/ui/TextField';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useReviewQuoteMutation } from '../../../store/tripsApi';
-import { bookedQuoteOf } from '../../../components/booking/paymentState';
 import { BookedDriver } from './BookedDriver';
+import { bookedQuoteOf } from './bookedQuote';
 import { BookingScreen } from './BookingScreen';
 
-const VERDICTS = ['Bad', 'Poor', 'Fair', 'Good', 'Excellent'];
+const starsLabel = (count) => plural(count, { one: '# star', other: '# stars' });
 
 function StarChoice({ value, onChange, error }) {
+  const verdicts = [t`Bad`, t`Poor`, t`Fair`, t`Good`, t`Excellent`];
   return (
     <View className="items-center gap-2 py-2">
       <Text variant="title" className="text-center">
-        How was the trip?
+        {t`How was the trip?`}
       </Text>
-      <View role="radiogroup" aria-label="Stars" className="flex-row">
-        {VERDICTS.map((verdict, index) => (
+      <View role="radiogroup" aria-label={t`Stars`} className="flex-row">
+        {verdicts.map((verdict, index) => (
           <Tappable
             key={verdict}
             role="radio"
-            aria-label={counted(index + 1, 'star')}
+            aria-label={starsLabel(index + 1)}
             aria-checked={value === index + 1}
             className="h-14 w-14 items-center justify-center"
             onPress={() => onChange(index + 1)}
@@ -43,7 +45,7 @@ function StarChoice({ value, onChange, error }) {
           </Tappable>
         ))}
       </View>
-      <FieldNote error={error} hint={VERDICTS[value - 1] ?? 'Tap a star'} />
+      <FieldNote error={error} hint={verdicts[value - 1] ?? t`Tap a star`} />
     </View>
   );
 }
@@ -72,14 +74,14 @@ function ReviewForm({ request, onDone }) {
         <FormField
           form={form}
           name="text"
-          label="Your review (optional)"
-          hint="Shown with your name on the driver’s profile. It cannot be changed later"
+          label={t`Your review (optional)`}
+          hint={t`Shown with your name on the driver’s profile. It cannot be changed later`}
           multiline
           limit={LIMITS.review}
         />
       </Body>
       <Footer>
-        <SubmitButton form={form} label="Send review" />
+        <SubmitButton form={form} label={t`Send review`} />
       </Footer>
       <DiscardGuard when={form.unsaved} />
     </>
@@ -91,15 +93,15 @@ export function RateScreen({ navigation, route: { params } }) {
   const onDone = () => navigation.popTo('Request', { requestId });
 
   return (
-    <BookingScreen title="Rate your driver" requestId={requestId}>
+    <BookingScreen title={t`Rate your driver`} requestId={requestId}>
       {(request) =>
-        request.status === 'completed' && !request.review ? (
+        actionsOf('passenger', request).review ? (
           <ReviewForm key={requestId} request={request} onDone={onDone} />
         ) : (
           <EmptyState
             icon="star-outline"
-            title={request.review ? 'You have rated this trip' : 'Rate it a day after departure'}
-            action={{ label: 'Back to the booking', onPress: onDone }}
+            title={request.review ? t`You have rated this trip` : t`Rate it a day after departure`}
+            action={{ label: t`Back to the booking`, onPress: onDone }}
           />
         )
       }

@@ -1,6 +1,6 @@
+import { actionsOf } from '@private-driver/core/lifecycle';
 import { useEffect, useRef, useState } from 'react';
 import { useCreateOrderMutation, useFinishOrderMutation } from './paymentsApi';
-import { canPay } from '../../../components/booking/paymentState';
 
 /**
  * One try after another at paying a request; the first starts by itself. `order` is set while the
@@ -8,7 +8,7 @@ import { canPay } from '../../../components/booking/paymentState';
  */
 export function useCheckout(request, reloadRequest) {
   const { id: requestId, bookedQuoteId: quoteId, payment } = request;
-  const payable = canPay(request);
+  const payable = actionsOf('passenger', request).pay;
   const [createOrder] = useCreateOrderMutation();
   const [finishOrder] = useFinishOrderMutation();
   const [{ busy, order, error }, setTry] = useState({ busy: payable });
@@ -41,10 +41,12 @@ export function useCheckout(request, reloadRequest) {
 
   // An order that was answered in a browser ends without `finish`.
   const failedElsewhere = payment?.status === 'failed' && payment.providerRef === order?.id;
+  // A payer may still be at PayPal while the server cannot reach it.
+  const isUndecided = payable || payment?.checking;
   return {
     payable,
-    busy: payable && busy,
-    order: payable && !failedElsewhere ? order : undefined,
+    busy: isUndecided && busy,
+    order: isUndecided && !failedElsewhere ? order : undefined,
     // The payment itself tells of a problem with the payee.
     error: payable && error?.code !== 'payee_problem' ? error : undefined,
     start,

@@ -1,0 +1,29 @@
+import { t } from '@lingui/core/macro';
+import { formatNumber } from '@private-driver/core/language';
+import { View } from 'react-native';
+import { Chip } from '../../../components/ui/Chip';
+import { useNow } from '../../../hooks/useNow';
+import { countdown } from './offerLabels';
+
+function baseLine(kmFromBase) {
+  const km = formatNumber(Math.round(kmFromBase));
+  return kmFromBase < 1 ? t`At your base` : t`${km} km from base`;
+}
+
+/** How soon a live offer leaves and how far it is from base; with `marksNote`, that it has a note. */
+export function OfferTags({ offer, marksNote = false }) {
+  const now = useNow();
+  if (offer.stage === 'closed') return null;
+  const soon = countdown(offer.departAt, now);
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      {soon && <Chip icon="time" {...soon} />}
+      {Number.isFinite(offer.kmFromBase) && (
+        <Chip tone="muted" icon="home" label={baseLine(offer.kmFromBase)} />
+      )}
+      {marksNote && Boolean(offer.note) && (
+        <Chip tone="info" icon="document-text" label={t`Note`} />
+      )}
+    </View>
+  );
+}

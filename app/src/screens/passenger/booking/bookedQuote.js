@@ -1,0 +1,2 @@
+export const bookedQuoteOf = ({ quotes, bookedQuoteId }) =>
+  quotes.find(({ id }) => id === bookedQuoteId);
