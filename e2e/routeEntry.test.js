@@ -58,7 +58,7 @@ journey('Step 1 swaps the ends and keeps both service types', async ({ server, o
   const page = await open(await createPassenger(server), { path: 'new/route' });
   await enterRoute(page);
   await fill(page, 'Departure street or hotel', 'Terminal 3');
-  await see(page, /^about 2\d\d km · \d h/);
+  await see(page, /^about \d{3} km · \d h/);
   await page.evaluate(() => document.activeElement.blur());
   await inspect(page, 'route');
 

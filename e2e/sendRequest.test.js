@@ -302,13 +302,13 @@ journey('My Requests pages and searches, and Repeat asks before replacing', asyn
     await sendRequest(passenger, { departAt, guestName: `Guest ${day}` });
   }
   const page = await world.open(passenger, { path: 'requests' });
-  await see(page, /^For Guest 1$/);
+  await see(page, /^For Guest 1 ·/);
   await inspect(page, 'requests');
   await page.mouse.move(200, 500);
   const last = page.getByText('For Guest 35');
   while (!(await last.count())) await page.mouse.wheel(0, 600);
 
-  await fill(page, 'Search by place or guest', 'firenze');
+  await fill(page, 'Search by place, guest or driver', 'firenze');
   await tap(page, 'Show past matches');
   await see(page, 'Cancelled');
 

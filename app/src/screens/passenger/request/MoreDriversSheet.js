@@ -1,6 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
+import { DirectoryWait } from '../../../components/places/DirectoryWait';
 import { useDirectory } from '../../../components/places/useDirectory';
 import { Button } from '../../../components/ui/Button';
 import { Failure } from '../../../components/ui/Callout';
@@ -10,7 +11,6 @@ import { Text } from '../../../components/ui/Text';
 import { succeed } from '../../../services/haptics';
 import { useAddRecipientsMutation } from '../../../store/tripsApi';
 import { AreaChoices } from './AreaChoices';
-import { DirectoryWait } from './DirectoryWait';
 import { BLANK_CHOICE } from './draftTrip';
 import { RecipientModes } from './RecipientModes';
 import { useRecipients } from './useRecipients';

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { DirectoryWait } from '../../../components/places/DirectoryWait';
 import { Button } from '../../../components/ui/Button';
 import { Callout } from '../../../components/ui/Callout';
 import { Chip } from '../../../components/ui/Chip';
@@ -8,7 +9,6 @@ import { SearchList, SearchRow } from '../../../components/ui/SearchList';
 import { Sheet } from '../../../components/ui/Sheet';
 import { EmptyState } from '../../../components/ui/States';
 import { Text } from '../../../components/ui/Text';
-import { DirectoryWait } from './DirectoryWait';
 import { LocationStatus } from './LocationStatus';
 import { matchOwnPlaces, ownPlaces } from './ownPlaces';
 import { KIND_ICONS, pointLabels } from './pointLabels';

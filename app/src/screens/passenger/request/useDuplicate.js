@@ -1,3 +1,4 @@
+import { italianClock } from '@private-driver/core/time';
 import { routePoints } from '@private-driver/core/trip';
 import { useEffect } from 'react';
 import { useRequestsInfiniteQuery } from '../../../store/tripsApi';
@@ -9,7 +10,8 @@ const identityOf = (trip) =>
   JSON.stringify([
     routePoints(trip).map(({ placeId, detail }) => [placeId, plain(detail)]),
     trip.type === 'time' && trip.durationHours,
-    [trip.departAt, trip.returnAt ?? null, trip.passengers, plain(trip.guestName)],
+    [trip.departAt, trip.returnAt].map((instant) => instant && italianClock(instant)),
+[trip.passengers, plain(trip.guestName)],
   ]);
 
 /** The passenger's open or booked request for the same trip as `summary`, if there is one. */
