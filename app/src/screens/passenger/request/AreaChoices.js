@@ -14,7 +14,7 @@ const codesOf = (areas) =>
   Object.fromEntries(Object.entries(areas).map(([level, { code }]) => [level, code]));
 
 /** Under the chosen level: the area of the trip's other end in one tap, and a picker for the rest. */
-export function AreaChoices({ choice, recipients: { chosen, ends }, onChange }) {
+export function AreaChoices({ choice, recipients: { chosen, ends }, onChange, children }) {
   const [picking, setPicking] = useState(false);
   const { level, code, name } = chosen.area;
   const choose = (codes) => onChange({ areaCodes: { ...choice.areaCodes, ...codes } });
@@ -56,6 +56,7 @@ export function AreaChoices({ choice, recipients: { chosen, ends }, onChange }) 
           label={otherAreaLabel(level)}
           onPress={() => setPicking(true)}
         />
+        {children}
       </View>
       {picking && <AreaPicker level={level} onPick={pick} onClose={() => setPicking(false)} />}
     </>

@@ -1,57 +1,54 @@
 import { plural, t } from '@lingui/core/macro';
 import { LIMITS } from '@private-driver/core/limits';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { AreaPicker } from '../../../components/places/AreaPicker';
 import { ChoiceRow } from '../../../components/ui/ChoiceRow';
 import { Pill } from '../../../components/ui/Pills';
 import { areaTitle } from './areaWords';
 import { asMoreArea } from './useRecipients';
 
-/** The areas that go with the chosen one: the arrival's in one tap, and any other from a picker. */
-export function MoreAreas({ recipients: { chosen, withArrival }, onChange }) {
-  const [picking, setPicking] = useState(false);
-  const { moreAreas } = chosen;
-  const keep = (areas) => onChange({ moreAreas: areas.map(asMoreArea) });
-  const without = (area) => moreAreas.filter(({ code }) => code !== area.code);
-  const add = (area) => keep([...without(area), area]);
+/** The change to a choice that puts `area` among its further areas, or takes it out. */
+function withArea({ moreAreas }, area, included) {
+  const others = moreAreas.filter(({ code }) => code !== area.code);
+  return { moreAreas: (included ? [...others, area] : others).map(asMoreArea) };
+}
 
-  function row(area) {
-    const added = moreAreas.includes(area);
-    const count = !added && withArrival.reach?.drivers;
-    const total =
-      Number.isInteger(count) &&
-      plural(count, { one: '# driver in all', other: '# drivers in all' });
+/** The areas that go with the chosen one, and the arrival's to add in one tap. */
+export function MoreAreas({ recipients: { chosen, withArrival }, onChange }) {
+  const areas = [...chosen.moreAreas, ...(withArrival.recipients ? [withArrival.area] : [])];
+  const count = withArrival.reach?.drivers;
+  const total =
+    count !== undefined && plural(count, { one: '# driver in all', other: '# drivers in all' });
+
+  return areas.map((area) => {
+    const added = chosen.moreAreas.includes(area);
+    const isArrival = area.code === withArrival.area?.code;
     return (
       <ChoiceRow
         key={area.code}
         role="checkbox"
-        title={
-          area.code === withArrival.area?.code ? t`Add the arrival’s drivers` : t`Also send to`
-        }
-        detail={[areaTitle(area), total].filter(Boolean).join(' · ')}
+        title={isArrival ? t`Add the arrival’s drivers` : t`Also send to`}
+        detail={[areaTitle(area), !added && total].filter(Boolean).join(' · ')}
         chosen={added}
-        onPress={() => (added ? keep(without(area)) : add(area))}
+        onPress={() => onChange(withArea(chosen, area, !added))}
       />
     );
-  }
+  });
+}
 
+export function AddAreaPill({ recipients: { chosen }, onChange }) {
+  const [picking, setPicking] = useState(false);
+  if (chosen.moreAreas.length >= LIMITS.moreAreas) return null;
   return (
-    <View className="gap-1.5">
-      {[...moreAreas, ...(withArrival.recipients ? [withArrival.area] : [])].map(row)}
-      {moreAreas.length < LIMITS.moreAreas && (
-        <View className="flex-row">
-          <Pill
-            role="button"
-            icon="add"
-            label={t`Add another area`}
-            onPress={() => setPicking(true)}
-          />
-        </View>
-      )}
+    <>
+      <Pill role="button" icon="add" label={t`Add another area`} onPress={() => setPicking(true)} />
       {picking && (
-        <AreaPicker level={chosen.area.level} onPick={add} onClose={() => setPicking(false)} />
+        <AreaPicker
+          level={chosen.area.level}
+          onPick={(area) => onChange(withArea(chosen, area, true))}
+          onClose={() => setPicking(false)}
+        />
       )}
-    </View>
+    </>
   );
 }

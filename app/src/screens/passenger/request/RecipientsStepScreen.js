@@ -13,7 +13,7 @@ import { useRequestQuery } from '../../../store/tripsApi';
 import { useWide } from '../../../styles/useWide';
 import { AreaChoices, WiderArea } from './AreaChoices';
 import { tripEdited } from './draftSlice';
-import { MoreAreas } from './MoreAreas';
+import { AddAreaPill, MoreAreas } from './MoreAreas';
 import { readTimes } from './readDraft';
 import { RecipientModes } from './RecipientModes';
 import { RequestReview } from './RequestReview';
@@ -89,8 +89,10 @@ function Recipients({ draft, summary, now }) {
             <NoVehicleFits reach={recipients.chosen.reach} summary={summary} />
             <RecipientModes {...choosing}>
               <WiderArea {...choosing} />
-              <AreaChoices {...choosing} />
               <MoreAreas {...choosing} />
+              <AreaChoices {...choosing}>
+                <AddAreaPill {...choosing} />
+              </AreaChoices>
             </RecipientModes>
           </Section>
         </View>

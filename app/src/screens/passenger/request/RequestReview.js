@@ -6,7 +6,6 @@ import { TripDetails } from '../../../components/trip/TripSummary';
 import { Button, IconButton } from '../../../components/ui/Button';
 import { Callout } from '../../../components/ui/Callout';
 import { Card } from '../../../components/ui/Card';
-import { Section } from '../../../components/ui/Section';
 import { ReturnTooEarly, SentMeanwhile, TooFewHours } from './DraftWarnings';
 import { useDuplicate } from './useDuplicate';
 import { useOpenStep } from './useOpenStep';
@@ -60,17 +59,15 @@ export function RequestReview({ draft, summary, now }) {
       {!draft.tried && <Duplicate summary={summary} from={draft.route.from} />}
       <ReturnTooEarly trip={draft.trip} summary={summary} now={now} />
       <TooFewHours summary={summary} />
-      <Section title={t`Your request`}>
-        <Card>
-          <Part label={t`Change the route`} step="RouteStep">
-            <TripRoute trip={summary} />
-          </Part>
-          <View className="h-px bg-hairline" />
-          <Part label={t`Change the details`} step="DetailsStep">
-            <TripDetails trip={summary} />
-          </Part>
-        </Card>
-      </Section>
+      <Card role="group" aria-label={t`Your request`}>
+        <Part label={t`Change the route`} step="RouteStep">
+          <TripRoute trip={summary} />
+        </Part>
+        <View className="h-px bg-hairline" />
+        <Part label={t`Change the details`} step="DetailsStep">
+          <TripDetails trip={summary} />
+        </Part>
+      </Card>
     </>
   );
 }
