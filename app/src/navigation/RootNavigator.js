@@ -1,16 +1,16 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useEffect, useMemo, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useSelector, useStore } from 'react-redux';
+import { NotLoaded } from '../components/ui/NotLoaded';
 import { Screen } from '../components/ui/Screen';
-import { EmptyState } from '../components/ui/States';
 import { useMeQuery } from '../store/accountApi';
-import { selectOnline, selectReady } from '../store/device';
-import { selectSession, selectUser } from '../store/session';
+import { selectOnline } from '../store/device';
+import { selectUser } from '../store/session';
 import { colors } from '../styles/tokens';
-import { linkingFor, openingState } from './links';
+import { linkingFor } from './links';
 import { NoticeBanner } from './NoticeBanner';
-import { PasswordOffer } from './PasswordOffer';
+import { openingState, runOf } from './opening';
 import { AUDIENCES, audienceOf } from './routes';
 import { TabsNavigator } from './TabsNavigator';
 
@@ -30,37 +30,41 @@ const theme = {
 
 /** One stack, which switches with who is signed in. */
 export function RootNavigator() {
-  const ready = useSelector(selectReady);
+  const store = useStore();
   const user = useSelector(selectUser);
-  useMeQuery(undefined, { skip: !user });
+  const { fulfilledTimeStamp: answeredAt } = useMeQuery(undefined, { skip: !user });
+
+  useEffect(() => {
+    const run = runOf(store);
+    if (answeredAt >= run.startedAt) run.tokenWorked = true;
+  }, [answeredAt, store]);
 
   const audience = audienceOf(user);
-  return ready && <AudienceNavigator key={audience} audience={audience} />;
+  return <AudienceNavigator key={`${audience} ${user?.id}`} audience={audience} />;
 }
 
 function AudienceNavigator({ audience }) {
   const { load, tabs, stack, hasNotices } = AUDIENCES[audience];
+  const store = useStore();
   const online = useSelector(selectOnline);
-  const { inviteCode } = useSelector(selectSession);
-  const linking = useMemo(() => linkingFor(audience), [audience]);
+  const linking = useMemo(() => linkingFor(store.dispatch, audience), [audience, store]);
   const [{ screens, initialState, failed }, setLoaded] = useState({});
 
-  useEffect(() => {
-    if (screens) return;
-    load().then(
-      (loaded) => setLoaded({ screens: loaded, initialState: openingState(audience, inviteCode) }),
+  const open = useCallback(() => {
+    Promise.all([load(), openingState(store, audience)]).then(
+      ([loaded, state]) => setLoaded({ screens: loaded, initialState: state }),
       () => setLoaded({ failed: true }),
     );
-  }, [audience, inviteCode, load, online, screens]);
+  }, [audience, load, store]);
+
+  useEffect(() => {
+    if (!screens) open();
+  }, [online, open, screens]);
 
   if (failed) {
     return (
       <Screen>
-        <EmptyState
-          icon="cloud-offline-outline"
-          title="The app did not finish loading"
-          message="Check your connection, then reload the page."
-        />
+        <NotLoaded onRetry={open} />
       </Screen>
     );
   }
@@ -71,6 +75,7 @@ function AudienceNavigator({ audience }) {
       theme={theme}
       linking={linking}
       initialState={initialState}
+      onStateChange={(state) => Object.assign(runOf(store), { state })}
       documentTitle={{ formatter: () => 'Private Driver' }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
@@ -83,7 +88,7 @@ function AudienceNavigator({ audience }) {
           <Stack.Screen key={name} name={name} getComponent={() => screens[screen]} />
         ))}
       </Stack.Navigator>
-      {tabs && <PasswordOffer />}
+      {tabs && <screens.SignInOffer />}
       {hasNotices && <NoticeBanner />}
     </NavigationContainer>
   );

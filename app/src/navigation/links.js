@@ -1,6 +1,7 @@
 import { getStateFromPath } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { Linking } from 'react-native';
 import { SERVER_URL } from '../config/server';
+import { linkKept } from '../store/entrance';
 import { AUDIENCES } from './routes';
 
 const pathsOf = (routes) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
@@ -15,37 +16,47 @@ function configFor(audience) {
   };
 }
 
-const stateFor = (audience, path) => getStateFromPath(path, configFor(audience));
+/** The part of a link from "/app" on, whether it is a web address or has the app's own scheme. */
+const pathOf = (url) => /\/app(?=$|[/?#])[^#]*/.exec(url)?.[0];
 
-const ROLES = Object.keys(AUDIENCES).filter((audience) => AUDIENCES[audience].tabs);
-const leadsPastTabs = (path) => ROLES.some((role) => stateFor(role, path)?.routes.length > 1);
+/** The path of the link that started the app, if one did. A page always has one. */
+export const launchPath = () => Linking.getInitialURL().then(pathOf, () => undefined);
 
-/** A link that was opened before sign-in, and waits for the screens that it leads to. */
-let keptLink = null;
+/** The screens that a path opens for an audience, if it leads to any of theirs. */
+export const stateFor = (audience, path) =>
+  path ? getStateFromPath(path, configFor(audience)) : undefined;
 
-export const linkingFor = (audience) => ({
-  prefixes: [createURL('/'), SERVER_URL],
-  config: configFor(audience),
-  getStateFromPath(path, config) {
-    if (!ROLES.includes(audience) && leadsPastTabs(path)) keptLink = path;
-    return getStateFromPath(path, config);
-  },
+export const firstState = (audience) => ({
+  routes: [{ name: configFor(audience).initialRouteName }],
 });
 
-let lastAudience = null;
+const ROLES = Object.keys(AUDIENCES).filter((audience) => AUDIENCES[audience].tabs);
 
-/**
- * Where the screens of an audience open, when not at their first: a new driver at the profile, and
- * whoever has just signed in at the kept link or else the invitation, which outlasts a restart.
- */
-export function openingState(audience, inviteCode) {
-  const before = lastAudience;
-  lastAudience = audience;
-  if (!ROLES.includes(audience)) return undefined;
+export const isRole = (audience) => ROLES.includes(audience);
 
-  const invitation = before && inviteCode && `/app/invite/${encodeURIComponent(inviteCode)}`;
-  const isNewDriver = audience === 'driver' && before === 'newcomer';
-  const path = isNewDriver ? '/app/profile' : (keptLink ?? invitation);
-  keptLink = null;
-  return path ? stateFor(audience, path) : undefined;
+const needsRole = (path) =>
+  !/^\/app\/?(\?|$)/.test(path) && ROLES.some((role) => stateFor(role, path));
+
+/** Where a visitor waits with a kept link: at an invitation itself, and for the rest at Sign in. */
+export const waitingPath = (link) => (stateFor('visitor', link) ? link : '/app/sign-in');
+
+/** The path to show for a link. One that must wait for sign-in, or for a role, is kept. */
+export function receiveLink(dispatch, audience, path) {
+  if (isRole(audience) || !needsRole(path)) return path;
+  dispatch(linkKept(path));
+  return waitingPath(path);
 }
+
+export const linkingFor = (dispatch, audience) => ({
+  prefixes: [SERVER_URL],
+  config: configFor(audience),
+  // The container would follow the launch link whenever it mounts, so `opening.js` reads it.
+  getInitialURL: () => null,
+  subscribe(listener) {
+    const subscription = Linking.addEventListener('url', ({ url }) => {
+      const path = pathOf(url);
+      if (path) listener(SERVER_URL + receiveLink(dispatch, audience, path));
+    });
+    return () => subscription?.remove();
+  },
+});

@@ -2,13 +2,7 @@ import { t } from '@lingui/core/macro';
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { callServer } from '../services/http';
 import { restored, selectOnline, serverAnswered } from './device';
-import { selectToken, signedOut } from './session';
-
-// The old token ends before the reply that carries the new one arrives.
-const isChangingPassword = (state) =>
-  Object.values(state.api.mutations).some(
-    ({ endpointName, status }) => endpointName === 'changePassword' && status === 'pending',
-  );
+import { selectToken, tokenRefused } from './session';
 
 /** A call is a path, or the options of `callServer`, or of the function that it names in `send`. */
 async function baseQuery(call, { dispatch, getState }) {
@@ -22,9 +16,7 @@ async function baseQuery(call, { dispatch, getState }) {
   if (!selectOnline(getState())) return { error: { code: 'offline', message: t`You are offline` } };
 
   const tokenEnded = token && (error.status === 401 || error.code === 'suspended');
-  if (tokenEnded && token === selectToken(getState()) && !isChangingPassword(getState())) {
-    dispatch(signedOut(error.message));
-  }
+  if (tokenEnded && token === selectToken(getState())) dispatch(tokenRefused(error));
   return result;
 }
 

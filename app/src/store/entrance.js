@@ -1,8 +1,10 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { restored } from './device';
+import { signedIn, signedOut } from './session';
 
 const MINUTE = 60_000;
 const LIFETIMES = { link: 60 * MINUTE, code: 10 * MINUTE };
+const NOTHING = { link: null, code: null };
 
 const stamped = (name) => ({
   prepare: (value) => ({ payload: { value, at: Date.now() } }),
@@ -17,7 +19,7 @@ const stamped = (name) => ({
  */
 export const entrance = createSlice({
   name: 'entrance',
-  initialState: { link: null, code: null },
+  initialState: NOTHING,
   reducers: {
     linkKept: stamped('link'),
     codeSent: stamped('code'),
@@ -29,7 +31,7 @@ export const entrance = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(restored, (state) => {
+    builder.addCase(signedIn, (state) => ({ ...state, code: null })).addCase(signedOut, () => NOTHING).addCase(restored, (state) => {
       for (const [name, lifetime] of Object.entries(LIFETIMES)) {
         if (Date.now() - state[name]?.at > lifetime) state[name] = null;
       }
@@ -39,4 +41,5 @@ export const entrance = createSlice({
 export const { linkKept, linkDropped, codeSent, codeDropped } = entrance.actions;
 
 export const selectKeptLink = (state) => state.entrance.link?.value;
+export const selectInviteCode = (state) => /\/invite\/([\w-]+)/.exec(selectKeptLink(state))?.[1];
 export const selectCodeAddress = (state) => state.entrance.code?.value;

@@ -37,6 +37,15 @@ jest.mock('@react-native-community/netinfo', () => {
 // React Navigation's stack reads a deprecated export of React Native as it loads.
 jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ __esModule: true, default() {} }));
 
+jest.mock('expo-secure-store', () => {
+  const secrets = new Map();
+  return {
+    secrets,
+    getItemAsync: async (key) => secrets.get(key) ?? null,
+    setItemAsync: async (key, value) => void secrets.set(key, value),
+  };
+});
+
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
 }));

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Linking, View } from 'react-native';
 import { Button } from '../ui/Button';
 
@@ -6,9 +7,9 @@ export function ContactButtons({ phone, email, onChat, unread = 0 }) {
   // A device with no phone or mail app refuses the link; the screen shows the details as text too.
   const open = (url) => () => Linking.openURL(url).catch(() => {});
   const buttons = [
-    phone && { label: 'Call', icon: 'call-outline', onPress: open(`tel:${phone}`) },
+    phone && { label: t`Call`, icon: 'call-outline', onPress: open(`tel:${phone}`) },
     email && {
-      label: 'E-mail',
+      label: t`E-mail`,
       icon: 'mail-outline',
       onPress: open(`mailto:${encodeURIComponent(email).replace('%40', '@')}`),
     },
@@ -24,4 +25,4 @@ export function ContactButtons({ phone, email, onChat, unread = 0 }) {
   );
 }
 
-export const chatLabel = (unread) => (unread ? `Chat (${unread})` : 'Chat');
+export const chatLabel = (unread) => (unread ? t`Chat (${unread})` : t`Chat`);

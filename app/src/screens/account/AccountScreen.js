@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+import { formatEmail } from '@private-driver/core/email';
 import { formatPhone } from '@private-driver/core/phone';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -5,13 +7,16 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ConfirmDialog } from '../../components/ui/Dialog';
 import { MenuRow } from '../../components/ui/MenuRow';
 import { Avatar } from '../../components/files/Picture';
+import { LanguageChoice } from '../../components/person/LanguageChoice';
 import { RoleChips } from '../../components/person/RoleChips';
 import { Screen } from '../../components/ui/Screen';
+import { Section } from '../../components/ui/Section';
 import { Text } from '../../components/ui/Text';
-import { signOut } from '../../store/accountApi';
 import { useOwnDriverQuery } from '../../store/ownDriverApi';
 import { selectUser } from '../../store/session';
+import { signOut } from '../../store/tokensToEnd';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
+import { MailSettings } from './MailSettings';
 
 export function AccountScreen({ navigation }) {
   const dispatch = useDispatch();
@@ -22,14 +27,14 @@ export function AccountScreen({ navigation }) {
   const open = (screen) => () => navigation.navigate(screen);
 
   return (
-    <Screen title="Account">
+    <Screen title={t`Account`}>
       <View className="items-center gap-1">
         <Avatar size={96} name={user.displayName} path={driver?.photoUrl} />
         <Text variant="heading" className="mt-2 max-w-full text-center">
           {user.displayName}
         </Text>
         <Text tone="muted" className="max-w-full text-center">
-          {user.email}
+          {formatEmail(user.email)}
         </Text>
         <View className="mt-1 flex-row flex-wrap justify-center gap-2">
           <RoleChips user={user} />
@@ -38,38 +43,44 @@ export function AccountScreen({ navigation }) {
       <View>
         <MenuRow
           icon="person-outline"
-          title="Edit profile"
+          title={t`Edit profile`}
           detail={formatPhone(user.phone)}
           onPress={open('EditProfile')}
         />
         <MenuRow
           icon="key-outline"
-          title={user.hasPassword ? 'Change password' : 'Set a password'}
+          title={user.hasPassword ? t`Change password` : t`Set a password`}
           onPress={open('Password')}
         />
         {isDriver && (
-          <MenuRow icon="share-social-outline" title="Invite contacts" onPress={open('Invite')} />
+          <MenuRow icon="share-social-outline" title={t`Invite contacts`} onPress={open('Invite')} />
         )}
-        <MenuRow icon="map-outline" title="Data credits" onPress={open('Credits')} />
+      </View>
+<Section title={t`Language`}>
+<LanguageChoice />
+</Section>
+<MailSettings user={user} />
+<View>
+        <MenuRow icon="map-outline" title={t`Data credits`} onPress={open('Credits')} />
         <MenuRow
           icon="log-out-outline"
           tone="danger"
-          title="Sign out"
+          title={t`Sign out`}
           onPress={() => setDialog('signOut')}
         />
         <MenuRow
           icon="trash-outline"
           tone="muted"
-          title="Delete account"
+          title={t`Delete account`}
           onPress={() => setDialog('delete')}
         />
       </View>
       {dialog === 'signOut' && (
         <ConfirmDialog
           danger
-          title="Sign out?"
-          message="Drafts, unsent messages and saved lists are removed from this device."
-          confirmLabel="Yes, sign out"
+          title={t`Sign out?`}
+          message={t`Drafts, unsent messages and saved lists are removed from this device.`}
+          confirmLabel={t`Yes, sign out`}
           onConfirm={() => dispatch(signOut())}
           onClose={() => setDialog(null)}
         />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { DATA_CREDITS } from '@private-driver/core/places/credits';
 import { Linking, View } from 'react-native';
 import { MenuRow } from '../../components/ui/MenuRow';
@@ -6,10 +7,9 @@ import { Text } from '../../components/ui/Text';
 
 export function CreditsScreen() {
   return (
-    <Screen title="Data credits">
+    <Screen title={t`Data credits`}>
       <Text tone="muted">
-        Places and the map are built into the app from these open sources, so searching needs no
-        connection and tells nobody what you type.
+        {t`Places and the map are built into the app from these open sources, so searching needs no connection and tells nobody what you type.`}
       </Text>
       <View>
         {DATA_CREDITS.map(({ name, gives, licence, url }) => (

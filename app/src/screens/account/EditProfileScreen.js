@@ -1,28 +1,46 @@
+import { t } from '@lingui/core/macro';
 import { profileBody } from '@private-driver/core/contracts';
-import { formatPhone } from '@private-driver/core/phone';
 import { useSelector } from 'react-redux';
+import { PersonFields } from '../../components/person/PersonFields';
+import { Callout } from '../../components/ui/Callout';
 import { DiscardGuard } from '../../components/ui/DiscardGuard';
 import { SubmitButton } from '../../components/ui/Form';
-import { PersonFields } from '../../components/person/PersonFields';
 import { Screen } from '../../components/ui/Screen';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useUpdateMeMutation } from '../../store/accountApi';
+import { useFormValues, useSchemaForm } from '../../hooks/useSchemaForm';
+import { useMeQuery, useUpdateMeMutation } from '../../store/accountApi';
+import { useOwnDriverQuery } from '../../store/ownDriverApi';
 import { selectUser } from '../../store/session';
 
 export function EditProfileScreen({ navigation }) {
-  const { displayName, phone, kind } = useSelector(selectUser);
+  useMeQuery();
+  const { role, displayName, phone, kind } = useSelector(selectUser);
+  const { data: driver } = useOwnDriverQuery(undefined, { skip: role !== 'driver' });
   const [updateMe] = useUpdateMeMutation();
+  const wasEdited = (name) => form.api.getFieldMeta(name)?.isDirty;
   const form = useSchemaForm({
     schema: profileBody,
-    defaultValues: { displayName, phone: formatPhone(phone) ?? '', kind },
+    defaultValues: { displayName, phone: phone ?? '', kind },
     async onSubmit(body) {
-      await updateMe(body).unwrap();
+      // Another device may have changed the other fields since they were shown here.
+      await updateMe(Object.fromEntries(Object.entries(body).filter(([name]) => wasEdited(name)))).unwrap();
       navigation.goBack();
     },
   });
+  const renames = useFormValues(form).displayName.trim() !== displayName && wasEdited('displayName');
 
+  const footer = (
+    <>
+      {renames && driver?.status === 'approved' && (
+        <Callout
+          tone="accent"
+          message={t`With a new name we check your licences and ID card again. Until then your quotes say that they are not checked.`}
+        />
+      )}
+      <SubmitButton form={form} label={t`Save`} />
+    </>
+  );
   return (
-    <Screen title="Edit profile" footer={<SubmitButton form={form} label="Save" />}>
+    <Screen title={t`Edit profile`} footer={footer}>
       <PersonFields form={form} />
       <DiscardGuard when={form.unsaved} />
     </Screen>

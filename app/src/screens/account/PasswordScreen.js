@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { passwordBody } from '@private-driver/core/contracts';
 import { useSelector } from 'react-redux';
 import { FormField, SubmitButton } from '../../components/ui/Form';
@@ -5,11 +6,12 @@ import { PasswordField } from '../../components/ui/PasswordField';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useChangePasswordMutation } from '../../store/accountApi';
+import { useChangePasswordMutation, useServerInfoQuery } from '../../store/accountApi';
 import { selectUser } from '../../store/session';
 
 export function PasswordScreen({ navigation }) {
   const { hasPassword } = useSelector(selectUser);
+  const { data: server } = useServerInfoQuery();
   const [changePassword] = useChangePasswordMutation();
   const form = useSchemaForm({
     schema: passwordBody,
@@ -22,27 +24,27 @@ export function PasswordScreen({ navigation }) {
 
   return (
     <Screen
-      title={hasPassword ? 'Change password' : 'Set a password'}
-      footer={<SubmitButton form={form} label="Save password" />}
+      title={hasPassword ? t`Change password` : t`Set a password`}
+      footer={<SubmitButton form={form} label={t`Save password`} />}
     >
       {hasPassword && (
         <FormField
           form={form}
           name="currentPassword"
-          label="Current password"
-          hint="Forgot it? Sign in with an e-mailed code, then leave this empty"
+          label={t`Current password`}
+          hint={server?.mail ? t`Forgot it? Sign in with an e-mailed code, then leave this empty` : undefined}
           as={PasswordField}
         />
       )}
       <FormField
         form={form}
         name="password"
-        label="New password"
+        label={t`New password`}
         as={PasswordField}
         isNew
         onSubmitEditing={form.submit}
       />
-      <Text tone="muted">Saving signs you out on every other device.</Text>
+      <Text tone="muted">{t`Saving signs you out on every other device.`}</Text>
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { formatDay } from '@private-driver/core/words/time';
 import { italianClock } from '@private-driver/core/time';
 import { memo } from 'react';
@@ -9,9 +10,16 @@ import { Text } from '../../components/ui/Text';
 import { messageRemoved } from './unsentSlice';
 import { classes } from '../../utils/classes';
 
+const refusalWords = (code) => code === 'peer_unavailable' ? t`Not sent. This person can no longer receive messages` : t`Not sent. This chat did not take the message`;
+
+function dayHeading(day) {
+  const date = formatDay(day, 'long');
+  return t`${date} · Italy time`;
+}
+
 function markOf({ own, sentAt, refusal }) {
-  if (refusal) return { icon: 'alert-circle', tone: 'danger', label: `Not sent. ${refusal}` };
-  if (!sentAt) return { icon: 'time-outline', tone: 'accent', label: 'Pending' };
+  if (refusal) return { icon: 'alert-circle', tone: 'danger', label: refusalWords(refusal) };
+  if (!sentAt) return { icon: 'time-outline', tone: 'accent', label: t`Pending` };
   return { icon: own && 'checkmark', tone: 'muted', label: italianClock(sentAt).time };
 }
 
@@ -24,7 +32,7 @@ export const Bubble = memo(function Bubble({ clientKey, text, day, ...message })
     <View className={classes('gap-1 py-1', own ? 'items-end' : 'items-start')}>
       {Boolean(day) && (
         <Text variant="small" className="self-center py-2">
-          {formatDay(day, 'long')} · Italy time
+          {dayHeading(day)}
         </Text>
       )}
       <View
@@ -45,7 +53,7 @@ export const Bubble = memo(function Bubble({ clientKey, text, day, ...message })
         <Button
           compact
           variant="quiet"
-          label="Remove"
+          label={t`Remove`}
           onPress={() => dispatch(messageRemoved(clientKey))}
         />
       )}

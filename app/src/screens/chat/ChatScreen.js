@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+import { tripTitle } from '@private-driver/core/words/trip';
 import { useMemo, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -17,7 +19,7 @@ export function ChatScreen({ route: { params } }) {
   const dispatch = useDispatch();
   const { currentData: about, error } = useThreadQuery(thread);
   const { lines, history } = useConversation(thread);
-  const { onEndReached, footer } = pagingProps(history, 'Earlier messages');
+  const { onEndReached, footer } = pagingProps(history, t`Earlier messages`);
   const list = useRef();
 
   function send(text) {
@@ -26,16 +28,16 @@ export function ChatScreen({ route: { params } }) {
   }
 
   return (
-    <Screen scroll={false} title={about?.peerName ?? 'Chat'} subtitle={about?.tripTitle}>
+    <Screen scroll={false} title={about?.peerName ?? t`Chat`} subtitle={about?.trip && tripTitle(about.trip)}>
       <View className="flex-1">
         {lines.length > 0 ? (
           <FlatList
             inverted
             ref={list}
-            aria-label="Messages"
+            aria-label={t`Messages`}
             tabIndex={0}
             data={lines}
-            // A message keeps its key when it leaves the outbox.
+            // A message keeps its key once it is sent.
             keyExtractor={({ own, clientKey }) => `${own} ${clientKey}`}
             renderItem={({ item }) => <Bubble {...item} />}
             initialNumToRender={20}
@@ -49,8 +51,8 @@ export function ChatScreen({ route: { params } }) {
             {() => (
               <EmptyState
                 icon="chatbubbles-outline"
-                title="No messages yet"
-                message="Only the two of you see this chat."
+                title={t`No messages yet`}
+                message={t`Only the two of you see this chat.`}
               />
             )}
           </Loaded>
@@ -59,7 +61,7 @@ export function ChatScreen({ route: { params } }) {
       {error?.status !== 404 && (
         <Footer>
           {about?.peerAvailable === false ? (
-            <Callout tone="muted" message="This person can no longer receive messages" />
+            <Callout tone="muted" message={t`This person can no longer receive messages`} />
           ) : (
             <Composer key={`${requestId} ${driverId}`} onSend={send} />
           )}

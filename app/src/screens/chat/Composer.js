@@ -1,8 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { messageBody } from '@private-driver/core/contracts';
 import { useState } from 'react';
 import { IconButton } from '../../components/ui/Button';
 import { DiscardGuard } from '../../components/ui/DiscardGuard';
 import { TextField } from '../../components/ui/TextField';
+import { sendsMessage } from './sendsMessage';
 
 export function Composer({ onSend }) {
   const [typed, setTyped] = useState('');
@@ -15,9 +17,8 @@ export function Composer({ onSend }) {
     setTyped('');
   }
 
-  // Only a browser reports Enter this way; there Shift and Enter make a new line.
   function sendOnEnter(event) {
-    if (event.key !== 'Enter' || event.shiftKey || event.nativeEvent.isComposing) return;
+    if (!sendsMessage(event.nativeEvent)) return;
     event.preventDefault();
     send();
   }
@@ -25,9 +26,9 @@ export function Composer({ onSend }) {
   return (
     <>
       <TextField
-        label="Message"
+        label={t`Message`}
         labelHidden
-        placeholder="Write a message"
+        placeholder={t`Write a message`}
         multiline
         grows
         value={typed}
@@ -35,7 +36,7 @@ export function Composer({ onSend }) {
         onKeyPress={sendOnEnter}
         error={written ? error?.issues[0].message : undefined}
         trailing={
-          <IconButton icon="send" label="Send" tone="accent" disabled={!success} onPress={send} />
+          <IconButton icon="send" label={t`Send`} tone="accent" disabled={!success} onPress={send} />
         }
       />
       <DiscardGuard when={written} />

@@ -8,9 +8,9 @@ const RETRY_MS = 3000;
 /** Refusals that say nothing about the message itself, which so keeps its place in the queue. */
 const PASSING_TROUBLE = ['too_many', 'unavailable', 'server_error', 'not_signed_in'];
 
-/** Chat messages that the server does not hold yet, oldest first. A refused one has a `refusal`. */
-export const outbox = createSlice({
-  name: 'outbox',
+/** Chat messages that the server does not hold yet, oldest first. A refused one has a code in `refusal`. */
+export const unsent = createSlice({
+  name: 'unsent',
   initialState: { messages: [] },
   reducers: {
     messageWritten: {
@@ -20,7 +20,9 @@ export const outbox = createSlice({
       },
     },
     messageRefused(state, { payload: { clientKey, refusal } }) {
-      state.messages.find((message) => message.clientKey === clientKey).refusal = refusal;
+      // Another tab may have removed it meanwhile.
+      const refused = state.messages.find((message) => message.clientKey === clientKey);
+      if (refused) refused.refusal = refusal;
     },
     messageRemoved(state, { payload: clientKey }) {
       state.messages = state.messages.filter((message) => message.clientKey !== clientKey);
@@ -28,14 +30,14 @@ export const outbox = createSlice({
   },
 });
 
-export const { messageWritten, messageRefused, messageRemoved } = outbox.actions;
-export const selectOutbox = (state) => state.outbox.messages;
+export const { messageWritten, messageRefused, messageRemoved } = unsent.actions;
+export const selectUnsent = (state) => state.unsent.messages;
 
 /**
- * Sends the outbox one message at a time, which keeps the order. A message leaves it only once it
+ * Sends them one at a time, which keeps the order. A message is dropped from here only once it
  * is acknowledged, and its `clientKey` makes sending it again harmless.
  */
-export function deliverOutbox({ dispatch, getState, subscribe }) {
+export function deliverUnsent({ dispatch, getState, subscribe }) {
   let sending = false;
   let stopped = false;
   let timer;
@@ -48,7 +50,7 @@ export function deliverOutbox({ dispatch, getState, subscribe }) {
 
   async function sendNext() {
     if (sending || timer || !isConnected()) return;
-    const message = selectOutbox(getState()).find(({ refusal }) => !refusal);
+    const message = selectUnsent(getState()).find(({ refusal }) => !refusal);
     if (!message) return;
 
     sending = true;
@@ -60,7 +62,7 @@ export function deliverOutbox({ dispatch, getState, subscribe }) {
       dispatch(addMessage({ ...message, id, senderId, sentAt: new Date().toISOString() }));
       dispatch(messageRemoved(clientKey));
     } else if (error && !PASSING_TROUBLE.includes(error.code)) {
-      dispatch(messageRefused({ clientKey, refusal: error.message }));
+      dispatch(messageRefused({ clientKey, refusal: error.code }));
     } else {
       timer = setTimeout(resume, RETRY_MS);
     }

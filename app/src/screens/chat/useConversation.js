@@ -6,7 +6,7 @@ import { usePagedItems } from '../../components/ui/PagedList';
 import { useForeground } from '../../hooks/useForeground';
 import { useMarkReadMutation, useMessagesInfiniteQuery } from '../../store/chatApi';
 import { selectOnline } from '../../store/device';
-import { selectOutbox } from './unsentSlice';
+import { selectUnsent } from './unsentSlice';
 import { selectUser } from '../../store/session';
 
 /** Marks the thread read whenever its newest incoming message is in view. */
@@ -24,7 +24,7 @@ function useReadMark(thread, newestIncomingId) {
  */
 export function useConversation(thread) {
   const userId = useSelector(selectUser)?.id;
-  const outbox = useSelector(selectOutbox);
+  const waiting = useSelector(selectUnsent);
   const history = useMessagesInfiniteQuery(thread);
   const stored = usePagedItems(history);
 
@@ -36,14 +36,14 @@ export function useConversation(thread) {
       day: days[index] === days[index + 1] ? null : days[index],
     }));
     const sentKeys = new Set(sent.filter(({ own }) => own).map(({ clientKey }) => clientKey));
-    const unsent = outbox
+    const unsent = waiting
       .filter(
         ({ requestId, driverId }) => requestId === thread.requestId && driverId === thread.driverId,
       )
       .filter(({ clientKey }) => !sentKeys.has(clientKey))
       .map((message) => ({ ...message, own: true }));
     return [...unsent.reverse(), ...sent];
-  }, [stored, outbox, thread, userId]);
+  }, [stored, waiting, thread, userId]);
 
   useReadMark(thread, lines.find(({ own }) => !own)?.id);
   return { lines, history };

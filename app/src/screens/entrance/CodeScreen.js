@@ -1,45 +1,64 @@
+import { t } from '@lingui/core/macro';
 import { codeRequestBody, codeVerifyBody } from '@private-driver/core/contracts';
+import { formatEmail } from '@private-driver/core/email';
 import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { CodeFields, codePrompt } from '../../components/person/CodeFields';
 import { Button } from '../../components/ui/Button';
-import { Callout, Failure } from '../../components/ui/Callout';
-import { FormControl, FormField, SubmitButton } from '../../components/ui/Form';
+import { FormField, SubmitButton } from '../../components/ui/Form';
 import { EMAIL_INPUT } from '../../components/ui/TextField';
 import { BackButton } from '../../components/ui/TopBar';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useRequestCodeMutation, useVerifyCodeMutation } from '../../store/accountApi';
-import { CODE_LENGTH, CodeBoxes } from '../../components/person/CodeBoxes';
+import {
+  useRequestCodeMutation,
+  useServerInfoQuery,
+  useVerifyCodeMutation,
+} from '../../store/accountApi';
+import { codeDropped, selectCodeAddress } from '../../store/entrance';
 import { EntranceFrame } from './EntranceFrame';
 
-export function CodeScreen({ route }) {
-  const [{ email, sent }, setProgress] = useState({ email: route.params?.email ?? '' });
-  return sent ? (
-    <CodeEntry email={email} onBack={() => setProgress({ email })} />
-  ) : (
-    <AddressEntry email={email} onSent={(address) => setProgress({ email: address, sent: true })} />
-  );
+export function CodeScreen({ navigation, route }) {
+  const dispatch = useDispatch();
+  const { data: server } = useServerInfoQuery();
+  const sentTo = useSelector(selectCodeAddress);
+  const [typed, setTyped] = useState(route.params?.email ?? '');
+
+  if (server?.mail === false) {
+    return (
+      <EntranceFrame
+        title={t`Sign in by code`}
+        lead={t`This server sends no e-mail, so it cannot offer codes.`}
+        footer={<Button label={t`Use a password`} onPress={() => navigation.popTo('SignIn')} />}
+      />
+    );
+  }
+  if (!sentTo) return <AddressEntry email={typed} />;
+
+  function changeAddress() {
+    setTyped(formatEmail(sentTo));
+    dispatch(codeDropped());
+  }
+  return <CodeEntry email={sentTo} onBack={changeAddress} />;
 }
 
-function AddressEntry({ email, onSent }) {
+function AddressEntry({ email }) {
   const [requestCode] = useRequestCodeMutation();
   const form = useSchemaForm({
     schema: codeRequestBody,
     defaultValues: { email },
-    async onSubmit(body) {
-      await requestCode(body).unwrap();
-      onSent(body.email);
-    },
+    onSubmit: (body) => requestCode(body).unwrap(),
   });
 
   return (
     <EntranceFrame
-      title="Sign in by code"
-      lead="We e-mail you six digits. A new address gets a new account."
-      footer={<SubmitButton form={form} label="Send code" />}
+      title={t`Sign in by code`}
+      lead={t`We e-mail you six digits. A new address gets a new account.`}
+      footer={<SubmitButton form={form} label={t`Send code`} />}
     >
       <FormField
         form={form}
         name="email"
-        label="E-mail"
+        label={t`E-mail`}
         onSubmitEditing={form.submit}
         {...EMAIL_INPUT}
       />
@@ -49,7 +68,7 @@ function AddressEntry({ email, onSent }) {
 
 function CodeEntry({ email, onBack }) {
   const [verifyCode] = useVerifyCodeMutation();
-  const [resend, resending] = useRequestCodeMutation();
+  const request = useRequestCodeMutation();
   const form = useSchemaForm({
     schema: codeVerifyBody,
     defaultValues: { email, code: '' },
@@ -58,31 +77,12 @@ function CodeEntry({ email, onBack }) {
 
   return (
     <EntranceFrame
-      title="Check your e-mail"
-      lead={`Enter the code that we sent to ${email}. It works for 10 minutes.`}
+      title={t`Check your e-mail`}
+      lead={codePrompt(email)}
       back={<BackButton onPress={onBack} />}
-      footer={<SubmitButton form={form} label="Continue" />}
+      footer={<SubmitButton form={form} label={t`Continue`} />}
     >
-      <FormControl form={form} name="code">
-        {({ onChange, ...field }) => (
-          <CodeBoxes
-            {...field}
-            onChange={(code) => {
-              onChange(code);
-              if (code.length === CODE_LENGTH && code !== field.value) form.submit();
-            }}
-          />
-        )}
-      </FormControl>
-      <Failure error={resending.error} />
-      {resending.isSuccess && <Callout tone="success" message="A new code is on its way" />}
-      <Button
-        compact
-        variant="quiet"
-        label="Send a new code"
-        busy={resending.isLoading}
-        onPress={() => resend({ email })}
-      />
+      <CodeFields form={form} request={request} />
     </EntranceFrame>
   );
 }

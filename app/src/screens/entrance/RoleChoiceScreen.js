@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { roleChoiceBody } from '@private-driver/core/contracts';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -8,23 +9,26 @@ import { PersonFields } from '../../components/person/PersonFields';
 import { FieldNote } from '../../components/ui/TextField';
 import { BackButton } from '../../components/ui/TopBar';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { signOut, useUpdateMeMutation } from '../../store/accountApi';
-import { selectSession } from '../../store/session';
+import { useUpdateMeMutation } from '../../store/accountApi';
+import { selectInviteCode } from '../../store/entrance';
+import { selectUser } from '../../store/session';
+import { signOut } from '../../store/tokensToEnd';
 import { EntranceFrame } from './EntranceFrame';
 
-const ROLES = [
-  { value: 'passenger', icon: 'person', title: 'Passenger', detail: 'Ask for quotes and book' },
+const roles = () => [
+  { value: 'passenger', icon: 'person', title: t`Passenger`, detail: t`Ask for quotes and book` },
   {
     value: 'driver',
     icon: 'car-sport',
-    title: 'Driver',
-    detail: 'Answer requests with your price',
+    title: t`Driver`,
+    detail: t`Answer requests with your price`,
   },
 ];
 
 export function RoleChoiceScreen() {
   const dispatch = useDispatch();
-  const { user, inviteCode } = useSelector(selectSession);
+  const user = useSelector(selectUser);
+  const inviteCode = useSelector(selectInviteCode);
   const [updateMe] = useUpdateMeMutation();
   const form = useSchemaForm({
     schema: roleChoiceBody,
@@ -39,16 +43,16 @@ export function RoleChoiceScreen() {
 
   return (
     <EntranceFrame
-      title="Who are you?"
-      lead="You choose your role once. The rest can be changed later."
-      back={<BackButton label="Sign out" onPress={() => dispatch(signOut())} />}
-      footer={<SubmitButton form={form} label="Continue" />}
+      title={t`Who are you?`}
+      lead={t`You choose your role once. The rest can be changed later.`}
+      back={<BackButton label={t`Sign out`} onPress={() => dispatch(signOut())} />}
+      footer={<SubmitButton form={form} label={t`Continue`} />}
     >
       <FormControl form={form} name="role">
         {({ value, onChange, error }) => (
           <View className="gap-2">
-            <View role="radiogroup" aria-label="Role" className="gap-2">
-              {ROLES.map((role) => (
+            <View role="radiogroup" aria-label={t`Role`} className="gap-2">
+              {roles().map((role) => (
                 <ChoiceRow
                   key={role.value}
                   title={role.title}

@@ -1,13 +1,17 @@
+import { t } from '@lingui/core/macro';
 import { logInBody } from '@private-driver/core/contracts';
 import { FormField, SubmitButton } from '../../components/ui/Form';
 import { PasswordField } from '../../components/ui/PasswordField';
+import { Text } from '../../components/ui/Text';
 import { EMAIL_INPUT } from '../../components/ui/TextField';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useLogInMutation } from '../../store/accountApi';
+import { useLogInMutation, useServerInfoQuery } from '../../store/accountApi';
 import { CodeInsteadButton } from './CodeInsteadButton';
 import { EntranceFrame } from './EntranceFrame';
+import { Farewell } from './Farewell';
 
 export function SignInScreen() {
+  const { data: server } = useServerInfoQuery();
   const [logIn] = useLogInMutation();
   const form = useSchemaForm({
     schema: logInBody,
@@ -17,19 +21,21 @@ export function SignInScreen() {
 
   return (
     <EntranceFrame
-      title="Welcome back"
-      lead="Sign in with your password, or with a code if you have none or forgot it."
-      footer={<SubmitButton form={form} label="Sign in" />}
+      title={t`Welcome back`}
+      lead={server?.mail ? t`Sign in with your password, or with a code if you have none or forgot it.` : t`Sign in with your password.`}
+      footer={<SubmitButton form={form} label={t`Sign in`} />}
     >
-      <FormField form={form} name="email" label="E-mail" {...EMAIL_INPUT} />
+      <Farewell />
+      <FormField form={form} name="email" label={t`E-mail`} {...EMAIL_INPUT} />
       <FormField
         form={form}
         name="password"
-        label="Password"
+        label={t`Password`}
         as={PasswordField}
         onSubmitEditing={form.submit}
       />
-      <CodeInsteadButton form={form} label="E-mail me a code instead" />
+      <CodeInsteadButton form={form} label={t`E-mail me a code instead`} />
+{server?.mail === false && <Text variant="small">{t`This server sends no e-mail, so it cannot offer codes.`}</Text>}
     </EntranceFrame>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { signUpBody } from '@private-driver/core/contracts';
 import { FormField, SubmitButton } from '../../components/ui/Form';
 import { PasswordField } from '../../components/ui/PasswordField';
@@ -17,21 +18,21 @@ export function SignUpScreen() {
 
   return (
     <EntranceFrame
-      title="Create account"
-      lead="Free for passengers, hotels and drivers."
-      footer={<SubmitButton form={form} label="Create account" />}
+      title={t`Create account`}
+      lead={t`Free for passengers, hotels and drivers.`}
+      footer={<SubmitButton form={form} label={t`Create account`} />}
     >
-      <FormField form={form} name="displayName" label="Name" autoComplete="name" />
-      <FormField form={form} name="email" label="E-mail" {...EMAIL_INPUT} />
+      <FormField form={form} name="displayName" label={t`Name`} autoComplete="name" />
+      <FormField form={form} name="email" label={t`E-mail`} {...EMAIL_INPUT} />
       <FormField
         form={form}
         name="password"
-        label="Password"
+        label={t`Password`}
         as={PasswordField}
         isNew
         onSubmitEditing={form.submit}
       />
-      <CodeInsteadButton form={form} label="Use an e-mailed code instead" />
+      <CodeInsteadButton form={form} label={t`Use an e-mailed code instead`} />
     </EntranceFrame>
   );
 }

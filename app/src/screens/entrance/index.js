@@ -1,6 +1,12 @@
-export { CodeScreen } from './CodeScreen';
-export { RoleChoiceScreen } from './RoleChoiceScreen';
-export { SignInScreen } from './SignInScreen';
-export { SignUpScreen } from './SignUpScreen';
+import { lazyScreens } from './lazyScreens';
+
 export { WelcomeScreen } from './WelcomeScreen';
-export * from '../invited';
+
+// The forms bring zod, the form library and the phone numbering plans, which Welcome does without.
+const lazyScreen = lazyScreens(() => import('./forms'));
+
+export const CodeScreen = lazyScreen('CodeScreen');
+export const InvitedScreen = lazyScreen('InvitedScreen');
+export const RoleChoiceScreen = lazyScreen('RoleChoiceScreen');
+export const SignInScreen = lazyScreen('SignInScreen');
+export const SignUpScreen = lazyScreen('SignUpScreen');

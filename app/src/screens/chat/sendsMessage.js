@@ -1,0 +1,2 @@
+/** On a phone, Enter makes a new line. */
+export const sendsMessage = () => false;
