@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { fill, openApp, people, restartApp, see, server, tap } from './support/app';
+import { openApp, people, restartApp, see, server, tap } from './support/app';
+import { signIn } from './support/signIn';
 
 async function createInviter() {
   const person = await people.createDriver(server, { displayName: 'Inviting Driver' });
@@ -23,13 +24,24 @@ test('the link leads a visitor through sign-in to the driver, also across a rest
   await see('Inviting Driver invites you');
   await restartApp();
   await tap('Sign in');
-  await fill('E-mail', passenger.email);
-  await fill('Password', passenger.password);
-  await tap('Sign in');
+  await signIn(passenger);
   await tap('Add to favourites');
   await waitFor(async () =>
     expect((await passenger.get('/favourites')).items).toMatchObject([{ id: inviter.person.id }]),
   );
+});
+
+test('an invitation that was left does not capture the next to sign in', async () => {
+  const { path } = await createInviter();
+  const passenger = await people.createPassenger(server);
+  await openApp({ path });
+  await see('Inviting Driver invites you');
+  await tap('Back');
+  await see('Private Driver');
+  await restartApp();
+  await tap('Sign in');
+  await signIn(passenger);
+  await see('No requests yet');
 });
 
 test('a driver is told who invites, and an unknown code says so', async () => {

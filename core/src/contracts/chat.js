@@ -20,11 +20,13 @@ export const messageReply = z.object({
   text: z.string(),
   sentAt: instant,
 });
-/** `peerAvailable` is false once the other party is suspended or deleted. */
+/** `peerAvailable` is false once the other party is suspended or deleted. `trip` holds what the English `tripTitle` is made of. */
 export const threadReply = z.object({
   requestId: id,
   driverId: id,
   peerName: z.string(),
   peerAvailable: z.boolean(),
   tripTitle: z.string(),
+  trip: z.object({
+ type: z.string(), fromName: z.string(), toName: z.string().nullable(), durationHours: z.number().nullable() }),
 });

@@ -30,6 +30,8 @@ const threadWithPeer = prepared((db, $) =>
 export async function openThread(executor, user, { requestId, driverId }) {
   const [row] = await threadWithPeer(executor, { requestId, driverId, userId: user.id });
   if (!row) throw notFound('chat');
+  const { type, fromName, toName, durationHours } = row;
+  const trip = { type, fromName, toName, durationHours };
   return {
     peerId: row.id,
     thread: {
@@ -37,7 +39,8 @@ export async function openThread(executor, user, { requestId, driverId }) {
       driverId,
       peerName: row.displayName,
       peerAvailable: isActive(row),
-      tripTitle: tripTitle(row),
+      tripTitle: tripTitle(trip),
+      trip,
     },
   };
 }

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { spoken } from '@private-driver/core/language';
 import { DATA_CREDITS } from '@private-driver/core/places/credits';
 import { Linking, View } from 'react-native';
 import { MenuRow } from '../../components/ui/MenuRow';
@@ -18,7 +19,7 @@ export function CreditsScreen() {
             role="link"
             icon="library-outline"
             title={name}
-            detail={`${gives} · ${licence}`}
+            detail={`${spoken(gives)} · ${spoken(licence)}`}
             onPress={() => Linking.openURL(url)}
           />
         ))}

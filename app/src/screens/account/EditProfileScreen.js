@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { profileBody } from '@private-driver/core/contracts';
+import { isAnotherName } from '@private-driver/core/papers';
 import { useSelector } from 'react-redux';
 import { PersonFields } from '../../components/person/PersonFields';
 import { Callout } from '../../components/ui/Callout';
@@ -26,7 +27,7 @@ export function EditProfileScreen({ navigation }) {
       navigation.goBack();
     },
   });
-  const renames = useFormValues(form).displayName.trim() !== displayName && wasEdited('displayName');
+  const renames = isAnotherName(displayName, useFormValues(form).displayName) && wasEdited('displayName');
 
   const footer = (
     <>
