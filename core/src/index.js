@@ -18,6 +18,7 @@ export * from './roads/index.js';
 export * from './pricing.js';
 export * from './time.js';
 export * from './trip.js';
+export * from './typedText.js';
 export * from './words/payments.js';
 export * from './words/languages.js';
 export * from './words/papers.js';

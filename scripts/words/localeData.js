@@ -6,6 +6,7 @@ const BY_REGION = ['numberformat', 'datetimeformat', 'listformat', 'relativetime
 export function localeDataImports() {
   const files = Object.entries(LANGUAGES).flatMap(([language, { tag }]) => [
     ['pluralrules', language],
+    ['displaynames', language],
     ...BY_REGION.map((part) => [part, tag]),
   ]);
   const lines = files.map(

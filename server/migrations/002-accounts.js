@@ -1,3 +1,29 @@
+import { wordsOf } from '../src/accounts/searchWords.js';
+
+const PAGE = 500;
+
+/** Adds the spellings that search has learnt, such as "soren" for Søren. */
+async function addSearchWords(db, afterSeq = 0) {
+  const users = await db
+    .selectFrom('users')
+    .select(['seq', 'displayName', 'email'])
+    .where('email', 'is not', null)
+    .where('seq', '>', afterSeq)
+    .orderBy('seq')
+    .limit(PAGE)
+    .execute();
+  for (const user of users.filter(({ displayName, email }) =>
+    /[^a-z\d .@]/i.test(displayName + email),
+  )) {
+    await db
+      .insertInto('userWords')
+      .values([...wordsOf(user)].map((word) => ({ word, userSeq: user.seq })))
+      .onConflict((clash) => clash.doNothing())
+      .execute();
+  }
+  if (users.length === PAGE) await addSearchWords(db, users.at(-1).seq);
+}
+
 export async function up(db) {
   const addColumn = (table, name, type, build) =>
     db.schema.alterTable(table).addColumn(name, type, build).execute();
@@ -18,4 +44,6 @@ export async function up(db) {
     .addColumn('tries', 'integer', required)
     .addColumn('expiresAt', 'bigint', required)
     .execute();
+
+  await addSearchWords(db);
 }

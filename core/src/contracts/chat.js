@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { complaint } from '../language.js';
 import { LIMITS } from '../limits.js';
 import { clientKey, id, instant, requiredText } from './fields.js';
+import { headingReply } from './requests.js';
 
 /** The payload of the socket event `message:send`. */
 export const messageBody = z.object({
@@ -20,13 +21,15 @@ export const messageReply = z.object({
   text: z.string(),
   sentAt: instant,
 });
-/** `peerAvailable` is false once the other party is suspended or deleted. `trip` holds what the English `tripTitle` is made of. */
+/**
+ * `peerAvailable` is false once the other party is suspended or deleted. `trip` holds what the
+ * English `tripTitle` is made of.
+ */
 export const threadReply = z.object({
   requestId: id,
   driverId: id,
   peerName: z.string(),
   peerAvailable: z.boolean(),
   tripTitle: z.string(),
-  trip: z.object({
- type: z.string(), fromName: z.string(), toName: z.string().nullable(), durationHours: z.number().nullable() }),
+  trip: headingReply,
 });

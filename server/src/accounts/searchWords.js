@@ -1,5 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
-import { havingWords, wordsIn } from '../platform/words.js';
+import { formatEmail, readEmail } from '#core';
+import { havingWords, withoutApostrophes, wordsIn } from '../platform/words.js';
 
 // Accounts are found by the beginnings of their words.
 
@@ -9,7 +10,7 @@ const WORDS = { of: 'users', table: 'userWords', key: 'userSeq' };
 export function wordsOf({ displayName, email, phone }) {
   const number = phone && parsePhoneNumberFromString(phone);
   const digits = number ? [number.number.slice(1), number.nationalNumber] : [];
-  return new Set([email, ...wordsIn(`${displayName} ${email}`), ...digits]);
+  return new Set([email, ...wordsIn(`${displayName} ${formatEmail(email)}`), ...digits]);
 }
 
 /** Brings a user's words into line with their row. A deleted user has none. */
@@ -23,9 +24,9 @@ export async function indexUser(executor, user) {
 }
 
 function termsOf(typed) {
-  if (/^\S+@\S*$/.test(typed)) return [typed.toLowerCase()];
+  if (/^\S+@\S*$/.test(typed)) return [readEmail(typed) ?? typed.toLowerCase()];
   if (/^[\d\s().+-]{5,}$/.test(typed)) return [typed.replace(/\D/g, '').replace(/^00/, '')];
-  return wordsIn(typed);
+  return wordsIn(withoutApostrophes(typed));
 }
 
 /** `users`, narrowed to those with a name, address or phone that `typed` begins. */

@@ -1,7 +1,7 @@
-import { tripTitle } from '#core';
 import { isActive } from '../accounts/index.js';
 import { prepared } from '../platform/database/index.js';
 import { notFound } from '../platform/errors.js';
+import { englishTitle, HEADING_COLUMNS, headingOf } from '../trips/index.js';
 
 // A thread is not stored: it exists between a request's passenger and each driver who has quoted.
 
@@ -20,7 +20,7 @@ const threadWithPeer = prepared((db, $) =>
           .end(),
       ),
     )
-    .select(['requests.type', 'requests.fromName', 'requests.toName', 'requests.durationHours'])
+    .select(HEADING_COLUMNS)
     .select(['peer.id', 'peer.displayName', 'peer.suspendedAt', 'peer.deletedAt'])
     .where('quotes.requestId', '=', $('requestId'))
     .where('quotes.driverId', '=', $('driverId')),
@@ -30,8 +30,7 @@ const threadWithPeer = prepared((db, $) =>
 export async function openThread(executor, user, { requestId, driverId }) {
   const [row] = await threadWithPeer(executor, { requestId, driverId, userId: user.id });
   if (!row) throw notFound('chat');
-  const { type, fromName, toName, durationHours } = row;
-  const trip = { type, fromName, toName, durationHours };
+  const trip = headingOf(row);
   return {
     peerId: row.id,
     thread: {
@@ -39,7 +38,7 @@ export async function openThread(executor, user, { requestId, driverId }) {
       driverId,
       peerName: row.displayName,
       peerAvailable: isActive(row),
-      tripTitle: tripTitle(trip),
+      tripTitle: englishTitle(trip),
       trip,
     },
   };

@@ -1,12 +1,26 @@
 import { sql } from 'kysely';
-import { fold } from '#core';
+import { fold, plainForm } from '#core';
 
 const MAX_TERMS = 6;
 const FEW = 100;
 const PAST_EVERY_LETTER = '\u{10FFFF}';
 
-/** The words of a text in any script, without case, accents or punctuation. */
-export const wordsIn = (text) => fold(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+/** Latin letters that are no plain letter with an accent, as a keyboard without them spells them. */
+// prettier-ignore
+const RESPELT = { æ: 'ae', ð: 'd', đ: 'd', ħ: 'h', ı: 'i', ł: 'l', ø: 'o', œ: 'oe', þ: 'th' };
+const RESPELT_LETTER = new RegExp(`[${Object.keys(RESPELT).join('')}]`, 'g');
+const WORD = /[\p{L}\p{N}]+/gu;
+
+export const withoutApostrophes = (text) => text.replace(/['’‘ʼ`]/g, '');
+
+/**
+ * The words of a text in any script, without case, accents or punctuation. One with an apostrophe
+ * counts in its parts and whole: "O’Brien" gives "o", "brien" and "obrien".
+ */
+export function wordsIn(text) {
+  const plain = fold(plainForm(text)).replace(RESPELT_LETTER, (letter) => RESPELT[letter]);
+  return [...new Set([plain, withoutApostrophes(plain)].flatMap((form) => form.match(WORD) ?? []))];
+}
 
 /**
  * The table `of`, under its own name, narrowed to the rows in which each term begins a word. The

@@ -3,12 +3,11 @@ import { perLanguage } from '@private-driver/core/language';
 import { HOME_COUNTRY, phoneCountries } from '@private-driver/core/phone';
 import { fold } from '@private-driver/core/places/search/normalise';
 import { useState } from 'react';
-import { regionNames } from '../../services/regionNames';
 import { SearchList, SearchRow } from '../ui/SearchList';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
-const names = perLanguage(regionNames);
+const names = perLanguage((tag) => new Intl.DisplayNames(tag, { type: 'region' }));
 
 export const countryName = (country) => names().of(country);
 
