@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { DAY, italianDay } from '../core/src/index.js';
 import { earnReviews, fiveQuotes } from '../server/test/support/fiveQuotes.js';
-import { createDriver, createPassenger } from '../server/test/support/people.js';
+import { createDriver, createPassenger, quotedTrip } from '../server/test/support/people.js';
+import { form, JPEG } from '../server/test/support/uploads.js';
 import { control, inspect, journey, openTab, see, tap } from './support/journey.js';
 
 journey('a profile opens its papers, its photos and the chat', async ({ server, open }) => {
@@ -61,3 +63,26 @@ journey('reviews are paged, and a favourite is added and removed', async ({ serv
   await page.waitForURL('**/new/route');
   assert.equal((await passenger.get('/favourites')).items[0].id, driver.id);
 });
+
+journey(
+  'from a quote, papers are judged on the trip’s day, and a failed photo is retried',
+  async ({ server, open }) => {
+    const expiresOn = italianDay(server.clock.now() + DAY);
+    const { passenger, driver, request } = await quotedTrip(server, { driver: { expiresOn } });
+    const { photos } = await driver.post(
+      `/driver/vehicles/${driver.vehicles[0].id}/photos`,
+      form(JPEG),
+    );
+    const page = await open(passenger, { path: `requests/${request.id}` });
+    await page.route(`**${photos[0]}?size=full`, (route) => route.abort(), { times: 1 });
+    await tap(page, 'View profile of Test Driver');
+    await see(page, 'The picture did not load');
+    assert.equal(await control(page, /^Open .*, Expires before your trip/).count(), 3);
+    await control(page, /The picture did not load/).scrollIntoViewIfNeeded();
+    await inspect(page, 'driver-for-trip');
+    await tap(page, /The picture did not load/);
+    await control(page, /^Open 1 photo/)
+      .locator('img')
+      .waitFor({ state: 'attached' });
+  },
+);

@@ -35,7 +35,7 @@ async function signUpAsDriver(page) {
   await fill(page, 'Password', PASSWORD);
   await tap(page, 'Create account');
   await tap(page, /^Driver/, 'radio');
-  await fill(page, 'Phone', '347 765 4321');
+  await fill(page, 'Phone', '+39 347 765 4321');
   await tap(page, 'Continue');
 }
 
@@ -45,7 +45,12 @@ async function completeProfile(page) {
   await pick(page, 'Choose from your photos', await photoFile('#6a7f96'));
   await upload(page, /^Professional licence/, await photoFile('#d8d2c0'));
   await upload(page, /^Hire-with-driver licence/, pdfFile());
-  await upload(page, /^ID card/, await photoFile('#c0d2d8'));
+  await tap(page, /^ID card/);
+  await pick(page, 'Choose from your photos', await photoFile('#c0d2d8'));
+  await tap(page, 'Add a photo of the back');
+  await pick(page, 'Choose from your photos', await photoFile('#a0b2b8'));
+  await control(page, 'Upload').dblclick({ delay: 75 });
+  await see(page, 'Front and back');
   await addArea(page, 'region', 'Umbria');
   await addArea(page, 'province', 'Roma');
   await addArea(page, 'municipality', 'Positano');
@@ -117,6 +122,8 @@ journey(
     await upload(driver, 'Replace ID card', pdfFile());
     await tap(driver, 'Submit for review');
     await tap(admin, /First Driver/);
+    await see(admin, 'The ID card is blurred');
+    await see(admin, 'Changed since the last review');
     await tap(admin, 'Approve');
     await see(driver, '0 recommendations');
     await control(driver, 'Change your photo').scrollIntoViewIfNeeded();
@@ -182,6 +189,10 @@ journey(
     await fill(page, 'Model', 'Tourneo');
     await tap(page, 'Back');
     await tap(page, 'Keep editing');
+    const loseReply = (route) => route.fetch().then(() => route.abort());
+    await page.route('**/driver/vehicles', loseReply, { times: 1 });
+    await tap(page, 'Save and continue');
+    await see(page, 'Cannot reach the server');
     await tap(page, 'Save and continue');
     await tap(page, 'Add photos');
     const photos = await Promise.all(['#39424e', '#6a7f96', '#8a7a5a'].map(photoFile));

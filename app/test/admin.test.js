@@ -49,3 +49,21 @@ test('an account is found, suspended and restored', async () => {
   await screen.findByLabelText('Suspend Hotel Desk');
   expect((await people.logIn(server, passenger)).id).toBe(passenger.id);
 });
+
+test('approval stops at a change made during the review, and asks about an expired paper', async () => {
+  const driver = await people.createDriver(server, { status: 'pending', displayName: 'Changing' });
+  await uploadDocument(driver, { type: 'ncc_licence', expiresOn: '2020-01-31' });
+  await openApp({ person: await server.admin(), path: `review/${driver.id}` });
+  await see('Mercedes-Benz E-Class');
+  await driver.patch(`/driver/vehicles/${driver.vehicles[0].id}`, { model: 'Vito' });
+  await tap('Approve');
+  await see('Hire-with-driver licence: expired on 31 Jan 2020');
+  await tap('Accept anyway');
+  await tap('See what changed');
+  await see(/Vehicle \(Mercedes-Benz Vito\), before: Mercedes-Benz E-Class/);
+  expect(await driver.get('/driver')).toMatchObject({ status: 'pending' });
+
+  await tap('Approve');
+  await tap('Accept anyway');
+  await waitFor(async () => expect((await driver.get('/driver')).status).toBe('approved'));
+});

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, Modal } from 'react-native';
 import { fill, openApp, people, see, server, setOnline, tap } from './support/app';
 import { imagePicker, resize, willPick } from './support/files';
 
@@ -17,7 +17,7 @@ const newDriver = () => people.signUp(server, { role: 'driver', displayName: 'Ne
 test('a new driver lands on the checklist, and submitting lists what is missing', async () => {
   await openApp({ person: await people.signUp(server, { displayName: 'New Driver' }) });
   await tap(/^Driver/, 'radio');
-  await fill('Phone', '347 765 4321');
+  await fill('Phone', '+39 347 765 4321');
   await tap('Continue');
   await see('2 of 10');
   await tap('Submit for review');
@@ -114,4 +114,29 @@ test('a vehicle is added with photos, edited and deleted', async () => {
   await tap('Delete');
   await see('No vehicles yet');
   expect(await fleet()).toEqual([]);
+});
+
+test('areas and vehicles that another device has changed are not overwritten', async () => {
+  const person = await people.createDriver(server);
+  await openApp({ person, path: 'profile' });
+  await screen.findByLabelText('Remove the province of Roma');
+  await person.post('/driver/areas', { level: 'region', placeCode: '10' });
+  await tap('Remove the province of Roma');
+  await see('Umbria');
+
+  await tap(/E-Class/);
+  await fill('Plate', 'ab 123 cd');
+  await person.patch(`/driver/vehicles/${person.vehicles[0].id}`, { seats: 3 });
+  await tap('Save');
+  await see('AB 123 CD');
+  await see('3 seats · 4 bags');
+});
+
+test('the expiry date is picked with no second modal over the upload', async () => {
+  await openApp({ person: await newDriver(), path: 'profile' });
+  await tap(/^ID card/);
+  willPick(pdf());
+  await tap(/^Choose a file/);
+  await tap('Expiry date');
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
 });

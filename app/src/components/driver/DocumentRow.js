@@ -48,16 +48,19 @@ export function DocumentRow({ document, travelDay, own = false, actions, childre
   const [open, setOpen] = useState(false);
   const today = italianDay(useNow());
   const badge = badgeOf(document, today, travelDay);
-  const [name, verdict, expiry] = [documentName(document.type), badge.label, expiryOf(document)];
   const { contentType, fileUrl, backFileUrl, refusalReason } = document;
   const isPdf = contentType === 'application/pdf';
+  const name = documentName(document.type);
+  const warning = own && paperWarning(document, today) === 'expiring' && t`Expires soon`;
+  const facts = [expiryOf(document), backFileUrl && t`Front and back`].filter(Boolean);
+  const summary = [name, badge.label, warning, ...facts].filter(Boolean).join(', ');
   const viewer = { title: name, onClose: () => setOpen(false) };
 
   return (
     <View className="gap-2 border-b border-hairline py-2.5">
       <View className="flex-row items-center gap-2">
         <Tappable
-          aria-label={t`Open ${name}, ${verdict}, ${expiry}`}
+          aria-label={t`Open ${summary}`}
           className="flex-1 flex-row items-center gap-3"
           onPress={() => setOpen(true)}
         >
@@ -66,18 +69,21 @@ export function DocumentRow({ document, travelDay, own = false, actions, childre
             <Text variant="strong">{name}</Text>
             <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
               <Chip {...badge} />
-              {own && paperWarning(document, today) === 'expiring' && (
-                <Chip label={t`Expires soon`} />
-              )}
-              <Text variant="small">{expiry}</Text>
-              {Boolean(backFileUrl) && <Text variant="small">{t`Front and back`}</Text>}
+              {warning && <Chip label={warning} />}
+              <Text variant="small" className="shrink">
+                {facts.join(' · ')}
+              </Text>
             </View>
           </View>
           {!children && <Icon name="chevron-forward" size={18} tone="hint" />}
         </Tappable>
         {children}
       </View>
-      {Boolean(refusalReason) && <Text tone="danger">{refusalReason}</Text>}
+      {Boolean(refusalReason) && (
+        <Text tone="danger" className="pl-12">
+          {refusalReason}
+        </Text>
+      )}
       {actions}
       {open && isPdf && <PdfViewer document={document} {...viewer} />}
       {open && !isPdf && <Gallery photos={[fileUrl, backFileUrl].filter(Boolean)} {...viewer} />}

@@ -5,6 +5,7 @@ import { documentName } from '@private-driver/core/words/papers';
 import { vehicleName } from '@private-driver/core/words/terms';
 import { formatDay } from '@private-driver/core/words/time';
 import { useNow } from '../../hooks/useNow';
+import { bulleted } from '../../utils/bulleted';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 
@@ -45,7 +46,7 @@ export function PaperWarnings({ driver: { documents, vehicles }, onOpen }) {
         one: 'A document to replace',
         other: '# documents to replace',
       })}
-      message={lines.join('\n')}
+      message={bulleted(lines)}
     >
       {onOpen && <Button compact variant="neutral" label={t`Open your profile`} onPress={onOpen} />}
     </Callout>

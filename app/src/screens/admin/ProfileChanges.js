@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { profilePartName } from '@private-driver/core/words/papers';
 import { vehicleName } from '@private-driver/core/words/terms';
 import { Callout } from '../../components/ui/Callout';
+import { bulleted } from '../../utils/bulleted';
 
 function changeLine({ subject, vehicleId, earlier }, vehicles) {
   if (subject === 'vehicle' && !vehicleId) return t`Vehicle removed: ${earlier}`;
@@ -25,7 +26,7 @@ export function ProfileChanges({ driver: { status, earlierReason, changes = [], 
           title={
             isFirstReview ? t`Changed since it was submitted` : t`Changed since the last review`
           }
-          message={lines.join('\n') || t`No change is on record`}
+          message={bulleted(lines) || t`No change is on record`}
         />
       )}
     </>

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { paperTitle, warningLine } from '../../components/driver/PaperWarnings';
 import { ConfirmDialog } from '../../components/ui/Dialog';
 import { useNow } from '../../hooks/useNow';
+import { bulleted } from '../../utils/bulleted';
 
 /** `askFirst(documents, act)` runs `act`, after the `question` if one of them has expired. */
 export function useExpiredQuestion(vehicles) {
@@ -23,7 +24,7 @@ export function useExpiredQuestion(vehicles) {
     <ConfirmDialog
       danger
       title={t`Accept an expired document?`}
-      message={asking.lines.join('\n')}
+      message={bulleted(asking.lines)}
       confirmLabel={t`Accept anyway`}
       // It does not wait, so that it has closed before the act closes the screen under it.
       onConfirm={() => void asking.act()}
