@@ -1,14 +1,15 @@
 // Writes core/src/roads/data. See docs/roads.md.
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
+import { placeRows } from '../../core/src/places/directory.js';
+import { distanceKm } from '../../core/src/places/distance.js';
 import { encodeNumbers, spatialOrder, toCodes, toUnsigned } from '../../core/src/roads/format.js';
 import { decodeGraph } from '../../core/src/roads/graph.js';
-import { distanceKm } from '../../core/src/places/distance.js';
 import { costOf, featuresOf } from './costs.js';
 import { dropOffs } from './curated.js';
 import { pairsOf } from './geometry.js';
 import * as network from './network.js';
-import { reachLevels, usedLinks } from './prune.js';
+import { reachLevels, usedLinks, withoutIdleJunctions } from './prune.js';
 import { places } from './sources.js';
 import { effortOf } from './trees.js';
 
@@ -74,10 +75,10 @@ function encode(links) {
 const costed = network.links
   .map((link) => ({ ...link, ...costOf(link, featuresOf(link), weights) }))
   .map((link) => ({ ...link, effort: effortOf(link) }));
-const stored = encode(usedLinks(network.nodes, costed));
+const stored = encode(withoutIdleJunctions(usedLinks(network.nodes, costed)));
 
 // Reach must hold for the costs as they are stored, which are rounded.
-const { nodeCount, starts, ends, efforts } = decodeGraph(stored);
+const { nodeCount, starts, ends, efforts } = decodeGraph(stored, placeRows);
 const storedLinks = Array.from(starts, (a, link) => ({ a, b: ends[link], effort: efforts[link] }));
 stored.reaches = encodeNumbers(reachLevels(nodeCount, storedLinks));
 

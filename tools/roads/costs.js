@@ -22,6 +22,7 @@ export const FIRST_GUESS = {
   ridge: [1.2, 2.2],
   skipsTown: [0.1, 0.15],
   joinsFast: [0.8, 2],
+  airport: [0.5, 3],
   leg: [0.5, 1.5],
 };
 export const FEATURES = Object.keys(FIRST_GUESS);
@@ -40,6 +41,7 @@ export function featuresOf({ from, to, kind, lineKm, skipsTown }) {
     [group === 'Fast' ? 'crowdedFast' : 'crowdedSlow']: lineKm * crowdingAt(middle),
     skipsTown: skipsTown ? lineKm * (0.3 + roughness) : 0,
     joinsFast: Number(kind === 'ramp'),
+    airport: Number(Boolean(from.iata || to.iata)),
   };
   if (group === 'Local') {
     values.climb = Math.abs(altitudeAt(from) - altitudeAt(to)) / 1000;

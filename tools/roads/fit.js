@@ -22,7 +22,7 @@ const features = links.map(featuresOf);
 /** Routes every trip, and gives it its `estimate`, its `features` and its curated, `fixed` part. */
 function route(weights) {
   const costed = links.map((link, i) => ({ ...link, ...costOf(link, features[i], weights) }));
-  const grow = treeGrower(
+  const { grow } = treeGrower(
     nodes.length,
     costed.map((link) => ({ a: link.a, b: link.b, effort: effortOf(link) })),
   );

@@ -8,22 +8,24 @@ export const effortOf = (link) =>
   link.kind === 'ferry' ? ferryEffort(distanceKm(link.from, link.to)) : link.minutes;
 
 /**
- * Makes `grow(source, radius)` for links `{a, b, effort}`. It gives the nodes `reached`, nearest
+ * For links `{a, b, effort}`, and those that `add` brings later, `grow(source, radius)` gives
+ * the nodes `reached`, nearest
  * first, and by node the `effort` to get there, the link it is reached `by` and the node `before`.
  * The next call overwrites these. Nodes one link beyond the radius come last, as leaves.
  */
 export function treeGrower(nodeCount, links) {
   const exits = Array.from({ length: nodeCount }, () => []);
-  links.forEach(({ a, b, effort }, link) => {
+  function add({ a, b, effort }, link) {
     exits[a].push({ to: b, link, effort });
     exits[b].push({ to: a, link, effort });
-  });
+  }
+  links.forEach(add);
   const effort = new Float64Array(nodeCount).fill(Infinity);
   const [by, before] = [new Int32Array(nodeCount), new Int32Array(nodeCount)];
   const queue = new FlatQueue();
   let reached = [];
 
-  return function grow(source, radius = Infinity) {
+  function grow(source, radius = Infinity) {
     for (const node of reached) effort[node] = Infinity;
     reached = [];
     [effort[source], before[source]] = [0, -1];
@@ -43,7 +45,8 @@ export function treeGrower(nodeCount, links) {
       }
     }
     return { reached, effort, by, before };
-  };
+  }
+  return { grow, add };
 }
 
 /** The numbers of the links from a node back to the root of a tree. */

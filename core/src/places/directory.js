@@ -91,3 +91,6 @@ export function mainAirports() {
   const rows = firstRows(MAIN_AIRPORT_COUNT, (place) => place.iata && !place.country);
   return rows.map((row) => ({ ...recordAt(row).place }));
 }
+
+/** The directory by row, as the road graph refers to it. */
+export const placeRows = { placeCount, rowOf, thousandthsAt };

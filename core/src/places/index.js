@@ -1,5 +1,5 @@
 export { areasOf, findArea, listAreas } from './areas.js';
-export { findPlace, mainAirports } from './directory.js';
+export { findPlace, mainAirports, placeRows } from './directory.js';
 export { distanceKm } from './distance.js';
 export { placeContext, placeLabel, placeName } from './labels.js';
 export { placeKindLabel, shownName } from './names.js';

@@ -23,7 +23,6 @@ const ABROAD = new Map(
     Switzerland: phrase('Switzerland'),
     'Vatican City': phrase('Vatican City'),
     Avignon: phrase('Avignon'),
-    Barcelona: phrase('Barcelona'),
     Basel: phrase('Basel'),
     Bern: phrase('Bern'),
     Frankfurt: phrase('Frankfurt'),

@@ -6,7 +6,7 @@ const OTHER_DIGITS = 28;
 const SHORTEST_KM = 0.05;
 const DETOUR = { least: 1, step: 0.02 };
 const PACE = { least: 0.5, step: 0.04 };
-const FERRY = { boarding: 60, perKm: 4 };
+const FERRY = { boarding: 60, perKm: 2 };
 
 /** The fewest minutes that any link takes for a kilometre of straight line. */
 export const QUICKEST_PACE = DETOUR.least * PACE.least;
@@ -46,7 +46,8 @@ export function decodeNumbers(text) {
 export const toUnsigned = (number) => (number << 1) ^ (number >> 31);
 export const toSigned = (number) => (number >> 1) ^ -(number & 1);
 
-const codeOf = (value, { least, step }) => Math.max(0, Math.round(Math.log(value / least) / step));
+const codeOf = (value, { least, step }, stride) =>
+  stride * Math.max(0, Math.round(Math.log(value / least) / step / stride));
 const valuesOf = ({ least, step }) =>
   Array.from({ length: 256 }, (_, code) => least * Math.exp(code * step));
 const [DETOURS, PACES] = [valuesOf(DETOUR), valuesOf(PACE)];
@@ -58,8 +59,10 @@ export const FERRY_PACE = 0;
 /** A link as steps of its `detour` over the straight line, and of its `pace` in minutes a km. */
 export function toCodes({ kind, km, minutes }, straightKm) {
   if (kind === 'ferry') return { detour: 0, pace: FERRY_PACE };
-  const detour = Math.min(255, codeOf(km / Math.max(straightKm, SHORTEST_KM), DETOUR));
-  return { detour, pace: 1 + codeOf(minutes / kmOf(detour, straightKm), PACE) };
+  // A minor road's cost is a guess, so every other step will do for it, and packs smaller.
+  const stride = kind === 'local' || kind === 'ramp' ? 2 : 1;
+  const detour = Math.min(255, codeOf(km / Math.max(straightKm, SHORTEST_KM), DETOUR, stride));
+  return { detour, pace: 1 + codeOf(minutes / kmOf(detour, straightKm), PACE, stride) };
 }
 
 const CELL = { south: 35000, west: -1000, size: 24, count: 1024 };

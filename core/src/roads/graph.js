@@ -1,5 +1,4 @@
 // Unpacks the stored graph into typed arrays. Plain loops, as a phone interprets this code.
-import { placeCount, thousandthsAt } from '../places/directory.js';
 import {
   decodeNumbers,
   FERRY_PACE,
@@ -15,7 +14,7 @@ const EARTH_RADIUS_KM = 6371;
 const RADIANS = Math.PI / 180000;
 
 // The directory's places come first, by row, and then the junctions.
-function storedPositions(stored) {
+function storedPositions(stored, { placeCount, thousandthsAt }) {
   if (stored.placeCount !== placeCount())
     throw new Error('The road graph was built for another directory. Rebuild it in tools/roads.');
   const steps = decodeNumbers(stored.junctions);
@@ -34,8 +33,8 @@ function storedPositions(stored) {
 }
 
 // `x`, `y` and `z` are kilometres from the centre of the Earth, so a distance needs no trigonometry.
-function decodeNodes(stored) {
-  const { lats, lngs } = storedPositions(stored);
+function decodeNodes(stored, directory) {
+  const { lats, lngs } = storedPositions(stored, directory);
   const storedAt = spatialOrder(lats, lngs);
   const nodeCount = storedAt.length;
   const levels = decodeNumbers(stored.reaches);
@@ -109,9 +108,9 @@ function decodeBends(stored) {
   return bends;
 }
 
-/** The nodes and links of a stored graph. The effort of a road is its minutes. */
-export function decodeGraph(stored) {
-  const nodes = decodeNodes(stored);
+/** The nodes and links of a stored graph, over the directory's rows. The effort of a road is its minutes. */
+export function decodeGraph(stored, directory) {
+  const nodes = decodeNodes(stored, directory);
   const links = decodeLinks(stored, nodes);
   return { ...nodes, ...links, ...chainExits(nodes, links), bends: decodeBends(stored) };
 }

@@ -1,4 +1,12 @@
 import { lazyModuleHook } from '../../hooks/lazyModuleHook';
 
-/** The exports of core's roads, or null until they have loaded. They are too large to wait for. */
-export const useRoads = lazyModuleHook(() => import('@private-driver/core/roads/index'));
+async function loadRoads() {
+  const [directory, { openRoads }] = await Promise.all([
+    import('@private-driver/core/places'),
+    import('@private-driver/core/roads/open'),
+  ]);
+  return openRoads(directory);
+}
+
+/** `{estimateRoute, routeLine, carAccess}`, or null until they have loaded, as they are large. */
+export const useRoads = lazyModuleHook(loadRoads);

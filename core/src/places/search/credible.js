@@ -4,7 +4,7 @@ import { recordAt } from '../directory.js';
 import { COVER, ROLE } from './key-index.js';
 import { fold, isSaint } from './normalise.js';
 import { PART } from './query.js';
-import { isWellKnown, isWholeName } from './ranking.js';
+import { isWellKnown, isWholeName, WELL_KNOWN_WEIGHT } from './ranking.js';
 import { statedProvince } from './stated-province.js';
 import { HOTEL_NAMES, LOCATING_WORDS, VENUE_WORDS } from './vocabulary.js';
 
@@ -13,7 +13,7 @@ const GREAT_CITY_WEIGHT = 54;
 const STREET_LINE_PARTS = [PART.opener, PART.street, PART.label, PART.number];
 // Anything shorter may be the start of a word that is still being typed.
 const MIN_LETTERS_OF_CLOSING_TOWN = 4;
-const MIN_LETTERS_OF_SLIP = 8;
+const MIN_LETTERS_OF_SLIP = 7;
 
 const lettersOf = ({ from, to }, words) => words[to - 1].end - words[from].start;
 const has = (mask, i) => Boolean(mask & (1 << i));
@@ -37,16 +37,23 @@ const isInVenueName = (reading, words) =>
   besideName(reading, words, ({ text }, i) => i < reading.hit.from && VENUE_WORDS.has(text)) &&
   !besideName(reading, words, ({ part }) => part === PART.number || part === PART.postcode);
 
+/** Whether a reading is a terminal that was asked for by its code, or by its kind and its name. */
+export const isNamedTerminal = (reading, words) =>
+  (reading.hit.role === ROLE.code && words[reading.hit.from].capitals && !reading.unexplained) ||
+  (reading.isAskedFor && isSpeltInFull(reading.hit) && !sharesClause(reading, words));
+
 // Foreign postcodes look like Italian ones, and people do misplace Malpensa or mistype Roma's code.
 function outweighsProvince(reading, words) {
-  const { hit, place, isAskedFor } = reading;
-  if (isAskedFor || hit.role === ROLE.code) return true;
+  const { hit, place, used } = reading;
+  if (isNamedTerminal(reading, words)) return true;
+  if (isSpeltInFull(hit) && hit.to - hit.from === words.length) return true;
   if (!isWholeName(hit) || sharesClause(reading, words) || isInVenueName(reading, words))
     return false;
-  const closesAddress = words
-    .slice(hit.to)
-    .every((word, i) => isAside(word) || has(reading.used, hit.to + i));
-  return closesAddress && (Boolean(place.country) || recordAt(hit.row).weight >= CITY_WEIGHT);
+  const closes = words.every((word, i) => i < hit.to || isAside(word) || has(used, i));
+  if (place.country) return closes;
+  // A name before its postcode, as listings put it, may be a hamlet's or a hotel's.
+  const precedesPostcode = words.slice(hit.to).some(({ part }) => part === PART.postcode);
+  return closes && !precedesPostcode && recordAt(hit.row).weight >= CITY_WEIGHT;
 }
 
 // The last municipality that has a clause to itself, with only its surroundings after it.
@@ -61,10 +68,9 @@ function closingTown(readings, words, areaHits) {
     lettersOf(hit, words) >= MIN_LETTERS_OF_CLOSING_TOWN &&
     !besideName({ hit }, words, (word) => !isAside(word)) &&
     words.every((word, i) => i < hit.to || isAside(word) || has(areaMask, i));
-  const towns = readings.filter(closes);
-  // "Pamparato, Cuneo" closes with Pamparato; "Roma, Cuneo" with Cuneo.
-  const isLast = ({ used }) => towns.every(({ hit }) => hit.mask & used || hit.mask < used);
-  return towns.filter(isLast).sort((a, b) => a.hit.from - b.hit.from)[0];
+  const towns = readings.filter(closes).sort((a, b) => a.hit.from - b.hit.from);
+  // "Pamparato, Cuneo" closes with Pamparato, which lies in Cuneo; "Roma, Cuneo" with Cuneo.
+  return towns.find(({ used }) => used & towns.at(-1).hit.mask);
 }
 
 // "Fasano del Garda" is neither Fasano nor Garda, though "Duomo di Milano" is in Milano.
@@ -80,10 +86,18 @@ function isBoundToUnknownWord({ hit, place, unexplained }, words) {
   return binds(first - 1, first - 2) || binds(last + 1, last + 2);
 }
 
-const isCommonHotelName = (reading, words) =>
-  reading.hit.to - reading.hit.from === 1 &&
-  HOTEL_NAMES.has(words[reading.hit.from].text) &&
-  isInVenueName(reading, words);
+// "Hotel Santa Caterina" is not in Santa Caterina Valfurva, nor "Hotel Vittoria" in Vittoria.
+function isOnlyHotelName(reading, words) {
+  if (!isInVenueName(reading, words)) return false;
+  const { from, to, role, cover } = reading.hit;
+  const { text, part } = words[from];
+  const isOneWord = to - from === 1;
+  if (role === ROLE.laterWords || (isOneWord && (HOTEL_NAMES.has(text) || VENUE_WORDS.has(text))))
+    return true;
+  if (reading.hit.edits > 0 && lettersOf(reading.hit, words) < MIN_LETTERS_OF_SLIP) return true;
+  const isResort = recordAt(reading.hit.row).weight >= WELL_KNOWN_WEIGHT;
+  return cover === COVER.words && (part === PART.label || !isResort);
+}
 
 // A name among unknown words may be a piece of a hamlet's name, as Monte is of "Gabicce Monte".
 function holdsAmongUnknownWords(reading, words) {
@@ -111,7 +125,7 @@ function isLongShot({ hit }, words) {
 
 // With nothing else to say where it is, a name has to convince by itself.
 function standsAlone(reading, words) {
-  if (isCommonHotelName(reading, words)) return false;
+  if (isOnlyHotelName(reading, words)) return false;
   if (sharesClause(reading, words)) return holdsAmongUnknownWords(reading, words);
   const isAddress = reading.unexplained || words.some(({ part }) => part === PART.street);
   return !(isAddress && isLongShot(reading, words));
@@ -121,13 +135,15 @@ function standsAlone(reading, words) {
 export function credibleAmong(readings, words, areaHits) {
   if (words.length === 1) return readings;
   const stated = statedProvince(words);
-  const inProvince = stated
-    ? readings.filter((one) => stated.fits(one.place) || outweighsProvince(one, words))
-    : readings;
+  // The SI of "Poggio alle Mura (SI)" is not the start of Siena.
+  const agrees = (reading) =>
+    words[reading.hit.from] !== stated.word &&
+    (stated.fits(reading.place) || outweighsProvince(reading, words));
+  const inProvince = stated ? readings.filter(agrees) : readings;
   const town = words.at(-1).clause > 1 && closingTown(inProvince, words, areaHits);
   return inProvince.filter((reading) => {
-    if (reading.isAskedFor) return true;
+    if (isNamedTerminal(reading, words)) return true;
     if (town && !(reading.used & town.hit.mask)) return false;
-    return stated || reading.isQualified || standsAlone(reading, words);
+    return stated || reading.isQualified || reading.isAskedFor || standsAlone(reading, words);
   });
 }

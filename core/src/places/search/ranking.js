@@ -17,7 +17,7 @@ const MATCH_POINTS = {
   [ROLE.code]: [-16],
 };
 const EDIT_POINTS = [0, -36, -52];
-const WELL_KNOWN_WEIGHT = 42;
+export const WELL_KNOWN_WEIGHT = 42;
 const POINTS = {
   codeInCapitals: 40,
   qualifier: -3,
@@ -161,7 +161,8 @@ function read(hit, words, qualifiers, isAddress) {
   }
   reading.isAskedFor = isTerminal(place) && takeKindWords(reading, words);
   if (isTerminal(place) && !reading.isAskedFor) {
-    if (isAddress) reading.points += POINTS.terminalInAddress;
+    // "Genova Piazza Principe" only looks like an address.
+    if (isAddress && hit.to - hit.from < words.length) reading.points += POINTS.terminalInAddress;
     else if (!isWholeName(hit)) reading.points += POINTS.terminalNotAskedFor;
   }
   if (hit.to - hit.from < words.length) {

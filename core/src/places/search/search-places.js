@@ -2,7 +2,7 @@ import { storedArea } from '../area-table.js';
 import { firstRows, recordAt } from '../directory.js';
 import { isTerminal } from '../labels.js';
 import { nearestPlace } from '../nearest.js';
-import { sharesClause } from './credible.js';
+import { isNamedTerminal, sharesClause } from './credible.js';
 import { COVER, ROLE } from './key-index.js';
 import { fold } from './normalise.js';
 import { readPosition } from './position.js';
@@ -10,13 +10,11 @@ import { PART, readQuery } from './query.js';
 import { isWellKnown, isWholeName } from './ranking.js';
 import { readingsOf } from './readings.js';
 import { statedProvince } from './stated-province.js';
-import { streetLine } from './street-line.js';
+import { streetLine, wholeLine } from './street-line.js';
 
 const MAX_RESULTS = 8;
 const POINTS_OF_A_CLEAR_LEAD = 15;
 const SIZE_OF_A_CITY = 47;
-const CLOSING_ABBREVIATION = /[, ]+[A-Z]{2}$/;
-const NO_READING = { used: 0, hit: { from: 0, to: -1 } };
 
 const withDetail = (place, detail) => (detail ? { ...place, detail } : { ...place });
 
@@ -40,11 +38,11 @@ function townsOf(abbreviations) {
 
 function isInDoubt([best, ...others], words, stated) {
   const { hit, place, points } = best;
-  if (best.isAskedFor) return false;
-  if (stated && !place.country && !stated.fits(place))
-    return hit.role !== ROLE.code && !isTerminal(place);
+  if (isNamedTerminal(best, words)) return false;
+  if (stated && !place.country && !stated.fits(place)) return !isTerminal(place);
   if (sharesClause(best, words)) return !isWellKnown(best);
-  if (stated || best.isQualified) return false;
+  if (best.isQualified || best.isAskedFor) return false;
+  if (stated) return hit.role === ROLE.laterWords;
   // There is a Hotel Roma in most towns, but a Grand Hotel Tremezzo only there.
   if (words[hit.from].part === PART.label)
     return !isWellKnown(best) || recordAt(hit.row).size >= SIZE_OF_A_CITY;
@@ -56,21 +54,29 @@ function isInDoubt([best, ...others], words, stated) {
   return isAddress(words) && (isGuess || others.some(isRival));
 }
 
+// A piece of a name may as well be a piece of a hamlet's, so the street line keeps it.
+const isFragment = (reading, words) =>
+  reading.hit.role === ROLE.laterWords ||
+  (!isWholeName(reading.hit) && sharesClause(reading, words));
+
 function readWords(text) {
   const words = readQuery(text);
   const stated = statedProvince(words);
   const readings = readingsOf(words).slice(0, MAX_RESULTS);
-  const places = readings.map((one) => withDetail(one.place, streetLine(text, words, one)));
-  if (readings.length > 0 && !isInDoubt(readings, words, stated))
-    return { places, askTown: false, detail: '' };
+  const askTown =
+    readings.length > 0 ? isInDoubt(readings, words, stated) : Boolean(stated) || words.length > 1;
+  const lineOf = (reading) =>
+    !reading || (askTown && isFragment(reading, words))
+      ? wholeLine(text, words, stated)
+      : streetLine(text, words, reading);
+  const places = readings.map((reading) => withDetail(reading.place, lineOf(reading)));
+  if (!askTown) return { places, askTown, detail: '' };
 
-  // A name that fills its clause is meant as the town, though perhaps as another of that name.
-  const [best] = readings;
-  const line = streetLine(text, words, best && !sharesClause(best, words) ? best : NO_READING);
-  const detail = stated ? line.replace(CLOSING_ABBREVIATION, '') : line;
-  if (places.length === 0 && stated)
-    places.push(...townsOf(stated.provinces).map((town) => withDetail(town, detail)));
-  return { places, askTown: words.length > 1 || places.length > 0, detail };
+  const detail = lineOf(readings[0]);
+  const others = (stated ? townsOf(stated.provinces) : [])
+    .filter((town) => !places.some(({ id }) => id === town.id))
+    .map((town) => withDetail(town, detail));
+  return { places: [...places, ...others].slice(0, MAX_RESULTS), askTown, detail };
 }
 
 function readSpot({ position, name }) {

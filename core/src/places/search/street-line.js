@@ -1,5 +1,6 @@
 import { COVER } from './key-index.js';
 import { PART } from './query.js';
+import { ITALY } from './vocabulary.js';
 
 function isInStreetLine(words, i, { used, hit }) {
   const { part, text } = words[i];
@@ -16,15 +17,30 @@ function isInStreetLine(words, i, { used, hit }) {
   return part !== PART.postcode && part !== PART.filler;
 }
 
+// Each clause is cut from its first kept word to its last, so "Hilton Sorrento Palace" stays whole.
+function cut(text, kept) {
+  const clauses = new Map();
+  for (const { clause, start, end } of kept) {
+    clauses.set(clause, [clauses.get(clause)?.[0] ?? start, end]);
+  }
+  return [...clauses.values()].map((span) => text.slice(...span).replace(/\s+/g, ' ')).join(', ');
+}
+
 /** What a reading leaves of the typed text, as it was typed: the street, hotel or terminal. */
 export function streetLine(text, words, reading) {
   const kept = words.filter((_, i) => isInStreetLine(words, i, reading));
   // Initials alone, as in "Torino P. Nuova", are part of the place's name.
   if (kept.every((word) => word.part === PART.plain && word.text.length === 1)) return '';
-  // Each clause is cut from its first kept word to its last, so "Hilton Sorrento Palace" stays whole.
-  const clauses = new Map();
-  for (const { clause, start, end } of kept) {
-    clauses.set(clause, [clauses.get(clause)?.[0] ?? start, end]);
-  }
-  return [...clauses.values()].map((cut) => text.slice(...cut).replace(/\s+/g, ' ')).join(', ');
+  return cut(text, kept);
+}
+
+/** The street line of a text whose town is not known: all but its postcode, province and country. */
+export function wholeLine(text, words, stated) {
+  const isCountry = (word, i) => ITALY.has(word.text) && words[i - 1]?.clause !== word.clause;
+  return cut(
+    text,
+    words.filter(
+      (word, i) => word.part !== PART.postcode && word !== stated?.word && !isCountry(word, i),
+    ),
+  );
 }
