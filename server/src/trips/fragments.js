@@ -29,8 +29,14 @@ export function statusAt(now) {
   return sql`case ${sql.join(timed, sql` `)} else requests.status end`;
 }
 
-/** As a CASE it is only a filter: neither database starts a query from all the open requests. */
-export const hasStatus = (statuses, now) => sql`${statusAt(now)} in ${literals(statuses)}`;
+/**
+ * A condition that planners take as a plain filter, which half of the rows pass. They then walk a
+ * list's own index until its page is full, and never start from all the open requests.
+ */
+export const asFilter = (condition) => sql`case when ${condition} then true else false end`;
+
+export const hasStatus = (statuses, now) =>
+  asFilter(sql`${statusAt(now)} in ${literals(statuses)}`);
 
 /** How many chat messages a user has not read, of those that match `{column: expression}`. */
 export function unreadCount(userId, match = {}) {

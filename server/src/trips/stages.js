@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { offerStage, QUOTE_STATUSES, REQUEST_MOVES, REQUEST_STATUSES } from '#core';
 import { readPage } from '../platform/paging.js';
-import { hasStatus, literals, statusAt } from './fragments.js';
+import { asFilter, hasStatus, literals, statusAt } from './fragments.js';
 import { receivedBy } from './recipients.js';
 
 // Which of a driver's offers are at each of `offerStage`'s stages. Each stage is found through an
@@ -30,9 +30,9 @@ export const stillAhead = async (db, driver, now) =>
 
 /** A condition on `requests` and `own`: the offer is at this stage for some driver, approved or not. */
 export function inStage(stage, now) {
-  const states = statesAt(stage).map((state) => `${state.requestStatus} ${state.quoteStatus}`);
-  return sql`${statusAt(now)} || ' ' || coalesce(own.status, 'null')
-    in ${literals([...new Set(states)])}`;
+  const states = statesAt(stage).map((at) => `${at.requestStatus} ${at.quoteStatus}`);
+  const state = sql`${statusAt(now)} || ' ' || coalesce(own.status, 'null')`;
+  return asFilter(sql`${state} in ${literals([...new Set(states)])}`);
 }
 
 /** Of `recipients` and `own`. A quote sent after a skip undoes it. */
