@@ -9,6 +9,7 @@ import {
   sendQuote,
   sendRequest,
 } from '../server/test/support/people.js';
+import { uploadDocument } from '../server/test/support/uploads.js';
 import { control, gone, inspect, journey, see, tap } from './support/journey.js';
 
 // Tall enough for the list to draw all five rows at once, also unfolded.
@@ -221,6 +222,24 @@ journey('Accept says when it is offline, and when the quote has gone', async (wo
   await page.context().setOffline(false);
   await see(page, 'This quote was withdrawn');
   await gone(page, 'Accept €500');
+});
+
+journey('a paper that lapses and a driver who is suspended are said in the rows', async (world) => {
+  const { page, drivers } = await openFive(world, TALL);
+  await tap(page, 'Accept Proven Driver');
+  const vehicleId = drivers.Proven.vehicles[0].id;
+  await uploadDocument(drivers.Proven, { type: 'insurance', vehicleId, expiresOn: '2099-01-01' });
+  await control(page, 'Insurance: was Verified and valid, now Not checked', 'listitem').waitFor();
+  assert.ok(await control(page, 'Accept €500').isDisabled());
+  await tap(page, 'Not now');
+  await see(card(page, 'Proven'), 'Papers have changed');
+
+  const admin = await world.server.admin();
+  await admin.post(`/admin/users/${drivers.Grand.id}/suspend`, { reason: 'A test' });
+  await see(card(page, 'Grand'), 'the driver’s account became unavailable');
+
+  await tap(page, 'View profile of Lapsing Driver');
+  await control(page, /^Open Insurance.*Expires before your trip/).waitFor();
 });
 
 journey('a closed request says why, and can be repeated', async (world) => {
