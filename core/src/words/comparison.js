@@ -11,6 +11,7 @@ import { PUBLIC_DOCUMENTS } from '../papers.js';
 import { languagesLine } from './languages.js';
 import { documentName } from './papers.js';
 import {
+  modelsLine,
   paperFaultsOf,
   papersLines,
   paperVerdict,
@@ -48,7 +49,7 @@ export function commonTerms([first, ...others], trip) {
 
 /** A quote's column of the table, as `{key, label, text, note?}` for each row. */
 function columnOf(quote, trip) {
-  const { driver, vehicle, vehicleCount } = quote;
+  const { driver, vehicle } = quote;
   const room = quoteRoom(quote);
   const row = (key, label, text, note = null) => ({ key, label, text: String(text), note });
   const terms = termsOf(quote, trip);
@@ -65,7 +66,7 @@ function columnOf(quote, trip) {
     row(
       'vehicle',
       say('Vehicle'),
-      several ? `${vehicleCount} × ${vehicle.model}` : vehicle.model,
+      modelsLine(quote),
       vehicle.make,
     ),
     row('seats', say('Seats ({seats} needed)', needs), room.seats),

@@ -5,11 +5,12 @@ import {
   quoteRoom,
   quoteShortfalls,
 } from '../comparison/fit.js';
-import { formatNumber, perLanguage, phrase, say } from '../language.js';
+import { formatNumber, phrase, say } from '../language.js';
 import { formatPrice } from '../money.js';
 import { italianDay } from '../time.js';
 import { languagesLine } from './languages.js';
 import { documentName } from './papers.js';
+import { formatRating } from './rating.js';
 import { formatDay } from './time.js';
 import { bagsLine, childSeatsLine } from './trip.js';
 
@@ -133,9 +134,13 @@ export const vehicleName = ({ make, model }) => `${make} ${model}`;
 export const vehicleRoom = ({ seats, luggage }) =>
   `${say('{seats, plural, one {# seat} other {# seats}}', { seats })} · ${bagsLine(luggage)}`;
 
+const times = ({ vehicleCount }, name) => (vehicleCount > 1 ? `${vehicleCount} × ${name}` : name);
+
 /** "Mercedes-Benz V-Class", or "3 × Mercedes-Benz V-Class". */
-export const vehiclesLine = ({ vehicle, vehicleCount }) =>
-  vehicleCount > 1 ? `${vehicleCount} × ${vehicleName(vehicle)}` : vehicleName(vehicle);
+export const vehiclesLine = (quote) => times(quote, vehicleName(quote.vehicle));
+
+/** The same without the make. */
+export const modelsLine = (quote) => times(quote, quote.vehicle.model);
 
 /** "7 seats · 7 bags", or for several vehicles "21 seats · 21 bags in all". */
 export function roomLine(quote) {
@@ -187,13 +192,9 @@ export const papersValidLine = ({ departAt, returnAt }) =>
 export const papersLines = (quote, trip) =>
   papersValid(quote) ? [papersValidLine(trip)] : paperFaultsOf(quote);
 
-const ratingFormat = perLanguage(
-  (tag) => new Intl.NumberFormat(tag, { minimumFractionDigits: 1, maximumFractionDigits: 1 }),
-);
-
 /** "★ 4.9 (31)", or "New" for a driver without reviews. */
 export const ratingLine = ({ ratingAvg, ratingCount }) =>
-  ratingCount ? `★ ${ratingFormat().format(ratingAvg)} (${ratingCount})` : say('New');
+  ratingCount ? `★ ${formatRating(ratingAvg)} (${ratingCount})` : say('New');
 
 /** "Speaks English and Italian", or null for a driver who lists no language. */
 export const speaksLine = ({ languages }) =>

@@ -49,8 +49,8 @@ function Trip({ request, dated }) {
       <Text variant="strong">{tripTitle(request)}</Text>
       <Text>
         {when} <Text tone="muted">{t`Italy time`}</Text>
-        {Boolean(back) && ` · ${t`Return ${back}`}`}
       </Text>
+      {Boolean(back) && <Text>{t`Return ${back}`}</Text>}
       <Text tone="muted">{facts.filter(Boolean).join(' · ')}</Text>
     </View>
   );

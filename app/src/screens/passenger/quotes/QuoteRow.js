@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { isLiveQuote } from '@private-driver/core/lifecycle';
-import { roomLine, unitPrice, vehiclesLine } from '@private-driver/core/words/terms';
+import { modelsLine, roomLine, unitPrice, vehiclesLine } from '@private-driver/core/words/terms';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -15,12 +15,10 @@ import { Highlights } from './Highlights';
 import { QuoteCard } from './QuoteCard';
 import { CompareTick, Portrait, Price, Tags } from './RowParts';
 import { TakeBack } from './TakeBack';
-import { useOneLine } from './useOneLine';
 
 /** The driver, the vehicle and the highlights, which unfold the row. A name is never cut short. */
 function Summary({ quote, oneLine, unfolded, onUnfold, ...highlights }) {
-  const { id, driver, vehicle, vehicleCount } = quote;
-  const model = vehicleCount > 1 ? `${vehicleCount} × ${vehicle.model}` : vehicle.model;
+  const { id, driver, message } = quote;
   return (
     <Tappable
       aria-expanded={unfolded}
@@ -35,10 +33,10 @@ function Summary({ quote, oneLine, unfolded, onUnfold, ...highlights }) {
           <Rating driver={driver} />
           {!oneLine && (
             <Text variant="small" className="shrink">
-              {model}
+              {modelsLine(quote)}
             </Text>
           )}
-          {Boolean(quote.message) && (
+          {highlights.showsTerms && Boolean(message) && (
             <View accessible role="img" aria-label={t`Has a message`}>
               <Icon name="chatbox-ellipses" size={14} tone="info" />
             </View>
@@ -106,13 +104,10 @@ function Stacked({ tick, portrait, summary, price, accept }) {
 }
 
 /** Its props keep their identity from one refetch to the next, so only a changed row is redrawn. */
-export const QuoteRow = memo(function QuoteRow(props) {
-  const { quote, trip, commonKeys, isOpen, ticked, unfolded, onTick, onUnfold, onAsk, ...tags } =
-    props;
+export const QuoteRow = memo(function QuoteRow({ quote, trip, commonKeys, oneLine, isOpen, ticked, unfolded, onTick, onUnfold, onAsk, ...tags }) {
   const { requestId, driverId, driver, status } = quote;
   const { displayName } = driver;
   const navigation = useNavigation();
-  const oneLine = useOneLine();
   const onPhone = useNarrow() ? Stacked : Columns;
   const Layout = oneLine ? OneLine : onPhone;
   const showsTerms = isOpen || status === 'booked';

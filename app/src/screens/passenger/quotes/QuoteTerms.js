@@ -60,8 +60,8 @@ export function QuoteTerms({ quote, trip, dense = false }) {
       ? ['shield-checkmark', 'success', papersLines(quote, trip)]
       : ['alert-circle', 'danger', papersLines(quote, trip)],
     ['information-circle', 'info', [several?.line]],
-    ['checkmark', 'success', included],
     ['remove-circle-outline', 'accent', cautions.map(({ line }) => line)],
+    ['checkmark', 'success', included],
     ['language', 'muted', [speaksLine(driver)]],
     ['ribbon', 'info', [!dense && recommendedLine(driver)]],
   ];

@@ -6,6 +6,7 @@ import { useCallback, useMemo, useRef, useState } from 'react';
 import { IconButton } from '../../../components/ui/Button';
 import { QueryList } from '../../../components/ui/PagedList';
 import { Screen } from '../../../components/ui/Screen';
+import { columnWidth } from '../../../styles/tokens';
 import { MoreDriversSheet } from '../request';
 import { CompareBar } from './CompareBar';
 import { NoQuotes } from './NoQuotes';
@@ -18,6 +19,9 @@ import { useSteadyOrder } from './useSteadyOrder';
 
 /** How many quotes are compared or shared when the passenger has picked none. */
 const TOP = 3;
+
+const LIST = { flexGrow: 1, gap: 10, padding: 12 };
+const COLUMN = { width: '100%', maxWidth: columnWidth, alignSelf: 'center' };
 
 /** What a row needs of the request, as one object that outlives each refetch. */
 function useTrip({ type, durationHours, departAt, returnAt, passengers, luggage, childSeats }) {
@@ -45,13 +49,13 @@ export function RequestDetail({ query, request, saved, pane, onAsk }) {
   const list = useRef(null);
   const trip = useTrip(request);
   const order = useSteadyOrder(request, saved);
-  const oneLine = useOneLine();
   const [ticks, setTick] = useSwitches();
   const [unfolded, setUnfolded] = useSwitches();
   const [sheet, setSheet] = useState(null);
 
   const { quotes } = request;
   const isOpen = request.status === 'open';
+  const oneLine = useOneLine() && isOpen;
   const badges = quoteBadges(quotes, request);
   const common = useMemo(() => (isOpen ? commonTerms(quotes, trip) : []), [isOpen, quotes, trip]);
   const commonKeys = common.map(({ key }) => key).join();
@@ -92,7 +96,7 @@ export function RequestDetail({ query, request, saved, pane, onAsk }) {
         initialNumToRender={oneLine ? 9 : 5}
         maxToRenderPerBatch={4}
         windowSize={3}
-        contentContainerStyle={{ flexGrow: 1, gap: 10, padding: 12 }}
+        contentContainerStyle={[LIST, !isOpen && COLUMN]}
         header={<RequestHeader request={request} order={order} />}
         empty={
           isOpen ? (
@@ -109,7 +113,9 @@ export function RequestDetail({ query, request, saved, pane, onAsk }) {
             quote={quote}
             trip={trip}
             commonKeys={commonKeys}
+            oneLine={oneLine}
             isOpen={isOpen}
+            onHold={request.onHold && quote.status === 'booked'}
             isNew={order.isNew(quote)}
             lowestPrice={badges.lowestPrice.includes(quote.id)}
             bestRated={badges.bestRated.includes(quote.id)}

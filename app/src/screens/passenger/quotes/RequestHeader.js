@@ -34,7 +34,6 @@ function NextTrips({ request }) {
 function ClosedHeader({ request }) {
   return (
     <View className="gap-4 pb-1">
-      <View className="w-full max-w-column gap-4 self-center">
         <TripFold request={request} />
         {request.bookedQuoteId ? (
           <BookingPanel request={request} />
@@ -43,7 +42,6 @@ function ClosedHeader({ request }) {
         )}
         {/* A booking on hold offers Repeat in its own warning. */}
         {!request.onHold && <NextTrips request={request} />}
-      </View>
       {request.quotes.length > 0 && <Section title={t`Quotes`} />}
     </View>
   );

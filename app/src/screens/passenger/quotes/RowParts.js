@@ -14,11 +14,11 @@ import { classes } from '../../../utils/classes';
 const LONG_PRICE = 8;
 
 /** Tags sit on the row's top edge, so that one which comes or goes moves nothing. */
-export function Tags({ quote, oneLine, isNew, lowestPrice, bestRated }) {
+export function Tags({ quote, oneLine, onHold, isNew, lowestPrice, bestRated }) {
   const praise = papersValid(quote) ? 'success' : 'muted';
   const sent = quote.status === 'sent';
   const tags = {
-    status: !sent && <StatusChip status={quote.status} />,
+    status: !sent && <StatusChip status={onHold ? 'on_hold' : quote.status} />,
     arrived: sent && isNew && <Chip oneLine tone="info" label={t`New`} />,
     price: lowestPrice && <Chip oneLine tone={praise} label={t`Lowest price`} />,
     rating: bestRated && <Chip oneLine tone={praise} label={t`Best rated`} />,
