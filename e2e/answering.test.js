@@ -32,7 +32,7 @@ journey('a quote takes two taps, and twenty follow without the list', async ({ s
   const { driver, requests } = await busyDriver(server, 22);
   const page = await open(driver);
   await cards(page).first().click();
-  await see(page, /km €[\d.]+ \+ empty/);
+  await see(page, /€\d+\s\(\d+\skm\) \+ €\d+\s\(\d+\skm\sempty\)/);
   await tap(page, /^Send quote · €/);
   await see(page, 'Quote sent');
   await tap(page, 'Next request');
@@ -117,7 +117,6 @@ journey('a wide window answers by keyboard, beside the list', async ({ server, o
   await page.keyboard.press('Enter');
   await see(page, 'Suggested');
   await page.keyboard.type('410');
-  await inspect(page, 'offers-desk');
   await page.keyboard.press('Enter');
   await see(page, 'Quote sent: €410');
   await page.keyboard.press('Enter');
@@ -125,6 +124,10 @@ journey('a wide window answers by keyboard, beside the list', async ({ server, o
   assert.equal((await offerOf(driver, requests[1])).quote, null);
 
   await fill(page, 'Price', '399');
+  await inspect(page, 'offers-desk');
+  await page.setViewportSize({ width: 900, height: 1440 });
+  await control(page, 'Back').waitFor();
+  await page.setViewportSize({ width: 1440, height: 900 });
   await cards(page).last().click();
   await tap(page, 'Keep editing');
   await tap(page, 'Send quote · €399');

@@ -17,13 +17,16 @@ export function usePayNowObstacle({ payLater }, { paypalId }) {
   return payNowRefusal({ payLater, paypalSetUp, hasPaypalId: Boolean(paypalId) })?.reason;
 }
 
-function Choice({ note, ...button }) {
+function Choice({ notes, ...button }) {
+  const lines = notes.filter(Boolean);
   return (
     <View className="gap-1">
-      <Button accessibilityHint={note} {...button} />
-      <Text variant="small" className="text-center">
-        {note}
-      </Text>
+      <Button accessibilityHint={lines.join('. ')} {...button} />
+      {lines.map((line) => (
+        <Text key={line} variant="small" className="text-center">
+          {line}
+        </Text>
+      ))}
     </View>
   );
 }
@@ -59,12 +62,12 @@ export function ConfirmButtons({ offer, driver, reload }) {
   return (
     <>
       <Failure error={error} />
-      <View className={wide ? 'flex-row flex-wrap items-end justify-center gap-6' : 'gap-2'}>
+      <View className={wide ? 'flex-row flex-wrap items-start justify-center gap-6' : 'gap-2'}>
         {!promised && (
           <Choice
             compact={Boolean(obstacle) && !wide}
             label={t`Confirm & Pay Now`}
-            note={payNowNotes[obstacle] ?? t`The passenger pays you now, through PayPal`}
+            notes={[t`The passenger pays you now, through PayPal`, payNowNotes[obstacle]]}
             {...choice('pay_now', !obstacle)}
           />
         )}
@@ -72,11 +75,11 @@ export function ConfirmButtons({ offer, driver, reload }) {
           compact={!obstacle && !wide}
           variant={obstacle ? 'primary' : 'secondary'}
           label={t`Confirm & Pay Later`}
-          note={
+          notes={[
             promised
               ? t`The passenger pays you after the trip, as your quote promised`
-              : t`The passenger pays you after the trip`
-          }
+              : t`The passenger pays you after the trip`,
+          ]}
           {...choice('pay_later')}
         />
       </View>

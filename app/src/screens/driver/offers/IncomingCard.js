@@ -27,14 +27,19 @@ export const IncomingCard = memo(function IncomingCard({ offer, isOpen, onOpen, 
         aria-current={isOpen}
         onPress={() => onOpen(offer.id)}
       >
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <View className="flex-row flex-wrap items-center gap-1.5">
           {unseen ? (
             <Chip label={t({ message: 'New', context: 'offers' })} icon="ellipse" />
           ) : (
             <StatusChip status={offerStatus(offer)} />
           )}
+          {Boolean(offer.note) && <Chip tone="info" icon="document-text" label={t`Note`} />}
           {quote && stage !== 'open' && (
-            <Text variant="heading" tone={stage === 'closed' ? 'muted' : 'accent'}>
+            <Text
+              variant="heading"
+              tone={stage === 'closed' ? 'muted' : 'accent'}
+              className="ml-auto"
+            >
               {formatPrice(quote.priceCents)}
             </Text>
           )}
@@ -43,7 +48,7 @@ export const IncomingCard = memo(function IncomingCard({ offer, isOpen, onOpen, 
           <TripRoute brief trip={offer} />
           <TripFacts trip={offer} />
         </View>
-        <OfferTags marksNote offer={offer} />
+        <OfferTags offer={offer} />
         <Remarks offer={offer} />
       </Card>
       {/* It lies over the card, since a button cannot hold another. */}

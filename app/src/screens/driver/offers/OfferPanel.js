@@ -10,7 +10,7 @@ import { Button } from '../../../components/ui/Button';
 import { Callout } from '../../../components/ui/Callout';
 import { Screen } from '../../../components/ui/Screen';
 import { Loaded } from '../../../components/ui/States';
-import { TopBar } from '../../../components/ui/TopBar';
+import { BackButton, TopBar } from '../../../components/ui/TopBar';
 import { useOwnDriverQuery } from '../../../store/ownDriverApi';
 import { useOfferQuery } from '../../../store/tripsApi';
 import { OfferStage } from './OfferStage';
@@ -49,8 +49,8 @@ function BarAction({ offer, onChat, onSkipped }) {
   return actionsOf('driver', offer).skip && <SkipButton offer={offer} onSkipped={onSkipped} />;
 }
 
-/** One offer after another, as a screen or as the `pane` beside the list. */
-export function OfferPanel({ requestId, pane = false, onUnsent }) {
+/** One offer after another, as a screen or as the `pane` beside the list. In a tab, Back is `onClose`. */
+export function OfferPanel({ requestId, pane, onUnsent, onClose }) {
   const navigation = useNavigation();
   const query = useOfferQuery(requestId);
   const ownDriver = useOwnDriverQuery();
@@ -70,6 +70,7 @@ export function OfferPanel({ requestId, pane = false, onUnsent }) {
     open(id);
   }
 
+  const hasOwnBar = pane || Boolean(onClose);
   const kinds = { private: t`Private passenger`, professional: t`Professional` };
   const bar = {
     title: offer?.passenger.displayName ?? t`Request`,
@@ -78,8 +79,15 @@ export function OfferPanel({ requestId, pane = false, onUnsent }) {
   };
 
   return (
-    <Screen scroll={false} pane={pane} {...(!pane && bar)}>
-      {pane && <TopBar hasBack={false} {...bar} />}
+    <Screen scroll={false} pane={pane} {...(!hasOwnBar && bar)}>
+      {hasOwnBar && (
+        <View className="flex-row items-center">
+          {onClose && <BackButton className="ml-2" onPress={onClose} />}
+          <View className="flex-1">
+            <TopBar hasBack={false} {...bar} />
+          </View>
+        </View>
+      )}
       {answer?.shownOn === requestId && offer?.stage === 'open' && (
         <LastAnswer answer={answer} onUndone={undone} />
       )}

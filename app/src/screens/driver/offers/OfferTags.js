@@ -10,8 +10,8 @@ function baseLine(kmFromBase) {
   return kmFromBase < 1 ? t`At your base` : t`${km} km from base`;
 }
 
-/** How soon a live offer leaves and how far it is from base; with `marksNote`, that it has a note. */
-export function OfferTags({ offer, marksNote = false }) {
+/** How soon a live offer leaves and how far it is from base. */
+export function OfferTags({ offer }) {
   const now = useNow();
   if (offer.stage === 'closed') return null;
   const soon = countdown(offer.departAt, now);
@@ -20,9 +20,6 @@ export function OfferTags({ offer, marksNote = false }) {
       {soon && <Chip icon="time" {...soon} />}
       {Number.isFinite(offer.kmFromBase) && (
         <Chip tone="muted" icon="home" label={baseLine(offer.kmFromBase)} />
-      )}
-      {marksNote && Boolean(offer.note) && (
-        <Chip tone="info" icon="document-text" label={t`Note`} />
       )}
     </View>
   );

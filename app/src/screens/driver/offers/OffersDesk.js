@@ -1,48 +1,71 @@
 import { t } from '@lingui/core/macro';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { ConfirmDialog } from '../../../components/ui/Dialog';
 import { Panes } from '../../../components/ui/Panes';
 import { EmptyState } from '../../../components/ui/States';
+import { useWide } from '../../../styles/useWide';
 import { MyOffers } from './MyOffers';
 import { OfferPanel } from './OfferPanel';
 
-/** For a wide window: the list beside the open offer, which is the route's `requestId`. */
-export function OffersDesk({ requestId }) {
+function NothingOpen() {
+  return (
+    <EmptyState
+      icon="pricetag-outline"
+      title={t`Choose a request`}
+      message={t`Its trip and your price open here. Enter sends the quote, and then opens the next request.`}
+    />
+  );
+}
+
+/**
+ * The list and the open offer, which is the route's `requestId`: side by side in a wide window, and
+ * otherwise one of them. What is typed survives a change between the two, as when a tablet turns.
+ */
+export function OffersDesk({ requestId, isTab = false }) {
   const navigation = useNavigation();
+  const wide = useWide();
   const [hasUnsent, setHasUnsent] = useState(false);
-  const [wantedId, setWantedId] = useState(null);
+  const [wanted, setWanted] = useState(null);
+  // Reading an offer marks its news as seen, so none stays open behind another tab for nothing.
+  const isOpen = (useIsFocused() || !isTab || hasUnsent) && Boolean(requestId);
 
   const open = useCallback(
     (id) => {
-      if (hasUnsent && id !== requestId) setWantedId(id);
-      else navigation.setParams({ requestId: id });
+      const params = { requestId: id };
+      if (!wide && !requestId) navigation.navigate('Offer', params);
+      else if (hasUnsent && id !== requestId) setWanted(params);
+      else navigation.setParams(params);
     },
-    [hasUnsent, requestId, navigation],
+    [wide, hasUnsent, requestId, navigation],
   );
+  const list = <MyOffers openId={wide ? (requestId ?? null) : undefined} onOpen={open} />;
 
   return (
-    <Panes side={<MyOffers openId={requestId ?? null} onOpen={open} />}>
-      {requestId ? (
-        <OfferPanel pane requestId={requestId} onUnsent={setHasUnsent} />
-      ) : (
-        <EmptyState
-          icon="pricetag-outline"
-          title={t`Choose a request`}
-          message={t`Its trip and your price open here. Enter sends the quote, and then opens the next request.`}
-        />
-      )}
-      {wantedId && (
+    <>
+      <Panes side={(wide || !requestId) && list}>
+        {isOpen ? (
+          <OfferPanel
+            pane={wide}
+            requestId={requestId}
+            onUnsent={setHasUnsent}
+            onClose={isTab && !wide ? () => open(undefined) : undefined}
+          />
+        ) : (
+          wide && <NothingOpen />
+        )}
+      </Panes>
+      {wanted && (
         <ConfirmDialog
           danger
           title={t`Discard your changes?`}
           message={t`What you typed here has not been saved.`}
           confirmLabel={t`Discard`}
           cancelLabel={t`Keep editing`}
-          onConfirm={() => navigation.setParams({ requestId: wantedId })}
-          onClose={() => setWantedId(null)}
+          onConfirm={() => navigation.setParams(wanted)}
+          onClose={() => setWanted(null)}
         />
       )}
-    </Panes>
+    </>
   );
 }

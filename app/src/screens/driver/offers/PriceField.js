@@ -34,7 +34,7 @@ export function PriceField({ form, offer, driver, ...props }) {
             onChangeText={onChange}
             {...props}
           />
-          <View aria-live="polite" className="pt-1">
+          <View aria-live="polite" className="max-w-full items-center pt-1">
             <FieldNote error={error} hint={t`${price} for the whole trip, VAT included`} />
           </View>
           <PriceHints

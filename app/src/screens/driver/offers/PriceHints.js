@@ -3,27 +3,27 @@ import { formatNumber } from '@private-driver/core/language';
 import { formatPrice } from '@private-driver/core/money';
 import { formatMinutes } from '@private-driver/core/words/time';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Pill } from '../../../components/ui/Pills';
 import { Text } from '../../../components/ui/Text';
 import { suggestionFor } from './quoteForm';
 
 function partLine({ code, cents, ...measures }) {
-  const price = formatPrice(cents);
   const km = formatNumber(Math.round(measures.km ?? 0));
   const time = formatMinutes(measures.minutes ?? 0);
-  return {
-    road: t`${km} km ${price}`,
-    return: t`return ${km} km ${price}`,
-    empty: t`empty ${km} km ${price}`,
-    hours: `${time} ${price}`,
-    waits: t`wait ${time} ${price}`,
-    minimum: t`${price} to reach your minimum`,
+  const what = {
+    road: t`${km} km`,
+    return: t`${km} km back`,
+    empty: t`${km} km empty`,
+    hours: time,
+    waits: t`${time} wait`,
+    minimum: t`to your minimum`,
   }[code];
+  // A line breaks between parts, never inside one.
+  return `${formatPrice(cents)} (${what})`.replaceAll(' ', '\u00a0');
 }
 
-/** "50 km €60 + empty 70 km €84". */
+/** "€60 (50 km) + €84 (70 km empty)". */
 function sumLine({ parts, vehicleCount }) {
   const sum = parts.map(partLine).join(' + ');
   return vehicleCount > 1 ? `${vehicleCount} × (${sum})` : sum;
@@ -52,29 +52,28 @@ function MissingSetting({ offer, driver, vehicle, suggestion }) {
 export function PriceHints({ offer, driver, values, cents, onPick }) {
   const suggestion = suggestionFor(offer, values);
   const vehicle = driver.vehicles.find(({ id }) => id === values.vehicleId);
-  const choices = [
-    [suggestion?.priceCents, (price) => t`Suggested ${price}`, null],
-    [offer.lastPriceCents, (price) => t`Last on this route ${price}`, offer.lastPriceCents],
-  ].filter(([amount]) => amount);
+  const suggested = suggestion && formatPrice(suggestion.priceCents);
+  const last = offer.lastPriceCents && formatPrice(offer.lastPriceCents);
+  const pill = (label, amount, picked) => (
+    <Pill
+      role="button"
+      label={label}
+      icon={amount === cents ? 'checkmark' : undefined}
+      onPress={() => onPick(picked)}
+    />
+  );
 
   return (
     <>
-      <View className="max-w-full flex-row flex-wrap justify-center gap-x-2">
-        {choices.map(([amount, labelFor, picked]) => (
-          <Pill
-            key={picked}
-            role="button"
-            label={labelFor(formatPrice(amount))}
-            icon={amount === cents ? 'checkmark' : undefined}
-            onPress={() => onPick(picked)}
-          />
-        ))}
-      </View>
       {suggestion && (
-        <Text variant="small" className="text-center">
-          {sumLine(suggestion)}
-        </Text>
+        <>
+          {pill(t`Suggested ${suggested}`, suggestion.priceCents, null)}
+          <Text variant="small" className="text-center">
+            {sumLine(suggestion)}
+          </Text>
+        </>
       )}
+      {last && pill(t`Last on this route ${last}`, offer.lastPriceCents, offer.lastPriceCents)}
       <MissingSetting {...{ offer, driver, vehicle, suggestion }} />
     </>
   );
