@@ -96,3 +96,22 @@ journey('a long history loads page by page', async ({ server, open }) => {
   while (!(await page.getByText('Line 1.').count())) await page.mouse.wheel(0, -600);
   await eventually(async () => (await passenger.get('/me/activity')).unreadMessages === 0);
 });
+
+journey('Enter sends neither on a touch screen nor while composing', async ({ server, open }) => {
+  const { passenger, path, stored } = await chatting(server);
+  const phone = await open(passenger, { path, hasTouch: true, isMobile: true });
+  await fill(phone, 'Message', 'First line');
+  await phone.keyboard.press('Enter');
+  assert.equal(await control(phone, 'Message', 'textbox').inputValue(), 'First line\n');
+
+  const desk = await open(passenger, { path });
+  await fill(desk, 'Message', 'にほん');
+  await control(desk, 'Message', 'textbox').dispatchEvent('keydown', {
+    key: 'Enter',
+    keyCode: 229,
+  });
+  await desk.keyboard.insertText('へ');
+  await desk.keyboard.press('Enter');
+  await eventually(async () => (await stored()).length);
+  assert.deepEqual(await stored(), ['にほんへ']);
+});

@@ -10,6 +10,8 @@ async function createInviter(server) {
 
 async function join(page, role) {
   await tap(page, 'Create account');
+  await see(page, 'Free for passengers');
+  await page.reload();
   await fill(page, 'Name', 'Invited Contact');
   await fill(page, 'E-mail', 'contact@example.com');
   await fill(page, 'Password', PASSWORD);
@@ -17,7 +19,7 @@ async function join(page, role) {
   await see(page, 'Who are you?');
   await page.reload();
   await tap(page, new RegExp(`^${role}`), 'radio');
-  await fill(page, 'Phone', '06 1234567');
+  await fill(page, 'Phone', '+39 06 1234567');
   await tap(page, 'Professional', 'radio');
   await tap(page, 'Continue');
 }

@@ -1,15 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { BLANK_TRIP } from '../src/screens/passenger/request/draftTrip';
 import { fill, openApp, people, restartApp, see, server, setOnline, tap } from './support/app';
 import { signIn } from './support/signIn';
 
-const storedNote = async () => JSON.parse(await AsyncStorage.getItem('draft')).trip.note;
+const storedNote = async () => JSON.parse(await AsyncStorage.getItem('draft')).trip.details.note;
 
 test('the draft and unsent chat wait for the person who was signed out, and for nobody else', async () => {
   const { passenger, driver, request } = await people.quotedTrip(server);
   const stranger = await people.createPassenger(server);
   const socket = await driver.connect();
-  await AsyncStorage.setItem('draft', JSON.stringify({ edited: true, trip: { note: 'Two dogs' } }));
+  const details = { ...BLANK_TRIP.details, note: 'Two dogs' };
+  const draft = { edited: true, trip: { ...BLANK_TRIP, details } };
+  await AsyncStorage.setItem('draft', JSON.stringify(draft));
   await openApp({ person: passenger, path: `chat/${request.id}/${driver.id}` });
   await see('No messages yet');
   await setOnline(false);

@@ -19,6 +19,8 @@ test('a token ends after 90 days unused, and that of an administrator after 7', 
   const [regular, absent] = await Promise.all([createPassenger(server), createPassenger(server)]);
   const admin = await server.admin();
   const socket = await absent.connect();
+  // The server checks the token once more after the handshake, which counts as a use.
+  await absent.get('/me');
 
   server.clock.advance(6 * DAY);
   assert.equal(await statusOf(admin), 200);
