@@ -5,8 +5,6 @@ import { Fact } from '../ui/Fact';
 import { TripFacts } from './TripFacts';
 import { TripRoute } from './TripRoute';
 
-export { TripFacts, TripRoute };
-
 /** When and who, and whatever else the passenger added. */
 export function TripDetails({ trip }) {
   const { guestName, guestPhone, travelNumber, note } = trip;

@@ -1,17 +1,27 @@
 import { plural, t } from '@lingui/core/macro';
 import { formatList } from '@private-driver/core/language';
+import { formatPhone } from '@private-driver/core/phone';
+import { childSeatsLine } from '@private-driver/core/words/trip';
+import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Failure } from '../../../components/ui/Callout';
 import { Text } from '../../../components/ui/Text';
-import { View } from 'react-native';
 import { areaTitle } from './areaWords';
 
-/** Send, under whom the request goes to and whom it is for, however far the page has scrolled. */
+function extrasOf({ guestName, guestPhone, childSeats, travelNumber, note }) {
+  const guest = guestName.trim() || formatPhone(guestPhone);
+  return [guest && t`Guest: ${guest}`, childSeats && childSeatsLine(childSeats), travelNumber, note]
+    .map((extra) => extra && extra.trim().replace(/\s+/g, ' '))
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** Send, under whom the request goes to and what is easily overlooked in it, however far the page has scrolled. */
 export function SendFooter({ chosen, summary, sender }) {
   const count = chosen.recipients ? chosen.reach?.drivers : 0;
   const names =
     chosen.drivers?.map(({ displayName }) => displayName) ?? chosen.areas.map(areaTitle);
-  const guest = summary.guestName.trim();
+  const extras = extrasOf(summary);
 
   return (
     <>
@@ -28,8 +38,13 @@ export function SendFooter({ chosen, summary, sender }) {
           </Text>
         )}
         <Text variant="small" numberOfLines={2} className="text-center">
-          {[guest && t`Guest: ${guest}`, formatList(names)].filter(Boolean).join(' · ')}
+          {formatList(names)}
         </Text>
+        {Boolean(extras) && (
+          <Text variant="small" tone="ink" numberOfLines={2} className="text-center">
+            {extras}
+          </Text>
+        )}
       </View>
       <Button
         label={t`Send`}

@@ -22,7 +22,7 @@ export function StopControls({ draft: { trip, route }, index }) {
     <View className="border-t border-hairline px-3 py-1.5">
       <Stepper
         label={t`Wait at stop ${number}`}
-        hint={time ? t`In minutes (${time})` : t`In minutes`}
+        hint={time || t`In minutes`}
         min={0}
         max={MAX_STOP_MINUTES}
         step={WAIT_STEP}

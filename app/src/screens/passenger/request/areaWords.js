@@ -10,7 +10,7 @@ export function areaTitle(area) {
 /** Whom choosing an area reaches. */
 export const reachWords = ({ level, name }) =>
   ({
-    region: t`Every driver who works in any part of ${name}`,
+    region: t`Every driver who works in any part of this region`,
     province: t`Every driver who works in any town of this province`,
     municipality: t`Every driver whose area takes in ${name}`,
   })[level];

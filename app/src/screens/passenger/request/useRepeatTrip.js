@@ -1,1 +1,0 @@
-export { useStartRequest as useRepeatTrip } from './useStartRequest';
