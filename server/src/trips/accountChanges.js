@@ -14,7 +14,7 @@ async function rejectQuotesOf(context, trx, driverId) {
       .selectAll()
       .where('id', '=', quote.requestId)
       .executeTakeFirstOrThrow();
-    await announceQuote(context, trx, { ...request, status: requestStatusAt(request, now) }, quote);
+    announceQuote(context, trx, { ...request, status: requestStatusAt(request, now) }, quote);
   }
 }
 
@@ -55,7 +55,9 @@ async function eraseStopLines(trx, passengerId) {
     .where('stops', '!=', '[]')
     .execute();
   for (const request of requests) {
-    const stops = JSON.stringify(JSON.parse(request.stops).map((stop) => ({ ...stop, detail: null })));
+    const stops = JSON.stringify(
+      JSON.parse(request.stops).map((stop) => ({ ...stop, detail: null })),
+    );
     await trx.updateTable('requests').set({ stops }).where('seq', '=', request.seq).execute();
   }
 }

@@ -34,13 +34,18 @@ export async function announceStatus(context, trx, request, move) {
   tell(others, { involved: false, unseen: false, closedCode });
 }
 
-const HOOK_OF_MOVE = { send: 'quoteSent', accept: 'quoteAccepted', decline: 'quoteDeclined' };
+/** Runs one of the hooks that follow a quote's move, for some quotes' rows. */
+export async function runQuoteHooks(followers, trx, quotes) {
+  for (const { requestId, id: quoteId, passengerId, driverId } of quotes) {
+    await runHooks(followers, trx, { requestId, quoteId, passengerId, driverId });
+  }
+}
 
 /**
  * Tells a quote's parties, and nobody else, about its `lastMove`, and gives its `quoteReply`.
  * `request` has its true status, and `quote` has the `QUOTE_EXTRAS`.
  */
-export async function announceQuote({ realtime, hooks }, trx, request, quote) {
+export function announceQuote({ realtime }, trx, request, quote) {
   const { id: requestId, passengerId } = request;
   const { id: quoteId, driverId, lastMove: move } = quote;
   const reply = showQuote(quote, requestId, request.status);
@@ -59,10 +64,13 @@ export async function announceQuote({ realtime, hooks }, trx, request, quote) {
     realtime.emit(trx, [passengerId], 'quote:new', event);
   } else {
     const { closedCode } = reply;
-    Object.assign(event, { move, closedCode, closedReason: closedReasonOf(closedCode), quote: reply });
+    Object.assign(event, {
+      move,
+      closedCode,
+      closedReason: closedReasonOf(closedCode),
+      quote: reply,
+    });
     realtime.emit(trx, [passengerId, driverId], 'quote:update', event);
   }
-  const followers = hooks[HOOK_OF_MOVE[move]] ?? [];
-  await runHooks(followers, trx, { requestId, quoteId, passengerId, driverId });
   return reply;
 }

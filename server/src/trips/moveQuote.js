@@ -8,10 +8,12 @@ import {
 } from '#core';
 import { lockRows, prepared, transact } from '../platform/database/index.js';
 import { conflict, notFound } from '../platform/errors.js';
-import { announceQuote } from './events.js';
+import { announceQuote, runQuoteHooks } from './events.js';
 import { QUOTE_EXTRAS } from './fragments.js';
 import { refuseIf } from './refusals.js';
 import { showQuote } from './views.js';
+
+const HOOK_OF_MOVE = { accept: 'quoteAccepted', decline: 'quoteDeclined' };
 
 const lockRequestOfQuote = prepared((db, $) =>
   db
@@ -55,7 +57,8 @@ export async function applyMove(context, trx, moveName, { request, quote }, fiel
   const changes = { status: QUOTE_MOVES[moveName].to, lastMove: moveName, ...fields };
   await trx.updateTable('quotes').set(changes).where('seq', '=', quote.seq).execute();
   const moved = { ...quote, ...changes };
-  await announceQuote(context, trx, request, moved);
+  announceQuote(context, trx, request, moved);
+  await runQuoteHooks(context.hooks[HOOK_OF_MOVE[moveName]] ?? [], trx, [moved]);
   return moved;
 }
 

@@ -24,7 +24,7 @@ export async function moveRequests(context, trx, move, narrow) {
   const ended = QUOTE_STATUSES.filter((status) => quoteStatusUnder(to, status) !== status);
   for (const request of requests) {
     for (const quote of await rejectQuotes(trx, ended, 'requestId', request.id)) {
-      await announceQuote(context, trx, request, quote);
+      announceQuote(context, trx, request, quote);
     }
     await announceStatus(context, trx, request, move);
   }

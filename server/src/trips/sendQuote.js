@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { QUOTE_MOVES, quotingOutcome, requestStatusAt } from '#core';
 import { coalesced, transact } from '../platform/database/index.js';
 import { notFound } from '../platform/errors.js';
-import { announceQuote } from './events.js';
+import { announceQuote, runQuoteHooks } from './events.js';
 import { lockAll, lockFree, readFacts, writeQuotes } from './quoteStore.js';
 import { refusalError } from './refusals.js';
 import { validPapersFor } from './rows.js';
@@ -13,10 +13,7 @@ import { validPapersFor } from './rows.js';
 function quoteAfter(move, { driver, terms }, facts, now) {
   const version = (facts.version ?? 0) + 1;
   const edited = move === 'edit';
-  return {
-    ...terms,
-    tollsIncluded: Number(terms.tollsIncluded),
-    payLater: Number(terms.payLater),
+  const quote = {
     id: facts.quoteId ?? randomUUID(),
     requestId: facts.id,
     requestSeq: facts.seq,
@@ -42,6 +39,8 @@ function quoteAfter(move, { driver, terms }, facts, now) {
     acceptedAt: null,
     confirmedAt: null,
   };
+  const flags = { tollsIncluded: Number(terms.tollsIncluded), payLater: Number(terms.payLater) };
+  return Object.assign(quote, terms, flags);
 }
 
 function decide(sending, facts, now) {
@@ -65,13 +64,13 @@ const sendQuotes = (context, sendings, lock) =>
     const outcomes = held.map((sending, place) => decide(sending, facts[place], now));
 
     const allowed = outcomes.filter(({ quote }) => quote);
-    await writeQuotes(
-      trx,
-      allowed.map(({ quote }) => quote),
-    );
+    const quotes = allowed.map(({ quote }) => quote);
+    await writeQuotes(trx, quotes);
     for (const outcome of allowed) {
-      outcome.reply = await announceQuote(context, trx, outcome.request, outcome.quote);
+      outcome.reply = announceQuote(context, trx, outcome.request, outcome.quote);
     }
+    const sent = quotes.filter(({ lastMove }) => lastMove === 'send');
+    await runQuoteHooks(context.hooks.quoteSent, trx, sent);
     return sendings.map((sending) => outcomes[held.indexOf(sending)]);
   });
 
