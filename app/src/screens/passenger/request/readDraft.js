@@ -73,7 +73,7 @@ export function readRoute(trip, { findPlace, placeLabel }, roads) {
     (points.some(({ lineError }) => lineError) && t`Correct the street line`) ||
     (points.some(({ waitError }) => waitError) && t`Correct the wait`);
 
-  const fields = { type, durationHours, ...placeFields(plan, placeLabel) };
+  const fields = { type, durationHours: durationHours || 0, ...placeFields(plan, placeLabel) };
   const route = from && roads ? routeOf(fields, roads.estimateRoute) : null;
   return { points, from, to, hoursError, missing, summary: { ...fields, route } };
 }
