@@ -68,9 +68,17 @@ async function readersNow({ clock }, trx, news, connected) {
 
   const others = readerIds.filter((id) => !mayLook(id));
   if (!others.length) return [];
-  // Each reader's own part is checked when their mail is written.
-  const asked = { readerIds: others, subjects: [subject], now: clock.now(), most: 1 };
-  return (await KINDS[kind].unseen(trx, asked)).length ? others : [];
+  const isUnseenByAny = async (ids) =>
+    (
+      await KINDS[kind].unseen(trx, {
+        readerIds: ids,
+        subjects: [subject],
+        now: clock.now(),
+        most: 1,
+      })
+    ).length;
+  // One reader is enough, and mostly the first: each is checked when their own mail is written.
+  return (await isUnseenByAny(others.slice(0, 1))) || (await isUnseenByAny(others)) ? others : [];
 }
 
 async function sortAll(context, trx, due, connected) {
