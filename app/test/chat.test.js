@@ -93,14 +93,14 @@ test('each side is told of what the other did, and signing out clears the notifi
   await people.book(passenger, driver, quote);
   await passenger.post(`/requests/${other.id}/cancel`);
   await passenger.delete('/me');
-  await see('A booking has fallen through');
+  await see('A booking is on hold');
   expect(
     Notifications.tray.map(({ title, data }) => [title, data.target.params.requestId]),
   ).toEqual([
     ['New request', other.id],
     ['Quote accepted: confirm it', request.id],
     ['Quote rejected', other.id],
-    ['A booking has fallen through', request.id],
+    ['A booking is on hold', request.id],
   ]);
 
   act(() => Notifications.tapNotification(Notifications.tray[2]));

@@ -39,7 +39,7 @@ test('signing up asks for a role and offers to prove the address, and outlasts a
   await fill('Phone', '(212) 555-0100');
   await tap('Continue');
   await see(/with its country code/);
-  await tap('Country code: Italy +39');
+  await tap('Country code: IT +39, Italy');
   await fill('Search countries', 'united st');
   await tap(/^United States/);
   await see('Read as +1 212 555 0100 (United States)');

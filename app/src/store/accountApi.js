@@ -49,8 +49,9 @@ const endsToken =
   (name, callFor, findOut) =>
   async (data, { dispatch, getState }, _options, call) => {
     const { user, lostReply } = selectSession(getState());
+    const wasOnline = selectOnline(getState());
     const result = await call({ ...callFor(data), repeatable: false });
-    const isLost = ['unreachable', 'offline'].includes(result.error?.code);
+    const isLost = wasOnline && ['unreachable', 'offline'].includes(result.error?.code);
     if (isLost) dispatch(replyLost(name));
     const mayBeDone = isLost || (lostReply === name && result.error?.status === 401);
     return (mayBeDone && (await findOut(call, user, data))) || result;

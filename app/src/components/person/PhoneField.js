@@ -40,6 +40,7 @@ export function PhoneField({ value, onChangeText, hint, ...props }) {
   const { typed } = entry;
   const country = (hasCountryCode(typed) && countryOfPhone(typed)) || entry.country;
   const prefix = COUNTRIES.get(country);
+  const shortName = `${country} ${prefix}`;
   const name = countryName(country);
   const number = formatPhone(readPhone(value));
 
@@ -64,11 +65,11 @@ export function PhoneField({ value, onChangeText, hint, ...props }) {
         hint={number ? t`Read as ${number} (${name})` : hint}
         trailing={
           <Tappable
-            aria-label={t`Country code: ${name} ${prefix}`}
+            aria-label={t`Country code: ${shortName}, ${name}`}
             className="flex-row items-center gap-1 border-l border-hairline pl-3 pr-2"
             onPress={() => setChoosing(true)}
           >
-            <Text tone="accent">{`${country} ${prefix}`}</Text>
+            <Text tone="accent">{shortName}</Text>
             <Icon name="chevron-down" size={14} tone="hint" />
           </Tappable>
         }

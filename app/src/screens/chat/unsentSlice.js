@@ -6,7 +6,7 @@ import { selectUser } from '../../store/session';
 
 const RETRY_MS = 3000;
 /** Refusals that say nothing about the message itself, which so keeps its place in the queue. */
-const PASSING_TROUBLE = ['too_many', 'unavailable', 'server_error', 'not_signed_in'];
+const PASSING_TROUBLE = ['too_many', 'unavailable', 'server_error', 'not_signed_in', 'suspended'];
 
 /** Chat messages that the server does not hold yet, oldest first. A refused one has a code in `refusal`. */
 export const unsent = createSlice({
