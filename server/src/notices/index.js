@@ -1,15 +1,16 @@
-import { announceNews, sortNews } from './news.js';
+import { announceNews } from './announce.js';
 import { forgetSentNotices, postDrafts } from './drafts.js';
 import { followLooks } from './looks.js';
+import { sortNews } from './news.js';
 import { forgetReader } from './readers.js';
 import { registerUnsubscribe } from './unsubscribe.js';
 import { writeNotice } from './write.js';
 
-export { withoutNotices } from './news.js';
+export { withoutNotices } from './announce.js';
 
-// A change leaves one row of news, however many people it concerns (news.js). A job adds it to the
-// draft of each reader who is away, and posts the drafts whose time has come (drafts.js). The outbox
-// has the mail written when it sends it, from what is still unseen and open then (write.js).
+// A change leaves one row of news, however many people it concerns (announce.js). A job adds it to
+// the draft of each reader who is away (news.js), and posts the drafts whose time has come
+// (drafts.js). The outbox has each mail written as it sends it, from what still holds (write.js).
 
 export async function registerNotices(app, context) {
   const { hooks, jobs, outbox } = context;

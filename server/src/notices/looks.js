@@ -2,7 +2,7 @@ import { isAmong, prepared } from '../platform/database/index.js';
 
 // Requests, quotes and chat record who has seen them. For the other kinds of news, this file does.
 
-export const markUnseen = (trx, kind, subject, readerIds) =>
+export const markUnseen = (trx, { kind, subject, readerIds }) =>
   trx
     .insertInto('unseenNews')
     .values(readerIds.map((userId) => ({ userId, kind, subject })))

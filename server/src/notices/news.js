@@ -1,25 +1,26 @@
 import { randomUUID } from 'node:crypto';
-import { prepared } from '../platform/database/index.js';
+import { sql } from 'kysely';
+import { isAmong, jsonRecords, prepared } from '../platform/database/index.js';
 import { addToDrafts, inTurn } from './drafts.js';
 import { KINDS } from './kinds/index.js';
-import { markUnseen } from './looks.js';
 import { WAIT_IF_AWAY, WAIT_IF_CONNECTED } from './pace.js';
 
 const NEWS_PER_STEP = 50;
+const COLUMNS = {
+  id: 'text',
+  kind: 'text',
+  subject: 'text',
+  waited: 'integer',
+  dueAt: 'bigint',
+  readerIds: 'text',
+};
 
 const insertNews = prepared((db, $) =>
-  db.insertInto('news').values({
-    id: $('id'),
-    kind: $('kind'),
-    subject: $('subject'),
-    waited: $('waited'),
-    dueAt: $('dueAt'),
-    readerIds: $('readerIds'),
-  }),
+  db
+    .insertInto('news')
+    .columns(Object.keys(COLUMNS))
+    .expression(sql`select * from ${jsonRecords(db, $('rows'), COLUMNS)} as given`),
 );
-const addNews = (trx, news, readerIds) =>
-  insertNews(trx, { ...news, id: randomUUID(), readerIds: JSON.stringify(readerIds) });
-
 const selectDue = prepared((db, $) =>
   db
     .selectFrom('news')
@@ -29,85 +30,82 @@ const selectDue = prepared((db, $) =>
     .limit(NEWS_PER_STEP),
 );
 const takeNews = prepared((db, $) =>
-  db.deleteFrom('news').where('id', '=', $('id')).returning('id'),
+  db
+    .deleteFrom('news')
+    .where(isAmong(db, 'id', $('ids')))
+    .returning('id'),
 );
 
-const announcers = new WeakSet();
+export async function addNews(trx, news) {
+  const rows = news.map((item) => ({
+    ...item,
+    id: randomUUID(),
+    readerIds: item.readerIds.join(),
+  }));
+  if (rows.length) await insertNews(trx, { rows: JSON.stringify(rows) });
+}
 
-/** Records each change that somebody may have to be mailed about, in its own transaction. */
-export function announceNews({ hooks, clock }) {
-  for (const [kind, { hook, newsOf, needsLook }] of Object.entries(KINDS)) {
-    const announce = async (trx, ...details) => {
-      const { subject, readerIds } = await newsOf(trx, ...details);
-      if (!readerIds.length) return;
-      if (needsLook) await markUnseen(trx, kind, subject, readerIds);
-      await addNews(
-        trx,
-        { kind, subject, waited: 0, dueAt: clock.now() + WAIT_IF_AWAY },
-        readerIds,
-      );
-    };
-    announcers.add(announce);
-    hooks[hook].push(announce);
+const narrowedTo = (news, isReader) =>
+  news
+    .map((item) => ({ ...item, readerIds: item.readerIds.filter((id) => isReader(item, id)) }))
+    .filter(({ readerIds }) => readerIds.length);
+
+/** The news that at least one reader has yet to see. Each is checked when their mail is written. */
+async function stillUnseen(trx, { unseen }, news, now) {
+  const subjects = news.map(({ subject }) => subject);
+  const firstReaders = [...new Set(news.map(({ readerIds }) => readerIds[0]))];
+  const found = await unseen(trx, { readerIds: firstReaders, subjects, now });
+  for (const { subject, readerIds } of news) {
+    if (readerIds.length === 1 || found.some((pair) => pair.subject === subject)) continue;
+    found.push(...(await unseen(trx, { readerIds, subjects: [subject], now, most: 1 })));
   }
+  return news.filter(({ subject }) => found.some((pair) => pair.subject === subject));
 }
 
-/** A copy of the hooks for changes that nobody is to be mailed about. */
-export const withoutNotices = (hooks) =>
-  Object.fromEntries(
-    Object.entries(hooks).map(([name, all]) => [name, all.filter((hook) => !announcers.has(hook))]),
-  );
-
-/** Gives the readers whose drafts take this news now. For those who may yet look, it comes round again. */
-async function readersNow({ clock }, trx, news, connected) {
-  const { kind, subject, waited, readerIds } = news;
-  const mayLook = (id) => !waited && connected.has(id);
-  const looking = readerIds.filter(mayLook);
-  const dueAt = news.dueAt - WAIT_IF_AWAY + WAIT_IF_CONNECTED;
-  if (looking.length) await addNews(trx, { kind, subject, waited: 1, dueAt }, looking);
-
-  const others = readerIds.filter((id) => !mayLook(id));
-  if (!others.length) return [];
-  const isUnseenByAny = async (ids) =>
-    (
-      await KINDS[kind].unseen(trx, {
-        readerIds: ids,
-        subjects: [subject],
-        now: clock.now(),
-        most: 1,
-      })
-    ).length;
-  // One reader is enough, and mostly the first: each is checked when their own mail is written.
-  return (await isUnseenByAny(others.slice(0, 1))) || (await isUnseenByAny(others)) ? others : [];
-}
-
-async function sortAll(context, trx, due, connected) {
-  const byKind = new Map();
-  for (const news of due) {
-    // Another process may have taken it since it was read.
-    if (!(await takeNews(trx, news)).length) continue;
-    const byReader = byKind.get(news.kind) ?? new Map();
-    byKind.set(news.kind, byReader);
-    for (const id of await readersNow(context, trx, news, connected)) {
+function subjectsByReader(news) {
+  const byReader = new Map();
+  for (const { subject, readerIds } of news) {
+    for (const id of readerIds) {
       if (!byReader.has(id)) byReader.set(id, []);
-      byReader.get(id).push(news.subject);
+      byReader.get(id).push(subject);
     }
   }
-  for (const [kind, byReader] of byKind) await addToDrafts(context, trx, kind, byReader);
+  return byReader;
+}
+
+async function sortDue(context, trx, due, connected) {
+  // Another process may have taken some since they were read.
+  const taken = await takeNews(trx, { ids: JSON.stringify(due.map(({ id }) => id)) });
+  const news = due.filter(({ id }) => taken.some((row) => row.id === id));
+  const mayLook = ({ waited }, id) => !waited && connected.has(id);
+
+  const putOff = (item) => ({
+    ...item,
+    waited: 1,
+    dueAt: item.dueAt - WAIT_IF_AWAY + WAIT_IF_CONNECTED,
+  });
+  await addNews(trx, narrowedTo(news, mayLook).map(putOff));
+
+  const ready = narrowedTo(news, (item, id) => !mayLook(item, id));
+  for (const kind of new Set(ready.map((item) => item.kind))) {
+    const ofKind = ready.filter((item) => item.kind === kind);
+    const unseen = await stillUnseen(trx, KINDS[kind], ofKind, context.clock.now());
+    if (unseen.length) await addToDrafts(context, trx, kind, subjectsByReader(unseen));
+  }
 }
 
 /**
  * Passes some of the news that is due to the drafts of its readers, and says whether there was any.
- * A burst of requests to the same drivers so costs each of them one row.
+ * For a reader who is connected, and so may yet look, it comes round once more.
  */
 export async function sortNews(context) {
   const { db, clock, realtime } = context;
   const rows = await selectDue(db, { now: clock.now() });
   if (!rows.length) return false;
-  const due = rows.map((row) => ({ ...row, readerIds: JSON.parse(row.readerIds) }));
+  const due = rows.map((row) => ({ ...row, readerIds: row.readerIds.split(',') }));
   const everyone = new Set();
   for (const { readerIds } of due) for (const id of readerIds) everyone.add(id);
   const connected = await realtime.connectedAmong([...everyone]);
-  await inTurn(db, (trx) => sortAll(context, trx, due, connected));
+  await inTurn(db, (trx) => sortDue(context, trx, due, connected));
   return true;
 }

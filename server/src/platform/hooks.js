@@ -38,7 +38,7 @@ export const createHooks = () => ({
   queueSeen: [],
   // (trx, requestId, driverIds), for the drivers who have just received a request
   requestSent: [],
-  // (trx, {requestId, quoteId, passengerId, driverId})
+  // (trx, the quotes' rows)
   quoteSent: [],
   quoteAccepted: [],
   quoteDeclined: [],

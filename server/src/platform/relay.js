@@ -6,6 +6,8 @@ import { CONNECTION_OPTIONS, openPool } from './database/postgres.js';
 const POOL_SIZE = 3;
 /** Events travel together, since PostgreSQL commits one notification at a time, server-wide. */
 const GATHER_MS = 10;
+/** PostgreSQL takes fewer than 8,000 bytes, and the adapter would try exactly that many. */
+const LONGEST_NOTIFY = 7999;
 
 /**
  * Links the processes on one PostgreSQL, and resolves once it hears the others.
@@ -33,7 +35,12 @@ export async function relayEvents(io, connectionString, { log, onGap, deliver, c
     });
   }
 
-  io.adapter(createAdapter({ connect, query: pool.query.bind(pool) }, { errorHandler }));
+  io.adapter(
+    createAdapter(
+      { connect, query: pool.query.bind(pool) },
+      { errorHandler, payloadThreshold: LONGEST_NOTIFY },
+    ),
+  );
   await once(state, 'listening');
   state.on('listening', onGap);
   // The others' answers to the adapter's first greeting may have come before it listened.

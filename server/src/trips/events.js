@@ -1,5 +1,4 @@
 import { offerStage } from '#core';
-import { runHooks } from '../platform/hooks.js';
 import { recipientsOf } from './recipients.js';
 import { closedReasonOf } from './refusals.js';
 import { englishTitle, headingOf } from './rows.js';
@@ -32,13 +31,6 @@ export async function announceStatus(context, trx, request, move) {
   tell([...involved], { involved: true, unseen: false });
   tell(inBadge, { involved: false, unseen: true, closedCode });
   tell(others, { involved: false, unseen: false, closedCode });
-}
-
-/** Runs one of the hooks that follow a quote's move, for some quotes' rows. */
-export async function runQuoteHooks(followers, trx, quotes) {
-  for (const { requestId, id: quoteId, passengerId, driverId } of quotes) {
-    await runHooks(followers, trx, { requestId, quoteId, passengerId, driverId });
-  }
 }
 
 /**

@@ -8,7 +8,8 @@ import {
 } from '#core';
 import { lockRows, prepared, transact } from '../platform/database/index.js';
 import { conflict, notFound } from '../platform/errors.js';
-import { announceQuote, runQuoteHooks } from './events.js';
+import { runHooks } from '../platform/hooks.js';
+import { announceQuote } from './events.js';
 import { QUOTE_EXTRAS } from './fragments.js';
 import { refuseIf } from './refusals.js';
 import { showQuote } from './views.js';
@@ -58,7 +59,7 @@ export async function applyMove(context, trx, moveName, { request, quote }, fiel
   await trx.updateTable('quotes').set(changes).where('seq', '=', quote.seq).execute();
   const moved = { ...quote, ...changes };
   announceQuote(context, trx, request, moved);
-  await runQuoteHooks(context.hooks[HOOK_OF_MOVE[moveName]] ?? [], trx, [moved]);
+  await runHooks(context.hooks[HOOK_OF_MOVE[moveName]] ?? [], trx, [moved]);
   return moved;
 }
 

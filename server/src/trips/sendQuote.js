@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { QUOTE_MOVES, quotingOutcome, requestStatusAt } from '#core';
 import { coalesced, transact } from '../platform/database/index.js';
 import { notFound } from '../platform/errors.js';
-import { announceQuote, runQuoteHooks } from './events.js';
+import { runHooks } from '../platform/hooks.js';
+import { announceQuote } from './events.js';
 import { lockAll, lockFree, readFacts, writeQuotes } from './quoteStore.js';
 import { refusalError } from './refusals.js';
 import { validPapersFor } from './rows.js';
@@ -70,7 +71,7 @@ const sendQuotes = (context, sendings, lock) =>
       outcome.reply = announceQuote(context, trx, outcome.request, outcome.quote);
     }
     const sent = quotes.filter(({ lastMove }) => lastMove === 'send');
-    await runQuoteHooks(context.hooks.quoteSent, trx, sent);
+    await runHooks(context.hooks.quoteSent, trx, sent);
     return sendings.map((sending) => outcomes[held.indexOf(sending)]);
   });
 

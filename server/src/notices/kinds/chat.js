@@ -12,7 +12,7 @@ export const chat = {
       .orderBy('seq', 'desc')
       .limit(1)
       .executeTakeFirstOrThrow();
-    return { subject: id, readerIds: [recipientId] };
+    return [{ subject: id, readerIds: [recipientId] }];
   },
 
   unseen: unseenQuery((db, $) =>

@@ -5,7 +5,7 @@ import { request } from './requests.js';
 
 /**
  * What people are mailed about. A kind has:
- * - `hook`, the moment that it follows, and `newsOf(trx, …)`, that moment's `{subject, readerIds}`;
+ * - `hook`, the moment that it follows, and `newsOf(trx, …)`, its list of `{subject, readerIds}`;
  * - `unseen(db, {readerIds, subjects, now, most?})`, the `{readerId, subject}` pairs still worth a mail;
  * - `read(db, subjects)` and `words(things, {link})`, which gives `composeMail`'s terms;
  * - `isUrgent` if it is never held back, and `needsLook` if looks.js records who has seen it.

@@ -37,7 +37,7 @@ export const decision = {
   hook: 'driverDecided',
   isUrgent: true,
   needsLook: true,
-  newsOf: (_trx, driverId) => ({ subject: driverId, readerIds: [driverId] }),
+  newsOf: (_trx, driverId) => [{ subject: driverId, readerIds: [driverId] }],
   unseen: unseenQuery((db, $) =>
     selectUnseen(db, $, 'decision')
       .$call(withProfile)
@@ -72,7 +72,7 @@ export const waitingDriver = {
       .where('role', '=', sql.lit('admin'))
       .where('deletedAt', 'is', null)
       .execute();
-    return { subject: driverId, readerIds: admins.map(({ id }) => id) };
+    return [{ subject: driverId, readerIds: admins.map(({ id }) => id) }];
   },
   unseen: unseenQuery((db, $) =>
     selectUnseen(db, $, 'waitingDriver').$call(withProfile).where('waitingSince', 'is not', null),

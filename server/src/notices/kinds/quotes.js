@@ -11,7 +11,8 @@ const PARTIES = {
 /** News for one party that a quote of an open request has come to `status`. */
 const quoteNews = (hook, party, status) => ({
   hook,
-  newsOf: (_trx, quote) => ({ subject: quote.quoteId, readerIds: [quote[party.id]] }),
+  newsOf: (_trx, quotes) =>
+    quotes.map((quote) => ({ subject: quote.id, readerIds: [quote[party.id]] })),
   unseen: unseenQuery((db, $) =>
     db
       .selectFrom('quotes')

@@ -5,7 +5,7 @@ import { about, readTrips, tripItem, unseenQuery } from './shared.js';
 
 export const request = {
   hook: 'requestSent',
-  newsOf: (_trx, requestId, driverIds) => ({ subject: requestId, readerIds: driverIds }),
+  newsOf: (_trx, requestId, driverIds) => [{ subject: requestId, readerIds: driverIds }],
 
   unseen: unseenQuery((db, $) =>
     db
