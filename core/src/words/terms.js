@@ -24,7 +24,11 @@ function tolls({ tollsIncluded }) {
   if (tollsIncluded) {
     return offered(say('Included'), say('Tolls and parking included'), say('Tolls included'));
   }
-  const extra = lacking(say('Not included'), say('Tolls and parking not included'), say('Tolls extra'));
+  const extra = lacking(
+    say('Not included'),
+    say('Tolls and parking not included'),
+    say('Tolls extra'),
+  );
   return { ...extra, caution: true };
 }
 
@@ -121,13 +125,6 @@ export const termsOf = (quote, trip) =>
   Object.entries(TERMS)
     .filter(([, { applies }]) => applies?.(quote, trip) ?? true)
     .map(([key, { label, words }]) => ({ key, label: label(), ...words(quote) }));
-
-export const inclusionsOf = (quote) =>
-  termsOf(quote, {})
-    .filter(({ stated }) => stated)
-    .map(({ line }) => line);
-
-export const TOLLS_EXTRA = 'Tolls and parking not included';
 
 export const vehicleName = ({ make, model }) => `${make} ${model}`;
 

@@ -1,4 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
+import { formatEmail } from '@private-driver/core/email';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { NotificationOffer } from '../../../components/person/NotificationOffer';
@@ -9,8 +10,9 @@ import { selectUser } from '../../../store/session';
 
 function ClosingNote() {
   const { data: server } = useServerInfoQuery();
-  const { email, emailProved, mailNotices } = useSelector(selectUser);
-  if (!server?.mail || !emailProved || !mailNotices) return null;
+  const user = useSelector(selectUser);
+  if (!server?.mail || !user.emailProved || !user.mailNotices) return null;
+  const email = formatEmail(user.email);
   return (
     <Callout
       icon="mail-outline"
