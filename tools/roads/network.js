@@ -17,6 +17,7 @@ import { roughnessAt } from './terrain.js';
 import { bendsRoundWater, landMassAt } from './water.js';
 
 const LONGEST_LINK_KM = 35;
+const TWIN_KM = 0.2;
 const TIE_KM = 5;
 const AROUND_FOREIGN_PLACE_KM = 30;
 const ALPINE_ROUGHNESS = 0.55;
@@ -86,6 +87,14 @@ function addLocalRoads() {
   }
 }
 
+// The triangulation has only one of two places that share a position.
+function addTwins() {
+  for (const town of towns) {
+    for (const twin of nearestTowns(town, { km: TWIN_KM }))
+      if (twin !== town) addOverLand(town, twin, 'local');
+  }
+}
+
 function addTies() {
   const tie = (town, junction) =>
     town && junction && addOverLand(town, junction, isFast(junction) ? 'ramp' : 'local');
@@ -134,6 +143,7 @@ function addStragglers() {
 addCurated();
 highwayLinks.forEach(add);
 addLocalRoads();
+addTwins();
 addTies();
 addStragglers();
 

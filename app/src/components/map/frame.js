@@ -29,7 +29,7 @@ export function frame({ pins, line, width, height, inset }) {
   const margin = pins.length ? PIN_MARGIN : ITALY_MARGIN;
   const [lat, lng] = [extent(points, 'lat'), extent(points, 'lng')];
   const squeeze = Math.cos((lat.middle * Math.PI) / 180);
-  const room = (size, edge) => Math.max(size - 2 * edge * enlarged, size / 3);
+  const room = (size, edge) => Math.max(size - 2 * edge * enlarged, size / 2);
   const scale = Math.min(
     enlarged * (pins.length === 1 ? CLOSEST.single : CLOSEST.route),
     room(width - left, margin.x) / (lng.span * squeeze),
