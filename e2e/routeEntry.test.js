@@ -194,6 +194,7 @@ journey('a directory that fails to load can be tried again', async ({ server, op
   });
   await see(page, 'The list of places did not load');
   await page.unrouteAll({ behavior: 'wait' });
-  await tap(page, 'Try again');
-  await see(page, 'Choose where the trip starts');
+  await control(page, 'Try again').last().click();
+  await enterRoute(page);
+  await see(page, /^about \d+ km/);
 });

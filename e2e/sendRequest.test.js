@@ -60,6 +60,8 @@ journey('check 3: a departure 30 minutes ahead is refused', async ({ server, ope
   await see(page, 'Choose which 02:30 you mean');
   await tap(page, 'Second, winter time', 'radio');
   await tap(page, /^More options/);
+  await fill(page, 'Child seats', '6');
+  await see(page, 'Choose no more child seats than passengers');
   await fill(page, 'Passengers', '51');
   await fill(page, 'Guest phone', '12');
   await see(page, 'Enter a whole number from 1 to 50');

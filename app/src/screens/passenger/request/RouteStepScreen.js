@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { MapAboveSheet } from '../../../components/map/RouteMap';
+import { useRoads } from '../../../components/map/useRoads';
 import { useDirectory } from '../../../components/places/useDirectory';
 import { CarFreeNotes, OpenInMaps } from '../../../components/trip/RoadFacts';
 import { Button } from '../../../components/ui/Button';
@@ -35,15 +36,19 @@ const MAP_HEIGHT = { min: 190, max: 420 };
 /** What is missing, or else the road, over Next. */
 function RouteFooter({ route }) {
   const openStep = useOpenStep();
-  const { failed, retry } = useDirectory.useFailure();
+  const places = useDirectory.useFailure();
+  const roads = useRoads.useFailure();
   const missing = route ? route.missing : t`Loading the list of places…`;
   const road = route && roadLine(route.summary.route);
 
-  if (failed) {
+  if (places.failed) {
     return (
       <>
         <Callout tone="danger" message={t`The list of places did not load`} />
-        <Button label={t`Try again`} onPress={retry} />
+        <Button
+          label={t`Try again`}
+          onPress={() => [places, roads].forEach(({ retry }) => retry())}
+        />
       </>
     );
   }
@@ -118,13 +123,13 @@ export function RouteStepScreen() {
         </>
       }
     >
-      <BackButton filled className={wide ? 'ml-4 mt-3' : 'absolute left-3 top-2 z-10'} />
       <ScrollView
         ref={scroller}
         onContentSizeChange={showHours}
         className="flex-1"
         keyboardShouldPersistTaps="handled"
       >
+        <BackButton filled className={wide ? 'ml-4 mt-3' : 'absolute left-3 top-2 z-10'} />
         {!wide && <MapAboveSheet trip={summary} covered={radii.sheet} height={mapHeight} />}
         <View
           className={classes(
@@ -165,10 +170,5 @@ export function RouteStepScreen() {
     </Screen>
   );
 
-  if (!wide) return form;
-  return (
-    <Panes side={form}>
-      <MapAboveSheet trip={summary} covered={0} />
-    </Panes>
-  );
+  return <Panes side={form}>{wide && <MapAboveSheet trip={summary} covered={0} />}</Panes>;
 }

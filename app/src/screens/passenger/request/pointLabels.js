@@ -62,4 +62,4 @@ export const lineHint = (kind) =>
     airport: t`Terminal or meeting point`,
     station: t`Exit or meeting point`,
     port: t`Pier or ship`,
-  })[kind] ?? t`Street and number, or hotel`;
+  })[kind] ?? t`Address or hotel`;
