@@ -116,9 +116,6 @@ export const partyProblem = ({ passengers, childSeats }) =>
 /** Papers must hold on the day of this instant, and completion counts from it. */
 export const lastDeparture = ({ departAt, returnAt }) => returnAt ?? departAt;
 
-/** "1 quote", "3 quotes". */
-export const counted = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
-
 /** How many of one vehicle the party takes up; Infinity when it has no room for their bags. */
 export const vehiclesNeeded = ({ seats, luggage }, party) =>
   Math.max(

@@ -32,6 +32,10 @@ const ACTIONS = {
       return passenger.post(`/quotes/${id}/accept`, { version });
     },
   ],
+  unaccept: [
+    1,
+    ({ passenger, quotes }, n) => passenger.post(`/quotes/${pick(quotes, n).id}/unaccept`),
+  ],
   withdraw: [1, onQuote('withdraw')],
   decline: [1, onQuote('decline')],
   confirmPayNow: [8, onQuote('confirm', { paymentMode: 'pay_now' })],

@@ -17,16 +17,16 @@ export const QUOTE_MOVES = {
   decline: { actor: 'driver', from: ['accepted'], to: 'declined' },
   confirm: { actor: 'driver', from: ['accepted'], to: 'booked' },
   papers: { actor: 'system', from: LIVE_QUOTE_STATUSES, to: 'sent' },
-  reject: { actor: 'system', from: LIVE_QUOTE_STATUSES, to: 'rejected' },
-  release: { actor: 'system', from: ['booked'], to: 'rejected' },
+  reject: { actor: 'system', from: [...LIVE_QUOTE_STATUSES, 'booked'], to: 'rejected' },
 };
 
 export const isLiveQuote = (status) => LIVE_QUOTE_STATUSES.includes(status);
 
 /** A quote's true status: it is rejected from the moment that its request closes without it. */
 export function quoteStatusUnder(requestStatus, status) {
-  if (requestStatus === 'cancelled' && status === 'booked') return QUOTE_MOVES.release.to;
-  return requestStatus !== 'open' && isLiveQuote(status) ? QUOTE_MOVES.reject.to : status;
+  const released = requestStatus === 'cancelled' && status === 'booked';
+  const lost = requestStatus !== 'open' && isLiveQuote(status);
+  return released || lost ? QUOTE_MOVES.reject.to : status;
 }
 
 /** Why a person's move is not possible, as `{code, reason}`, or null when it is. */

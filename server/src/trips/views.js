@@ -54,9 +54,14 @@ const guest = ({ guestName, guestPhone }) => ({ guestName, guestPhone });
 
 /** All of a trip, as `tripOf` gives it, for its passenger. */
 export const showWholeTrip = (trip, status) =>
-  Object.assign(outline(trip, status, holdOf('passenger', trip, status)), linesOf(trip), guest(trip), {
-    bookedQuoteId: trip.bookedQuoteId,
-  });
+  Object.assign(
+    outline(trip, status, holdOf('passenger', trip, status)),
+    linesOf(trip),
+    guest(trip),
+    {
+      bookedQuoteId: trip.bookedQuoteId,
+    },
+  );
 
 const stateOf = (requestStatus, quote) => ({
   requestStatus,
@@ -93,7 +98,8 @@ export const showQuote = (quote, requestId, requestStatus) => ({
   extraKmCents: quote.extraKmCents,
   status: quoteStatusUnder(requestStatus, quote.status),
   closedCode: rejectionCode(stateOf(requestStatus, quote)),
-  lastMove: quote.lastMove,
+  lastMove:
+    quoteStatusUnder(requestStatus, quote.status) === 'rejected' ? 'reject' : quote.lastMove,
   version: quote.version,
   paymentMode: quote.paymentMode,
   sentAt: isoTime(quote.sentAt),

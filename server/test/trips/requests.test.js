@@ -30,8 +30,10 @@ test('a transfer takes its names, coordinates and codes from the directory', asy
   assert.deepEqual([request.status, request.recipientCount, request.quoteCount], ['open', 2, 0]);
 });
 
-test('a time-based service has hours and no arrival', async (t) => {
-  const { request } = await openRequest(t, { trip: { type: 'time', durationHours: 4.5 } });
+test('a time-based service has hours and needs no arrival', async (t) => {
+  const { request } = await openRequest(t, {
+    trip: { type: 'time', durationHours: 4.5, toPlaceId: null },
+  });
   assert.deepEqual(
     [request.durationHours, request.toPlaceId, request.toAddress],
     [4.5, null, null],
