@@ -8,7 +8,8 @@ import { installation } from '../support/installation.js';
 import { createLoad, PAY_NOW } from '../support/load.js';
 import { startServer } from '../support/server.js';
 
-const KILLS = 20;
+/** Starting a process takes most of the time, so two installations share the twenty kills. */
+const DELAYS = [0, 3].map((first) => Array.from({ length: 10 }, (_, kill) => first + kill * 6));
 
 /** Starts the writers, and sends `signal` once they have booked a trip and `delay` ms have passed. */
 async function interrupt(server, load, signal, delay) {
@@ -27,16 +28,16 @@ async function interrupt(server, load, signal, delay) {
   return status;
 }
 
-test('twenty kills under write load lose no acknowledged write and leave no half booking', async (t) => {
+async function killAfterEach(t, delays) {
   const { environment, serve } = await installation(t, PAY_NOW);
   const server = await serve();
   const load = await createLoad(server);
-  for (let kill = 0; kill < KILLS; kill++) {
-    assert.equal(await interrupt(server, load, 'SIGKILL', kill * 3), 'SIGKILL');
+  for (const delay of delays) {
+    assert.equal(await interrupt(server, load, 'SIGKILL', delay), 'SIGKILL');
     await server.start();
   }
   const booked = await load.verify();
-  assert.ok(booked.length >= KILLS);
+  assert.ok(booked.length >= delays.length);
   await server.process.end('SIGTERM');
 
   // A mail that a dead process had claimed is due again after a few minutes.
@@ -47,7 +48,10 @@ test('twenty kills under write load lose no acknowledged write and leave no half
     const own = mails.filter(({ to }) => to === email);
     assert.equal(new Set(own.map(({ messageId }) => messageId)).size, booked.length);
   }
-});
+}
+
+test('twenty kills under write load lose no acknowledged write and leave no half booking', (t) =>
+  Promise.all(DELAYS.map((delays) => killAfterEach(t, delays))));
 
 test('SIGTERM under write load answers every call that it took, and lets sockets reconnect', async (t) => {
   const server = await (await installation(t, PAY_NOW)).serve();

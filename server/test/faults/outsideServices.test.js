@@ -31,7 +31,7 @@ for (const [name, { begin, end, cause }] of Object.entries(MAIL_FAULTS)) {
     const inbox = await mailServer(t);
     const SMTP_URL = `${inbox.settings.SMTP_URL}?greetingTimeout=1500`;
     const server = await (await installation(t, { SMTP_URL })).serve();
-    const passenger = await createPassenger(server);
+    const passenger = await createPassenger(server, { proved: false });
     const { email } = passenger;
 
     await begin(inbox);

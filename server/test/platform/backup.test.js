@@ -38,13 +38,13 @@ test('a backup that cannot be made says why, and overwrites nothing', async (t) 
   const { folder, environment, run, serve } = await installation(t, SQLITE);
   await serve();
   const copy = join(folder, 'copy');
-  for (const [target, settings, message] of [
+  const backups = [
     [copy, { DATABASE_URL: 'postgres://127.0.0.1:0/trips' }, /Use pg_dump/],
     [copy, { DATA_DIR: join(folder, 'mistyped') }, /no database in DATA_DIR/],
     [environment.DATA_DIR, {}, /already holds a database/],
     [join(CLI, 'copy'), {}, /^Cannot make a backup in .*not a directory/],
-  ]) {
-    const backup = run(['backup', target], settings);
+  ].map(([target, settings, message]) => [run(['backup', target], settings), message]);
+  for (const [backup, message] of backups) {
     assert.equal(await backup.status, 1);
     assert.match(backup.output, message);
   }

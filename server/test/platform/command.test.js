@@ -48,13 +48,13 @@ test('SIGTERM lets a call under way finish', async (t) => {
 test('a start that cannot work ends with a message that names the setting', async (t) => {
   const { folder, run, serve } = await installation(t);
   const { port } = new URL((await serve()).url);
-  for (const [settings, message] of [
+  const starts = [
     [{ PORT: 'eighty' }, /^PORT must be/],
     [{ PORT: port, DATA_DIR: join(folder, 'other') }, /PORT \d+: another program is using it/],
     [{ DATA_DIR: CLI }, /^Cannot use DATA_DIR/],
     [{ DATABASE_URL: `postgres://trips:secret@127.0.0.1:${port}/trips` }, /at DATABASE_URL/],
-  ]) {
-    const child = run(['serve'], settings);
+  ].map(([settings, message]) => [run(['serve'], settings), message]);
+  for (const [child, message] of starts) {
     assert.equal(await child.status, 1);
     assert.match(child.output, message);
     assert.doesNotMatch(child.output, /secret|\n +at /);
@@ -98,9 +98,12 @@ test('a proxy is trusted unasked only where nothing else can call', () => {
 test('a SQLite file has one server, whose lock lets other commands in and dies with it', async (t) => {
   const { folder, run, serve } = await installation(t, { DATABASE_URL: '' });
   const server = await serve();
-  const [second, backup] = [run(['serve']), run(['backup', join(folder, 'copy')])];
-  assert.equal((await (await server.admin()).get('/me')).role, 'admin');
-  assert.deepEqual([await second.status, await backup.status], [1, 0]);
+  const second = run(['serve']);
+  const others = [
+    run(['backup', join(folder, 'copy')]),
+    run(['create-admin', ADMIN.email], { ADMIN_PASSWORD: PASSWORD }),
+  ];
+  assert.deepEqual(await Promise.all([second, ...others].map(({ status }) => status)), [1, 0, 0]);
   assert.match(second.output, /^Another server is using the database in DATA_DIR/);
 
   await server.process.end('SIGKILL');

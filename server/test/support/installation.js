@@ -1,3 +1,6 @@
+import { createAdmin } from '../../src/accounts/index.js';
+import { connect } from '../../src/platform/database/index.js';
+import { readSettings } from '../../src/platform/settings.js';
 import { addressOf, createInstallation } from './command.js';
 import { logIn, PASSWORD } from './people.js';
 
@@ -15,7 +18,8 @@ export async function installation(t, common) {
 
   let admin;
   async function signInAdmin(server) {
-    await run(['create-admin', ADMIN.email], { ADMIN_PASSWORD: ADMIN.password }).status;
+    const db = connect(readSettings(server.environment), console);
+    await createAdmin({ db, clock: Date }, ADMIN).finally(() => db.destroy());
     return logIn(server, ADMIN);
   }
 
