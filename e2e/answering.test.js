@@ -32,7 +32,7 @@ journey('a quote takes two taps, and twenty follow without the list', async ({ s
   const { driver, requests } = await busyDriver(server, 22);
   const page = await open(driver);
   await cards(page).first().click();
-  await see(page, /€\d+\s\(\d+\skm\) \+ €\d+\s\(\d+\skm\sempty\)/);
+  await see(page, /€[\d.]+\s\(\d+\skm\) \+ €[\d.]+\s\(\d+\skm\sempty\)/);
   await tap(page, /^Send quote · €/);
   await see(page, 'Quote sent');
   await tap(page, 'Next request');

@@ -3,8 +3,10 @@ import { formatPrice } from '@private-driver/core/money';
 import { useState } from 'react';
 import { PricePanel } from '../../../components/trip/PricePanel';
 import { Button } from '../../../components/ui/Button';
+import { Callout } from '../../../components/ui/Callout';
 import { ConfirmDialog } from '../../../components/ui/Dialog';
 import { Footer } from '../../../components/ui/Screen';
+import { Text } from '../../../components/ui/Text';
 import { useDeclineQuoteMutation } from '../../../store/tripsApi';
 import { useNarrow } from '../../../styles/useNarrow';
 import { ClashWarning } from './ClashWarning';
@@ -36,8 +38,11 @@ function Decline({ offer }) {
 /** The passenger has accepted: the driver confirms, and so books the trip, or declines. */
 export function AcceptedOffer({ offer, driver, reload, overtaken }) {
   const lacksPaypalId = usePayNowObstacle(offer.quote, driver) === 'no_paypal_id';
-  // With little room, a third button in the footer would hide the trip.
+  // With little room, the large price and a third button in the footer would hide the trip.
   const narrow = useNarrow();
+  const label = t`Your quote is accepted`;
+  const price = formatPrice(offer.quote.priceCents);
+  const note = t`The first accepted driver to confirm gets the job, and it binds you both.`;
 
   return (
     <>
@@ -47,15 +52,16 @@ export function AcceptedOffer({ offer, driver, reload, overtaken }) {
           <>
             {overtaken}
             <ClashWarning offer={offer} />
-            <PricePanel
-              label={t`Your quote is accepted`}
-              amount={formatPrice(offer.quote.priceCents)}
-              note={t`The first accepted driver to confirm gets the job, and it binds you both.`}
-            />
+            {narrow ? (
+              <Callout tone="accent" icon="checkmark-circle" title={`${label}: ${price}`} />
+            ) : (
+              <PricePanel label={label} amount={price} note={note} />
+            )}
           </>
         }
         lead={
           <>
+            {narrow && <Text tone="muted">{note}</Text>}
             {narrow && <Decline offer={offer} />}
             {lacksPaypalId && <PaypalIdButton label={t`Add a PayPal ID`} />}
             <QuoteTerms offer={offer} driver={driver} />

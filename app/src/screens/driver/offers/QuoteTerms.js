@@ -19,6 +19,7 @@ export function QuoteTerms({ offer, driver }) {
         <Text variant="strong">{vehiclesLine(quote)}</Text>
         <Plate plate={vehicle?.plate} />
       </View>
+      <AgreedTerms quote={quote} trip={offer} />
       {vehicle && !vehicle.plate && offer.status !== 'completed' && (
         <Button
           compact
@@ -27,7 +28,6 @@ export function QuoteTerms({ offer, driver }) {
           onPress={() => navigation.navigate('Vehicle', { vehicleId: vehicle.id })}
         />
       )}
-      <AgreedTerms quote={quote} trip={offer} />
     </Section>
   );
 }
