@@ -19,11 +19,13 @@ export function RoadLine({ trip: { route } }) {
 /** For each point that a car cannot reach, where drivers usually pick up and drop off. */
 export function CarFreeNotes({ trip }) {
   const roads = useRoads();
-  const names = new Map(routePoints(trip).map(({ placeId, name }) => [placeId, shownName(name)]));
-  return [...names].map(([placeId, place]) => {
-    const access = roads?.carAccess(placeId);
+  const points = routePoints(trip);
+  return points.map(({ placeId, name }, index) => {
+    const isRepeat = points.findIndex((point) => point.placeId === placeId) < index;
+    const neighbour = points[index - 1] ?? points[index + 1];
+    const access = !isRepeat && roads?.carAccess(placeId, neighbour?.placeId);
     if (!access) return null;
-    const drop = access.dropName;
+    const [place, drop] = [name, access.dropName].map(shownName);
     return (
       <Fact key={placeId} icon="walk-outline" tone="accent">
         {t`Cars cannot reach the door in ${place}. Drivers usually stop at ${drop}.`}
