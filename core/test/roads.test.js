@@ -170,6 +170,17 @@ test('a car-free place names where people are dropped, which cars do reach', () 
   }
 });
 
+test('an island’s drop is the port that the trip sails from', () => {
+  for (const [from, to, dropName] of [
+    ['Positano', 'Capri', 'Sorrento Port'],
+    ['Roma', 'Capri', 'Napoli Molo Beverello'],
+    ['Anacapri', 'Capri', 'Napoli Molo Beverello'],
+    ['Roma', 'Panarea', 'Milazzo Port'],
+    ['Olbia', 'Vernazza', 'La Spezia Centrale'],
+  ])
+    assert.equal(carAccess(idOf(to), idOf(from)).dropName, dropName);
+});
+
 test('numbers of any size survive their encoding', () => {
   const numbers = [0, 63, 64, 1791, 1792, 50175, 50176, 2 ** 30];
   assert.deepEqual([...decodeNumbers(encodeNumbers(numbers))], numbers);

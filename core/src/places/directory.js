@@ -93,4 +93,4 @@ export function mainAirports() {
 }
 
 /** The directory by row, as the road graph refers to it. */
-export const placeRows = { placeCount, rowOf, thousandthsAt };
+export const placeRows = { placeCount, recordAt, rowOf, thousandthsAt };

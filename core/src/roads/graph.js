@@ -50,7 +50,7 @@ function decodeNodes(stored, directory) {
     nodeOfRow[at] = node;
   }
   const thousandthsOf = (node) => [lats[storedAt[node]], lngs[storedAt[node]]];
-  return { nodeCount, x, y, z, reaches, nodeOfRow, thousandthsOf };
+  return { nodeCount, x, y, z, reaches, nodeOfRow, rowOfNode: storedAt, thousandthsOf };
 }
 
 function decodeLinks(stored, { nodeCount, x, y, z }) {

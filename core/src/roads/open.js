@@ -60,6 +60,13 @@ export function openRoads({ findPlace, placeRows }) {
     return legs.length > 0 ? legs : null;
   }
 
+  function portsLeftBetween(...placeIds) {
+    const { isFerry, exitTo, rowOfNode } = graph();
+    return (legsOf(placeIds)?.flatMap(exitsOf) ?? [])
+      .filter((exit) => isFerry(exit >> 1))
+      .map((exit) => placeRows.recordAt(rowOfNode[exitTo[exit ^ 1]]).place);
+  }
+
   return {
     /**
      * The road through these places in order, as whole `{km, minutes, ferry}`, without traffic and
@@ -87,10 +94,17 @@ export function openRoads({ findPlace, placeRows }) {
       return stretches;
     },
 
-    /** Where people are dropped for a place that cars cannot reach, or null for any other. */
-    carAccess(placeId) {
-      const drop = findPlace(DROP_OFFS[placeId]);
-      return drop && { dropPlaceId: drop.id, dropName: drop.name };
+    /**
+     * Where people are dropped for a place that cars cannot reach, or null for any other. Given
+     * where they come from, an island's is the port that their route sails from.
+     */
+    carAccess(placeId, fromPlaceId) {
+      const usual = findPlace(DROP_OFFS[placeId]);
+      if (!usual) return null;
+      const ports = usual.kind === 'port' ? portsLeftBetween(fromPlaceId, placeId) : [];
+      const sailsFromUsual = ports.some((port) => port.municipality === usual.municipality);
+      const drop = sailsFromUsual ? usual : (ports.at(-1) ?? usual);
+      return { dropPlaceId: drop.id, dropName: drop.name };
     },
   };
 }
