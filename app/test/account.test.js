@@ -1,16 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { fill, openApp, people, restartApp, see, server, tap } from './support/app';
+import { openAccount } from './support/account';
 
 /** The server takes the next call with this method, and its reply never arrives. */
 function loseReplyTo(method) {
   const send = axios.Axios.prototype._request;
-  const spy = jest.spyOn(axios.Axios.prototype, '_request').mockImplementation(async function (call) {
-    const reply = await send.call(this, call);
-    if (call.method !== method) return reply;
-    spy.mockRestore();
-    throw new Error('The reply was lost');
-  });
+  const spy = jest
+    .spyOn(axios.Axios.prototype, '_request')
+    .mockImplementation(async function (call) {
+      const reply = await send.call(this, call);
+      if (call.method !== method) return reply;
+      spy.mockRestore();
+      throw new Error('The reply was lost');
+    });
 }
 
 test('an edit of the profile sends only what changed, and leaving it unsaved asks first', async () => {
@@ -39,7 +42,7 @@ test('a new language keeps the screen, and the account takes it and the mail swi
   const person = await people.createPassenger(server);
   await openApp({ person, path: 'account/credits' });
   await tap('Back');
-  await tap('Account');
+  await openAccount();
   await tap('Notices by e-mail', 'switch');
   await tap('Italiano', 'radio');
   await screen.findByRole('button', { name: 'Esci' });
@@ -48,6 +51,19 @@ test('a new language keeps the screen, and the account takes it and the mail swi
   );
   await tap('English', 'radio');
   await screen.findByRole('button', { name: 'Sign out' });
+});
+
+test('Account asks the unproved for a code, and then offers to change the address', async () => {
+  server.context.codesReachPeople = true;
+  const person = await people.createPassenger(server);
+  await openApp({ person, path: 'account' });
+  await see('Your address is not confirmed');
+  await tap('Confirm your e-mail');
+  await tap('Send code');
+  await see(/^Enter the code/);
+  await fill('Six-digit code', (await server.mails()).at(-1).text.match(/\d{6}/)[0]);
+  await screen.findByRole('button', { name: 'Change e-mail address' });
+  expect((await person.get('/me')).emailProved).toBe(true);
 });
 
 test('changing the password keeps this phone signed in, even when the reply is lost', async () => {

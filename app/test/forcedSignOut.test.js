@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { BLANK_TRIP } from '../src/screens/passenger/request/draftTrip';
 import { fill, openApp, people, restartApp, see, server, setOnline, tap } from './support/app';
-import { signIn } from './support/signIn';
+import { openAccount, signIn } from './support/account';
 
 const storedNote = async () => JSON.parse(await AsyncStorage.getItem('draft')).trip.details.note;
 
@@ -26,7 +26,7 @@ test('the draft and unsent chat wait for the person who was signed out, and for 
   await restartApp();
   await tap('Sign in');
   await signIn(stranger);
-  await tap('Account');
+  await openAccount();
   expect(await storedNote()).toBe('');
   await tap('Sign out');
   await tap('Yes, sign out');

@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { openApp, people, restartApp, see, server, tap } from './support/app';
-import { signIn } from './support/signIn';
+import { signIn } from './support/account';
 
 async function createInviter() {
   const person = await people.createDriver(server, { displayName: 'Inviting Driver' });

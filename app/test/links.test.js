@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { openApp, people, see, server, tap } from './support/app';
-import { signIn } from './support/signIn';
+import { openAccount, signIn } from './support/account';
 
 /** Has the phone hand a link to the running app. */
 const followLink = (url) =>
@@ -14,7 +14,7 @@ test('the launch link leads through sign-in, and is not replayed for the next ac
   await see('GeoNames');
 
   await tap('Back');
-  await tap('Account');
+  await openAccount();
   await tap('Sign out');
   await tap('Yes, sign out');
   await see('Private Driver');

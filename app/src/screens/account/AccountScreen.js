@@ -7,6 +7,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { ConfirmDialog } from '../../components/ui/Dialog';
 import { MenuRow } from '../../components/ui/MenuRow';
 import { Avatar } from '../../components/files/Picture';
+import { AddressSheet } from '../../components/person/AddressSheet';
 import { LanguageChoice } from '../../components/person/LanguageChoice';
 import { RoleChips } from '../../components/person/RoleChips';
 import { Screen } from '../../components/ui/Screen';
@@ -16,7 +17,7 @@ import { useOwnDriverQuery } from '../../store/ownDriverApi';
 import { selectUser } from '../../store/session';
 import { signOut } from '../../store/tokensToEnd';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
-import { MailSettings } from './MailSettings';
+import { MailSettings, ProofReminder } from './MailSettings';
 
 export function AccountScreen({ navigation }) {
   const dispatch = useDispatch();
@@ -25,6 +26,7 @@ export function AccountScreen({ navigation }) {
   const { data: driver } = useOwnDriverQuery(undefined, { skip: !isDriver });
   const [dialog, setDialog] = useState(null);
   const open = (screen) => () => navigation.navigate(screen);
+  const prove = () => setDialog('address');
 
   return (
     <Screen title={t`Account`}>
@@ -40,6 +42,7 @@ export function AccountScreen({ navigation }) {
           <RoleChips user={user} />
         </View>
       </View>
+      <ProofReminder user={user} onProve={prove} />
       <View>
         <MenuRow
           icon="person-outline"
@@ -53,14 +56,18 @@ export function AccountScreen({ navigation }) {
           onPress={open('Password')}
         />
         {isDriver && (
-          <MenuRow icon="share-social-outline" title={t`Invite contacts`} onPress={open('Invite')} />
+          <MenuRow
+            icon="share-social-outline"
+            title={t`Invite contacts`}
+            onPress={open('Invite')}
+          />
         )}
       </View>
-<Section title={t`Language`}>
-<LanguageChoice />
-</Section>
-<MailSettings user={user} />
-<View>
+      <Section title={t`Language`}>
+        <LanguageChoice />
+      </Section>
+      <MailSettings user={user} onProve={prove} />
+      <View>
         <MenuRow icon="map-outline" title={t`Data credits`} onPress={open('Credits')} />
         <MenuRow
           icon="log-out-outline"
@@ -75,6 +82,12 @@ export function AccountScreen({ navigation }) {
           onPress={() => setDialog('delete')}
         />
       </View>
+      {dialog === 'address' && (
+        <AddressSheet
+          reason={t`We send a six-digit code to the address below. Your password stays the same.`}
+          onClose={() => setDialog(null)}
+        />
+      )}
       {dialog === 'signOut' && (
         <ConfirmDialog
           danger

@@ -1,7 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { useState } from 'react';
 import { View } from 'react-native';
-import { AddressSheet } from '../../components/person/AddressSheet';
 import { Button } from '../../components/ui/Button';
 import { Callout, Failure } from '../../components/ui/Callout';
 import { MenuRow } from '../../components/ui/MenuRow';
@@ -34,44 +32,44 @@ function NoticeSwitch({ user }) {
   );
 }
 
-/** The address, with its proof where codes can arrive, and the switch for notices. */
-export function MailSettings({ user }) {
+function useMailServer(user) {
   const { data: server } = useServerInfoQuery();
-  const [proving, setProving] = useState(false);
-  const prove = () => setProving(true);
-  const needsProof = server?.mail && !server.demo && !user.emailProved;
+  return { mail: server?.mail, needsProof: server?.mail && !server.demo && !user.emailProved };
+}
 
+/** Asks for the proof without which a server that sends mail sends no notices. */
+export function ProofReminder({ user, onProve }) {
+  if (!useMailServer(user).needsProof) return null;
+  return (
+    <Callout
+      tone="accent"
+      title={t`Your address is not confirmed`}
+      message={t`Until it is, we send you no notices.`}
+    >
+      <Button compact label={t`Confirm your e-mail`} onPress={onProve} />
+    </Callout>
+  );
+}
+
+/** The address, where codes can arrive, and the switch for notices. */
+export function MailSettings({ user, onProve }) {
+  const { mail, needsProof } = useMailServer(user);
   return (
     <Section title={t`E-mail`}>
-      {needsProof && (
-        <Callout
-          tone="accent"
-          title={t`Your address is not confirmed`}
-          message={t`Until it is, we send you no notices.`}
-        >
-          <Button compact label={t`Confirm your e-mail`} onPress={prove} />
-        </Callout>
-      )}
       <View>
-        {server?.mail && !needsProof && (
+        {mail && !needsProof && (
           <MenuRow
             icon="mail-outline"
             title={user.emailProved ? t`Change e-mail address` : t`Confirm your e-mail`}
-            onPress={prove}
+            onPress={onProve}
           />
         )}
         <NoticeSwitch user={user} />
       </View>
-      {server?.mail === false && (
+      {mail === false && (
         <Text variant="small">
           {t`This server sends no e-mail. No notices arrive, and the address cannot be confirmed or changed.`}
         </Text>
-      )}
-      {proving && (
-        <AddressSheet
-          reason={t`We send a six-digit code to the address below. Your password stays the same.`}
-          onClose={() => setProving(false)}
-        />
       )}
     </Section>
   );

@@ -1,10 +1,9 @@
-// Safari ends the composing of, say, Japanese before the Enter that confirms it, and marks that key.
-const INPUT_METHOD_KEY = 229;
+// In Safari only the code, 229, tells the Enter that confirms Japanese input from a plain one.
+const PLAIN_ENTER = 13;
 
 /** Whether a key sends: Enter does, but makes a new line with Shift or on a touch screen. */
-export const sendsMessage = ({ key, shiftKey, isComposing, keyCode }) =>
-  key === 'Enter' &&
+export const sendsMessage = ({ keyCode, shiftKey, isComposing }) =>
+  keyCode === PLAIN_ENTER &&
   !shiftKey &&
   !isComposing &&
-  keyCode !== INPUT_METHOD_KEY &&
   !window.matchMedia('(pointer: coarse)').matches;

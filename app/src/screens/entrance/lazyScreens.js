@@ -1,17 +1,18 @@
+import { createElement } from 'react';
 import { NotLoaded } from '../../components/ui/NotLoaded';
 import { Screen } from '../../components/ui/Screen';
 import { Waiting } from '../../components/ui/States';
 import { lazyModuleHook } from '../../hooks/lazyModuleHook';
 
-/** Makes `(name) => screen` for the screens of a module that is loaded when the first is opened. */
+/** Makes `(pick) => screen` for the screens of a module that is loaded when the first is opened. */
 export function lazyScreens(load) {
   const useScreens = lazyModuleHook(load);
 
-  return (name) =>
+  return (pick) =>
     function LazyScreen(props) {
-      const Loaded = useScreens()?.[name];
+      const screens = useScreens();
       const { failed, retry } = useScreens.useFailure();
-      if (Loaded) return <Loaded {...props} />;
+      if (screens) return createElement(pick(screens), props);
       return <Screen>{failed ? <NotLoaded onRetry={retry} /> : <Waiting />}</Screen>;
     };
 }
