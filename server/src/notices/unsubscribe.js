@@ -21,6 +21,9 @@ async function readSecret(db) {
   return (await stored.executeTakeFirstOrThrow()).value;
 }
 
+export const unsubscribeKey = (secret, userId) =>
+  `${userId}.${createHmac('sha256', secret).update(userId).digest('hex').slice(0, 32)}`;
+
 const stillSent = () =>
   say('Sign-in codes, confirmations and warnings about a booking still reach you.');
 
@@ -48,8 +51,7 @@ const PAGES = {
 /** Serves one-click unsubscribe (RFC 8058), and gives a function from a user's id to their link. */
 export async function registerUnsubscribe(app, { db, settings }) {
   const secret = await readSecret(db);
-  const keyOf = (userId) =>
-    `${userId}.${createHmac('sha256', secret).update(userId).digest('hex').slice(0, 32)}`;
+  const keyOf = (userId) => unsubscribeKey(secret, userId);
 
   async function holderOf(key) {
     const [userId] = key.split('.');

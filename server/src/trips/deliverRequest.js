@@ -6,7 +6,7 @@ import { kmFromBase } from './suggestions.js';
 import { showOffer } from './views.js';
 
 /** Drivers whose `kmFromBase` and `clashes` are the same share an event, which is encoded once. */
-function audiencesOf(trip, drivers, bookings) {
+export function audiencesOf(trip, drivers, bookings) {
   const audiences = new Map();
   for (const { id, basePlaceId } of drivers) {
     const km = kmFromBase(basePlaceId, trip);

@@ -44,7 +44,8 @@ function quoteAfter(move, { driver, terms }, facts, now) {
   return Object.assign(quote, terms, flags);
 }
 
-function decide(sending, facts, now) {
+/** Gives a sending's `request` and new `quote`, or its `error`. */
+export function decide(sending, facts, now) {
   if (!facts.received) return { error: notFound('request') };
   const { move, refusal } = quotingOutcome({
     requestStatus: requestStatusAt(facts, now),
