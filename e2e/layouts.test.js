@@ -1,32 +1,34 @@
 import assert from 'node:assert/strict';
-import { DAY, italianDay } from '#core';
+import { DAY, italianDay, LANGUAGES } from '#core';
 import { AUDIENCES } from '../app/src/navigation/routes.js';
 import { eventually } from '../server/test/support/client.js';
 import { createDriver, createPassenger, sendRequest } from '../server/test/support/people.js';
-import { enterDeparture } from './support/entry.js';
-import { control, inspect, journey, tap } from './support/journey.js';
+import { control, faultsOf, journey, tap } from './support/journey.js';
 import { longestOfEverything } from './support/longest.js';
-import { layoutFaults } from './support/measure.js';
+import { labelsIn } from './support/words.js';
 
 // Tall enough for a list to draw the cards that a small phone reaches by scrolling.
 const NARROW = { viewport: { width: 320, height: 1400 }, reducedMotion: 'reduce' };
 
-async function settled(page) {
+async function drawn(page) {
   await page.getByRole('heading').filter({ visible: true }).first().waitFor();
-  await page.waitForFunction(() => !document.querySelector('[role=progressbar]')?.offsetParent);
+  const waiting = '[role=progressbar]:not([aria-valuenow])';
+  await page.waitForFunction(
+    (blocks) => ![...document.querySelectorAll(blocks)].some((block) => block.offsetParent),
+    waiting,
+  );
   await page.evaluate(() => document.fonts.ready);
 }
 
 /** Walks one audience's screens. Each stop is `[screen, path or action, state?]`. */
-async function tour(open, audience, person, stops) {
-  const page = await open(person, NARROW);
+async function tour(open, language, audience, person, stops) {
+  const page = await open(person, { ...NARROW, locale: LANGUAGES[language].tag });
   const faults = [];
   for (const [screen, arrive, state] of stops) {
-    const name = ['long', audience, screen, state].filter(Boolean).join('-');
+    const name = ['long', language, audience, screen, state].filter(Boolean).join('-');
     await (typeof arrive === 'string' ? page.goto(arrive) : arrive(page));
-    await settled(page);
-    await inspect(page, name);
-    faults.push(...(await page.evaluate(layoutFaults)).map((fault) => `${name} ${fault}`));
+    await drawn(page);
+    faults.push(...(await faultsOf(page, name, { allLayouts: true })));
   }
 
   const { tabs = [], stack } = AUDIENCES[audience];
@@ -43,22 +45,26 @@ const ACCOUNT = [
   ['Credits', 'account/credits'],
 ];
 
-const passengerStops = ({ driver, trips }, invite, day) => [
+const passengerStops = ({ driver, trips }, invite, day, label) => [
   ['Home', ''],
   ['Requests', 'requests'],
   ['Favourites', 'favourites'],
   ['Request', `requests/${trips.unanswered.id}`, 'waiting'],
-  ['Request', press(/Details/), 'unfolded'],
   ['Request', `requests/${trips.quoted.id}`, 'quoted'],
-  ['Request', press(/^Accept/), 'accepting'],
+  [
+    'Request',
+    (page) => page.getByRole('article').getByRole('button', { expanded: false }).first().click(),
+    'unfolded',
+  ],
+  ['Request', press(label('Accept {displayName}')), 'accepting'],
   [
     'Compare',
     async (page) => {
-      await tap(page, 'Not now');
+      await tap(page, label('Not now'));
       for (const name of ['First', 'Wm', 'Third', 'Fourth']) {
-        await tap(page, new RegExp(`^Compare ${name}`), 'checkbox');
+        await tap(page, label('Compare {displayName}', name), 'checkbox');
       }
-      await tap(page, 'Compare 4 quotes');
+      await tap(page, label('Compare {count} quotes', '4'));
       await page.getByRole('table').waitFor();
     },
   ],
@@ -68,17 +74,18 @@ const passengerStops = ({ driver, trips }, invite, day) => [
   ['Payment', `requests/${trips.booked.id}/pay`],
   ['Rate', `requests/${trips.completed.id}/rate`],
   ['Request', `requests/${trips.reviewed.id}`, 'reviewed'],
-  ['DetailsStep', press('Repeat')],
+  ['DetailsStep', press(label('Repeat'))],
   [
     'RecipientsStep',
     async (page) => {
-      await enterDeparture(page, { day, time: '10:00' });
-      await tap(page, 'Next');
-      await control(page, /^Favourites/, 'radio').click();
+      await page.locator('input[type=date]:visible').fill(day);
+      await page.locator('input[type=time]:visible').fill('10:00');
+      await tap(page, label('Next'));
+      await control(page, label('Favourites'), 'radio').click();
     },
   ],
-  ['RouteStep', press('Change the route')],
-  ['RouteStep', press('Time-based', 'tab'), 'hours'],
+  ['RouteStep', press(label('Change the route'))],
+  ['RouteStep', press(label('Time-based'), 'tab'), 'hours'],
   ['Invited', invite],
   ...ACCOUNT,
 ];
@@ -96,40 +103,47 @@ const driverStops = ({ driver, trips }, invite) => [
   ['Profile', 'profile'],
   ['Paypal', 'profile/paypal'],
   ['Notes', 'profile/notes'],
+  ['Base', 'profile/base'],
+  ['Languages', 'profile/languages'],
+  ['Rates', `rates/${driver.vehicles[0].id}`],
   ['Invite', 'share'],
   ['Invited', invite],
   ...ACCOUNT,
 ];
 
-journey(
-  'with the longest texts, every screen fits 320 wide, passes axe and has targets of 44',
-  async ({ server, open }) => {
-    const world = await longestOfEverything(server);
-    const invite = `invite/${(await world.driver.get('/driver')).inviteCode}`;
-    const day = italianDay(server.clock.now() + 3 * DAY);
+for (const language of Object.keys(LANGUAGES)) {
+  journey(
+    `with the longest texts in ${language}, every screen fits each layout, passes axe and has targets of 44`,
+    async ({ server, open }) => {
+      const world = await longestOfEverything(server);
+      const invite = `invite/${(await world.driver.get('/driver')).inviteCode}`;
+      const day = italianDay(server.clock.now() + 3 * DAY);
+      const label = await labelsIn(language);
+      const walk = (...route) => tour(open, language, ...route);
 
-    const faults = await Promise.all([
-      tour(open, 'passenger', world.passenger, passengerStops(world, invite, day)),
-      tour(open, 'driver', world.driver, driverStops(world, invite)),
-      tour(open, 'newcomer', world.newcomer, [['RoleChoice', 'start']]),
-      tour(open, 'visitor', null, [
-        ['Welcome', ''],
-        ['SignIn', 'sign-in'],
-        ['SignUp', 'sign-up'],
-        ['Code', 'code'],
-        ['Invited', invite],
-      ]),
-      tour(open, 'admin', await server.admin(), [
-        ['Review', ''],
-        ['DriverReview', `review/${world.applicant.id}`],
-        ['Accounts', 'accounts'],
-        ...ACCOUNT,
-      ]),
-    ]);
-    assert.deepEqual(faults.flat(), []);
-  },
-  { paypal: true },
-);
+      const faults = await Promise.all([
+        walk('passenger', world.passenger, passengerStops(world, invite, day, label)),
+        walk('driver', world.driver, driverStops(world, invite)),
+        walk('newcomer', world.newcomer, [['RoleChoice', 'start']]),
+        walk('visitor', null, [
+          ['Welcome', ''],
+          ['SignIn', 'sign-in'],
+          ['SignUp', 'sign-up'],
+          ['Code', 'code'],
+          ['Invited', invite],
+        ]),
+        walk('admin', await server.admin(), [
+          ['Review', ''],
+          ['DriverReview', `review/${world.applicant.id}`],
+          ['Accounts', 'accounts'],
+          ...ACCOUNT,
+        ]),
+      ]);
+      assert.equal([...new Set(faults.flat())].join('\n'), '');
+    },
+    { paypal: true },
+  );
+}
 
 journey('on a small phone the hours and the price need no scrolling', async ({ server, open }) => {
   const viewport = { width: 320, height: 568 };

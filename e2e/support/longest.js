@@ -20,6 +20,14 @@ const TRIP = {
   fromDetail: prose(LIMITS.streetLine),
   toPlaceId: '068038',
   toDetail: unbroken(LIMITS.streetLine),
+  stops: [
+    {
+      placeId: '012142-pino-sulla-sponda-del-lago-maggiore',
+      detail: unbroken(LIMITS.streetLine),
+      waitMinutes: 135,
+    },
+    { placeId: '058091' },
+  ],
   passengers: LIMITS.passengers,
   luggage: LIMITS.luggage,
   childSeats: LIMITS.childSeats,
@@ -33,6 +41,10 @@ const TERMS = {
   message: prose(LIMITS.quoteMessage),
   tollsIncluded: true,
   waitingMinutes: LIMITS.waitingMinutes,
+  vehicleCount: LIMITS.vehicleCount,
+  freeCancelHours: 168,
+  extraHourCents: 19_999,
+  extraKmCents: 999,
 };
 const COACH = { make: prose(60), model: unbroken(60), seats: 99, luggage: 99 };
 

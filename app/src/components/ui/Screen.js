@@ -44,7 +44,7 @@ export function Screen({
             subtitle={subtitle}
             actions={actions}
             isTab={isTab && !pane}
-            hasBack={!isTab}
+            hasBack={!isTab && !pane}
           />
         )}
         <View className="flex-1">

@@ -32,7 +32,7 @@ function Summary({ quote, oneLine, unfolded, onUnfold, ...highlights }) {
         <View className="flex-row flex-wrap items-center gap-x-1.5">
           <Rating driver={driver} />
           {!oneLine && (
-            <Text variant="small" className="shrink">
+            <Text variant="small" className="max-w-full">
               {modelsLine(quote)}
             </Text>
           )}
@@ -104,7 +104,19 @@ function Stacked({ tick, portrait, summary, price, accept }) {
 }
 
 /** Its props keep their identity from one refetch to the next, so only a changed row is redrawn. */
-export const QuoteRow = memo(function QuoteRow({ quote, trip, commonKeys, oneLine, isOpen, ticked, unfolded, onTick, onUnfold, onAsk, ...tags }) {
+export const QuoteRow = memo(function QuoteRow({
+  quote,
+  trip,
+  commonKeys,
+  oneLine,
+  isOpen,
+  ticked,
+  unfolded,
+  onTick,
+  onUnfold,
+  onAsk,
+  ...tags
+}) {
   const { requestId, driverId, driver, status } = quote;
   const { displayName } = driver;
   const navigation = useNavigation();
