@@ -107,7 +107,11 @@ journey(
     await inspect(admin, 'driver-review');
     for (const document of [/^Open ID card/, /^Open Insurance/]) {
       await tap(admin, document);
-      await admin.getByRole('dialog').locator('[src^="blob:"]').waitFor({ state: 'attached' });
+      await admin
+        .getByRole('dialog')
+        .locator('[src^="blob:"]')
+        .first()
+        .waitFor({ state: 'attached' });
       await tap(admin, 'Close');
     }
     await tap(admin, 'Reject');

@@ -55,9 +55,9 @@ test('approval stops at a change made during the review, and asks about an expir
   await uploadDocument(driver, { type: 'ncc_licence', expiresOn: '2020-01-31' });
   await openApp({ person: await server.admin(), path: `review/${driver.id}` });
   await see('Mercedes-Benz E-Class');
-  await driver.patch(`/driver/vehicles/${driver.vehicles[0].id}`, { model: 'Vito' });
   await tap('Approve');
   await see('Hire-with-driver licence: expired on 31 Jan 2020');
+  await driver.patch(`/driver/vehicles/${driver.vehicles[0].id}`, { model: 'Vito' });
   await tap('Accept anyway');
   await tap('See what changed');
   await see(/Vehicle \(Mercedes-Benz Vito\), before: Mercedes-Benz E-Class/);

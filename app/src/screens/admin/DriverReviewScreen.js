@@ -91,8 +91,10 @@ function Review({ driver, onReadAgain }) {
 export function DriverReviewScreen({ route }) {
   const query = useDriverForReviewQuery(route.params.driverId);
   const [reading, setReading] = useState(0);
-  const driver = query.error?.status === 404 ? null : query.currentData;
-  if (!driver) {
+  // A review starts from the profile as it is now, never from a saved one.
+  const [openedAt] = useState(Date.now);
+  const driver = query.fulfilledTimeStamp >= openedAt && query.currentData;
+  if (!driver || query.error?.status === 404) {
     return (
       <Screen title={t`Driver review`}>
         <Unloaded query={query} />

@@ -14,8 +14,6 @@ const adminApi = api.injectEndpoints({
     reviewQueue: pagedList(build, () => ({ url: '/admin/drivers' }), reads),
     driverForReview: build.query({
       query: (id) => `/admin/drivers/${encodeURIComponent(id)}`,
-      // A decision must start from the profile as it is now.
-      keepUnusedDataFor: 0,
       ...reads,
     }),
     approveDriver: decision(build, 'drivers', 'approve'),

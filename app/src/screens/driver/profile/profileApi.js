@@ -12,14 +12,16 @@ const repliesWithProfile = {
   ),
 };
 
+// Offers show their distance from the base, and a price made from the vehicles' rates.
+const reachesOffers = { invalidatesTags: ['OwnDriver', 'TripList', 'Trip'] };
+
 /** A driver's changes to their own profile and fleet. */
 const profileApi = ownDriverApi.injectEndpoints({
   endpoints: (build) => ({
-    editDriver: change(
-      build,
-      (data) => ({ url: '/driver', method: 'patch', data }),
-      repliesWithProfile,
-    ),
+    editDriver: change(build, (data) => ({ url: '/driver', method: 'patch', data }), {
+      ...repliesWithProfile,
+      ...reachesOffers,
+    }),
     addArea: change(
       build,
       (data) => ({ url: '/driver/areas', method: 'post', data }),
@@ -35,12 +37,19 @@ const profileApi = ownDriverApi.injectEndpoints({
       () => ({ url: '/driver/submit', method: 'post' }),
       repliesWithProfile,
     ),
-    saveVehicle: change(build, ({ id, ...data }) =>
-      id
-        ? { url: `/driver/vehicles/${id}`, method: 'patch', data }
-        : { url: '/driver/vehicles', method: 'post', data },
+    saveVehicle: change(
+      build,
+      ({ id, ...data }) =>
+        id
+          ? { url: `/driver/vehicles/${id}`, method: 'patch', data }
+          : { url: '/driver/vehicles', method: 'post', data },
+      reachesOffers,
     ),
-    deleteVehicle: change(build, (id) => ({ url: `/driver/vehicles/${id}`, method: 'delete' })),
+    deleteVehicle: change(
+      build,
+      (id) => ({ url: `/driver/vehicles/${id}`, method: 'delete' }),
+      reachesOffers,
+    ),
     deleteVehiclePhoto: change(build, ({ vehicleId, photo }) => ({
       url: `/driver/vehicles/${vehicleId}/photos/${photo.split('/').at(-1)}`,
       method: 'delete',
