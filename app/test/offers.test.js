@@ -53,6 +53,21 @@ test('a request is quoted with the smallest vehicle that fits, and the inclusion
   expect(screen.getByRole('checkbox', { name: /Tolls and parking/ })).toBeChecked();
 });
 
+test('rates set from the editor give a suggested price, which follows the number of vehicles', async () => {
+  const driver = await people.createDriver(server);
+  const passenger = await people.createPassenger(server);
+  const request = await people.sendRequest(passenger, { type: 'time', durationHours: 4 });
+  await openApp({ person: driver, path: `offers/${request.id}` });
+  await tap('Set your rates to get a suggested price');
+  await fill(/^Per hour/, '50');
+  await tap('Save');
+
+  await see('Suggested €200');
+  await tap('Increase vehicles');
+  await tap('Send quote · €400');
+  await see('Quote sent: €400');
+});
+
 test('terms stored by release 1.0.0 open, and the new ones are sent and remembered', async () => {
   const passenger = await people.createPassenger(server);
   const driver = await people.createDriver(server, { vehicles: FLEET });

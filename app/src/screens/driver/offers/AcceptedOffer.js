@@ -53,7 +53,7 @@ export function AcceptedOffer({ offer, driver, reload, overtaken }) {
             {overtaken}
             <ClashWarning offer={offer} />
             {narrow ? (
-              <Callout tone="accent" icon="checkmark-circle" title={`${label}: ${price}`} />
+              <Callout tone="accent" icon="checkmark-circle" title={label} message={price} />
             ) : (
               <PricePanel label={label} amount={price} note={note} />
             )}

@@ -15,7 +15,7 @@ import { useOwnDriverQuery } from '../../../store/ownDriverApi';
 import { useOfferQuery } from '../../../store/tripsApi';
 import { OfferStage } from './OfferStage';
 import { SkipButton, SkippedNote } from './Skipping';
-import { useNextOffer } from './useNextOffer';
+import { KEPT_BY_EVENTS, useNextOffer } from './useNextOffer';
 
 /** What became of the request before this one: a `quote`, or else a skip that can be undone. */
 function LastAnswer({ answer: { offer, quote }, onUndone }) {
@@ -53,7 +53,7 @@ function BarAction({ offer, onChat, onSkipped }) {
 export function OfferPanel({ requestId, pane, onUnsent, onClose }) {
   const navigation = useNavigation();
   const query = useOfferQuery(requestId);
-  const ownDriver = useOwnDriverQuery();
+  const ownDriver = useOwnDriverQuery(undefined, KEPT_BY_EVENTS);
   const offer = query.currentData;
   const [answer, setAnswer] = useState(null);
   const nextId = useNextOffer(offer, answer?.offer.id);

@@ -1,21 +1,33 @@
 import { t } from '@lingui/core/macro';
 import { tripTitle } from '@private-driver/core/words/trip';
 import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { Button, IconButton } from '../../../components/ui/Button';
 import { Failure } from '../../../components/ui/Callout';
 import { Dialog } from '../../../components/ui/Dialog';
 import { Text } from '../../../components/ui/Text';
+import { patchOffer } from '../../../store/tripCache';
 import { useSkipOfferMutation, useUnskipOfferMutation } from '../../../store/tripsApi';
 import { useNarrow } from '../../../styles/useNarrow';
 
+/** A skip or its undoing. `move` gives whether it worked; lists that are off screen follow it too. */
+function useSkipping([trigger, state], { id }) {
+  const dispatch = useDispatch();
+  async function move() {
+    const { data } = await trigger({ requestId: id });
+    if (data) dispatch(patchOffer(id, () => ({ skipped: data.skipped })));
+    return Boolean(data);
+  }
+  return { move, ...state };
+}
+
 /** Takes an offer out of Open, and then calls `onSkipped(offer)`. */
 export function SkipButton({ offer, className, onSkipped }) {
-  const [skip, { error, isLoading, reset }] = useSkipOfferMutation();
+  const { move, error, isLoading, reset } = useSkipping(useSkipOfferMutation(), offer);
   const Control = useNarrow() ? IconButton : Button;
 
   async function press() {
-    const result = await skip({ requestId: offer.id });
-    if (!result.error) onSkipped(offer);
+    if (await move()) onSkipped(offer);
   }
 
   return (
@@ -43,11 +55,10 @@ export function SkipButton({ offer, className, onSkipped }) {
 
 /** An offer that the driver is not interested in, with the way to undo that. */
 export function SkippedNote({ offer, onUndone }) {
-  const [unskip, { error, isLoading }] = useUnskipOfferMutation();
+  const { move, error, isLoading } = useSkipping(useUnskipOfferMutation(), offer);
 
   async function undo() {
-    const result = await unskip({ requestId: offer.id });
-    if (!result.error) onUndone?.(offer);
+    if (await move()) onUndone?.(offer);
   }
 
   return (
