@@ -15,7 +15,7 @@ async function signUp(page) {
   await fill(page, 'Password', 'a long password');
   await tap(page, 'Create account');
   await tap(page, /Passenger/, 'radio');
-  await fill(page, 'Phone', '333 123 4567');
+  await fill(page, 'Phone', '+39 333 123 4567');
   await tap(page, 'Continue');
 }
 
@@ -24,7 +24,7 @@ async function askForCar(page) {
   await tap(page, /^Departure:/);
   await pickPlace(page, 'departure', 'fiumicino', /^Roma Fiumicino Airport/);
   await pickPlace(page, 'arrival', 'positano', /^Positano/);
-  await see(page, 'straight line');
+  await see(page, /about \d+ km/);
   await inspect(page, 'demo-route');
   await tap(page, 'Next');
   await enterDeparture(page, { day: italianDay(Date.now() + 20 * DAY), time: '10:00' });
@@ -55,7 +55,7 @@ journey(
     await fill(driver, 'Price', '420,00');
     await tap(driver, /^Tolls and parking/, 'checkbox');
     await inspect(driver, 'demo-offer');
-    await tap(driver, /^Send/);
+    await tap(driver, /^Send quote/);
     await see(driver, 'Quote sent: €420');
 
     await page.getByText(/(\d+) reached · \1 saw it · \1 quoted/).waitFor({ timeout: 90_000 });

@@ -1,4 +1,4 @@
-import { isAmong, prepared } from '../platform/database/index.js';
+import { ignoreStorageTrouble, isAmong, prepared } from '../platform/database/index.js';
 
 // Requests, quotes and chat record who has seen them. For the other kinds of news, this file does.
 
@@ -29,7 +29,8 @@ async function markSeen(db, userId, subject) {
   await db
     .deleteFrom('unseenNews')
     .where((eb) => eb.and(match))
-    .execute();
+    .execute()
+    .catch(ignoreStorageTrouble);
 }
 
 export function followLooks({ hooks }) {

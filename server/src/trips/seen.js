@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { requestStatusAt } from '#core';
 import {
   coalesced,
+  ignoreStorageTrouble,
   isAmong,
   jsonRecords,
   prepared,
@@ -21,7 +22,7 @@ export async function markQuotesSeen(db, mark, quotes) {
     .updateTable('quotes')
     .set({ [mark]: 1 })
     .where(isAmong(db, 'seq', JSON.stringify(seqs), 'bigint'));
-  await retryingDeadlocks(() => update.execute());
+  await retryingDeadlocks(() => update.execute()).catch(ignoreStorageTrouble);
 }
 
 const OPENING = { request: 'bigint', driver: 'bigint', now: 'bigint' };
@@ -51,7 +52,8 @@ export const markOfferSeen = coalesced(
     const { db, clock } = context;
     const stored = await retryingDeadlocks(() =>
       storeOpenings(db, { openings: JSON.stringify(openings) }),
-    );
+    ).catch(ignoreStorageTrouble);
+    if (!stored) return [];
     // Counted after the commit, so that the last count includes every other process's.
     const seqs = JSON.stringify([...new Set(stored.map(({ requestSeq }) => requestSeq))]);
     for (const request of await countOpenings(db, { seqs })) {

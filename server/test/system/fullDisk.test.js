@@ -44,6 +44,7 @@ test('a full disk under the database and the log is a 503 until there is room ag
   }
   await refused(uploadDocument(load.driver, { type: 'id_card' }), 503, 'unavailable', /storage/);
   const [trip] = await load.verify();
+  for (const path of ['/driver', `/offers/${trip.id}`]) assert.ok(await load.driver.get(path));
   const line = {
     clientKey: randomUUID(),
     requestId: trip.id,

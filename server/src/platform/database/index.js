@@ -106,3 +106,8 @@ const DISK_TROUBLE = /^(ENOSPC|EDQUOT|EFBIG|EIO|EROFS)$/;
 export const isStorageTrouble = (error) =>
   error instanceof ConnectionError ||
   [SQLITE_TROUBLE, POSTGRES_TROUBLE, DISK_TROUBLE].some((codes) => codes.test(error.code));
+
+/** For `.catch` on a write that a read makes in passing, so that a full disk does not stop reading. */
+export function ignoreStorageTrouble(error) {
+  if (!isStorageTrouble(error)) throw error;
+}
