@@ -1,19 +1,15 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
+import { dirname } from 'node:path';
 import expo from 'eslint-config-expo/flat.js';
 import lingui from 'eslint-plugin-lingui';
 import globals from 'globals';
 
-const SERVER_MODULES = [
-  'accounts',
-  'chat',
-  'demo',
-  'drivers',
-  'favourites',
-  'payments',
-  'reviews',
-  'savedPlaces',
-  'trips',
-];
+const SERVER_MODULES = readdirSync(new URL('server/src', import.meta.url), { recursive: true })
+  .filter((path) => /^(?!platform)\w+\/index\.js$/.test(path))
+  .map(dirname);
+const FEATURES = readdirSync(new URL('app/src/screens', import.meta.url), { recursive: true })
+  .filter((path) => path.endsWith('/index.js'))
+  .map((path) => `screens/${dirname(path)}`);
 const inServer = (names) => names.map((name) => `./server/src/${name}`);
 const inApp = (...names) => names.map((name) => `./app/src/${name}`);
 
@@ -32,7 +28,23 @@ const layers = [
     except: ['./index.js'],
     message: 'Modules meet through their index.js.',
   })),
+  ...FEATURES.map((name) => ({
+    target: inApp(...FEATURES.filter((other) => other !== name)),
+    from: `./app/src/${name}`,
+    except: ['./index.js', './first.js'],
+    message: 'Features meet through their index.js, or first.js in a first screen.',
+  })),
+  {
+    target: inApp('components/ui'),
+    from: './app/src/components',
+    except: ['./ui'],
+    message: 'Primitives know nothing of trips or people.',
+  },
   ...[
+    [
+      inApp('utils', 'styles', 'config'),
+      inApp('services', 'store', 'hooks', 'components', 'screens', 'navigation'),
+    ],
     [inApp('services'), inApp('store', 'hooks', 'components', 'screens', 'navigation')],
     [inApp('store'), inApp('hooks', 'components', 'screens', 'navigation')],
     [inApp('hooks'), inApp('components', 'screens', 'navigation')],
@@ -74,9 +86,22 @@ const NOT_WORDS = {
     `^(${ROUTE_NAMES.join('|')})$`,
   ],
   ignoreNames: [
-    { regex: { pattern: '[cC]lassName$|^(screen|type|d|transform|fontFamily|.*Tags|TAGS)$' } },
+    {
+      regex: { pattern: '[cC]lassName$|^(screen|type|d|transform|fontFamily|.*Tags|TAGS|PICKED)$' },
+    },
   ],
-  ignoreFunctions: ['classes', 'Error', 'navigate', '*.navigate', '*.invalidateTags', '*Options'],
+  ignoreFunctions: [
+    'classes',
+    'Error',
+    'navigate',
+    '*.navigate',
+    '*.invalidateTags',
+    '*Options',
+    'laterPart',
+    'laterScreen',
+    'matchMedia',
+    '*.matchMedia',
+  ],
 };
 
 export default [
@@ -97,7 +122,10 @@ export default [
     rules: {
       'import/named': 'error',
       // The rule's first pass would walk all of node_modules.
-      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
+      'import/no-cycle': [
+        'error',
+        { ignoreExternal: true, disableScc: true, allowUnsafeDynamicCyclicDependency: true },
+      ],
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: layers }],

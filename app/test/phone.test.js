@@ -1,9 +1,10 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import * as Notifications from 'expo-notifications';
 import { useState } from 'react';
 import { AppState } from 'react-native';
 import { Button } from '../src/components/ui/Button';
 import { openApp, people, see, server, setOnline } from './support/app';
+
+const { tray } = jest.requireMock('expo-notifications');
 
 const turnTo = (state) =>
   act(() => {
@@ -30,7 +31,7 @@ test('a quote that comes in the background is notified, and counts as seen only 
   await turnTo('background');
   await people.sendQuote(driver, request);
   await see('€120');
-  expect(Notifications.tray.at(-1).title).toBe('New quote: €120');
+  expect(tray.at(-1).title).toBe('New quote: €120');
   expect(await unseen()).toBe(1);
 
   await turnTo('active');

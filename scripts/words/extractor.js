@@ -1,4 +1,6 @@
-import { extractor as babel } from '@lingui/cli/api';
+import lingui from '@lingui/cli/api';
+
+const babel = lingui.extractor;
 
 // Core and the server run without Babel, so they call these where the app uses Lingui's macros.
 const RUNTIME_CALL = /(?<![\w.]|function )(say|phrase|complaint)\(/g;

@@ -1,6 +1,6 @@
 import { LANGUAGES } from '../../core/src/language.js';
 
-const BY_REGION = ['numberformat', 'datetimeformat', 'listformat', 'relativetimeformat'];
+const BY_REGION = ['numberformat', 'datetimeformat', 'listformat'];
 
 /** The module that gives a phone's Intl polyfills the data of every language. */
 export function localeDataImports() {

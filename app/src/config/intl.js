@@ -5,7 +5,6 @@ import '@formatjs/intl-pluralrules/polyfill.js';
 import '@formatjs/intl-numberformat/polyfill.js';
 import '@formatjs/intl-datetimeformat/polyfill.js';
 import '@formatjs/intl-listformat/polyfill.js';
-import '@formatjs/intl-relativetimeformat/polyfill.js';
 import '@formatjs/intl-displaynames/polyfill.js';
 import './localeData';
 import '@formatjs/intl-datetimeformat/add-golden-tz.js';

@@ -1,20 +1,26 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { NotLoaded } from '../components/ui/NotLoaded';
-import { Screen } from '../components/ui/Screen';
+import { laterPart, useLaterScreens } from '../screens/later';
 import { useMeQuery } from '../store/accountApi';
-import { selectOnline } from '../store/device';
 import { selectUser } from '../store/session';
 import { colors } from '../styles/tokens';
 import { linkingFor } from './links';
 import { NoticeBanner } from './NoticeBanner';
 import { openingState, runOf } from './opening';
 import { AUDIENCES, audienceOf } from './routes';
+import { screenNamed } from './screenNamed';
 import { TabsNavigator } from './TabsNavigator';
 
 const Stack = createStackNavigator();
+const SignInOffer = laterPart('SignInOffer');
+
+/** Fetches the other screens once the first is drawn, so that a tap need not wait for them. */
+function LaterDownload() {
+  useLaterScreens();
+  return null;
+}
 
 const theme = {
   ...DarkTheme,
@@ -44,51 +50,33 @@ export function RootNavigator() {
 }
 
 function AudienceNavigator({ audience }) {
-  const { load, tabs, stack, hasNotices } = AUDIENCES[audience];
+  const { tabs, stack, hasNotices } = AUDIENCES[audience];
   const store = useStore();
-  const online = useSelector(selectOnline);
   const linking = useMemo(() => linkingFor(store.dispatch, audience), [audience, store]);
-  const [{ screens, initialState, failed }, setLoaded] = useState({});
-
-  const open = useCallback(() => {
-    Promise.all([load(), openingState(store, audience)]).then(
-      ([loaded, state]) => setLoaded({ screens: loaded, initialState: state }),
-      () => setLoaded({ failed: true }),
-    );
-  }, [audience, load, store]);
+  const [opening, setOpening] = useState(null);
 
   useEffect(() => {
-    if (!screens) open();
-  }, [online, open, screens]);
+    openingState(store, audience).then((state) => setOpening({ state }));
+  }, [audience, store]);
 
-  if (failed) {
-    return (
-      <Screen>
-        <NotLoaded onRetry={open} />
-      </Screen>
-    );
-  }
-  if (!screens) return null;
+  if (!opening) return null;
 
   return (
     <NavigationContainer
       theme={theme}
       linking={linking}
-      initialState={initialState}
+      initialState={opening.state}
       onStateChange={(state) => Object.assign(runOf(store), { state })}
-      documentTitle={{ formatter: () => 'Private Driver' }}
+      documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
-        {tabs && (
-          <Stack.Screen name="Tabs">
-            {() => <TabsNavigator tabs={tabs} screens={screens} />}
-          </Stack.Screen>
-        )}
+        {tabs && <Stack.Screen name="Tabs">{() => <TabsNavigator tabs={tabs} />}</Stack.Screen>}
         {stack.map(({ name, screen }) => (
-          <Stack.Screen key={name} name={name} getComponent={() => screens[screen]} />
+          <Stack.Screen key={name} name={name} component={screenNamed(screen)} />
         ))}
       </Stack.Navigator>
-      {tabs && <screens.SignInOffer />}
+      {tabs && <SignInOffer />}
+      <LaterDownload />
       {hasNotices && <NoticeBanner />}
     </NavigationContainer>
   );

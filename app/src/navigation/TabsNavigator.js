@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/ui/Icon';
 import { useActivityQuery } from '../store/accountApi';
 import { colors, columnWidth } from '../styles/tokens';
+import { screenNamed } from './screenNamed';
 import { useTitleCount } from './useTitleCount';
 
 const Tab = createBottomTabNavigator();
@@ -54,7 +55,7 @@ function TabLabel({ name, count, color }) {
   );
 }
 
-export function TabsNavigator({ tabs, screens }) {
+export function TabsNavigator({ tabs }) {
   const insets = useSafeAreaInsets();
   const { data: activity } = useActivityQuery(undefined, { skip: !tabs.some((tab) => tab.badge) });
 
@@ -85,7 +86,7 @@ export function TabsNavigator({ tabs, screens }) {
           <Tab.Screen
             key={name}
             name={name}
-            getComponent={() => screens[screen]}
+            component={screenNamed(screen)}
             options={{
               tabBarAccessibilityLabel: count ? t`${label}, ${count} new` : label,
               tabBarLabel: ({ color }) => <TabLabel name={label} count={count} color={color} />,

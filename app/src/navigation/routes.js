@@ -1,4 +1,4 @@
-// Every screen, by who can reach it. `screen` is its export from that audience's screens folder,
+// Every screen, by who can reach it. `screen` is its export from screens/first.js or index.js,
 // and `path` its address under /app/ in a browser and in links.
 
 const accountTab = { name: 'Account', screen: 'AccountScreen', path: 'account', icon: 'person' };
@@ -10,11 +10,8 @@ const account = [
 ];
 const chat = { name: 'Chat', screen: 'ChatScreen', path: 'chat/:requestId/:driverId' };
 
-const loadEntrance = () => import('../screens/entrance');
-
 export const AUDIENCES = {
   visitor: {
-    load: loadEntrance,
     stack: [
       { name: 'Welcome', screen: 'WelcomeScreen', path: '' },
       { name: 'SignIn', screen: 'SignInScreen', path: 'sign-in' },
@@ -24,11 +21,9 @@ export const AUDIENCES = {
     ],
   },
   newcomer: {
-    load: loadEntrance,
     stack: [{ name: 'RoleChoice', screen: 'RoleChoiceScreen', path: 'start' }],
   },
   passenger: {
-    load: () => import('../screens/passenger'),
     hasNotices: true,
     tabs: [
       { name: 'Home', screen: 'HomeScreen', path: '', icon: 'home' },
@@ -57,7 +52,6 @@ export const AUDIENCES = {
     ],
   },
   driver: {
-    load: () => import('../screens/driver'),
     hasNotices: true,
     tabs: [
       {
@@ -87,7 +81,6 @@ export const AUDIENCES = {
     ],
   },
   admin: {
-    load: () => import('../screens/admin'),
     tabs: [
       { name: 'Review', screen: 'ReviewQueueScreen', path: '', icon: 'shield-checkmark' },
       { name: 'Accounts', screen: 'UsersScreen', path: 'accounts', icon: 'people' },

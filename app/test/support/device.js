@@ -54,8 +54,6 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en', regionCode: 'IT' }],
 }));
 
-jest.mock('expo-linking', () => ({ createURL: (path) => `privatedriver:/${path}` }));
-
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 const PICKER_SPECS = '@react-native-community/datetimepicker/src/specs';

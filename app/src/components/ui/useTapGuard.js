@@ -13,15 +13,17 @@ const isUnderFinger = ({ left, right, top, bottom }) =>
   lastTap.y < bottom + FINGER;
 
 /**
- * The props of a Pressable that does not take the second half of a double tap, when the first half
- * went to another control, or to this one while it had another `meaning`.
+ * The props of a Pressable that does not take the second half of a double tap, when it has
+ * appeared or changed its `meaning` since the first half, or was uncovered by it.
  */
 export function useTapGuard({ meaning, disabled, onPress }) {
   const ref = useRef(null);
+  const tapBefore = useRef(null);
   const [held, setHeld] = useState(false);
 
   // A control that appears under the finger also says that it cannot be used yet.
   useLayoutEffect(() => {
+    tapBefore.current = lastTap;
     if (timeLeft() <= 0) return undefined;
     const box = ref.current?.getBoundingClientRect?.();
     if (!box || !isUnderFinger(box)) return undefined;
@@ -38,8 +40,8 @@ export function useTapGuard({ meaning, disabled, onPress }) {
     // A key or a screen reader presses no point.
     if (x || y) {
       const isSecond = timeLeft() > 0 && isUnderFinger({ left: x, right: x, top: y, bottom: y });
-      if (isSecond && (lastTap.ref !== ref || lastTap.meaning !== meaning)) return;
-      lastTap = { at: performance.now(), x, y, ref, meaning };
+      if (isSecond && (tapBefore.current === lastTap || !lastTap.ref.current)) return;
+      lastTap = { at: performance.now(), x, y, ref };
     }
     onPress();
   }

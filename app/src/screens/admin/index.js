@@ -1,4 +1,3 @@
-export * from '../account';
 export { DriverReviewScreen } from './DriverReviewScreen';
 export { ReviewQueueScreen } from './ReviewQueueScreen';
 export { UsersScreen } from './UsersScreen';

@@ -6,5 +6,4 @@ export const sendsMessage = ({ keyCode, shiftKey, isComposing }) =>
   keyCode === PLAIN_ENTER &&
   !shiftKey &&
   !isComposing &&
-  // eslint-disable-next-line lingui/no-unlocalized-strings -- a media query
   !window.matchMedia('(pointer: coarse)').matches;

@@ -5,8 +5,10 @@ import { ConfirmDialog } from '../../../components/ui/Dialog';
 import { Panes } from '../../../components/ui/Panes';
 import { EmptyState } from '../../../components/ui/States';
 import { useWide } from '../../../styles/useWide';
+import { laterScreen } from '../../later';
 import { MyOffers } from './MyOffers';
-import { OfferPanel } from './OfferPanel';
+
+const OfferPanel = laterScreen('OfferPanel');
 
 function NothingOpen() {
   return (

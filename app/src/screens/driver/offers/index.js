@@ -1,2 +1,2 @@
-export { OffersScreen } from './OffersScreen';
+export { OfferPanel } from './OfferPanel';
 export { OfferScreen } from './OfferScreen';

@@ -10,13 +10,14 @@ import { Section } from '../../../components/ui/Section';
 import { EmptyState, Unloaded } from '../../../components/ui/States';
 import { Text } from '../../../components/ui/Text';
 import { selectUser } from '../../../store/session';
-import { useStartRequest } from '../request';
-import { DraftCard } from './DraftCard';
+import { laterPart } from '../../later';
+import { useStartRequest } from '../request/first';
 import { noRequests } from './noRequests';
 import { RequestCard } from './RequestCard';
 import { useRequestList } from './useRequestList';
 
 const SHOWN_REQUESTS = 3;
+const DraftCard = laterPart('DraftCard');
 
 function Shortcut({ icon, title, onPress }) {
   return (

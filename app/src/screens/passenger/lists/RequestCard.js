@@ -4,6 +4,7 @@ import { italianClock } from '@private-driver/core/time';
 import { formatItalianTime } from '@private-driver/core/words/time';
 import { partySummary, tripTitle } from '@private-driver/core/words/trip';
 import { View } from 'react-native';
+import { RequestStatus } from '../../../components/trip/RequestStatus';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Chip } from '../../../components/ui/Chip';
@@ -11,7 +12,7 @@ import { Fact } from '../../../components/ui/Fact';
 import { Tappable } from '../../../components/ui/Tappable';
 import { Text } from '../../../components/ui/Text';
 import { useNow } from '../../../hooks/useNow';
-import { RequestStatus, useNextTrips } from '../quotes';
+import { useNextTrips } from '../request/first';
 import { nextStepOf } from './nextStep';
 
 /** "5 quotes from €420", counting for the price only those that fit; once booked, the price. */

@@ -1,3 +1,3 @@
-export { HomeScreen } from './HomeScreen';
+export { DraftCard } from './DraftCard';
 export { RequestScreen } from './RequestScreen';
 export { RequestsScreen } from './RequestsScreen';

@@ -7,7 +7,7 @@ import { BookingPanel } from '../booking';
 import { PriceGlance } from './PriceGlance';
 import { QuoteControls } from './QuoteControls';
 import { TripFold } from './TripFold';
-import { useNextTrips } from './useNextTrips';
+import { useNextTrips } from '../request/first';
 import { useOneLine } from './useOneLine';
 
 const whyClosed = () => ({
@@ -25,7 +25,14 @@ function NextTrips({ request }) {
   return (
     <View className="flex-row flex-wrap gap-2">
       {useNextTrips(request).map(({ title, ...action }) => (
-        <Button key={title} compact variant="secondary" className="grow" label={title} {...action} />
+        <Button
+          key={title}
+          compact
+          variant="secondary"
+          className="grow"
+          label={title}
+          {...action}
+        />
       ))}
     </View>
   );
@@ -34,14 +41,14 @@ function NextTrips({ request }) {
 function ClosedHeader({ request }) {
   return (
     <View className="gap-4 pb-1">
-        <TripFold request={request} />
-        {request.bookedQuoteId ? (
-          <BookingPanel request={request} />
-        ) : (
-          <Callout tone="muted" {...whyClosed()[request.status]} />
-        )}
-        {/* A booking on hold offers Repeat in its own warning. */}
-        {!request.onHold && <NextTrips request={request} />}
+      <TripFold request={request} />
+      {request.bookedQuoteId ? (
+        <BookingPanel request={request} />
+      ) : (
+        <Callout tone="muted" {...whyClosed()[request.status]} />
+      )}
+      {/* A booking on hold offers Repeat in its own warning. */}
+      {!request.onHold && <NextTrips request={request} />}
       {request.quotes.length > 0 && <Section title={t`Quotes`} />}
     </View>
   );

@@ -9,7 +9,7 @@ import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { useShare } from '../../../hooks/useShare';
 import { useCancelRequestMutation } from '../../../store/tripsApi';
-import { useNextTrips } from './useNextTrips';
+import { useNextTrips } from '../request/first';
 
 function CancelQuestion({ request, onClose }) {
   const [cancelRequest, { isLoading, error }] = useCancelRequestMutation();
@@ -35,7 +35,10 @@ function ShareRow({ request, shortlist: { quotes, picked } }) {
   const { share, copied } = useShare();
   const count = quotes.length;
   const which = picked
-    ? plural(count, { one: 'The quote that you ticked, as text', other: 'The # quotes that you ticked, as text' })
+    ? plural(count, {
+        one: 'The quote that you ticked, as text',
+        other: 'The # quotes that you ticked, as text',
+      })
     : plural(count, { one: 'The first quote, as text', other: 'The first # quotes, as text' });
   return (
     <MenuRow

@@ -10,7 +10,7 @@ import { Tappable } from '../../../components/ui/Tappable';
 import { Text } from '../../../components/ui/Text';
 import { useNow } from '../../../hooks/useNow';
 import { classes } from '../../../utils/classes';
-import { RequestStatus } from './RequestStatus';
+import { RequestStatus } from '../../../components/trip/RequestStatus';
 
 /** The trip in a few lines, which unfold into its map and details, and how far the request has got. */
 export function TripFold({ request, className }) {

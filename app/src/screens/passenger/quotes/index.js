@@ -1,4 +1,2 @@
 export { CompareScreen } from './CompareScreen';
 export { RequestPage } from './RequestPage';
-export { RequestStatus } from './RequestStatus';
-export { useNextTrips } from './useNextTrips';

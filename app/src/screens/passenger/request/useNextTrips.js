@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
-import { hasReturnTrip, useStartRequest } from '../request';
+import { hasReturnTrip } from './tripCopies';
+import { useStartRequest } from './useStartRequest';
 
 /** The new requests that can start from this one, as `{title, icon, onPress}`. */
 export function useNextTrips(request) {

@@ -1,5 +1,0 @@
-export * from '../account';
-export * from './offers';
-export * from '../invited';
-export * from './profile';
-export * from '../chat';

@@ -1,5 +1,0 @@
-export { CodeScreen } from './CodeScreen';
-export { RoleChoiceScreen } from './RoleChoiceScreen';
-export { SignInScreen } from './SignInScreen';
-export { SignUpScreen } from './SignUpScreen';
-export * from '../invited';

@@ -1,0 +1,2 @@
+export { useNextTrips } from './useNextTrips';
+export { useStartRequest } from './useStartRequest';
