@@ -6,7 +6,7 @@ const HOST = /^[\w.-]+(:\d+)?$/;
 export function securityHeaders(settings) {
   const secure = settings.publicUrl?.startsWith('https:') ?? false;
   // Some browsers do not count a page's own WebSocket as 'self'.
-  const ownSocket = ({ headers: { host = '' } }) =>
+  const ownSocket = ({ host = '' }) =>
     HOST.test(host) ? `${secure ? 'wss' : 'ws'}://${host}` : '';
 
   const setHeaders = helmet({
@@ -28,5 +28,21 @@ export function securityHeaders(settings) {
     crossOriginOpenerPolicy: secure && { policy: 'same-origin-allow-popups' },
     originAgentCluster: secure,
   });
-  return (request, reply, done) => setHeaders(request.raw, reply.raw, done);
+
+  // They depend on the host alone, which seldom differs from one call to the next.
+  let latest;
+  function headersFor(host) {
+    if (latest && latest.host === host) return latest.headers;
+    const headers = {};
+    const recorder = { setHeader: (name, value) => (headers[name] = value), removeHeader() {} };
+    setHeaders({ host }, recorder, (error) => {
+      if (error) throw error;
+    });
+    latest = { host, headers };
+    return headers;
+  }
+  return (request, reply, done) => {
+    reply.headers(headersFor(request.headers.host));
+    done();
+  };
 }

@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
-import { jsonTable, prepared } from '../platform/database/index.js';
-import { literals } from './fragments.js';
+import { isAmong, jsonTable, prepared } from '../platform/database/index.js';
 
 /**
  * Recipient rows are indexed by segment and then by driver. Led by driver alone, the index would make
@@ -22,13 +21,15 @@ const latestRequest = prepared((db) =>
 export const recipientsSoFar = async (executor) =>
   (await latestRequest(executor))[0]?.recipientsBefore ?? 0;
 
-/** A condition on `recipients` that finds one driver's rows through the index. */
-export async function receivedBy(executor, driver) {
+/** Every segment that can have rows, as JSON for `inSegments`. */
+export async function segmentsSoFar(executor) {
   // Requests sent at the same moment can leave the count a little behind, hence the spare segment.
   const newest = segmentOf({ recipientsBefore: await recipientsSoFar(executor) }) + 1;
-  const segments = Array.from({ length: newest + 1 }, (_, segment) => segment);
-  return sql`recipients.segment in ${literals(segments)} and recipients."driverSeq" = ${driver.seq}`;
+  return JSON.stringify(Array.from({ length: newest + 1 }, (_, segment) => segment));
 }
+
+/** A condition on `recipients` that lets one driver's rows be found through the index. */
+export const inSegments = (db, segments) => isAmong(db, 'recipients.segment', segments, 'integer');
 
 const insertRecipients = prepared((db, $) =>
   db

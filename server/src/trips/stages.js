@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { offerStage, QUOTE_STATUSES, REQUEST_MOVES, REQUEST_STATUSES } from '#core';
 import { readPage } from '../platform/paging.js';
 import { asFilter, hasStatus, literals, statusAt } from './fragments.js';
-import { receivedBy } from './recipients.js';
+import { inSegments, segmentsSoFar } from './recipients.js';
 
 // Which of a driver's offers are at each of `offerStage`'s stages. Each stage is found through an
 // index that keeps the rest of a long history unread.
@@ -25,8 +25,8 @@ export const receivedRequests = (db, driver) =>
     .where('recipients.driverSeq', '=', driver.seq);
 
 /** Those of `receivedRequests` that have not departed yet. */
-export const stillAhead = async (db, driver, now) =>
-  sql`${await receivedBy(db, driver)} and recipients."departAt" > ${now}`;
+export const stillAhead = (db, segments, now) =>
+  sql`${inSegments(db, segments)} and recipients."departAt" > ${now}`;
 
 /** A condition on `requests` and `own`: the offer is at this stage for some driver, approved or not. */
 export function inStage(stage, now) {
@@ -38,7 +38,7 @@ export function inStage(stage, now) {
 /** Of `recipients` and `own`. A quote sent after a skip undoes it. */
 export const skipped = sql`coalesce(recipients."skippedAt", -1) >= coalesce(own."sentAt", 0)`;
 
-const quotedOffers = (db, driver, quoteStatus) =>
+export const quotedOffers = (db, driver, quoteStatus) =>
   db
     .selectFrom('quotes as own')
     .innerJoin('requests', 'requests.seq', 'own.requestSeq')
@@ -62,11 +62,13 @@ async function candidates(db, driver, { filter, when }, now) {
   if (filter === 'booked' && when) return agenda(db, driver, when, now);
   const received = receivedRequests(db, driver);
   if (filter === 'open') {
-    const offers = received.where(await stillAhead(db, driver, now)).where(sql`not ${skipped}`);
+    const offers = received
+      .where(stillAhead(db, await segmentsSoFar(db), now))
+      .where(sql`not ${skipped}`);
     return { offers, order: ['recipients.requestSeq'] };
   }
   if (filter === null || filter === 'closed') {
-    const offers = received.where(await receivedBy(db, driver));
+    const offers = received.where(inSegments(db, await segmentsSoFar(db)));
     return { offers, order: ['recipients.segment', 'recipients.requestSeq'] };
   }
   const [{ quoteStatus }] = statesAt(filter);

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { isPostgres } from './prepared.js';
+import { rowMaker } from './rows.js';
 
 // JSON lets one statement of a fixed shape take or give any number of rows.
 
@@ -31,21 +32,15 @@ export const isAmong = (db, column, array, type = 'text') =>
  * `aggregate(db)` in a subquery, and pass what comes back to `read`, which gives plain objects.
  */
 export function nestedRows(columns) {
-  const names = Object.keys(columns);
   const values = sql.join(
     Object.values(columns).map((column) => (typeof column === 'string' ? sql.ref(column) : column)),
   );
-  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  const makeRow = rowMaker(Object.keys(columns));
   return {
     aggregate: (db) =>
       isPostgres(db)
         ? sql`cast(json_agg(json_build_array(${values})) as text)`
         : sql`json_group_array(json_array(${values}))`,
-    read: (text) =>
-      JSON.parse(text ?? '[]').map((cells) => {
-        const row = { ...blank };
-        for (let index = 0; index < names.length; index++) row[names[index]] = cells[index];
-        return row;
-      }),
+    read: (text) => JSON.parse(text ?? '[]').map(makeRow),
   };
 }

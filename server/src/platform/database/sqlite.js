@@ -1,5 +1,6 @@
 import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteDialect } from 'kysely';
+import { prepareStatement } from './rows.js';
 
 const MAX_CACHED_STATEMENTS = 1000;
 const BUSY_TIMEOUT = 5000;
@@ -25,7 +26,7 @@ function openHandle(path) {
     let statement = statements.get(sql);
     if (!statement) {
       if (statements.size >= MAX_CACHED_STATEMENTS) statements.clear();
-      statements.set(sql, (statement = handle.prepare(sql)));
+      statements.set(sql, (statement = prepareStatement(handle, sql)));
     }
     return statement;
   };
