@@ -102,7 +102,9 @@ export const tripsApi = api.injectEndpoints({
         method: 'put',
         data,
       }),
-      invalidatesTags: refreshesTrip,
+      // The offer's own reply moves its row in the lists.
+      invalidatesTags: (reply, error, arg) =>
+        error ? refreshesTrip(reply, error, arg) : [{ type: 'Trip', id: arg.requestId }],
       onQueryStarted: dispatchReply(showSavedQuote),
     }),
     skipOffer: tripMove(build, 'offers', 'skip'),

@@ -6,13 +6,21 @@ import { offerArrived, patchOffer, patchRequest } from '../tripCache';
 
 const tripMoved = ({ requestId }, { reread }) => reread.soon(requestId, 'TripList', 'Activity');
 
-// The request's own reply brings its row up to date, and no badge counts a passenger's quotes.
-const quoteMoved = (quote, tools) =>
-  tools.user.role === 'driver' ? tripMoved(quote, tools) : tools.reread.soon(quote.requestId);
+// An offer's own reply moves its row, and a request that was lost changes no other row.
+const offerClosed = ({ requestId }, { reread }) => reread.soon(requestId, 'Activity');
+
+function quoteMoved(quote, tools) {
+  // The request's own reply brings its row up to date, and no badge counts a passenger's quotes.
+  if (tools.user.role !== 'driver') return tools.reread.soon(quote.requestId);
+  const isLost = quote.status === 'rejected' && quote.closedCode !== 'released';
+  return (isLost ? offerClosed : tripMoved)(quote, tools);
+}
 
 function statusChanged(event, tools) {
   const { requestId, status, closedCode, involved = true, unseen } = event;
-  if (involved) return tripMoved(event, tools);
+  // A driver whose booking is made or released hears of the quote too.
+  const closesOffer = tools.user.role === 'driver' && status !== 'completed';
+  if (involved) return (closesOffer ? offerClosed : tripMoved)(event, tools);
   tools.dispatch(patchOffer(requestId, (offer) => closedOffer(offer, { status, closedCode })));
   if (unseen) tools.dispatch(addToCount('unseenOffers', -1));
 }
