@@ -1,7 +1,11 @@
-import { rowOf } from './directory.js';
+import { inLanguage, LANGUAGES } from '../language.js';
+import { recordAt, rowOf } from './directory.js';
+import { placeLabel } from './labels.js';
+import { shownName } from './names.js';
 import { once } from './once.js';
 import { placeIndex } from './search/indexes.js';
 import { ROLE, ROLE_COUNT } from './search/key-index.js';
+import { fold } from './search/normalise.js';
 
 const namesByRow = once(() => {
   const { keys, postings } = placeIndex();
@@ -14,5 +18,13 @@ const namesByRow = once(() => {
   return names;
 });
 
-/** The other names and the code that a place goes by, folded: "rome", "fco". */
-export const otherNamesOf = (placeId) => [...(namesByRow()[rowOf(placeId)] ?? [])];
+/** The other names and the code that a place goes by, folded: "rome", "fco", "porto di capri". */
+export function otherNamesOf(placeId) {
+  const row = rowOf(placeId);
+  if (row === undefined) return [];
+  const label = placeLabel(recordAt(row).place);
+  const translations = Object.keys(LANGUAGES)
+    .map((language) => inLanguage(language, () => shownName(label)))
+    .filter((name) => name !== label);
+  return [...(namesByRow()[row] ?? []), ...translations.map(fold)];
+}

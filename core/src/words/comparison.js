@@ -11,6 +11,7 @@ import { PUBLIC_DOCUMENTS } from '../papers.js';
 import { languagesLine } from './languages.js';
 import { documentName } from './papers.js';
 import {
+  isBenefit,
   modelsLine,
   paperFaultsOf,
   papersLines,
@@ -37,10 +38,10 @@ export function priceRangeLine(accepted) {
     : say('You will pay one of these: {low} to {high}', { low, high });
 }
 
-/** The stated terms that all of several quotes have alike, and so tell none from another. */
+/** The benefits that all of several quotes have alike, and so tell none from another. */
 export function commonTerms([first, ...others], trip) {
   if (others.length === 0) return [];
-  const stated = termsOf(first, trip).filter((term) => term.stated);
+  const stated = termsOf(first, trip).filter(isBenefit);
   return others.reduce((common, quote) => {
     const lines = common.length ? termsOf(quote, trip).map(({ line }) => line) : [];
     return common.filter(({ line }) => lines.includes(line));
@@ -58,17 +59,14 @@ function columnOf(quote, trip) {
   const papers = papersValid(quote) ? say('Valid') : paperFaultsOf(quote).join('\n');
   const needs = { seats: trip.passengers, bags: trip.luggage, childSeats: trip.childSeats };
   const labelOf = ({ key, label }) =>
-    key === 'childSeats' && needs.childSeats ? say('Child seats ({childSeats} needed)', needs) : label;
+    key === 'childSeats' && needs.childSeats
+      ? say('Child seats ({childSeats} needed)', needs)
+      : label;
 
   return [
     row('price', say('Total price'), formatPrice(quote.priceCents), priceNote),
     row('rating', say('Rating'), ratingLine(driver)),
-    row(
-      'vehicle',
-      say('Vehicle'),
-      modelsLine(quote),
-      vehicle.make,
-    ),
+    row('vehicle', say('Vehicle'), modelsLine(quote), vehicle.make),
     row('seats', say('Seats ({seats} needed)', needs), room.seats),
     row('bags', say('Bags ({bags} needed)', needs), room.luggage),
     row('papers', say('Papers on the day'), papers, several?.line),

@@ -46,10 +46,22 @@ function childSeats({ childSeats: count }) {
   return offered(String(count), childSeatsLine(count));
 }
 
-function distance({ kmIncluded }) {
+/** The road is an estimate, so it must be this many times the km included to call them too few. */
+const ROAD_MARGIN = 1.1;
+
+function distance({ kmIncluded }, { route }) {
   if (!kmIncluded) return unstated(say('Distance included not stated'));
   const km = formatNumber(kmIncluded);
-  return offered(say('{km} km', { km }), say('Up to {km} km', { km }));
+  if (!route || route.km <= kmIncluded * ROAD_MARGIN) {
+    return offered(say('{km} km', { km }), say('Up to {km} km', { km }));
+  }
+  const values = { km, road: formatNumber(Math.round(route.km)) };
+  const tooFew = offered(
+    say('{km} km of about {road}', values),
+    say('Only {km} km included, and the road is about {road} km', values),
+    say('Only {km} km of about {road}', values),
+  );
+  return { ...tooFew, caution: true };
 }
 
 function extraHour({ extraHourCents = null }) {
@@ -119,12 +131,15 @@ const TERMS = {
 /**
  * Every term of a quote as `{key, label, value, stated, line, brief}`. `stated` is false for what is
  * not included or not stated. `line` says label and value in one phrase, and `brief` in a few words.
- * Tolls that are not included carry `caution`, as the usual surprise on the bill.
+ * The usual surprises on the bill carry `caution`: tolls left out, and fewer km than the road has.
  */
 export const termsOf = (quote, trip) =>
   Object.entries(TERMS)
     .filter(([, { applies }]) => applies?.(quote, trip) ?? true)
-    .map(([key, { label, words }]) => ({ key, label: label(), ...words(quote) }));
+    .map(([key, { label, words }]) => ({ key, label: label(), ...words(quote, trip) }));
+
+/** Whether a term is one that speaks for its quote. */
+export const isBenefit = ({ stated, caution }) => stated && !caution;
 
 export const vehicleName = ({ make, model }) => `${make} ${model}`;
 

@@ -28,6 +28,13 @@ export function roadLine(route) {
     : say('about {km} km · {time}', { km, time });
 }
 
+/** A trip's `roadLine`, which with a return says that it counts one way only. */
+export function tripRoadLine({ route, returnAt, stops }) {
+  const road = roadLine(route);
+  if (!road || !returnAt) return road;
+  return stops?.length ? say('{road} on the way out', { road }) : say('{road} each way', { road });
+}
+
 /** "2 h 30 wait", or null for a stop without one. */
 export const waitLine = ({ waitMinutes }) =>
   waitMinutes ? say('{time} wait', { time: formatMinutes(waitMinutes) }) : null;
@@ -36,7 +43,9 @@ export const waitLine = ({ waitMinutes }) =>
 export function stopsLine(trip) {
   if (!trip.stops?.length) return null;
   const places = formatList(trip.stops.map(({ name }) => shownName(name)));
-  return [say('via {places}', { places }), waitLine({ waitMinutes: waitingAtStops(trip) })].filter(Boolean).join(', ');
+  return [say('via {places}', { places }), waitLine({ waitMinutes: waitingAtStops(trip) })]
+    .filter(Boolean)
+    .join(', ');
 }
 
 /**

@@ -1,4 +1,4 @@
-import { termsOf } from '@private-driver/core/words/terms';
+import { shortfallsOf, termsOf } from '@private-driver/core/words/terms';
 import { View } from 'react-native';
 import { Fact } from '../ui/Fact';
 
@@ -7,6 +7,11 @@ export function AgreedTerms({ quote, trip }) {
   const terms = termsOf(quote, trip).sort((a, b) => b.stated - a.stated);
   return (
     <View className="gap-1.5">
+      {shortfallsOf(quote, trip).map((shortfall) => (
+        <Fact key={shortfall} icon="alert-circle" tone="danger">
+          {shortfall}
+        </Fact>
+      ))}
       {terms.map(({ key, line, stated }) => (
         <Fact key={key} icon={stated ? 'checkmark' : 'remove'} tone={stated ? 'accent' : 'muted'}>
           {line}

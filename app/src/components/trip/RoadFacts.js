@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { shownName } from '@private-driver/core/places/names';
 import { routePoints } from '@private-driver/core/trip';
-import { roadLine } from '@private-driver/core/words/trip';
+import { tripRoadLine } from '@private-driver/core/words/trip';
 import { Linking, View } from 'react-native';
 import { useRoads } from '../map/useRoads';
 import { Fact } from '../ui/Fact';
@@ -10,9 +10,10 @@ import { Tappable } from '../ui/Tappable';
 import { Text } from '../ui/Text';
 import { mapsLink } from './mapsLink';
 
-export function RoadLine({ trip: { route } }) {
+export function RoadLine({ trip }) {
+  const { route } = trip;
   return route ? (
-    <Fact icon={route.ferry ? 'boat-outline' : 'car-outline'}>{roadLine(route)}</Fact>
+    <Fact icon={route.ferry ? 'boat-outline' : 'car-outline'}>{tripRoadLine(trip)}</Fact>
   ) : null;
 }
 

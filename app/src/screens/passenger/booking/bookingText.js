@@ -6,8 +6,9 @@ import { termsOf, vehiclesLine } from '@private-driver/core/words/terms';
 import { partySummary, tripFacts } from '@private-driver/core/words/trip';
 import { bookedQuoteOf } from './bookedQuote';
 
-/** The terms that matter at the kerb and say nothing of money. */
-const TERMS_WITHOUT_PRICE = ['waiting', 'childSeats'];
+/** The terms that matter at the kerb and say nothing of money. A missing child seat is one. */
+const mattersAtKerb = ({ key, stated }, request) =>
+  key === 'childSeats' ? stated || request.childSeats > 0 : key === 'waiting' && stated;
 
 const paragraph = (facts) =>
   facts
@@ -20,7 +21,7 @@ export function bookingText(request, { withPrice }) {
   const quote = bookedQuoteOf(request);
   const { driver, vehicle } = quote;
   const terms = termsOf(quote, request)
-    .filter(({ key, stated }) => withPrice || (stated && TERMS_WITHOUT_PRICE.includes(key)))
+    .filter((term) => withPrice || mattersAtKerb(term, request))
     .map(({ label, value }) => [label, value]);
   const price = [
     [t`Total, VAT included`, formatPrice(quote.priceCents)],

@@ -1,17 +1,15 @@
 import { plural, t } from '@lingui/core/macro';
 import { formatPrice } from '@private-driver/core/money';
-import { italianClock } from '@private-driver/core/time';
-import { formatItalianTime } from '@private-driver/core/words/time';
 import { partySummary, tripTitle } from '@private-driver/core/words/trip';
 import { View } from 'react-native';
 import { RequestStatus } from '../../../components/trip/RequestStatus';
+import { TripTimes } from '../../../components/trip/TripTimes';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Chip } from '../../../components/ui/Chip';
 import { Fact } from '../../../components/ui/Fact';
 import { Tappable } from '../../../components/ui/Tappable';
 import { Text } from '../../../components/ui/Text';
-import { useNow } from '../../../hooks/useNow';
 import { useNextTrips } from '../request/first';
 import { nextStepOf } from './nextStep';
 
@@ -40,18 +38,12 @@ function Quotes({ request: { status, quoteCount, priceCents, fittingPriceCents }
 }
 
 function Trip({ request, dated }) {
-  const now = useNow();
-  const { departAt, returnAt, guestName } = request;
-  const back = returnAt && formatItalianTime(returnAt, now);
-  const when = dated ? formatItalianTime(departAt, now) : italianClock(departAt).time;
+  const { guestName } = request;
   const facts = [guestName && t`For ${guestName}`, partySummary(request)];
   return (
     <View className="gap-0.5">
       <Text variant="strong">{tripTitle(request)}</Text>
-      <Text>
-        {when} <Text tone="muted">{t`Italy time`}</Text>
-      </Text>
-      {Boolean(back) && <Text>{t`Return ${back}`}</Text>}
+      <TripTimes trip={request} dated={dated} />
       <Text tone="muted">{facts.filter(Boolean).join(' · ')}</Text>
     </View>
   );

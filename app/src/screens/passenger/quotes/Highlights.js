@@ -1,6 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import { refusalWords } from '@private-driver/core/words/refusals';
-import { paperFaultsOf, shortfallsOf, termsOf } from '@private-driver/core/words/terms';
+import { isBenefit, paperFaultsOf, shortfallsOf, termsOf } from '@private-driver/core/words/terms';
 import { View } from 'react-native';
 import { Text } from '../../../components/ui/Text';
 import { classes } from '../../../utils/classes';
@@ -10,16 +10,17 @@ const DECIDING_BY_TYPE = { transfer: DECIDING, time: [...DECIDING, 'distance', '
 
 /** What is wrong with a quote, then what it offers that some other does not, as `[tone, texts]`. */
 function highlightsOf(quote, trip, commonKeys) {
-  if (quote.closedCode === 'driver_unavailable') return [['muted', [refusalWords(quote.closedCode)]]];
-  const deciding = termsOf(quote, trip).filter(({ key }) =>
-    DECIDING_BY_TYPE[trip.type].includes(key),
+  if (quote.closedCode === 'driver_unavailable')
+    return [['muted', [refusalWords(quote.closedCode)]]];
+  const deciding = termsOf(quote, trip).filter(
+    ({ key, caution }) => caution || DECIDING_BY_TYPE[trip.type].includes(key),
   );
   const briefs = (test) => deciding.filter(test).map(({ brief }) => brief);
   return [
     ['danger', [...shortfallsOf(quote, trip), ...paperFaultsOf(quote)]],
     ['info', quote.lastMove === 'papers' ? [t`Papers have changed`] : []],
     ['accent', briefs(({ caution }) => caution)],
-    ['ink', briefs(({ key, stated }) => stated && !commonKeys.includes(key))],
+    ['ink', briefs((term) => isBenefit(term) && !commonKeys.includes(term.key))],
   ];
 }
 

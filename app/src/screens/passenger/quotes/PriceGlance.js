@@ -3,6 +3,7 @@ import { fittingPrices, liveQuotes } from '@private-driver/core/comparison';
 import { formatPrice } from '@private-driver/core/money';
 import { View } from 'react-native';
 import { Text } from '../../../components/ui/Text';
+import { classes } from '../../../utils/classes';
 
 /** Prices closer than this many percent of the line share a dot. */
 const DOT_STEP = 2;
@@ -27,9 +28,9 @@ function Plot({ prices, lowest, middle, highest }) {
   );
 }
 
-function Figure({ label, value, tone = 'ink' }) {
+function Figure({ label, value, tone = 'ink', className }) {
   return (
-    <View accessible role="group" aria-label={`${label}: ${value}`}>
+    <View accessible role="group" aria-label={`${label}: ${value}`} className={className}>
       <Text variant="small">{label}</Text>
       <Text tone={tone} className="font-bold">
         {value}
@@ -46,18 +47,20 @@ export function PriceGlance({ request, className }) {
   const price = (cents) => (cents === null ? '–' : formatPrice(cents));
 
   return (
-    <View className={className}>
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Figure
-          label={plural(fitCount, { one: 'Fits', other: 'Fit' })}
-          value={t`${fitCount} of ${liveCount}`}
-          tone={fitCount ? 'ink' : 'danger'}
-        />
-        <Figure label={t`Lowest`} value={price(spread.lowest)} tone="accent" />
-        <Figure label={t`Middle`} value={price(spread.middle)} />
-        <Figure label={t`Highest`} value={price(spread.highest)} />
+    <View className={classes('flex-row items-start gap-3', className)}>
+      <Figure
+        label={plural(fitCount, { one: 'Fits', other: 'Fit' })}
+        value={t`${fitCount} of ${liveCount}`}
+        tone={fitCount ? 'ink' : 'danger'}
+      />
+      <View className="flex-1 border-l border-edge pl-3">
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          <Figure label={t`Lowest`} value={price(spread.lowest)} tone="accent" />
+          <Figure label={t`Middle`} value={price(spread.middle)} className="items-center" />
+          <Figure label={t`Highest`} value={price(spread.highest)} className="items-end" />
+        </View>
+        <Plot {...spread} />
       </View>
-      <Plot {...spread} />
     </View>
   );
 }

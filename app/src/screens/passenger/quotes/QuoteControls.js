@@ -1,12 +1,10 @@
 import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
-import { Button } from '../../../components/ui/Button';
 import { Pill, Pills } from '../../../components/ui/Pills';
-import { Text } from '../../../components/ui/Text';
 import { useNarrow } from '../../../styles/useNarrow';
 import { useOneLine } from './useOneLine';
 
-const sorts = () => [
+export const sorts = () => [
   {
     value: 'fit',
     label: t`Best fit`,
@@ -55,27 +53,6 @@ export function QuoteControls({ order: { view, arrange } }) {
           />
         ))}
       </View>
-    </View>
-  );
-}
-
-/** Below the list: the terms that the rows leave out as common to all, and how they are sorted. */
-export function ListNotes({ sort, common, onMoreDrivers }) {
-  const terms = common.map(({ line }) => line).join(' · ');
-  return (
-    <View className="items-center gap-1.5 pt-1">
-      {Boolean(terms) && <Text className="text-center">{t`In every quote: ${terms}`}</Text>}
-      <Text variant="small" className="text-center">
-        {sorts().find(({ value }) => value === sort).explanation}
-      </Text>
-      <Button
-        compact
-        variant="neutral"
-        className="mt-1"
-        icon="paper-plane-outline"
-        label={t`Send to more drivers`}
-        onPress={onMoreDrivers}
-      />
     </View>
   );
 }

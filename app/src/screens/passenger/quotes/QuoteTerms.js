@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { papersValid } from '@private-driver/core/comparison';
 import {
+  isBenefit,
   papersLines,
   recommendedLine,
   roomLine,
@@ -50,10 +51,10 @@ export function QuoteTerms({ quote, trip, dense = false }) {
   const narrow = useNarrow();
   const terms = termsOf(quote, trip);
   const several = terms.find(({ key }) => key === 'vehicles');
-  const stated = terms.filter((term) => term.stated && term !== several);
+  const benefits = terms.filter((term) => isBenefit(term) && term !== several);
   const cautions = terms.filter(({ caution }) => caution);
   const silent = terms.filter((term) => !term.stated && !term.caution);
-  const included = dense ? [joined(stated)] : stated.map(({ line }) => line);
+  const included = dense ? [joined(benefits)] : benefits.map(({ line }) => line);
 
   const facts = [
     papersValid(quote)

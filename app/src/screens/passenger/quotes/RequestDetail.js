@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { liveQuotes, quoteBadges } from '@private-driver/core/comparison';
 import { commonTerms } from '@private-driver/core/words/comparison';
-import { roadLine, tripTitle } from '@private-driver/core/words/trip';
+import { tripRoadLine, tripTitle } from '@private-driver/core/words/trip';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { IconButton } from '../../../components/ui/Button';
 import { QueryList } from '../../../components/ui/PagedList';
@@ -9,8 +9,8 @@ import { Screen } from '../../../components/ui/Screen';
 import { columnWidth } from '../../../styles/tokens';
 import { MoreDriversSheet } from '../request';
 import { CompareBar } from './CompareBar';
+import { ListNotes } from './ListNotes';
 import { NoQuotes } from './NoQuotes';
-import { ListNotes } from './QuoteControls';
 import { QuoteRow } from './QuoteRow';
 import { RequestHeader } from './RequestHeader';
 import { RequestMenu } from './RequestMenu';
@@ -24,10 +24,19 @@ const LIST = { flexGrow: 1, gap: 10, padding: 12 };
 const COLUMN = { width: '100%', maxWidth: columnWidth, alignSelf: 'center' };
 
 /** What a row needs of the request, as one object that outlives each refetch. */
-function useTrip({ type, durationHours, departAt, returnAt, passengers, luggage, childSeats }) {
+function useTrip({
+  type,
+  durationHours,
+  departAt,
+  returnAt,
+  passengers,
+  luggage,
+  childSeats,
+  route,
+}) {
   return useMemo(
-    () => ({ type, durationHours, departAt, returnAt, passengers, luggage, childSeats }),
-    [type, durationHours, departAt, returnAt, passengers, luggage, childSeats],
+    () => ({ type, durationHours, departAt, returnAt, passengers, luggage, childSeats, route }),
+    [type, durationHours, departAt, returnAt, passengers, luggage, childSeats, route],
   );
 }
 
@@ -72,7 +81,7 @@ export function RequestDetail({ query, request, saved, pane, onAsk }) {
     <Screen
       pane={pane}
       title={tripTitle(request)}
-      subtitle={roadLine(request.route)}
+      subtitle={tripRoadLine(request)}
       scroll={false}
       actions={
         isOpen && (

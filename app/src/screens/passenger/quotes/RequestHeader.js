@@ -62,7 +62,7 @@ export function RequestHeader({ request, order }) {
     <View className="gap-1">
       <View className={oneLine ? 'flex-row items-start gap-8' : 'gap-2'}>
         <TripFold request={request} className={oneLine && 'flex-1'} />
-        <PriceGlance request={request} className={oneLine ? 'w-2/5 gap-2 pt-2' : 'px-1'} />
+        <PriceGlance request={request} className={oneLine ? 'w-2/5 pt-2' : 'px-1'} />
       </View>
       <QuoteControls order={order} />
     </View>

@@ -1,23 +1,20 @@
 import { t } from '@lingui/core/macro';
-import { formatItalianTime } from '@private-driver/core/words/time';
 import { partySummary } from '@private-driver/core/words/trip';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { RouteMap } from '../../../components/map/RouteMap';
+import { RequestStatus } from '../../../components/trip/RequestStatus';
 import { TripSummary } from '../../../components/trip/TripSummary';
+import { TripTimes } from '../../../components/trip/TripTimes';
 import { Icon } from '../../../components/ui/Icon';
 import { Tappable } from '../../../components/ui/Tappable';
 import { Text } from '../../../components/ui/Text';
-import { useNow } from '../../../hooks/useNow';
 import { classes } from '../../../utils/classes';
-import { RequestStatus } from '../../../components/trip/RequestStatus';
 
 /** The trip in a few lines, which unfold into its map and details, and how far the request has got. */
 export function TripFold({ request, className }) {
-  const now = useNow();
   const [unfolded, setUnfolded] = useState(false);
-  const { recipientCount, seenCount, quoteCount, guestName, travelNumber, returnAt } = request;
-  const back = returnAt && formatItalianTime(returnAt, now);
+  const { recipientCount, seenCount, quoteCount, guestName, travelNumber } = request;
   const who = [guestName && t`For ${guestName}`, partySummary(request), travelNumber];
 
   return (
@@ -28,10 +25,7 @@ export function TripFold({ request, className }) {
         onPress={() => setUnfolded(!unfolded)}
       >
         <View className="flex-1">
-          <Text>
-            {formatItalianTime(request.departAt, now)} <Text tone="muted">{t`Italy time`}</Text>
-          </Text>
-          {Boolean(back) && <Text>{t`Return ${back}`}</Text>}
+          <TripTimes dated trip={request} />
           <Text variant="small" tone="ink">
             {who.filter(Boolean).join(' · ')}
           </Text>

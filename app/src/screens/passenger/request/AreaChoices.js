@@ -10,7 +10,7 @@ import { otherAreaLabel } from './areaWords';
 
 const WIDER_LEVELS = { municipality: ['province', 'region'], province: ['region'], region: [] };
 
-const codesOf = (areas) =>
+export const codesOf = (areas) =>
   Object.fromEntries(Object.entries(areas).map(([level, { code }]) => [level, code]));
 
 /** Under the chosen level: the area of the trip's other end in one tap, and a picker for the rest. */

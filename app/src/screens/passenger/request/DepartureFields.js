@@ -1,11 +1,5 @@
 import { t } from '@lingui/core/macro';
-import {
-  dayAfter,
-  italianClock,
-  italianDay,
-  likelyArrival,
-  tripEnd,
-} from '@private-driver/core/time';
+import { italianClock, italianDay, likelyArrival, tripEnd } from '@private-driver/core/time';
 import { formatDay, formatItalianTime } from '@private-driver/core/words/time';
 import { formatISO } from 'date-fns/formatISO';
 import { View } from 'react-native';
@@ -14,6 +8,7 @@ import { Fact } from '../../../components/ui/Fact';
 import { Section } from '../../../components/ui/Section';
 import { FieldNote } from '../../../components/ui/TextField';
 import { departureChosen } from './draftSlice';
+import { daysFromToday, daysOfReturn } from './nearDays';
 import { departureDays } from './readDraft';
 import { TimeFields } from './TimeFields';
 
@@ -65,19 +60,19 @@ export function DepartureFields({ draft, departure, summary, now, insisting }) {
   const { trip, route, timeRefusal } = draft;
   const reading = timeRefusal ? { ...departure, problem: timeRefusal } : departure;
   const days = departureDays(now);
-  const today = italianDay(now);
+  const outwardAt = trip.copyOf?.outwardAt;
+  const outward = Date.parse(outwardAt) > now && formatItalianTime(outwardAt, now);
+  const nearDays = outward ? daysOfReturn(italianDay(outwardAt)) : daysFromToday(italianDay(now));
 
   return (
     <Section title={t`Pickup, in Italy time`}>
       <View className="gap-1.5">
+        <FieldNote hint={outward && t`The way out leaves on ${outward}.`} />
         <FieldNote hint={pickupHint(route.from.kind)} />
         <TimeFields
           labels={{ date: t`Date`, time: t`Time`, shortcuts: t`Near dates` }}
           value={trip}
-          shortcuts={[
-            { value: today, label: t`Today` },
-            { value: dayAfter(today), label: t`Tomorrow` },
-          ].filter(({ value }) => value >= days.min)}
+          shortcuts={nearDays.filter(({ value }) => value >= days.min)}
           onChange={(changes) => dispatch(departureChosen(changes))}
           {...{ reading, days, insisting }}
         />

@@ -10,27 +10,42 @@ import { Sheet } from '../../../components/ui/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { succeed } from '../../../services/haptics';
 import { useAddRecipientsMutation } from '../../../store/tripsApi';
-import { AreaChoices } from './AreaChoices';
+import { AreaChoices, codesOf } from './AreaChoices';
 import { BLANK_CHOICE } from './draftTrip';
 import { RecipientModes } from './RecipientModes';
 import { useRecipients } from './useRecipients';
 
+const OWN_REGION = { ...BLANK_CHOICE, target: 'region' };
+
+/** The first that adds a driver: the departure's region, the arrival's, or the favourites. */
+function openingChoice({ modes, withArrival, ends }) {
+  const adds = ({ reach }) => reach?.drivers > 0;
+  if (modes.region.reach?.drivers !== 0) return OWN_REGION;
+  if (adds(withArrival)) return { ...OWN_REGION, areaCodes: codesOf(ends[1].areas) };
+  const onlyFavourites = !withArrival.counting && adds(modes.favourites);
+  return onlyFavourites ? { ...BLANK_CHOICE, target: 'favourites' } : OWN_REGION;
+}
+
 function MoreDrivers({ request, directory, onClose }) {
-  const [choice, setChoice] = useState({ ...BLANK_CHOICE, target: 'region' });
+  const [ownChoice, setOwnChoice] = useState(null);
   const [addRecipients, adding] = useAddRecipientsMutation();
-  const recipients = useRecipients({
-    choice,
+  const trip = {
     directory,
     from: directory.findPlace(request.fromPlaceId),
     to: directory.findPlace(request.toPlaceId),
     party: request,
     requestId: request.id,
-  });
+  };
+  const opening = openingChoice(useRecipients({ ...trip, choice: OWN_REGION }));
+  const choice = ownChoice ?? opening;
+  const recipients = useRecipients({ ...trip, choice });
   const { chosen } = recipients;
   const count = chosen.reach?.drivers;
-  const onChange = (changes) => setChoice({ ...choice, ...changes });
+  const onChange = (changes) => setOwnChoice({ ...choice, ...changes });
 
   async function send() {
+    // Sending changes the counts, and a second try must go to the same drivers.
+    setOwnChoice(choice);
     const { error } = await addRecipients({ requestId: request.id, ...chosen.recipients });
     if (error) return;
     succeed();

@@ -11,6 +11,7 @@ import { Section } from '../../../components/ui/Section';
 import { FieldNote } from '../../../components/ui/TextField';
 import { returnChosen, tripEdited } from './draftSlice';
 import { NO_TIME } from './draftTrip';
+import { daysOfReturn } from './nearDays';
 import { departureDays } from './readDraft';
 import { TimeFields } from './TimeFields';
 
@@ -31,12 +32,6 @@ export function ReturnFields({ trip: { day, back }, reading, summary, now, insis
 
   const [fromName, toName] = [summary.fromName, summary.toName].map(shownName);
   const time = !reading.problem && formatItalianTime(reading.instant, now);
-  const nearDays = day
-    ? [
-        { value: day, label: t`Same day` },
-        { value: dayAfter(day), label: t`Next day` },
-      ]
-    : [];
 
   return (
     <Section
@@ -60,7 +55,7 @@ export function ReturnFields({ trip: { day, back }, reading, summary, now, insis
           labels={{ date: t`Return date`, time: t`Return time`, shortcuts: t`Near return dates` }}
           value={back}
           days={day ? { min: day, max: dayAfter(day, LIMITS.returnDays) } : departureDays(now)}
-          shortcuts={nearDays}
+          shortcuts={day ? daysOfReturn(day) : []}
           onChange={(changes) => dispatch(returnChosen(changes))}
           {...{ reading, insisting }}
         />
