@@ -1,6 +1,7 @@
 export * from './accounts.js';
 export * from './chat.js';
-export * from './drivers.js';
+export * from './driverBodies.js';
+export * from './driverReplies.js';
 export * from './events.js';
 export { errorReply, id, pageOf, pageQuery } from './fields.js';
 export * from './payments.js';

@@ -4,7 +4,7 @@ import { CLOSED_CODES, QUOTE_MOVES, QUOTE_STATUSES } from '../lifecycle/index.js
 import { LIMITS } from '../limits.js';
 import { formatPrice, MAX_PRICE_CENTS, MIN_PRICE_CENTS } from '../money.js';
 import { PAPER_STATES, PUBLIC_DOCUMENTS } from '../papers.js';
-import { driverCardReply } from './drivers.js';
+import { driverCardReply } from './driverReplies.js';
 import { id, instant, orElse, text, wholeNumber } from './fields.js';
 
 const paymentMode = z.enum(['pay_now', 'pay_later'], complaint('Choose Pay Now or Pay Later'));

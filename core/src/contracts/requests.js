@@ -5,7 +5,8 @@ import { LIMITS } from '../limits.js';
 import { PRICE_PARTS } from '../pricing.js';
 import { MAX_HOURS, MAX_STOP_MINUTES, MIN_HOURS } from '../trip.js';
 import { userKind } from './accounts.js';
-import { AREA_LEVELS, reviewReply } from './drivers.js';
+import { AREA_LEVELS } from './driverBodies.js';
+import { reviewReply } from './driverReplies.js';
 import {
   clientKey,
   givenInstant,
@@ -135,7 +136,10 @@ export const headingReply = z.object({
   returnAt: instant.nullable(),
 });
 /** The party who was `warned` may release the booking, and keep it once the other has `returned`. */
-export const holdReply = z.object({ warned: z.enum(['passenger', 'driver']), returned: z.boolean() });
+export const holdReply = z.object({
+  warned: z.enum(['passenger', 'driver']),
+  returned: z.boolean(),
+});
 const stopReply = z.object({
   placeId: id,
   name: z.string(),

@@ -28,7 +28,9 @@ const bookingFacts = (trip, quote, plate, reader, other) =>
     [say('Vehicle'), vehiclesLine(quote)],
     [say('Plate'), plate],
     [say('Price'), say('{price} in total, VAT included', { price: formatPrice(quote.priceCents) })],
-    ...termsOf(quote, trip).map(({ label, value }) => [label, value]),
+    ...termsOf(quote, trip)
+      .filter(({ key }) => key !== 'payment')
+      .map(({ label, value }) => [label, value]),
     [say('Driver’s message'), quote.message],
     [say('Payment'), WHO_PAYS[quote.paymentMode][reader.role]()],
     [PARTY_NAMES[other.role](), joined(other.displayName, other.phone, other.email)],

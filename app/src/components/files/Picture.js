@@ -1,5 +1,5 @@
 import { Image, StyleSheet, View } from 'react-native';
-import { usePicture } from './useStoredFile';
+import { useSelfRetryingPicture } from './useStoredFile';
 import { classes } from '../../utils/classes';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -20,9 +20,9 @@ export function PictureFrame({ uri, label, fit = 'cover', className, style, chil
   );
 }
 
-/** A small stored picture. One that fails keeps its children, and loads on reconnecting. */
+/** A small stored picture. One that fails keeps its children until a later try works. */
 export function Picture({ path, size, ...frame }) {
-  return <PictureFrame uri={usePicture(path, size).uri} {...frame} />;
+  return <PictureFrame uri={useSelfRetryingPicture(path, size)} {...frame} />;
 }
 
 const firstLetters = (name) =>

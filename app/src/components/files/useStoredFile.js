@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { handOverPdf } from '../../services/downloads';
 import { localCopy } from '../../services/storedFiles';
@@ -21,15 +21,30 @@ function useStoredFile(path, name) {
     };
   }, [path, name, token, online, tries]);
 
+  const retry = useCallback(() => setTries((count) => count + 1), []);
   return {
     uri: copy.path === path && copy.tries === tries ? copy.uri : undefined,
-    retry: () => setTries(tries + 1),
+    tries,
+    retry,
   };
 }
 
 /** A stored picture, at the size for lists or in 'full'. */
 export const usePicture = (path, size = 'small') =>
   useStoredFile(path && `${path}?size=${size}`, 'picture.jpg');
+
+const RETRY_AFTER = [2000, 10_000, 60_000];
+
+/** The address of a picture that has no room for a button, and so tries again by itself. */
+export function useSelfRetryingPicture(path, size) {
+  const { uri, tries, retry } = usePicture(path, size);
+  useEffect(() => {
+    if (uri !== null || tries >= RETRY_AFTER.length) return undefined;
+    const timer = setTimeout(retry, RETRY_AFTER[tries]);
+    return () => clearTimeout(timer);
+  }, [uri, tries, retry]);
+  return uri;
+}
 
 export function usePdf({ type, fileUrl }, title) {
   const file = useStoredFile(fileUrl, `${type}.pdf`);

@@ -11,23 +11,23 @@ import { useFormValues, useSchemaForm } from '../../hooks/useSchemaForm';
 import { useMeQuery, useUpdateMeMutation } from '../../store/accountApi';
 import { useOwnDriverQuery } from '../../store/ownDriverApi';
 import { selectUser } from '../../store/session';
+import { editedFields } from '../../utils/editedFields';
 
 export function EditProfileScreen({ navigation }) {
   useMeQuery();
   const { role, displayName, phone, kind } = useSelector(selectUser);
   const { data: driver } = useOwnDriverQuery(undefined, { skip: role !== 'driver' });
   const [updateMe] = useUpdateMeMutation();
-  const wasEdited = (name) => form.api.getFieldMeta(name)?.isDirty;
   const form = useSchemaForm({
     schema: profileBody,
     defaultValues: { displayName, phone: phone ?? '', kind },
     async onSubmit(body) {
-      // Another device may have changed the other fields since they were shown here.
-      await updateMe(Object.fromEntries(Object.entries(body).filter(([name]) => wasEdited(name)))).unwrap();
+      await updateMe(editedFields(form, body)).unwrap();
       navigation.goBack();
     },
   });
-  const renames = isAnotherName(displayName, useFormValues(form).displayName) && wasEdited('displayName');
+  const { displayName: newName = displayName } = editedFields(form, useFormValues(form));
+  const renames = isAnotherName(displayName, newName);
 
   const footer = (
     <>

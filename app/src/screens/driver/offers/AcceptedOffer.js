@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { formatPrice } from '@private-driver/core/money';
+import { formatItalianTime } from '@private-driver/core/words/time';
 import { useState } from 'react';
 import { PricePanel } from '../../../components/trip/PricePanel';
 import { Button } from '../../../components/ui/Button';
@@ -7,6 +8,7 @@ import { Callout } from '../../../components/ui/Callout';
 import { ConfirmDialog } from '../../../components/ui/Dialog';
 import { Footer } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
+import { useNow } from '../../../hooks/useNow';
 import { useDeclineQuoteMutation } from '../../../store/tripsApi';
 import { useNarrow } from '../../../styles/useNarrow';
 import { ClashWarning } from './ClashWarning';
@@ -42,6 +44,7 @@ export function AcceptedOffer({ offer, driver, reload, overtaken }) {
   const narrow = useNarrow();
   const label = t`Your quote is accepted`;
   const price = formatPrice(offer.quote.priceCents);
+  const when = formatItalianTime(offer.departAt, useNow());
   const note = t`The first accepted driver to confirm gets the job, and it binds you both.`;
 
   return (
@@ -53,7 +56,7 @@ export function AcceptedOffer({ offer, driver, reload, overtaken }) {
             {overtaken}
             <ClashWarning offer={offer} />
             {narrow ? (
-              <Callout tone="accent" icon="checkmark-circle" title={label} message={price} />
+              <Callout tone="accent" icon="checkmark-circle" title={label} />
             ) : (
               <PricePanel label={label} amount={price} note={note} />
             )}
@@ -69,6 +72,7 @@ export function AcceptedOffer({ offer, driver, reload, overtaken }) {
         }
       />
       <Footer>
+        {narrow && <Text variant="strong" className="text-center">{`${price} · ${when}`}</Text>}
         <ConfirmButtons offer={offer} driver={driver} reload={reload} />
         {!narrow && <Decline offer={offer} />}
       </Footer>

@@ -81,26 +81,35 @@ function FilteredOffers(props) {
   );
 }
 
+/** Bookings made while approved are on hold, and then get most of the room. */
+function NotApproved({ driver, ...props }) {
+  const navigation = useNavigation();
+  const hasBookings = useActivityQuery().data?.upcomingBookings > 0;
+  const onContinue = hasBookings ? undefined : () => navigation.navigate('Profile');
+  return (
+    <>
+      <ScrollView
+        tabIndex={0}
+        className={hasBookings ? 'max-h-40 grow-0' : undefined}
+        contentContainerClassName="grow p-4"
+      >
+        <ApprovalState driver={driver} onContinue={onContinue} />
+      </ScrollView>
+      {hasBookings && <Agenda {...props} />}
+    </>
+  );
+}
+
 /** The driver's list. Beside an editor, `openId` is the offer that it shows, or null. */
 export function MyOffers(props) {
-  const navigation = useNavigation();
   const ownDriver = useOwnDriverQuery();
-  const hasBookings = useActivityQuery().data?.upcomingBookings > 0;
 
   return (
     <Screen title={t`My Offers`} scroll={false}>
       <Loaded query={ownDriver}>
         {(driver) => {
           if (driver.status === 'approved') return <FilteredOffers driver={driver} {...props} />;
-          // Bookings made while approved are on hold, and stay in reach.
-          return (
-            <>
-              <ScrollView contentContainerClassName="grow p-4">
-                <ApprovalState driver={driver} onContinue={() => navigation.navigate('Profile')} />
-              </ScrollView>
-              {hasBookings && <Agenda {...props} />}
-            </>
-          );
+          return <NotApproved driver={driver} {...props} />;
         }}
       </Loaded>
     </Screen>

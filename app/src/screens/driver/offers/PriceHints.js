@@ -1,12 +1,14 @@
 import { t } from '@lingui/core/macro';
 import { formatNumber } from '@private-driver/core/language';
-import { formatPrice } from '@private-driver/core/money';
+import { formatPrice, parsePrice } from '@private-driver/core/money';
 import { formatMinutes } from '@private-driver/core/words/time';
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Pill } from '../../../components/ui/Pills';
 import { Text } from '../../../components/ui/Text';
-import { suggestionFor } from './quoteForm';
+import { useFormValues } from '../../../hooks/useSchemaForm';
+import { priceText, suggestionFor, typedPrice } from './quoteForm';
 
 function partLine({ code, cents, ...measures }) {
   const km = formatNumber(Math.round(measures.km ?? 0));
@@ -49,7 +51,9 @@ function MissingSetting({ offer, driver, vehicle, suggestion }) {
 }
 
 /** The suggested price with its sum, and the last price for the route. A tap takes either. */
-export function PriceHints({ offer, driver, values, cents, onPick }) {
+export function PriceHints({ form, offer, driver }) {
+  const values = useFormValues(form);
+  const cents = parsePrice(priceText(offer, values));
   const suggestion = suggestionFor(offer, values);
   const vehicle = driver.vehicles.find(({ id }) => id === values.vehicleId);
   const suggested = suggestion && formatPrice(suggestion.priceCents);
@@ -59,12 +63,12 @@ export function PriceHints({ offer, driver, values, cents, onPick }) {
       role="button"
       label={label}
       icon={amount === cents ? 'checkmark' : undefined}
-      onPress={() => onPick(picked)}
+      onPress={() => form.api.setFieldValue('priceCents', picked && typedPrice(picked))}
     />
   );
 
   return (
-    <>
+    <View className="max-w-full items-center gap-1">
       {suggestion && (
         <>
           {pill(t`Suggested ${suggested}`, suggestion.priceCents, null)}
@@ -75,6 +79,6 @@ export function PriceHints({ offer, driver, values, cents, onPick }) {
       )}
       {last && pill(t`Last on this route ${last}`, offer.lastPriceCents, offer.lastPriceCents)}
       <MissingSetting {...{ offer, driver, vehicle, suggestion }} />
-    </>
+    </View>
   );
 }

@@ -6,36 +6,39 @@ import { useStore } from '@tanstack/react-form';
 import { useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 import { useSelector } from 'react-redux';
+import { ApprovalState } from '../../../components/driver/ApprovalState';
 import { Button } from '../../../components/ui/Button';
 import { Callout } from '../../../components/ui/Callout';
 import { DiscardGuard } from '../../../components/ui/DiscardGuard';
 import { FormField } from '../../../components/ui/Form';
 import { Footer } from '../../../components/ui/Screen';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { useSaveQuoteMutation } from '../../../store/tripsApi';
+import { useNarrow } from '../../../styles/useNarrow';
 import { useWide } from '../../../styles/useWide';
 import { ClashWarning } from './ClashWarning';
 import { SendFooter, SentFooter } from './EditorFooter';
 import { selectLastTerms } from './inclusionsSlice';
 import { OfferBody } from './OfferBody';
 import { PriceField } from './PriceField';
+import { PriceHints } from './PriceHints';
 import { quoteForm, startingValues } from './quoteForm';
 import { QuoteState } from './QuoteState';
 import { TermFields } from './TermFields';
+import { useSendQuote } from './useSendQuote';
 import { VehicleChoice } from './VehicleChoice';
 
-function QuoteForm({ offer, driver, onEdit, onSent, onNext }) {
+function QuoteForm({ offer, driver, reload, onEdit, onSent, onNext }) {
   const { vehicles } = driver;
   const lastTerms = useSelector(selectLastTerms);
   const [defaultValues] = useState(() => startingValues(offer, vehicles, lastTerms));
-  const [saveQuote] = useSaveQuoteMutation();
+  const sendQuote = useSendQuote(offer, reload);
   const priceInput = useRef();
   const goesOn = useRef(false);
   const form = useSchemaForm({
     schema: quoteForm(offer),
     defaultValues,
     async onSubmit(body) {
-      const quote = await saveQuote({ requestId: offer.id, ...body }).unwrap();
+      const quote = await sendQuote(body);
       onSent(quote, goesOn.current);
     },
   });
@@ -63,6 +66,15 @@ function QuoteForm({ offer, driver, onEdit, onSent, onNext }) {
       },
     };
 
+  // On a small screen the box comes before the trip, so that both are in view.
+  const narrow = useNarrow();
+  const hints = <PriceHints {...{ form, offer, driver }} />;
+  const priceField = (
+    <PriceField {...{ form, offer }} slim={narrow} ref={priceInput} {...deskKeys}>
+      {hints}
+    </PriceField>
+  );
+
   return (
     <>
       <OfferBody
@@ -71,9 +83,10 @@ function QuoteForm({ offer, driver, onEdit, onSent, onNext }) {
           <>
             <QuoteState offer={offer} />
             <ClashWarning offer={offer} />
+            {narrow && priceField}
           </>
         }
-        lead={<PriceField {...{ form, offer, driver }} ref={priceInput} {...deskKeys} />}
+        lead={narrow ? hints : priceField}
       >
         <VehicleChoice {...{ form, offer, vehicles }} />
         <TermFields form={form} offer={offer} />
@@ -103,11 +116,15 @@ function QuoteForm({ offer, driver, onEdit, onSent, onNext }) {
  */
 export function QuoteEditor(props) {
   const navigation = useNavigation();
-  if (props.driver.vehicles.length > 0) return <QuoteForm {...props} />;
+  const { offer, driver } = props;
+  if (driver.status !== 'approved') {
+    return <OfferBody offer={offer} notes={<ApprovalState driver={driver} />} />;
+  }
+  if (driver.vehicles.length > 0) return <QuoteForm {...props} />;
   const noFleet = (
     <Callout tone="accent" message={t`A quote names a vehicle, and your fleet is empty.`}>
       <Button compact label={t`Add a vehicle`} onPress={() => navigation.navigate('Vehicle')} />
     </Callout>
   );
-  return <OfferBody offer={props.offer} lead={noFleet} />;
+  return <OfferBody offer={offer} lead={noFleet} />;
 }

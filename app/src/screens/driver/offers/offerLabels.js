@@ -15,8 +15,12 @@ export function offerStatus({ stage, status, onHold, quote }) {
 }
 
 /** Why an offer is closed. One that an earlier release saved has the sentence but no code. */
-export const closedLine = ({ closedCode, closedReason }) =>
-  closedCode ? refusalWords(closedCode) : closedReason;
+export function closedLine({ closedCode, closedReason }) {
+  if (closedCode === 'driver_unavailable') {
+    return t`This quote ended while your account was suspended or not approved`;
+  }
+  return closedCode ? refusalWords(closedCode) : closedReason;
+}
 
 /** The `label` and `tone` of a chip that says how soon a trip leaves, or null once it has. */
 export function countdown(departAt, now) {

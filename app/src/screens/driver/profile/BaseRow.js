@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { shownName } from '@private-driver/core/places/names';
 import { useNavigation } from '@react-navigation/native';
 import { MenuRow } from '../../../components/ui/MenuRow';
 
@@ -8,7 +9,7 @@ export function BaseRow({ driver: { baseName } }) {
     <MenuRow
       icon="home-outline"
       title={t`Your base`}
-      detail={baseName ?? t`Optional. For distances and suggested prices`}
+      detail={shownName(baseName) ?? t`Optional. For distances and suggested prices`}
       onPress={() => navigation.navigate('Base')}
     />
   );

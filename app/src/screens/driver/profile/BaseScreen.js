@@ -1,28 +1,23 @@
 import { t } from '@lingui/core/macro';
+import { shownName } from '@private-driver/core/places/names';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { DirectoryWait } from '../../../components/places/DirectoryWait';
 import { useDirectory } from '../../../components/places/useDirectory';
 import { Button } from '../../../components/ui/Button';
 import { Failure } from '../../../components/ui/Callout';
 import { Screen } from '../../../components/ui/Screen';
 import { SearchList, SearchRow } from '../../../components/ui/SearchList';
-import { EmptyState, Waiting } from '../../../components/ui/States';
+import { EmptyState } from '../../../components/ui/States';
 import { Text } from '../../../components/ui/Text';
 import { useEditDriverMutation } from './profileApi';
 import { WithOwnDriver } from './WithOwnDriver';
 
 function Places({ text, disabled, onPick }) {
   const directory = useDirectory();
-  const { failed, retry } = useDirectory.useFailure();
-  if (failed) {
-    const action = { label: t`Try again`, variant: 'secondary', onPress: retry };
-    return (
-      <EmptyState icon="cloud-offline-outline" title={t`The places did not load`} action={action} />
-    );
-  }
+  if (!directory) return <DirectoryWait />;
   if (!text.trim()) return null;
-  if (!directory) return <Waiting />;
 
   const places = directory.searchPlaces(text);
   if (places.length === 0) {
@@ -38,8 +33,8 @@ function Places({ text, disabled, onPick }) {
     <SearchRow
       key={place.id}
       icon="location-outline"
-      name={place.name}
-      ranges={directory.matchedRanges(place.name, text)}
+      name={directory.placeName(place)}
+      ranges={directory.matchedRanges(directory.placeName(place), text)}
       detail={directory.placeContext(place)}
       disabled={disabled}
       onPress={() => onPick(place.id)}
@@ -66,7 +61,7 @@ function BaseChoice({ baseName }) {
         {Boolean(baseName) && (
           <View className="flex-row items-center justify-between gap-3">
             <Text variant="strong" className="shrink">
-              {baseName}
+              {shownName(baseName)}
             </Text>
             <Button
               compact

@@ -11,7 +11,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
 import { EMAIL_INPUT, FieldNote } from '../../../components/ui/TextField';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { editedFields } from './editedFields';
+import { editedFields } from '../../../utils/editedFields';
 import { useEditDriverMutation } from './profileApi';
 import { WithOwnDriver } from './WithOwnDriver';
 

@@ -3,14 +3,13 @@ import { complaint } from '../language.js';
 import { LIMITS } from '../limits.js';
 import { formatPrice, MAX_PRICE_CENTS } from '../money.js';
 import { DOCUMENT_TYPES } from '../papers.js';
-import { DRIVER_STATUSES, reasonBody } from './accounts.js';
+import { reasonBody } from './accounts.js';
 import {
   clearable,
   clientKey,
   day,
   email,
   id,
-  instant,
   orElse,
   requiredText,
   text,
@@ -18,8 +17,14 @@ import {
 } from './fields.js';
 
 export const AREA_LEVELS = ['region', 'province', 'municipality'];
-const areaLevel = z.enum(AREA_LEVELS, complaint('Choose a region, province or municipality'));
-const documentType = z.enum(Object.keys(DOCUMENT_TYPES), complaint('Choose the type of document'));
+export const areaLevel = z.enum(
+  AREA_LEVELS,
+  complaint('Choose a region, province or municipality'),
+);
+export const documentType = z.enum(
+  Object.keys(DOCUMENT_TYPES),
+  complaint('Choose the type of document'),
+);
 
 export const isMerchantId = (paypalId) => /^[2-9A-HJ-NP-Z]{13}$/.test(paypalId);
 const NOT_A_PAYPAL_ID = complaint('Enter your PayPal e-mail address or 13-character merchant ID');
@@ -104,120 +109,6 @@ export const approvalBody = verificationBody.extend({
   documentIds: orElse(z.array(id, complaint('List the documents that you saw')), null),
 });
 /** `size=small` gives a picture's version for lists. */
-export const fileQuery = z.object({ size: z.enum(['small', 'full']).default('full') });
-
-/** `verified` is what an administrator decided. On a public profile it also ends with expiry. */
-const publicDocument = z.object({
-  id,
-  driverId: id,
-  vehicleId: id.nullable(),
-  type: documentType,
-  fileUrl: z.string(),
-  backFileUrl: z.string().nullable(),
-  contentType: z.string(),
-  expiresOn: day.nullable(),
-  verified: z.boolean(),
+export const fileQuery = z.object({
+  size: z.enum(['small', 'full'], complaint('Choose small or full')).default('full'),
 });
-export const documentReply = publicDocument.extend({ refusalReason: z.string().nullable() });
-/** Each photo is a path on the server, `/files/ID`. */
-const publicVehicle = z.object({
-  id,
-  driverId: id,
-  make: z.string(),
-  model: z.string(),
-  seats: z.int(),
-  luggage: z.int(),
-  photos: z.array(z.string()),
-});
-const reviewedVehicle = publicVehicle.extend({ plate: z.string().nullable() });
-const cents = z.int().nullable();
-export const vehicleReply = reviewedVehicle.extend({
-  rates: z.object({ minimumCents: cents, perKmCents: cents, perHourCents: cents }).nullable(),
-});
-const areaReply = z.object({
-  id,
-  driverId: id,
-  level: areaLevel,
-  placeCode: z.string(),
-  name: z.string(),
-});
-export const reviewReply = z.object({
-  id,
-  quoteId: id,
-  passengerId: id,
-  driverId: id,
-  passengerName: z.string(),
-  stars: z.int(),
-  text: z.string(),
-  createdAt: instant,
-});
-
-/** `ratingAvg` is 0 while there are no reviews. `available` is false unless approved. */
-export const driverCardReply = z.object({
-  id,
-  displayName: z.string(),
-  photoUrl: z.string().nullable(),
-  ratingAvg: z.number(),
-  ratingCount: z.int(),
-  recommendations: z.int(),
-  languages: z.array(z.string()),
-  available: z.boolean(),
-});
-export const favouriteReply = driverCardReply.extend({
-  passengerId: id,
-  driverId: id,
-  createdAt: instant,
-});
-
-const driverDetails = driverCardReply.extend({
-  userId: id,
-  phone: z.string().nullable(),
-  email: z.string(),
-  notes: z.string(),
-  areas: z.array(areaReply),
-});
-/** `ratingSpread[0]` counts one-star reviews. `chatRequestId` names the caller's latest thread. */
-export const publicDriverReply = driverDetails.extend({
-  documents: z.array(publicDocument),
-  vehicles: z.array(publicVehicle),
-  ratingSpread: z.array(z.int()).length(5),
-  reviews: z.array(reviewReply),
-  reviewsCursor: z.string().nullable(),
-  favourite: z.boolean(),
-  chatRequestId: id.nullable(),
-});
-/**
- * For administrators. `changes` are those since the last decision or the first submission, and
- * `earlierReason` is why a profile that was submitted again had been rejected.
- */
-export const reviewedDriverReply = driverDetails.extend({
-  documents: z.array(documentReply),
-  vehicles: z.array(reviewedVehicle),
-  status: z.enum(DRIVER_STATUSES),
-  statusReason: z.string().nullable(),
-  paypalId: z.string().nullable(),
-  invitedBy: id.nullable(),
-  inviteCode: z.string(),
-  inviteUrl: z.string(),
-  missing: z.array(z.object({ key: z.string(), label: z.string() })),
-  revision: z.int(),
-  waiting: z.boolean(),
-  earlierReason: z.string().nullable(),
-  changes: z.array(
-    z.object({ subject: z.string(), vehicleId: id.nullable(), earlier: z.string().nullable() }),
-  ),
-});
-/** For the driver alone, since it has their base and rates. */
-export const ownDriverReply = reviewedDriverReply.extend({
-  vehicles: z.array(vehicleReply),
-  basePlaceId: id.nullable(),
-  baseName: z.string().nullable(),
-});
-/** A driver who waits for approval, or an approved one with documents or a photo to check. */
-export const reviewQueueReply = driverCardReply.extend({
-  status: z.enum(DRIVER_STATUSES),
-  uncheckedDocuments: z.int(),
-  newPhoto: z.boolean(),
-  waitingSince: instant,
-});
-export const inviteReply = z.object({ driverId: id, displayName: z.string() });
