@@ -19,7 +19,7 @@ function factsHtml(facts) {
   const rows = givenFacts(facts).map(
     ([label, value]) =>
       `<tr><th align="left" valign="top" style="padding:4px 16px 4px 0">${asHtml(label)}</th>` +
-      `<td style="padding:4px 0">${asHtml(value)}</td></tr>`,
+      `<td valign="top" style="padding:4px 0;word-break:break-word">${asHtml(value)}</td></tr>`,
   );
   return rows.length && `<table>${rows.join('\n')}</table>`;
 }
