@@ -1,11 +1,17 @@
 import { execFileSync } from 'node:child_process';
 import { chromium } from 'playwright-core';
 
+// The address bar's own pages would cost each window a second. This list replaces Playwright's.
+const UNWANTED = [
+  'WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'WebUIOmniboxFullPopup', 'InitialWebUI', 'WebUIReloadButton', 'PreloadTopChromeWebUI', 'SpareRendererForSitePerProcess',
+  'AvoidUnnecessaryBeforeUnloadCheckSync', 'DestroyProfileOnBrowserClose', 'HttpsUpgrades', 'HttpsFirstBalancedModeAutoEnable', 'LensOverlay', 'MediaRouter', 'PaintHolding', 'Translate',
+];
+
 /** The Chromium named by CHROMIUM, or else the one on the PATH. */
 export const launchChromium = () =>
   chromium.launch({
     executablePath: process.env.CHROMIUM ?? execFileSync('which', ['chromium']).toString().trim(),
-    args: ['--disable-gpu', '--disable-quic'],
+    args: ['--disable-gpu', '--disable-quic', `--disable-features=${UNWANTED}`],
   });
 
 // Chromium itself logs each refusal by the server and each call made offline.

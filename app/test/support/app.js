@@ -3,6 +3,8 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import App from '../../App';
+// Compiled here, where it is not counted against the first test's time.
+import '../../src/screens';
 
 export const { server, people, setDeviceZone } = global.world;
 
