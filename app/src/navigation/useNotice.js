@@ -11,7 +11,7 @@ const SHOWN_MS = { elsewhere: 5000, inView: 2500 };
 function isShowing(navigation, { name, params }) {
   const route = navigation.getCurrentRoute();
   return (
-    route?.name === name && Object.keys(params).every((key) => route.params[key] === params[key])
+    route?.name === name && Object.keys(params).every((key) => route.params?.[key] === params[key])
   );
 }
 
@@ -29,7 +29,10 @@ export function useNotice() {
 
   useEffect(() => {
     const stop = PushService.onNotification((arrived, { opened }) => {
-      setNotice(opened ? null : { ...arrived, inView: isShowing(navigation, arrived.target) });
+      const inView = isShowing(navigation, arrived.target);
+      // An open offer tells its news at its top, just where the banner would lie.
+      const isTold = opened || (inView && arrived.target.name === 'Offer');
+      setNotice(isTold ? null : { ...arrived, inView });
       if (opened) goTo(navigation, arrived.target);
     });
     PushService.register({

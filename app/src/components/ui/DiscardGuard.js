@@ -3,13 +3,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { ConfirmDialog } from './Dialog';
 
-/** Asks before the screen is left while `when` holds. */
-export function DiscardGuard({ when }) {
-  const navigation = useNavigation();
-  const [leave, setLeave] = useState(null);
-  usePreventRemove(when, ({ data }) => setLeave(data.action));
-
-  if (!leave) return null;
+export function DiscardDialog({ onDiscard, onClose }) {
   return (
     <ConfirmDialog
       danger
@@ -17,8 +11,21 @@ export function DiscardGuard({ when }) {
       message={t`What you typed here has not been saved.`}
       confirmLabel={t`Discard`}
       cancelLabel={t`Keep editing`}
-      onConfirm={() => navigation.dispatch(leave)}
-      onClose={() => setLeave(null)}
+      onConfirm={onDiscard}
+      onClose={onClose}
     />
+  );
+}
+
+/** Asks before the screen is left while `when` holds. */
+export function DiscardGuard({ when }) {
+  const navigation = useNavigation();
+  const [leave, setLeave] = useState(null);
+  usePreventRemove(when, ({ data }) => setLeave(data.action));
+
+  return (
+    leave && (
+      <DiscardDialog onDiscard={() => navigation.dispatch(leave)} onClose={() => setLeave(null)} />
+    )
   );
 }

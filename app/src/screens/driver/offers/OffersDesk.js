@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { ConfirmDialog } from '../../../components/ui/Dialog';
+import { DiscardDialog } from '../../../components/ui/DiscardGuard';
 import { Panes } from '../../../components/ui/Panes';
 import { EmptyState } from '../../../components/ui/States';
 import { useWide } from '../../../styles/useWide';
@@ -58,13 +58,8 @@ export function OffersDesk({ requestId, isTab = false }) {
         )}
       </Panes>
       {wanted && (
-        <ConfirmDialog
-          danger
-          title={t`Discard your changes?`}
-          message={t`What you typed here has not been saved.`}
-          confirmLabel={t`Discard`}
-          cancelLabel={t`Keep editing`}
-          onConfirm={() => navigation.setParams(wanted)}
+        <DiscardDialog
+          onDiscard={() => navigation.setParams(wanted)}
           onClose={() => setWanted(null)}
         />
       )}
