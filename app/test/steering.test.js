@@ -64,3 +64,21 @@ test('a booking links to its road, owns up to a missing child seat, and starts i
   await see(/^The way out leaves on/);
   await see('Same day');
 });
+
+test('a booking on hold says that its trip has been booked again, before it is kept', async () => {
+  const passenger = await createPassenger(server);
+  const [first, second] = await Promise.all([createDriver(server), createDriver(server)]);
+  const admin = await server.admin();
+  const held = await sendRequest(passenger);
+  await book(passenger, first, await sendQuote(first, held));
+  await admin.post(`/admin/users/${first.id}/suspend`, { reason: 'Test' });
+  const repeat = await sendRequest(passenger, { departAt: held.departAt });
+  await book(passenger, second, await sendQuote(second, repeat));
+  await admin.post(`/admin/users/${first.id}/restore`);
+  await openApp({ person: passenger, path: `requests/${held.id}` });
+
+  await see('On hold: your driver is back');
+  await see(/^You have booked this same trip again/);
+  await tap('See that request');
+  await see('Your driver has confirmed');
+});

@@ -13,7 +13,7 @@ import { Callout } from '../../../components/ui/Callout';
 import { Card } from '../../../components/ui/Card';
 import { Section } from '../../../components/ui/Section';
 import { useCancelRequestMutation, useKeepRequestMutation } from '../../../store/tripsApi';
-import { useStartRequest } from '../request';
+import { DuplicateWarning, useStartRequest } from '../request';
 import { BookedDriver } from './BookedDriver';
 import { bookedQuoteOf } from './bookedQuote';
 import { ShareBooking } from './ShareBooking';
@@ -35,9 +35,18 @@ function BookingState({ request }) {
 
   if (request.onHold) {
     return (
-      <OnHold role="passenger" trip={request} keep={keep} release={release}>
-        {repeatButton}
-      </OnHold>
+      <>
+        {request.hold.warned === 'passenger' && (
+          <DuplicateWarning
+            trip={request}
+            ifOpen={t`You have another request open for this same trip.`}
+            ifBooked={t`You have booked this same trip again. Release this booking unless you want two cars.`}
+          />
+        )}
+        <OnHold role="passenger" trip={request} keep={keep} release={release}>
+          {repeatButton}
+        </OnHold>
+      </>
     );
   }
   if (request.status === 'cancelled') return <Released role="passenger" trip={request} />;

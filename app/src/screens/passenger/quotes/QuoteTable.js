@@ -59,7 +59,7 @@ function Decisions({ request, quotes, wide, onAsk }) {
   );
 }
 
-/** Two to four quotes side by side. The drivers stay above the rows, and Accept below them. */
+/** Two to four quotes side by side, differences first. The drivers stay above the rows, and Accept below. */
 export function QuoteTable({ request, quotes, onAsk }) {
   const { width } = useWindowDimensions();
   const [hidesAlike, setHidesAlike] = useState(false);
@@ -77,6 +77,7 @@ export function QuoteTable({ request, quotes, onAsk }) {
   );
   const rows = comparisonTable(quotes, request);
   const alike = rows.filter((row) => row.alike && row.key !== 'price');
+  const differing = rows.filter((row) => !alike.includes(row));
   const alikeCount = alike.length;
 
   return (
@@ -99,24 +100,22 @@ export function QuoteTable({ request, quotes, onAsk }) {
           ))}
         </Row>
         <ScrollView role="rowgroup" tabIndex={0} showsVerticalScrollIndicator={false}>
-          {rows
-            .filter((row) => !hidesAlike || !alike.includes(row))
-            .map(({ key, label, cells }) => (
-              <Row key={key} label={label} wide={wide} className="border-b border-hairline py-1.5">
-                {quotes.map(({ id, driver, vehicle }, column) => (
-                  <Cell
-                    key={id}
-                    cell={cells[column]}
-                    name={driver.displayName}
-                    {...styleOf(key, cells)}
-                  >
-                    {key === 'vehicle' && (
-                      <VehiclePicture path={vehicle.photoUrl} width={roomy ? 96 : 66} />
-                    )}
-                  </Cell>
-                ))}
-              </Row>
-            ))}
+          {(hidesAlike ? differing : [...differing, ...alike]).map(({ key, label, cells }) => (
+            <Row key={key} label={label} wide={wide} className="border-b border-hairline py-1.5">
+              {quotes.map(({ id, driver, vehicle }, column) => (
+                <Cell
+                  key={id}
+                  cell={cells[column]}
+                  name={driver.displayName}
+                  {...styleOf(key, cells)}
+                >
+                  {key === 'vehicle' && (
+                    <VehiclePicture path={vehicle.photoUrl} width={roomy ? 96 : 66} />
+                  )}
+                </Cell>
+              ))}
+            </Row>
+          ))}
           {quotes
             .filter(({ message }) => message)
             .map((quote) => (

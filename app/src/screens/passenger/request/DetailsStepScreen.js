@@ -13,7 +13,7 @@ import { timeRefused, tripEdited } from './draftSlice';
 import { ReturnTooEarly, SentMeanwhile } from './DraftWarnings';
 import { KeptDetails } from './KeptDetails';
 import { PartyFields, TravelNumberField } from './PartyFields';
-import { detailsSchema, readTimes, stepNeeded } from './readDraft';
+import { detailsProblem, detailsSchema, readTimes } from './readDraft';
 import { ReturnFields } from './ReturnFields';
 import { StepProgress } from './StepProgress';
 import { useDraft } from './useDraft';
@@ -46,12 +46,12 @@ function DetailsForm({ draft }) {
   const summary = { ...route.summary, ...fields };
   const meetsArrival = ['airport', 'station'].includes(route.from.kind);
   // The field at fault may have scrolled out of sight.
-  const isHeldUp = insisting && stepNeeded(draft, route, now) === 'DetailsStep';
+  const problem = insisting && detailsProblem(draft, now);
 
   return (
     <Screen
       title={t`Trip details`}
-      subtitle={tripTitle(route.summary)}
+      subtitle={tripTitle(summary)}
       actions={
         <IconButton
           icon="create-outline"
@@ -62,9 +62,9 @@ function DetailsForm({ draft }) {
       }
       footer={
         <>
-          {isHeldUp && (
-            <Text variant="small" role="status" className="text-center">
-              {t`One of the fields needs your attention`}
+          {Boolean(problem) && (
+            <Text variant="small" tone="danger" role="status" className="text-center">
+              {t`To go on: ${problem}`}
             </Text>
           )}
           <Button

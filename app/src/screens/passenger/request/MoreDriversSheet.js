@@ -1,5 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { DirectoryWait } from '../../../components/places/DirectoryWait';
 import { useDirectory } from '../../../components/places/useDirectory';
@@ -42,6 +42,13 @@ function MoreDrivers({ request, directory, onClose }) {
   const { chosen } = recipients;
   const count = chosen.reach?.drivers;
   const onChange = (changes) => setOwnChoice({ ...choice, ...changes });
+
+  // The request's count can tell of a Send whose reply was lost.
+  const [countBefore] = useState(request.recipientCount);
+  const arrived = adding.isError && request.recipientCount > countBefore;
+  useEffect(() => {
+    if (arrived) onClose();
+  }, [arrived, onClose]);
 
   async function send() {
     // Sending changes the counts, and a second try must go to the same drivers.

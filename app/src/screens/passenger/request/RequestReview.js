@@ -1,13 +1,11 @@
 import { t } from '@lingui/core/macro';
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { TripRoute } from '../../../components/trip/TripRoute';
 import { TripDetails } from '../../../components/trip/TripSummary';
-import { Button, IconButton } from '../../../components/ui/Button';
-import { Callout } from '../../../components/ui/Callout';
+import { IconButton } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { ReturnTooEarly, SentMeanwhile, TooFewHours } from './DraftWarnings';
-import { useDuplicate } from './useDuplicate';
+import { DuplicateWarning } from './DuplicateWarning';
 import { useOpenStep } from './useOpenStep';
 
 function Part({ label, step, children }) {
@@ -26,37 +24,19 @@ function Part({ label, step, children }) {
   );
 }
 
-function Duplicate({ summary, from }) {
-  const navigation = useNavigation();
-  const twin = useDuplicate(summary, from);
-  if (!twin) return null;
-  return (
-    <Callout
-      tone="accent"
-      role="status"
-      message={
-        twin.status === 'open'
-          ? t`You already have an open request for this same trip. Sending makes a second one.`
-          : t`You have already booked this same trip. Sending asks for a second car.`
-      }
-    >
-      <Button
-        compact
-        variant="neutral"
-        label={t`See that request`}
-        onPress={() => navigation.navigate('Request', { requestId: twin.id })}
-      />
-    </Callout>
-  );
-}
-
 /** All that Send would send, under whatever looks like a slip. */
 export function RequestReview({ draft, summary, now }) {
   return (
     <>
       <SentMeanwhile draft={draft} />
       {/* After an unanswered Send the twin may be this very request, which is not sent twice. */}
-      {!draft.tried && <Duplicate summary={summary} from={draft.route.from} />}
+      {!draft.tried && (
+        <DuplicateWarning
+          trip={summary}
+          ifOpen={t`You already have an open request for this same trip. Sending makes a second one.`}
+          ifBooked={t`You have already booked this same trip. Sending asks for a second car.`}
+        />
+      )}
       <ReturnTooEarly trip={draft.trip} summary={summary} now={now} />
       <TooFewHours summary={summary} />
       <Card role="group" aria-label={t`Your request`}>

@@ -1,4 +1,5 @@
 export { DetailsStepScreen } from './DetailsStepScreen';
+export { DuplicateWarning } from './DuplicateWarning';
 export { MoreDriversSheet } from './MoreDriversSheet';
 export { RecipientsStepScreen } from './RecipientsStepScreen';
 export { RouteStepScreen } from './RouteStepScreen';

@@ -114,10 +114,16 @@ export function readTimes(trip, now) {
   return { departure, back, fields: { departAt, returnAt: back?.instant ?? null } };
 }
 
-/** The first step that still needs input. */
-export function stepNeeded({ trip, timeRefusal }, route, now) {
-  if (route.missing) return 'RouteStep';
+/** The first thing that is wrong on Step 2, in words, if anything is. */
+export function detailsProblem({ trip, timeRefusal }, now) {
   const { departure, back } = readTimes(trip, now);
-  const badTime = timeRefusal || departure.problem || back?.problem;
-  return badTime || messageOf(detailsSchema, trip.details) ? 'DetailsStep' : 'RecipientsStep';
+  return (
+    timeRefusal || departure.problem || back?.problem || messageOf(detailsSchema, trip.details)
+  );
+}
+
+/** The first step that still needs input. */
+export function stepNeeded(draft, route, now) {
+  if (route.missing) return 'RouteStep';
+  return detailsProblem(draft, now) ? 'DetailsStep' : 'RecipientsStep';
 }

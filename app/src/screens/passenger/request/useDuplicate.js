@@ -11,13 +11,13 @@ const identityOf = (trip) =>
     routePoints(trip).map(({ placeId, detail }) => [placeId, plain(detail)]),
     trip.type === 'time' && trip.durationHours,
     [trip.departAt, trip.returnAt].map((instant) => instant && italianClock(instant)),
-[trip.passengers, plain(trip.guestName)],
+    [trip.passengers, plain(trip.guestName)],
   ]);
 
 /** The passenger's open or booked request for the same trip as `summary`, if there is one. */
-export function useDuplicate(summary, departurePlace) {
+export function useDuplicate(summary) {
   const { currentData, hasNextPage, isFetching, isError, fetchNextPage } = useRequestsInfiniteQuery(
-    { when: 'upcoming', q: departurePlace.name },
+    { when: 'upcoming', q: summary.fromName },
   );
   const requests = currentData?.pages.flatMap(({ items }) => items) ?? [];
 
