@@ -64,7 +64,7 @@ function DetailsForm({ draft }) {
         <>
           {Boolean(problem) && (
             <Text variant="small" tone="danger" role="status" className="text-center">
-              {t`To go on: ${problem}`}
+              {problem}
             </Text>
           )}
           <Button
