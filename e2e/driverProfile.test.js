@@ -64,7 +64,7 @@ journey(
     await see(admin, 'Nome, prima: Test Driver');
     await inspect(admin, 'driver-review-it');
     await tap(admin, 'Respingi Carta d’identità');
-    await fill(admin, 'Motivo', 'Il nome non corrisponde');
+    await fill(admin, 'Motivazione', 'Il nome non corrisponde');
     await tap(admin, 'Respingi documento');
     await gone(admin, 'Respingere questo documento?');
     await inspect(admin, 'driver-review-refused-it');

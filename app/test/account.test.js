@@ -1,20 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import axios from 'axios';
 import { fill, openApp, people, restartApp, see, server, tap } from './support/app';
+import { loseReplyTo } from './support/loseReply';
 import { openAccount } from './support/account';
-
-/** The server takes the next call with this method, and its reply never arrives. */
-function loseReplyTo(method) {
-  const send = axios.Axios.prototype._request;
-  const spy = jest
-    .spyOn(axios.Axios.prototype, '_request')
-    .mockImplementation(async function (call) {
-      const reply = await send.call(this, call);
-      if (call.method !== method) return reply;
-      spy.mockRestore();
-      throw new Error('The reply was lost');
-    });
-}
 
 test('an edit of the profile sends only what changed, and leaving it unsaved asks first', async () => {
   const person = await people.createPassenger(server);
