@@ -61,9 +61,8 @@ journey('a driver who is not involved follows events with no call', async ({ ser
   assert.deepEqual(calls, []);
 
   await page.context().setOffline(true);
-  await control(page, /Positano/)
-    .last()
-    .click();
+  await control(page, /Already booked/).click();
+  await control(page, 'Test Passenger', 'heading').waitFor();
   await see(page, 'Already booked by another driver');
 });
 

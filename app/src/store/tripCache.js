@@ -38,7 +38,8 @@ export const offerRead = (offer) => (dispatch, getState) => {
   }
   dispatch(listOffer(offer));
   // The first reading marks it as seen.
-  if (!row.seenAt && isListedUnder('open', row)) dispatch(addToCount('unseenOffers', -1));
+  if (offer.seenAt && !row.seenAt && isListedUnder('open', row))
+    dispatch(addToCount('unseenOffers', -1));
 };
 
 export const requestRead = ({ quotes, review, ...row }) =>

@@ -33,6 +33,12 @@ const tripMove = (build, list, move, method = 'post') =>
     invalidatesTags: refreshesTrip,
   });
 
+// News counts as seen, and is not mailed, only when someone can be looking at it.
+const readingOf = (list) => (id) => ({
+  url: `/${list}/${encodeURIComponent(id)}`,
+  params: isShown(id) && isForeground() ? {} : { peek: 1 },
+});
+
 const updatesTripsOf = (endpoint) => (arg, lifecycle) => {
   const askedAt = Date.now();
   return dispatchReply((list) => listRead(endpoint, list, askedAt))(arg, lifecycle);
@@ -65,11 +71,7 @@ export const tripsApi = api.injectEndpoints({
       onQueryStarted: updatesTripsOf('request'),
     }),
     request: build.query({
-      query: (id) => ({
-        url: `/requests/${encodeURIComponent(id)}`,
-        // Quotes count as seen, and are not mailed, only when someone can be looking at them.
-        params: isShown(id) && isForeground() ? {} : { peek: 1 },
-      }),
+      query: readingOf('requests'),
       onQueryStarted: dispatchReply(requestRead),
       providesTags: (_reply, _error, id) => [{ type: 'Trip', id }],
     }),
@@ -92,7 +94,7 @@ export const tripsApi = api.injectEndpoints({
       },
     ),
     offer: build.query({
-      query: (id) => `/offers/${encodeURIComponent(id)}`,
+      query: readingOf('offers'),
       providesTags: (_reply, _error, id) => [{ type: 'Trip', id }],
       onQueryStarted: dispatchReply(offerRead),
     }),

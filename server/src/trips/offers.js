@@ -82,7 +82,8 @@ async function addClashes(db, offers, now) {
   const trips = offers.map(({ trip }) => trip);
   const driverIds = [...new Set(trips.map(({ driverId }) => driverId))];
   const bookings = await bookingsAround(db, driverIds, trips, now);
-  for (const { trip, offer } of offers) offer.clashes = clashesOf(trip, bookings.get(trip.driverId));
+  for (const { trip, offer } of offers)
+    offer.clashes = clashesOf(trip, bookings.get(trip.driverId));
 }
 
 export async function listOffers(context, driver, query) {
@@ -109,7 +110,8 @@ async function findOffer(context, driver, requestId) {
 export const readOffer = async (context, driver, requestId) =>
   (await findOffer(context, driver, requestId)).offer;
 
-export async function openOffer(context, driver, requestId) {
+export async function openOffer(context, driver, requestId, { peek }) {
+  if (peek) return readOffer(context, driver, requestId);
   const { trip, quote, offer } = await findOffer(context, driver, requestId);
   if (offer.seenAt === null) {
     const now = context.clock.now();

@@ -48,13 +48,21 @@ function requestRoutes(app, to) {
   const reply = requestReply;
   app.post('/requests/reach', passenger({ body: reachBody, reply: reachReply }), to(countReach));
   app.post('/requests', passenger({ body: requestBody, reply: sentRequestReply }), to(sendRequest));
-  app.get('/requests', passenger({ query: requestListQuery, reply: pageOf(reply) }), to(listRequests));
+  app.get(
+    '/requests',
+    passenger({ query: requestListQuery, reply: pageOf(reply) }),
+    to(listRequests),
+  );
   app.get(
     '/requests/:id',
     passenger({ query: requestQuery, reply: requestDetailReply }),
     to(readRequestDetail),
   );
-  app.post('/requests/:id/recipients', passenger({ body: recipientsBody, reply }), to(addRecipients));
+  app.post(
+    '/requests/:id/recipients',
+    passenger({ body: recipientsBody, reply }),
+    to(addRecipients),
+  );
   app.post('/requests/:id/cancel', passenger({ reply }), to(cancelRequest));
   app.post('/requests/:id/keep', passenger({ reply }), to(keepRequest));
 }
@@ -62,8 +70,12 @@ function requestRoutes(app, to) {
 function offerRoutes(app, to) {
   const reply = offerDetailReply;
   app.get('/offers', driver({ query: offerListQuery, reply: pageOf(offerReply) }), to(listOffers));
-  app.get('/offers/:requestId', driver({ reply }), to(openOffer));
-  app.put('/offers/:requestId/quote', driver({ body: quoteBody, reply: quoteReply }), to(sendQuote));
+  app.get('/offers/:requestId', driver({ query: requestQuery, reply }), to(openOffer));
+  app.put(
+    '/offers/:requestId/quote',
+    driver({ body: quoteBody, reply: quoteReply }),
+    to(sendQuote),
+  );
   app.post('/offers/:requestId/skip', driver({ reply }), to(skipOffer));
   app.delete('/offers/:requestId/skip', driver({ reply }), to(unskipOffer));
   app.post('/offers/:requestId/keep', driver({ reply }), to(keepOffer));
@@ -89,6 +101,8 @@ export function registerTrips(app, context) {
 
   followAccounts(context);
   followDrivers(context);
-  context.jobs.hourly('expire, release and complete requests', (job) => makeTimedMoves(context, job));
+  context.jobs.hourly('expire, release and complete requests', (job) =>
+    makeTimedMoves(context, job),
+  );
   context.jobs.hourly('prune recipients', (job) => pruneRecipients(context, job));
 }

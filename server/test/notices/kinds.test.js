@@ -36,6 +36,8 @@ test('each step of a trip is mailed to whoever must act, with a link and nothing
   assert.deepEqual(linksIn(quoted), [`requests/${request.id}`]);
 
   await accept(passenger, quote);
+  // A hidden app reads the offer too, which is no sign that its driver has seen it.
+  await a.get(`/offers/${request.id}?peek=1`);
   const [accepted] = to(a, await next());
   assert.match(accepted.subject, /^Your quote was accepted/);
   assert.match(accepted.text, /Price: €120/);

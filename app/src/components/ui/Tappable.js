@@ -4,10 +4,9 @@ import { classes } from '../../utils/classes';
 import { useTapGuard } from './useTapGuard';
 
 /** Whatever can be tapped: at least 44 high, dimmed while pressed, with a haptic tick. */
-export function Tappable({ role = 'button', onPress, disabled, className, ...props }) {
+export function Tappable({ role = 'button', onPress, className, ...props }) {
   const guarded = useTapGuard({
     meaning: [props['aria-label'], props['aria-checked'], props['aria-expanded']].join(),
-    disabled,
     onPress() {
       tick();
       onPress();
