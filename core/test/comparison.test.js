@@ -139,11 +139,16 @@ test('every term is said, also when it is left out', () => {
     ['After the trip', 'Until departure', '1,200 km', '€0'],
   );
   assert.equal(values(quote('a', 100, { paymentMode: 'pay_now' })).payment, 'In advance');
-  assert.equal(inLanguage('it', () => values(generous).payment), 'Dopo il viaggio');
+  assert.equal(
+    inLanguage('it', () => values(generous).payment),
+    'A fine viaggio',
+  );
 });
 
 test('a term is common only when several quotes all state it alike', () => {
-  const [a, b] = [30, 60].map((waitingMinutes) => quote('a', 1, { waitingMinutes, payLater: true }));
+  const [a, b] = [30, 60].map((waitingMinutes) =>
+    quote('a', 1, { waitingMinutes, payLater: true }),
+  );
   const keys = (quotes) => commonTerms(quotes, TRIP).map(({ key }) => key);
   assert.deepEqual(keys([a, b]), ['payment']);
   assert.deepEqual(keys([a, b, quote('c', 1)]), []);
@@ -178,14 +183,25 @@ test('long names that start alike keep what tells them apart', () => {
 
 test('rows on which all agree are marked alike, unless they agree on a fault', () => {
   const small = (euros, parts) => quote(`q${euros}`, euros, { seats: 3, ...parts });
-  const table = comparisonTable([small(1, { freeCancelHours: 48 }), small(2, { freeCancelHours: 2 })], TRIP);
+  const table = comparisonTable(
+    [small(1, { freeCancelHours: 48 }), small(2, { freeCancelHours: 2 })],
+    TRIP,
+  );
   const differing = table.filter(({ alike }) => !alike);
-  assert.deepEqual(differing.map(({ key }) => key), ['price', 'seats', 'cancellation']);
-  assert.deepEqual(differing[2].cells.map(({ best }) => best), [false, true]);
+  assert.deepEqual(
+    differing.map(({ key }) => key),
+    ['price', 'seats', 'cancellation'],
+  );
+  assert.deepEqual(
+    differing[2].cells.map(({ best }) => best),
+    [false, true],
+  );
 });
 
 test('the filters keep quotes that fit, those paid afterwards, and favourites', () => {
-  assert.deepEqual(order([...FIELD, quote('later', 1, { payLater: true })], { payLater: true }), ['later']);
+  assert.deepEqual(order([...FIELD, quote('later', 1, { payLater: true })], { payLater: true }), [
+    'later',
+  ]);
   assert.deepEqual(order(FIELD, { fitting: true }), ['proven', 'lucky', 'uninsured', 'gone']);
   assert.deepEqual(order(FIELD, { favourites: true }), ['lucky']);
 });
@@ -252,9 +268,14 @@ test('the shortlist holds the live quotes, with every term, warning and message'
   const driver = { ...FIELD[3].driver, languages: ['it', 'en'] };
   const proven = { ...FIELD[3], ...terms, driver, message: '€80 night surcharge\n2. €1' };
   const trip = { ...TRIP, stops: [{ name: 'Pompei (NA)', waitMinutes: 150 }] };
-  const [head, first, second, foot] = shortlistText([FIELD[4], proven, FIELD[1]], trip).split('\n\n');
+  const [head, first, second, foot] = shortlistText([FIELD[4], proven, FIELD[1]], trip).split(
+    '\n\n',
+  );
 
-  assert.match(head, /When: Sat 10 Jul 2027, 10:00.*Stop 1: Pompei \(NA\) · 2 h 30 wait.*4 people/s);
+  assert.match(
+    head,
+    /When: Sat 10 Jul 2027, 10:00.*Stop 1: Pompei \(NA\) · 2 h 30 wait.*4 people/s,
+  );
   assert.equal(
     first,
     `1. €500: Driver proven, ★ 4.9 (40)
@@ -271,8 +292,14 @@ test('the shortlist holds the live quotes, with every term, warning and message'
    Driver’s message: €80 night surcharge
    2. €1`,
   );
-  assert.match(second, /^2\. €350.*Insurance: Expires before your trip.*Tolls and parking not included/s);
-  assert.equal(foot, 'Prices are totals for the trip, VAT included, and can change until accepted.');
+  assert.match(
+    second,
+    /^2\. €350.*Insurance: Expires before your trip.*Tolls and parking not included/s,
+  );
+  assert.equal(
+    foot,
+    'Prices are totals for the trip, VAT included, and can change until accepted.',
+  );
 });
 
 const between = (min, max) => fc.integer({ min, max });
