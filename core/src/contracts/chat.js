@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { complaint } from '../language.js';
 import { LIMITS } from '../limits.js';
 import { clientKey, id, instant, requiredText } from './fields.js';
-import { headingReply } from './requests.js';
+import { headingReply } from './requestReplies.js';
 
 /** The payload of the socket event `message:send`. */
 export const messageBody = z.object({

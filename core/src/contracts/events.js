@@ -3,7 +3,7 @@ import { CLOSED_CODES, QUOTE_STATUSES, REQUEST_STATUSES } from '../lifecycle/ind
 import { messageReply } from './chat.js';
 import { id } from './fields.js';
 import { quoteMove, quoteReply } from './quotes.js';
-import { headingReply, holdReply, offerReply } from './requests.js';
+import { headingReply, holdReply, offerReply } from './requestReplies.js';
 
 const quoteEvent = z.object({
   requestId: id,

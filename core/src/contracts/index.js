@@ -6,5 +6,6 @@ export * from './events.js';
 export { errorReply, id, pageOf, pageQuery } from './fields.js';
 export * from './payments.js';
 export * from './quotes.js';
-export * from './requests.js';
+export * from './requestBodies.js';
+export * from './requestReplies.js';
 export * from './savedPlaces.js';
