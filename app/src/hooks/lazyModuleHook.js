@@ -4,7 +4,8 @@ import { useConnection } from './useConnection';
 
 /**
  * Makes a hook that gives the exports of a large module, or null until `load` has brought it.
- * The hook's own `useFailure` gives `{failed, retry}`. Coming back online retries by itself.
+ * The hook's own `useFailure` gives `{failed, retry}`. Its `load` fetches ahead. Coming back
+ * online retries by itself.
  */
 export function lazyModuleHook(load) {
   const exported = createSignal(null);
@@ -22,6 +23,7 @@ export function lazyModuleHook(load) {
     return useSyncExternalStore(exported.watch, exported.get);
   }
 
+  useLazyModule.load = retry;
   useLazyModule.useFailure = function useFailure() {
     return { failed: useSyncExternalStore(failed.watch, failed.get), retry };
   };

@@ -4,7 +4,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { laterPart, useLaterScreens } from '../screens/later';
 import { useMeQuery } from '../store/accountApi';
-import { selectUser } from '../store/session';
+import { selectSession, selectUser } from '../store/session';
 import { colors } from '../styles/tokens';
 import { linkingFor } from './links';
 import { NoticeBanner } from './NoticeBanner';
@@ -16,11 +16,8 @@ import { TabsNavigator } from './TabsNavigator';
 const Stack = createStackNavigator();
 const SignInOffer = laterPart('SignInOffer');
 
-/** Fetches the other screens once the first is drawn, so that a tap need not wait for them. */
-function LaterDownload() {
-  useLaterScreens();
-  return null;
-}
+/** Time for the first screen's own data to have the line to itself. */
+const LATER_DOWNLOAD_MS = 700;
 
 const theme = {
   ...DarkTheme,
@@ -45,6 +42,12 @@ export function RootNavigator() {
     if (answeredAt >= run.startedAt) run.tokenWorked = true;
   }, [answeredAt, store]);
 
+  // The other screens are fetched ahead, so that a tap need not wait for them.
+  useEffect(() => {
+    const timer = setTimeout(useLaterScreens.load, LATER_DOWNLOAD_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   const audience = audienceOf(user);
   return <AudienceNavigator key={`${audience} ${user?.id}`} audience={audience} />;
 }
@@ -53,6 +56,7 @@ function AudienceNavigator({ audience }) {
   const { tabs, stack, hasNotices } = AUDIENCES[audience];
   const store = useStore();
   const linking = useMemo(() => linkingFor(store.dispatch, audience), [audience, store]);
+  const { offer } = useSelector(selectSession);
   const [opening, setOpening] = useState(null);
 
   useEffect(() => {
@@ -75,8 +79,7 @@ function AudienceNavigator({ audience }) {
           <Stack.Screen key={name} name={name} component={screenNamed(screen)} />
         ))}
       </Stack.Navigator>
-      {tabs && <SignInOffer />}
-      <LaterDownload />
+      {tabs && offer && <SignInOffer />}
       {hasNotices && <NoticeBanner />}
     </NavigationContainer>
   );

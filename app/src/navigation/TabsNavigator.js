@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import { Text, View } from 'react-native';
+import { Text, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/ui/Icon';
 import { useActivityQuery } from '../store/accountApi';
@@ -57,6 +57,7 @@ function TabLabel({ name, count, color }) {
 
 export function TabsNavigator({ tabs }) {
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const { data: activity } = useActivityQuery(undefined, { skip: !tabs.some((tab) => tab.badge) });
 
   useTitleCount(activity ? tabs.reduce((sum, { badge }) => sum + (badge?.(activity) ?? 0), 0) : 0);
@@ -72,9 +73,7 @@ export function TabsNavigator({ tabs }) {
         tabBarHideOnKeyboard: true,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: {
-          alignSelf: 'center',
-          width: '100%',
-          maxWidth: columnWidth,
+          paddingHorizontal: Math.max(0, (width - columnWidth) / 2),
           height: BAR_HEIGHT + insets.bottom,
         },
       }}
