@@ -80,7 +80,7 @@ journey('a hidden tab counts in its title and notifies', async ({ server, open }
 
 journey('the web app can be installed, and opens with no server', async ({ server, open }) => {
   const { passenger } = await quotedTrip(server);
-  const page = await open(passenger, { ...WITH_WORKER, path: 'requests' });
+  const page = await open(passenger, WITH_WORKER);
   await see(page, 'Positano');
   await workerInCharge(page);
   const tools = await page.context().newCDPSession(page);

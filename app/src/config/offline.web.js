@@ -10,5 +10,7 @@ function storeLoadedParts() {
 if (serviceWorker && !__DEV__) {
   serviceWorker.addEventListener('controllerchange', () => setTimeout(storeLoadedParts, 2000));
   // Where the browser refuses, as in some private windows, the app works online as before.
-  window.addEventListener('load', () => serviceWorker.register('/app/sw.js').catch(() => {}));
+  window.addEventListener('load', () =>
+    serviceWorker.register('/app/sw.js', { scope: '/app' }).catch(() => {}),
+  );
 }

@@ -29,10 +29,13 @@ export async function serveWebApp(app, build = BUILD) {
     preCompressed: true,
     cacheControl: false,
     setHeaders: (reply, path) =>
-      reply.header(
-        'cache-control',
-        HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
-      ),
+      reply.headers({
+        'cache-control': HASHED_NAME.test(path)
+          ? 'public, max-age=31536000, immutable'
+          : 'no-cache',
+        // The first screen's address has no final slash, so it lies outside the worker's folder.
+        'service-worker-allowed': '/app',
+      }),
   });
   app.get('/app/*', open, ({ params }, reply) =>
     reply.sendFile(FILE_NAME.test(params['*']) ? params['*'] : 'index.html'),
