@@ -81,13 +81,15 @@ const NOT_WORDS = {
     // Style classes, among which one at least has a hyphen.
     '^(?=.*\\w-[\\w\\[])[a-z0-9:/.\\[\\]%# -]+$',
     '^(Private Driver|PayPal|WhatsApp)$',
+    // The folders of Expo's modules.
+    '^(ImagePicker|DocumentPicker|ImageManipulator)$',
     // The cache's tags.
     '^(Me|Activity|TripList|Trip|Reach|OwnDriver|SavedPlaces|Messages|Admin)$',
     `^(${ROUTE_NAMES.join('|')})$`,
   ],
   ignoreNames: [
     {
-      regex: { pattern: '[cC]lassName$|^(screen|type|d|transform|fontFamily|.*Tags|TAGS|PICKED)$' },
+      regex: { pattern: '[cC]lassName$|^(screen|type|d|transform|fontFamily|.*Tags|TAGS)$' },
     },
   ],
   ignoreFunctions: [

@@ -48,7 +48,7 @@ function Vehicle({ vehicle, insurance, trip }) {
       )}
       <View className="-mb-px px-4 pt-3">
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <Text variant="strong" className="shrink">
+          <Text variant="strong" className="max-w-full">
             {name}
           </Text>
           {vehicle.id === trip.vehicleId && <Chip label={t`On your quote`} />}
