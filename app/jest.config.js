@@ -35,4 +35,8 @@ const project = (platform) => {
   };
 };
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 180_000, maxWorkers: '100%' };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 180_000,
+  maxWorkers: '100%',
+};

@@ -249,7 +249,9 @@ test('a draft that 1.0.0 stored opens whole, and its unused arrival is not sent'
 });
 
 test('a repeat keeps its favourites, shows its guest, and says when one has gone', async () => {
-  const [second, third] = await Promise.all([1, 2].map(() => people.createDriver(server, ELSEWHERE)));
+  const [second, third] = await Promise.all(
+    [1, 2].map(() => people.createDriver(server, ELSEWHERE)),
+  );
   for (const { id } of [driver, second, third]) await person.put(`/favourites/${id}`);
   const recipients = { target: 'favourites', targetCode: null, driverIds: [driver.id, second.id] };
   await people.sendRequest(person, { ...recipients, guestName: 'Room 12', note: 'Skis' });

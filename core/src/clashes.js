@@ -32,7 +32,11 @@ function waysOf(trip, estimateRoute) {
   };
   if (trip.type === 'time') return [way(trip.departAt, trip.durationHours * HOUR, { from, to })];
 
-  const out = way(trip.departAt, drivingTime(trip, points, estimateRoute) + waitingAtStops(trip) * MINUTE, { from, to });
+  const out = way(
+    trip.departAt,
+    drivingTime(trip, points, estimateRoute) + waitingAtStops(trip) * MINUTE,
+    { from, to },
+  );
   if (!trip.returnAt) return [out];
   return [out, way(trip.returnAt, travelTime(to, from, estimateRoute), { from: to, to: from })];
 }

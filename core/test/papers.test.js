@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { hasBadge, isAnotherVehicle, missingForReview, paperState, paperWarning, PUBLIC_DOCUMENTS } from '../src/papers.js';
+import {
+  hasBadge,
+  isAnotherVehicle,
+  missingForReview,
+  paperState,
+  paperWarning,
+  PUBLIC_DOCUMENTS,
+} from '../src/papers.js';
 
 const DAY_OF_TRAVEL = '2027-07-10';
 

@@ -2,7 +2,16 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { partySummary, tripTitle } from '../src/words/trip.js';
 import { DAY } from '../src/time.js';
-import { partyProblem, placeFields, returnProblem, routeOf, routePoints, routeProblem, vehicleFits, vehicleFor } from '../src/trip.js';
+import {
+  partyProblem,
+  placeFields,
+  returnProblem,
+  routeOf,
+  routePoints,
+  routeProblem,
+  vehicleFits,
+  vehicleFor,
+} from '../src/trip.js';
 
 const roma = { id: '058091', region: '12' };
 const positano = { id: '065100', region: '15' };
@@ -53,7 +62,10 @@ test('a vehicle fits when it has both the seats and the luggage room', () => {
 });
 
 test('the room of several vehicles adds up, and a fleet offers its smallest that fits', () => {
-  const [saloon, van] = [{ seats: 3, luggage: 0 }, { seats: 8, luggage: 8 }];
+  const [saloon, van] = [
+    { seats: 3, luggage: 0 },
+    { seats: 8, luggage: 8 },
+  ];
   const party = { passengers: 38, luggage: 38 };
   assert.deepEqual([vehicleFits(van, party, 4), vehicleFits(van, party, 5)], [false, true]);
   assert.equal(vehicleFits(saloon, { passengers: 1, luggage: 1 }, 10), false);
@@ -77,16 +89,27 @@ test('a plan gives a trip whose points run from start to end', () => {
   const trip = placeFields(plan, ({ id }) => `Place ${id}`);
   assert.deepEqual(
     routePoints(trip).map(({ name, detail, waitMinutes }) => [name, detail, waitMinutes]),
-    [['Place 058091', 'Termini', 0], ['Place 065100', 'Porto', 30]],
+    [
+      ['Place 058091', 'Termini', 0],
+      ['Place 065100', 'Porto', 30],
+    ],
   );
   assert.equal(trip.toDetail, null);
-  assert.deepEqual(routeOf(trip, (placeIds) => placeIds), [roma.id, positano.id]);
+  assert.deepEqual(
+    routeOf(trip, (placeIds) => placeIds),
+    [roma.id, positano.id],
+  );
   assert.equal(routeOf({ fromPlaceId: roma.id, toPlaceId: roma.id }, assert.fail), null);
 });
 
 test('a return comes after the way out and within 30 days, and a child seat needs a child', () => {
   const codeAt = (away) => returnProblem({ departAt: DAY, returnAt: DAY + away })?.code;
-  assert.deepEqual([0, 1, 30 * DAY, 30 * DAY + 1].map(codeAt), ['return_too_soon', undefined, undefined, 'return_too_far']);
+  assert.deepEqual([0, 1, 30 * DAY, 30 * DAY + 1].map(codeAt), [
+    'return_too_soon',
+    undefined,
+    undefined,
+    'return_too_far',
+  ]);
   assert.equal(partyProblem({ passengers: 2, childSeats: 2 }), null);
   assert.equal(partyProblem({ passengers: 1, childSeats: 2 }).field, 'childSeats');
 });

@@ -22,7 +22,12 @@ test('a title names up to two stops, the return, and where the hours end', () =>
     'Sorrento (NA) → 3 stops → Roma (RM)',
   );
   assert.equal(
-    tripTitle({ type: 'time', fromName: 'Sorrento (NA)', toName: 'Ravello (SA)', durationHours: 8 }),
+    tripTitle({
+      type: 'time',
+      fromName: 'Sorrento (NA)',
+      toName: 'Ravello (SA)',
+      durationHours: 8,
+    }),
     'Sorrento (NA) → Ravello (SA) · 8 hours',
   );
   assert.equal(stopsLine(trip), 'via Pompei (NA), 2 h 30 wait');

@@ -91,7 +91,12 @@ async function addSearchWords(db, afterSeq = 0) {
     where requests.seq > ${afterSeq} and passenger."deletedAt" is null
     order by requests.seq limit ${sql.lit(PAGE)}`.execute(db);
   for (const { seq, passengerSeq, driverSeq, driverName, ...request } of rows) {
-    const entry = (ofDriver) => (word) => ({ passengerSeq, requestSeq: seq, word, driverSeq: ofDriver });
+    const entry = (ofDriver) => (word) => ({
+      passengerSeq,
+      requestSeq: seq,
+      word,
+      driverSeq: ofDriver,
+    });
     const entries = [
       ...wordsOf(request).map(entry(null)),
       ...termsIn(driverName ?? '').map(entry(driverSeq)),

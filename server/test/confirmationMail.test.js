@@ -40,13 +40,22 @@ test('each party reads every point and term in their language, with a calendar e
   const driver = await createDriver(server, { vehicles: [{ plate: 'AB123CD' }] });
   await driver.patch('/me', { locale: 'it' });
   const year = new Date(server.clock.now()).getUTCFullYear() + 1;
-  const [[departAt], [returnAt]] = ['10:00', '23:00'].map((time) => italianInstants(`${year}-07-10`, time));
+  const [[departAt], [returnAt]] = ['10:00', '23:00'].map((time) =>
+    italianInstants(`${year}-07-10`, time),
+  );
   const stops = [{ placeId: '063058', detail: 'Porta Marina', waitMinutes: 150 }];
-  const request = await sendRequest(passenger, { departAt, returnAt, stops, note: 'A\nEND:VEVENT' });
+  const request = await sendRequest(passenger, {
+    departAt,
+    returnAt,
+    stops,
+    note: 'A\nEND:VEVENT',
+  });
   await book(passenger, driver, await sendQuote(driver, request, { extraHourCents: 4500 }));
 
   const mails = await server.mails();
-  const [english, italian] = [passenger, driver].map(({ email }) => mails.find(({ to }) => to === email));
+  const [english, italian] = [passenger, driver].map(({ email }) =>
+    mails.find(({ to }) => to === email),
+  );
   const facts = [
     /Stop 1: Porta Marina, Pompei \(NA\) · 2 h 30/,
     /Return: .*23:00/,
@@ -60,7 +69,10 @@ test('each party reads every point and term in their language, with a calendar e
   assert.match(italian.text, /120\s€ in totale/);
 
   const [{ filename, content }] = english.attachments;
-  assert.deepEqual([filename, italian.attachments[0].filename], ['booking.ics', 'prenotazione.ics']);
+  assert.deepEqual(
+    [filename, italian.attachments[0].filename],
+    ['booking.ics', 'prenotazione.ics'],
+  );
   assert.deepEqual(content.match(/^DTSTART.*|^END:VEVENT/gm), [
     ...[`DTSTART:${year}0710T080000Z`, 'END:VEVENT'],
     ...[`DTSTART:${year}0710T210000Z`, 'END:VEVENT'],

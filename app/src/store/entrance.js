@@ -31,11 +31,14 @@ export const entrance = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(signedIn, (state) => ({ ...state, code: null })).addCase(signedOut, () => NOTHING).addCase(restored, (state) => {
-      for (const [name, lifetime] of Object.entries(LIFETIMES)) {
-        if (Date.now() - state[name]?.at > lifetime) state[name] = null;
-      }
-    }),
+    builder
+      .addCase(signedIn, (state) => ({ ...state, code: null }))
+      .addCase(signedOut, () => NOTHING)
+      .addCase(restored, (state) => {
+        for (const [name, lifetime] of Object.entries(LIFETIMES)) {
+          if (Date.now() - state[name]?.at > lifetime) state[name] = null;
+        }
+      }),
 });
 
 export const { linkKept, linkDropped, codeSent, codeDropped } = entrance.actions;

@@ -74,7 +74,11 @@ export function quoteBadges(quotes, trip) {
   const fits = (quote) => quoteFits(quote, trip);
   return {
     lowestPrice: leaders(quotes, priceMerit, fits),
-    bestRated: leaders(quotes, ratingMerit, (quote) => fits(quote) && ratingMerit(quote) > PRIOR.stars),
+    bestRated: leaders(
+      quotes,
+      ratingMerit,
+      (quote) => fits(quote) && ratingMerit(quote) > PRIOR.stars,
+    ),
   };
 }
 

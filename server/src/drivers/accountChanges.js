@@ -77,7 +77,13 @@ async function erase(context, trx, { id }) {
 }
 
 export function followAccounts(context) {
-  const steps = { roleChosen: open, accountEdited: edit, suspended: suspend, restored: restore, deleted: erase };
+  const steps = {
+    roleChosen: open,
+    accountEdited: edit,
+    suspended: suspend,
+    restored: restore,
+    deleted: erase,
+  };
   for (const [moment, step] of Object.entries(steps)) {
     context.hooks[moment].push((trx, user, ...details) =>
       user.role === 'driver' ? step(context, trx, user, ...details) : null,

@@ -12,9 +12,12 @@ const NO_ROOM = {
     'Until you are approved, your files can take {size} MB in all. Delete some photos, or send smaller files',
     { size: LIMITS.applicantBytes / 1024 ** 2 },
   ),
-  driver: phrase('Your files can take {size} GB in all. Delete some photos, or send smaller files', {
-    size: LIMITS.driverBytes / 1024 ** 3,
-  }),
+  driver: phrase(
+    'Your files can take {size} GB in all. Delete some photos, or send smaller files',
+    {
+      size: LIMITS.driverBytes / 1024 ** 3,
+    },
+  ),
 };
 
 /** Stores a file within the driver's quota, and gives its id. Remove what it replaces first. */

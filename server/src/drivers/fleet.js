@@ -63,7 +63,8 @@ export const addVehicle = (context, driverId, { clientKey, ...fields }) =>
       const max = LIMITS.vehicles;
       throw conflict('limit_reached', phrase('A fleet can have at most {max} vehicles', { max }));
     }
-    const id = earlier?.id ?? (await insertVehicle(context, trx, driverId, { clientKey, ...fields }));
+    const id =
+      earlier?.id ?? (await insertVehicle(context, trx, driverId, { clientKey, ...fields }));
     return findVehicle(trx, driverId, id);
   });
 

@@ -1,4 +1,12 @@
-import { AREA_LEVELS, DOCUMENT_TYPES, findPlace, hasBadge, italianDay, missingForReview, placeLabel } from '#core';
+import {
+  AREA_LEVELS,
+  DOCUMENT_TYPES,
+  findPlace,
+  hasBadge,
+  italianDay,
+  missingForReview,
+  placeLabel,
+} from '#core';
 import { notFound } from '../platform/errors.js';
 import { fileUrl } from '../platform/files/index.js';
 import { listReviews, ratingSpreadOf } from '../reviews/index.js';
@@ -41,7 +49,16 @@ export const RATE_COLUMNS = ['minimumCents', 'perKmCents', 'perHourCents'];
 
 const pick = (source, keys) => Object.fromEntries(keys.map((key) => [key, source[key]]));
 const PUBLIC_VEHICLE = ['id', 'driverId', 'make', 'model', 'seats', 'luggage'];
-const PUBLIC_DOCUMENT = ['id', 'driverId', 'vehicleId', 'type', 'fileUrl', 'backFileUrl', 'contentType', 'expiresOn'];
+const PUBLIC_DOCUMENT = [
+  'id',
+  'driverId',
+  'vehicleId',
+  'type',
+  'fileUrl',
+  'backFileUrl',
+  'contentType',
+  'expiresOn',
+];
 
 const showVehicle = (row) => ({
   ...pick(row, PUBLIC_VEHICLE),
@@ -158,7 +175,10 @@ export async function readPublicProfile({ db, clock }, caller, driverId) {
     ...details,
     documents: details.documents
       .filter(({ type }) => DOCUMENT_TYPES[type].public)
-      .map((document) => ({ ...pick(document, PUBLIC_DOCUMENT), verified: hasBadge(document, today) })),
+      .map((document) => ({
+        ...pick(document, PUBLIC_DOCUMENT),
+        verified: hasBadge(document, today),
+      })),
     vehicles: details.vehicles.map((vehicle) => pick(vehicle, [...PUBLIC_VEHICLE, 'photos'])),
     ratingSpread: await ratingSpreadOf(db, driverId),
     reviews: reviews.items,

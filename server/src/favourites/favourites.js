@@ -49,7 +49,10 @@ export const addFavourite = ({ db, clock }, passengerId, driverId) =>
     const held = await favouritesOf(trx, passengerId).execute();
     if (!held.some((favourite) => favourite.driverId === driverId)) {
       if (held.length >= LIMITS.favourites) {
-        throw conflict('limit_reached', phrase('You can keep at most {max} favourites', { max: LIMITS.favourites }));
+        throw conflict(
+          'limit_reached',
+          phrase('You can keep at most {max} favourites', { max: LIMITS.favourites }),
+        );
       }
       await trx
         .insertInto('favourites')

@@ -14,7 +14,7 @@ export const addReview = ({ db, clock, hooks }, user, quoteId, { stars, text }) 
       .selectFrom('quotes')
       .innerJoin('requests', 'requests.id', 'quotes.requestId')
       .selectAll('requests')
-.select('quotes.driverId')
+      .select('quotes.driverId')
       .where('quotes.id', '=', quoteId)
       .where('requests.passengerId', '=', user.id)
       .executeTakeFirst();
@@ -23,8 +23,8 @@ export const addReview = ({ db, clock, hooks }, user, quoteId, { stars, text }) 
     const { driverId, bookedQuoteId } = trip;
     const createdAt = clock.now();
     if (bookedQuoteId !== quoteId || trip.status === 'cancelled') {
-throw conflict('wrong_state', phrase('Only a booked trip can be rated'));
-}
+      throw conflict('wrong_state', phrase('Only a booked trip can be rated'));
+    }
     if (requestStatusAt(trip, createdAt) !== 'completed') {
       throw conflict('wrong_state', phrase('You can rate this trip 24 hours after its departure'));
     }

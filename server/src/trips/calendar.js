@@ -1,5 +1,14 @@
 import ical from 'ical-generator';
-import { addressOf, HOUR, inLanguage, MINUTE, routePoints, say, travelMinutes, tripTitle } from '#core';
+import {
+  addressOf,
+  HOUR,
+  inLanguage,
+  MINUTE,
+  routePoints,
+  say,
+  travelMinutes,
+  tripTitle,
+} from '#core';
 import { tripOf } from './rows.js';
 import { tripUrl } from './tripMail.js';
 

@@ -33,7 +33,9 @@ export const COMPARED_COLUMNS = {
   hasPaypalId: sql`"driverProfiles"."paypalId" is not null`,
   favourite: sql`(select 1 from favourites where favourites."passengerId" = requests."passengerId"
     and favourites."driverId" = quotes."driverId")`,
-  unreadMessages: unreadOnRequest(sql`requests."passengerId"`, { driverId: sql`quotes."driverId"` }),
+  unreadMessages: unreadOnRequest(sql`requests."passengerId"`, {
+    driverId: sql`quotes."driverId"`,
+  }),
   ...paperExpiries('quotes'),
 };
 

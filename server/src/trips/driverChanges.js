@@ -88,7 +88,9 @@ function tripList(requests, now) {
       }),
     );
   const count = requests.length - named.length;
-  const rest = count ? [say('{count, plural, one {# more trip} other {# more trips}}', { count })] : [];
+  const rest = count
+    ? [say('{count, plural, one {# more trip} other {# more trips}}', { count })]
+    : [];
   return formatList([...named, ...rest]);
 }
 

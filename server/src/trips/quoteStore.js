@@ -57,7 +57,9 @@ const selectFacts = prepared((db, $) =>
     .leftJoin('driverProfiles', 'driverProfiles.userId', 'sent.driverId')
     .leftJoin('vehicles', 'vehicles.id', 'sent.vehicleId')
     .leftJoin('quotes as own', (join) =>
-      join.onRef('own.requestId', '=', 'sent.requestId').onRef('own.driverId', '=', 'sent.driverId'),
+      join
+        .onRef('own.requestId', '=', 'sent.requestId')
+        .onRef('own.driverId', '=', 'sent.driverId'),
     )
     .select(['sent.place', ...new Set([...STATUS_COLUMNS, ...HEADING_COLUMNS])])
     .select(

@@ -71,7 +71,9 @@ function driverLookup(columns) {
     for (const area of areas) {
       for (const driver of await inArea(executor, area)) found.set(driver.id, driver);
     }
-    for (const driver of target === 'favourites' ? await favourites(executor, { passengerId }) : []) {
+    for (const driver of target === 'favourites'
+      ? await favourites(executor, { passengerId })
+      : []) {
       if (driverIds?.includes(driver.id) ?? true) found.set(driver.id, { ...driver, chosen: true });
     }
     return [...found.values()];

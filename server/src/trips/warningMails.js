@@ -60,7 +60,9 @@ const HOLD_NEWS = {
         'Your booking {trip} (Italian time) was put on hold while your account was unavailable.',
         values,
       ),
-      closing: phrase('The other party now chooses whether to keep it. Until then, do not count on it.'),
+      closing: phrase(
+        'The other party now chooses whether to keep it. Until then, do not count on it.',
+      ),
     }),
   },
   kept: {

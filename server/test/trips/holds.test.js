@@ -27,7 +27,10 @@ test("a driver's return leaves the booking on hold until the passenger keeps it"
   await passenger.patch('/me', { locale: 'it' });
   const socket = await passenger.connect();
   const driver = await restore(server, a);
-  assert.equal((await socket.waitFor('request:update', ({ change }) => change === 'hold')).hold.returned, true);
+  assert.equal(
+    (await socket.waitFor('request:update', ({ change }) => change === 'hold')).hold.returned,
+    true,
+  );
   assert.deepEqual(holdOf(await detail()), held('passenger', true));
   assert.deepEqual(holdOf((await driver.get('/offers')).items[0]), held('passenger', true));
   assert.deepEqual(await readersOf(server, 'Il tuo autista è di nuovo'), [passenger.email]);
@@ -43,20 +46,31 @@ test("a driver's return leaves the booking on hold until the passenger keeps it"
 });
 
 test('a release is final, whoever comes back', async (t) => {
-  const { server, passenger, a, offered, own, offer } = await booking(t, { trip: { note: 'Ring' } });
+  const { server, passenger, a, offered, own, offer } = await booking(t, {
+    trip: { note: 'Ring' },
+  });
   await manage(server, 'suspend', passenger);
   assert.deepEqual(holdOf(await offer(a)), held('driver', false));
   const released = await a.post(`${offered}/release`);
   assert.deepEqual(await a.post(`${offered}/release`), released);
   assert.deepEqual(
-    [released.status, released.closedCode, released.quote.status, released.note, released.passenger.phone],
+    [
+      released.status,
+      released.closedCode,
+      released.quote.status,
+      released.note,
+      released.passenger.phone,
+    ],
     ['cancelled', 'released', 'rejected', '', null],
   );
 
   const back = await restore(server, passenger);
   assert.deepEqual(holdOf(await back.get(own)), ['cancelled', false, null]);
   await refused(back.post(`${own}/keep`), 409, 'request_closed');
-  assert.deepEqual((await readersOf(server, 'Booking released')).sort(), [a.email, passenger.email].sort());
+  assert.deepEqual(
+    (await readersOf(server, 'Booking released')).sort(),
+    [a.email, passenger.email].sort(),
+  );
   assert.equal((await a.get('/me/activity')).upcomingBookings, 0);
 });
 
@@ -80,7 +94,10 @@ test('a withdrawn approval holds the booking for both, past a suspension, until 
 test('when both were away, both choose', async (t) => {
   const { server, own, offered, ...scene } = await booking(t);
   for (const user of [scene.a, scene.passenger]) await manage(server, 'suspend', user);
-  const [driver, passenger] = [await restore(server, scene.a), await restore(server, scene.passenger)];
+  const [driver, passenger] = [
+    await restore(server, scene.a),
+    await restore(server, scene.passenger),
+  ];
   assert.deepEqual(holdOf(await passenger.post(`${own}/keep`)), held('driver', true));
   assert.deepEqual(holdOf(await driver.post(`${offered}/keep`)), FREE);
 });
@@ -97,7 +114,10 @@ test('a booking still on hold at its next departure is released, before the job 
   await manage(server, 'suspend', b);
   const returning = async () => holdOf(await passenger.get(`/requests/${both.id}`));
   await server.runHourlyJob();
-  assert.deepEqual([(await detail()).status, await returning()], ['cancelled', held('passenger', false)]);
+  assert.deepEqual(
+    [(await detail()).status, await returning()],
+    ['cancelled', held('passenger', false)],
+  );
   assert.equal((await readersOf(server, 'Booking released')).length, 2);
   server.clock.advance(DAY);
   assert.deepEqual(await returning(), ['cancelled', false, null]);
@@ -110,7 +130,9 @@ test('releasing a paid booking keeps the payment and says how the money goes bac
   await manage(server, 'suspend', driver);
   const { status, payment } = await passenger.post(`/requests/${request.id}/cancel`);
   assert.deepEqual([status, payment.status], ['cancelled', 'paid']);
-  const mails = (await server.mails()).filter(({ subject }) => subject.startsWith('Booking released'));
+  const mails = (await server.mails()).filter(({ subject }) =>
+    subject.startsWith('Booking released'),
+  );
   assert.match(mails.find(({ to }) => to === passenger.email).text, /get your money back/);
   assert.match(mails.find(({ to }) => to === driver.email).text, /Refund the passenger/);
 });

@@ -20,7 +20,10 @@ test('a base and rates give a price that only their driver sees', async (t) => {
   const [suggestion] = priced.suggestions;
   assert.deepEqual([suggestion.vehicleId, suggestion.parts.length], [vehicleId, 2]);
   const { suggestedPriceCents, suggestions, kmFromBase, lastPriceCents } = await offer(b);
-  assert.deepEqual([suggestedPriceCents, suggestions, kmFromBase, lastPriceCents], [null, [], null, null]);
+  assert.deepEqual(
+    [suggestedPriceCents, suggestions, kmFromBase, lastPriceCents],
+    [null, [], null, null],
+  );
 
   await sendQuote(a, request, { priceCents: 45600 });
   assert.equal((await offer(a)).lastPriceCents, null);
@@ -28,7 +31,10 @@ test('a base and rates give a price that only their driver sees', async (t) => {
   const lastFor = async (driver, trip) =>
     (await driver.get(`/offers/${(await sendRequest(passenger, trip)).id}`)).lastPriceCents;
   const otherRoute = { toPlaceId: TIVOLI };
-  assert.deepEqual([await lastFor(a), await lastFor(b), await lastFor(a, otherRoute)], [45600, null, null]);
+  assert.deepEqual(
+    [await lastFor(a), await lastFor(b), await lastFor(a, otherRoute)],
+    [45600, null, null],
+  );
 });
 
 test('a clash shows to its driver in the event, the list and the offer, and blocks nothing', async (t) => {
@@ -47,7 +53,13 @@ test('a clash shows to its driver in the event, the list and the offer, and bloc
   for (const trip of [near, clear]) await book(passenger, a, await sendQuote(a, trip));
   assert.deepEqual(inTheWay(await offer(a)), [near.id]);
   const agenda = async (when) => idsOf(await a.get(`/offers?filter=booked&when=${when}`));
-  assert.deepEqual([await agenda('upcoming'), await agenda('past')], [[clear.id, request.id, near.id], []]);
+  assert.deepEqual(
+    [await agenda('upcoming'), await agenda('past')],
+    [[clear.id, request.id, near.id], []],
+  );
   server.clock.advance(4 * DAY + HOUR);
-  assert.deepEqual([await agenda('upcoming'), await agenda('past')], [[near.id], [request.id, clear.id]]);
+  assert.deepEqual(
+    [await agenda('upcoming'), await agenda('past')],
+    [[near.id], [request.id, clear.id]],
+  );
 });

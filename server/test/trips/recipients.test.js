@@ -28,14 +28,22 @@ test('more areas and more drivers reach each driver once', async (t) => {
   const sockets = await Promise.all([a.connect(), local.connect()]);
   const sendOn = (body) => passenger.post(`/requests/${request.id}/recipients`, body);
   const replies = await Promise.all([sendOn(wide), sendOn(wide)]);
-  assert.deepEqual(replies.map(({ recipientCount }) => recipientCount), [3, 3]);
+  assert.deepEqual(
+    replies.map(({ recipientCount }) => recipientCount),
+    [3, 3],
+  );
   assert.deepEqual(idsOf(await local.get('/offers?filter=open')), [request.id]);
   await refused(sendOn({ target: 'province', targetCode: '015' }), 409, 'no_recipients');
 
   const second = await passenger.post('/requests', wide);
   assert.deepEqual([second.recipientCount, second.moreAreas], [3, [SALERNO, LAZIO]]);
-  await Promise.all(sockets.map((socket) => socket.waitFor('offer:new', ({ id }) => id === second.id)));
-  assert.deepEqual(sockets.map((socket) => socket.received('offer:new').length), [1, 2]);
+  await Promise.all(
+    sockets.map((socket) => socket.waitFor('offer:new', ({ id }) => id === second.id)),
+  );
+  assert.deepEqual(
+    sockets.map((socket) => socket.received('offer:new').length),
+    [1, 2],
+  );
 
   await book(passenger, local, await sendQuote(local, request));
   await refused(sendOn(wide), 409, 'already_booked');
@@ -46,7 +54,9 @@ test('a request keeps its chosen favourites, and no driver learns them', async (
   for (const { id } of [a, b]) await passenger.put(`/favourites/${id}`);
   const request = await sendRequest(passenger, { target: 'favourites', driverIds: [a.id] });
   assert.deepEqual([request.driverIds, toArea.driverIds], [[a.id], null]);
-  const widened = await passenger.post(`/requests/${request.id}/recipients`, { target: 'favourites' });
+  const widened = await passenger.post(`/requests/${request.id}/recipients`, {
+    target: 'favourites',
+  });
   assert.deepEqual(widened.driverIds, [a.id, b.id]);
   assert.ok(!JSON.stringify(await b.get(`/offers/${request.id}`)).includes(a.id));
 });
@@ -71,7 +81,13 @@ test('a skipped request leaves the Open list and the badge until it is put back 
   ];
   await a.post(path);
   assert.equal((await a.post(path)).skipped, true);
-  assert.deepEqual([await open(a), await open(b)], [[0, 0], [1, 1]]);
+  assert.deepEqual(
+    [await open(a), await open(b)],
+    [
+      [0, 0],
+      [1, 1],
+    ],
+  );
   assert.equal((await a.delete(path)).skipped, false);
   assert.deepEqual(await open(a), [1, 1]);
 
@@ -84,13 +100,21 @@ test('events tell a passenger the count, and a driver without a quote all that c
   const { server, passenger, a, b, offer } = await openRequest(t);
   const absent = await createDriver(server);
   const request = await sendRequest(passenger);
-  const [ofPassenger, ofB, ofAbsent] = await Promise.all([passenger, b, absent].map((user) => user.connect()));
+  const [ofPassenger, ofB, ofAbsent] = await Promise.all(
+    [passenger, b, absent].map((user) => user.connect()),
+  );
   await Promise.all([a, b, b].map((driver) => driver.get(`/offers/${request.id}`)));
   await ofPassenger.waitFor('request:update', ({ seenCount }) => seenCount === 2);
   assert.equal((await offer(a)).stage, 'open');
 
   await book(passenger, a, await sendQuote(a, request));
-  const closed = { requestId: request.id, status: 'booked', change: 'status', involved: false, closedCode: 'booked_by_another' };
+  const closed = {
+    requestId: request.id,
+    status: 'booked',
+    change: 'status',
+    involved: false,
+    closedCode: 'booked_by_another',
+  };
   assert.deepEqual(await ofB.waitFor('request:update'), { ...closed, unseen: false });
   assert.deepEqual(await ofAbsent.waitFor('request:update'), { ...closed, unseen: true });
 });

@@ -10,7 +10,13 @@ const unaccept = (passenger, { id }) => passenger.post(`/quotes/${id}/unaccept`)
 
 test('a quote states its terms, and a promise of paying afterwards binds', async (t) => {
   const { passenger, a, b, request, detail } = await openRequest(t, { paypal: true });
-  const terms = { vehicleCount: 2, payLater: true, freeCancelHours: 0, extraHourCents: 4500, extraKmCents: 150 };
+  const terms = {
+    vehicleCount: 2,
+    payLater: true,
+    freeCancelHours: 0,
+    extraHourCents: 4500,
+    extraKmCents: 150,
+  };
   const payNow = async () => (await detail()).quotes.map((quote) => quote.payNow);
   await sendQuote(a, request);
   await sendQuote(b, request);
@@ -68,8 +74,16 @@ test('taking back races Confirm to one outcome', async (t) => {
     const request = await sendRequest(passenger);
     const quote = await accept(passenger, await sendQuote(a, request));
     const calls = [() => confirm(a, quote), () => unaccept(passenger, quote)];
-    const started = round % 2 ? calls.map((call) => call()) : calls.toReversed().map((call) => call()).reverse();
-    const outcomes = (await Promise.allSettled(started)).map(({ value, reason }) => value?.status ?? reason.code);
+    const started =
+      round % 2
+        ? calls.map((call) => call())
+        : calls
+            .toReversed()
+            .map((call) => call())
+            .reverse();
+    const outcomes = (await Promise.allSettled(started)).map(
+      ({ value, reason }) => value?.status ?? reason.code,
+    );
     const { status, quotes } = await passenger.get(`/requests/${request.id}`);
     const booked = status === 'booked';
     assert.deepEqual(outcomes, booked ? ['booked', 'already_booked'] : ['wrong_state', 'sent']);

@@ -20,7 +20,12 @@ test('quotes stored together each get their own answer', async (t) => {
   const { context } = server;
   const [userA, userB] = await Promise.all([a, b].map((d) => authenticate(context.db, d.token)));
   const quote = (user, { vehicles }, priceCents, message = '') =>
-    sendQuote(context, user, request.id, quoteBody.parse({ vehicleId: vehicles[0].id, priceCents, message }));
+    sendQuote(
+      context,
+      user,
+      request.id,
+      quoteBody.parse({ vehicleId: vehicles[0].id, priceCents, message }),
+    );
 
   const text = '"Ciao" \\ 😀\n100';
   const [first, stolen, again, fromB] = await outcomes([

@@ -16,12 +16,7 @@ export function PersonFields({ form }) {
   return (
     <>
       <FormField form={form} name="displayName" label={t`Name`} autoComplete="name" />
-      <FormField
-        form={form}
-        name="phone"
-        label={t`Phone`}
-as={PhoneField}
-      />
+      <FormField form={form} name="phone" label={t`Phone`} as={PhoneField} />
       <View className="gap-0.5">
         <Text tone="muted">{t`Type of account`}</Text>
         <FormControl form={form} name="kind">

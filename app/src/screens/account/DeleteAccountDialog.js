@@ -21,7 +21,10 @@ export function DeleteAccountDialog({ user, onClose }) {
       {count > 0 && (
         <Callout
           tone="accent"
-          title={plural(count, { one: 'You have # upcoming booking', other: 'You have # upcoming bookings' })}
+          title={plural(count, {
+            one: 'You have # upcoming booking',
+            other: 'You have # upcoming bookings',
+          })}
           message={t`The other party is told that you have left, and can no longer reach you here.`}
         />
       )}

@@ -32,7 +32,11 @@ export function PasswordScreen({ navigation }) {
           form={form}
           name="currentPassword"
           label={t`Current password`}
-          hint={server?.mail ? t`Forgot it? Sign in with an e-mailed code, then leave this empty` : undefined}
+          hint={
+            server?.mail
+              ? t`Forgot it? Sign in with an e-mailed code, then leave this empty`
+              : undefined
+          }
           as={PasswordField}
         />
       )}

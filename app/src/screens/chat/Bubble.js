@@ -10,7 +10,10 @@ import { Text } from '../../components/ui/Text';
 import { messageRemoved } from './unsentSlice';
 import { classes } from '../../utils/classes';
 
-const refusalWords = (code) => code === 'peer_unavailable' ? t`Not sent. This person can no longer receive messages` : t`Not sent. This chat did not take the message`;
+const refusalWords = (code) =>
+  code === 'peer_unavailable'
+    ? t`Not sent. This person can no longer receive messages`
+    : t`Not sent. This chat did not take the message`;
 
 function dayHeading(day) {
   const date = formatDay(day, 'long');

@@ -28,7 +28,11 @@ export function ChatScreen({ route: { params } }) {
   }
 
   return (
-    <Screen scroll={false} title={about?.peerName ?? t`Chat`} subtitle={about?.trip && tripTitle(about.trip)}>
+    <Screen
+      scroll={false}
+      title={about?.peerName ?? t`Chat`}
+      subtitle={about?.trip && tripTitle(about.trip)}
+    >
       <View className="flex-1">
         {lines.length > 0 ? (
           <FlatList

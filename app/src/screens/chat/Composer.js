@@ -36,7 +36,13 @@ export function Composer({ onSend }) {
         onKeyPress={sendOnEnter}
         error={written ? error?.issues[0].message : undefined}
         trailing={
-          <IconButton icon="send" label={t`Send`} tone="accent" disabled={!success} onPress={send} />
+          <IconButton
+            icon="send"
+            label={t`Send`}
+            tone="accent"
+            disabled={!success}
+            onPress={send}
+          />
         }
       />
       <DiscardGuard when={written} />

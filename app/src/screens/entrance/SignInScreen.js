@@ -22,7 +22,11 @@ export function SignInScreen() {
   return (
     <EntranceFrame
       title={t`Welcome back`}
-      lead={server?.mail ? t`Sign in with your password, or with a code if you have none or forgot it.` : t`Sign in with your password.`}
+      lead={
+        server?.mail
+          ? t`Sign in with your password, or with a code if you have none or forgot it.`
+          : t`Sign in with your password.`
+      }
       footer={<SubmitButton form={form} label={t`Sign in`} />}
     >
       <Farewell />
@@ -35,7 +39,9 @@ export function SignInScreen() {
         onSubmitEditing={form.submit}
       />
       <CodeInsteadButton form={form} label={t`E-mail me a code instead`} />
-{server?.mail === false && <Text variant="small">{t`This server sends no e-mail, so it cannot offer codes.`}</Text>}
+      {server?.mail === false && (
+        <Text variant="small">{t`This server sends no e-mail, so it cannot offer codes.`}</Text>
+      )}
     </EntranceFrame>
   );
 }

@@ -34,9 +34,9 @@ export function WelcomeScreen({ navigation }) {
       <Gradient name="page" />
       <Screen>
         <View className="-my-3 items-end">
-<LanguageChoice />
-</View>
-<Farewell />
+          <LanguageChoice />
+        </View>
+        <Farewell />
         <View className="grow items-center justify-center gap-3">
           <View className="rounded-full border border-edge bg-card p-4 min-[360px]:mb-3 min-[360px]:p-6">
             <Image source={mark} aria-hidden style={{ width: markSize, height: markSize }} />

@@ -73,7 +73,11 @@ export function InvitedScreen({ navigation, route }) {
   ) : (
     <>
       <Button label={t`Create account`} onPress={() => navigation.navigate('SignUp')} />
-      <Button variant="secondary" label={t`Sign in`} onPress={() => navigation.navigate('SignIn')} />
+      <Button
+        variant="secondary"
+        label={t`Sign in`}
+        onPress={() => navigation.navigate('SignIn')}
+      />
     </>
   );
   return (

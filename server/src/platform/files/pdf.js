@@ -1,5 +1,6 @@
 /** Readers accept a byte order mark and blank lines before the header. */
-export const isPdf = (bytes) => /^(\xEF\xBB\xBF)?[\s\0]*%PDF/.test(bytes.toString('latin1', 0, 1024));
+export const isPdf = (bytes) =>
+  /^(\xEF\xBB\xBF)?[\s\0]*%PDF/.test(bytes.toString('latin1', 0, 1024));
 
 /** A PDF can hold several end marks, so one that is cut short may have one, with objects after it. */
 export function isCutShort(bytes) {
@@ -12,7 +13,11 @@ export async function needsPassword(bytes) {
   if (!bytes.includes('/Encrypt')) return false;
   const { getResolvedPDFJS } = await import('unpdf');
   const { getDocument } = await getResolvedPDFJS();
-  const reading = getDocument({ data: new Uint8Array(bytes), isEvalSupported: false, verbosity: 0 });
+  const reading = getDocument({
+    data: new Uint8Array(bytes),
+    isEvalSupported: false,
+    verbosity: 0,
+  });
   try {
     await reading.promise;
     return false;

@@ -13,13 +13,43 @@ const SMALL_SIDE = 480;
 sharp.cache(false);
 
 const REFUSALS = {
-  bytes: [413, 'too_large', phrase('This file is too large. The limit is {size} MB', { size: LIMITS.fileBytes / 1024 ** 2 })],
-  pixels: [413, 'too_large', phrase('This file is too large. The limit is {size} megapixels', { size: LIMITS.imagePixels / 1e6 })],
+  bytes: [
+    413,
+    'too_large',
+    phrase('This file is too large. The limit is {size} MB', {
+      size: LIMITS.fileBytes / 1024 ** 2,
+    }),
+  ],
+  pixels: [
+    413,
+    'too_large',
+    phrase('This file is too large. The limit is {size} megapixels', {
+      size: LIMITS.imagePixels / 1e6,
+    }),
+  ],
   empty: [415, 'damaged_file', phrase('This file is empty')],
-  damaged: [415, 'damaged_file', phrase('This file is damaged or incomplete. Save it again and retry')],
-  locked: [415, 'locked_file', phrase('This PDF has a password. Upload a copy without one, or a photo of the document')],
-  signed: [415, 'signed_file', phrase('This is a signed .p7m file. Upload the PDF that is inside it, or a photo of the document')],
-  pages: [415, 'several_pages', phrase('This TIFF has several pages. Save them as one PDF, or upload each as a picture')],
+  damaged: [
+    415,
+    'damaged_file',
+    phrase('This file is damaged or incomplete. Save it again and retry'),
+  ],
+  locked: [
+    415,
+    'locked_file',
+    phrase('This PDF has a password. Upload a copy without one, or a photo of the document'),
+  ],
+  signed: [
+    415,
+    'signed_file',
+    phrase(
+      'This is a signed .p7m file. Upload the PDF that is inside it, or a photo of the document',
+    ),
+  ],
+  pages: [
+    415,
+    'several_pages',
+    phrase('This TIFF has several pages. Save them as one PDF, or upload each as a picture'),
+  ],
 };
 
 const refusal = (status, code, words) => new ApiError(status, code, words, { file: words });

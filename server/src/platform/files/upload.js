@@ -64,13 +64,17 @@ export async function readUpload(request) {
   if (!request.isMultipart()) {
     throw new ApiError(415, 'wrong_type', phrase('Send the file as multipart/form-data'));
   }
-  if (request.headers['content-length'] > LIMITS.fileBytes + FORM_OVERHEAD) throw refusedFile('bytes');
+  if (request.headers['content-length'] > LIMITS.fileBytes + FORM_OVERHEAD)
+    throw refusedFile('bytes');
 
   const handle = await openNameless();
   try {
     const typed = await receive(request, handle);
     const fields = contract && parseInput(contract, typed);
-    return { fields, file: await inTurn(async () => prepareFile(await readWhole(handle), { pdf })) };
+    return {
+      fields,
+      file: await inTurn(async () => prepareFile(await readWhole(handle), { pdf })),
+    };
   } finally {
     await handle.close();
   }

@@ -24,7 +24,9 @@ export function RequestsScreen({ navigation, route }) {
   const isChosenTab = useNavigationState(({ routes, index }) => routes[index].key === route.key);
   const openId = route.params?.open;
   const open = (requestId) =>
-    wide ? navigation.setParams({ open: requestId }) : navigation.navigate('Request', { requestId });
+    wide
+      ? navigation.setParams({ open: requestId })
+      : navigation.navigate('Request', { requestId });
 
   return (
     <Panes side={<RequestList beside={wide} openId={wide && openId} onOpen={open} />}>
