@@ -149,6 +149,16 @@ export default [
     rules: { 'import/no-unresolved': ['error', { ignore: ['^[^.]'] }] },
   },
   {
+    // An installed package has only the root's own dependencies.
+    files: ['core/src/**', 'server/src/**', 'server/migrations/**'],
+    rules: {
+      'import/no-extraneous-dependencies': [
+        'error',
+        { packageDir: import.meta.dirname, devDependencies: false },
+      ],
+    },
+  },
+  {
     files: ['core/src/**'],
     rules: {
       'no-restricted-imports': ['error', { patterns: ['node:*'] }],
