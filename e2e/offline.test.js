@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { setTimeout as pause } from 'node:timers/promises';
 import { eventually } from '../server/test/support/client.js';
 import {
   createDriver,
@@ -87,6 +88,21 @@ journey(
     await see(page, 'Positano');
   },
 );
+
+journey('the banner stays through every try to reconnect', async ({ server, open }) => {
+  const line = socketLine();
+  const page = await open(await createPassenger(server), { prepare: line.prepare });
+  await see(page, 'No requests yet');
+  await eventually(() => line.connections);
+
+  await page.route('**/health', (route) => pause(200).then(() => route.abort()));
+  line.down = true;
+  await line.cut();
+  const banner = await page.getByText(BANNER).elementHandle();
+  const refusedBefore = line.refused;
+  await eventually(() => line.refused >= refusedBefore + 2);
+  assert.equal(await banner.evaluate((element) => element.isConnected), true);
+});
 
 journey('a slow call shows a spinner with Retry', async ({ server, open }) => {
   const { driver, request } = await quotedTrip(server);

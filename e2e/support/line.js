@@ -12,6 +12,7 @@ export function socketLine() {
     down: false,
     held: [],
     connections: 0,
+    refused: 0,
     cut: () => Promise.all([...links].map((link) => links.delete(link) && link.close())),
     prepare: (page) =>
       page.routeWebSocket(/socket\.io/, (link) => {
@@ -19,6 +20,7 @@ export function socketLine() {
           // A routed link raises no error, so without a handshake the page would wait for one.
           link.send(HANDSHAKE);
           link.close();
+          line.refused += 1;
           return;
         }
         links.add(link);

@@ -12,11 +12,13 @@ NetInfo.configure({
 
 /** Reports `true` or `false`, and returns a function that stops reporting. */
 export const watchOnline = (report) =>
-  NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-    report(isConnected !== false && isInternetReachable !== false),
-  );
+  NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    const online = isConnected !== false && isInternetReachable;
+    // While netinfo asks again it says `null`, and its last answer still holds.
+    if (typeof online === 'boolean') report(online);
+  });
 
-/** Asks now, where netinfo by itself asks once a minute. */
+/** Asks now. By itself netinfo asks once a minute, and every two seconds while offline. */
 export const recheckOnline = () => void NetInfo.refresh();
 
 export const isForeground = () => AppState.currentState !== 'background';

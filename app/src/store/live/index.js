@@ -21,7 +21,7 @@ export function followServer({ dispatch, getState }, token) {
   function disconnected(reason) {
     // A line that drops packets closes nothing: only the heartbeat misses it.
     if (reason === 'ping timeout') dispatch(lineSilent(true));
-    recheckOnline();
+    if (getState().device.linked) recheckOnline();
   }
 
   return [
