@@ -15,7 +15,8 @@ import { isoTime } from '../platform/clock.js';
 
 /** A request's row with its `stops` and `route` read. */
 export function tripOf(request) {
-  const trip = { ...request, stops: JSON.parse(request.stops) };
+  const trip = { ...request };
+  trip.stops = JSON.parse(request.stops);
   trip.route = request.route ? JSON.parse(request.route) : routeOf(trip, estimateRoute);
   return trip;
 }
