@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { isAmong, jsonRecords, prepared } from '../platform/database/index.js';
+import { oneStepOf } from '../platform/jobs.js';
 import { addToDrafts, inTurn } from './drafts.js';
 import { KINDS } from './kinds/index.js';
 import { WAIT_IF_AWAY, WAIT_IF_CONNECTED } from './pace.js';
 
-const NEWS_PER_STEP = 50;
+const STEP = { news: 50, readers: 10_000 };
 const COLUMNS = {
   id: 'text',
   kind: 'text',
@@ -27,7 +28,7 @@ const selectDue = prepared((db, $) =>
     .selectAll()
     .where('dueAt', '<=', $('now'))
     .orderBy('dueAt')
-    .limit(NEWS_PER_STEP),
+    .limit(STEP.news),
 );
 const takeNews = prepared((db, $) =>
   db
@@ -94,6 +95,9 @@ async function sortDue(context, trx, due, connected) {
   }
 }
 
+/** Ids are UUIDs, stored with a comma between them. */
+const readerCount = ({ readerIds }) => (readerIds.length + 1) / 37;
+
 /**
  * Passes some of the news that is due to the drafts of its readers, and says whether there was any.
  * For a reader who is connected, and so may yet look, it comes round once more.
@@ -102,7 +106,10 @@ export async function sortNews(context) {
   const { db, clock, realtime } = context;
   const rows = await selectDue(db, { now: clock.now() });
   if (!rows.length) return false;
-  const due = rows.map((row) => ({ ...row, readerIds: row.readerIds.split(',') }));
+  const due = oneStepOf(rows, readerCount, STEP.readers).map((row) => ({
+    ...row,
+    readerIds: row.readerIds.split(','),
+  }));
   const everyone = new Set();
   for (const { readerIds } of due) for (const id of readerIds) everyone.add(id);
   const connected = await realtime.connectedAmong([...everyone]);

@@ -2,6 +2,12 @@ import { Cron } from 'croner';
 
 const HOURLY = '0 * * * *';
 
+/** The first of some items, and the next ones while their sizes add up to at most `most`. */
+export function oneStepOf(items, sizeOf, most) {
+  let total = 0;
+  return items.filter((item, at) => (total += sizeOf(item)) <= most || !at);
+}
+
 /**
  * Background work. Every process runs every job, at start-up and then on its schedule, so a job
  * must claim its rows in the database. Within a process a job never overlaps itself.

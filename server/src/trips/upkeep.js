@@ -2,6 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { DAY, REQUEST_MOVES, TIMED_MOVES } from '#core';
 import { transact } from '../platform/database/index.js';
+import { oneStepOf } from '../platform/jobs.js';
 import { hasStatus } from './fragments.js';
 import { mailRelease } from './holds.js';
 import { moveRequests } from './moveRequests.js';
@@ -11,14 +12,6 @@ import { moveRequests } from './moveRequests.js';
 const STEP = { requests: 20, recipients: 1000 };
 const KEEP_RECIPIENTS = 90 * DAY;
 
-/** The first request, and the next ones while their recipients fit into one step. */
-function oneStepOf(requests) {
-  let recipients = 0;
-  return requests
-    .filter(({ recipientCount }, at) => (recipients += recipientCount) <= STEP.recipients || !at)
-    .map(({ seq }) => seq);
-}
-
 /**
  * Runs `work(trx, seqs)` on the requests that `due(select)` picks, until none is left. A step is
  * followed by a pause as long as itself, which leaves the process and the database to the users.
@@ -27,7 +20,9 @@ async function inSteps({ db }, { stopping }, due, work) {
   while (!stopping()) {
     const started = performance.now();
     const requests = db.selectFrom('requests').select(['seq', 'recipientCount']);
-    const seqs = oneStepOf(await due(requests).limit(STEP.requests).execute());
+    const found = await due(requests).limit(STEP.requests).execute();
+    const step = oneStepOf(found, ({ recipientCount }) => recipientCount, STEP.recipients);
+    const seqs = step.map(({ seq }) => seq);
     if (!seqs.length) return;
     await transact(db, (trx) => work(trx, seqs));
     await pause(performance.now() - started);
