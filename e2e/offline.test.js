@@ -124,6 +124,8 @@ journey('the banner shows while the server is down, and goes after', async ({ se
   await see(page, 'No requests yet');
   await eventually(() => line.connections);
 
+  // While it drains, a server still answers on the connections that are open.
+  await page.route('**/health', (route) => route.fulfill({ status: 204 }), { times: 1 });
   await server.restart(() => see(page, BANNER));
   await gone(page, BANNER);
 });

@@ -2,10 +2,13 @@ import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { SERVER_URL } from '../config/server';
 
+/** Whether netinfo is at rest, with its last question answered well. */
+let resting = false;
+
 // Online means that our own server answers; by default netinfo would ask a Google host.
 NetInfo.configure({
   reachabilityUrl: `${SERVER_URL}/health`,
-  reachabilityTest: async (response) => response.ok,
+  reachabilityTest: async (response) => (resting = response.ok),
   reachabilityShortTimeout: 2000,
   useNativeReachability: false,
 });
@@ -18,8 +21,12 @@ export const watchOnline = (report) =>
     if (typeof online === 'boolean') report(online);
   });
 
-/** Asks now. By itself netinfo asks once a minute, and every two seconds while offline. */
-export const recheckOnline = () => void NetInfo.refresh();
+/** Asks now, where netinfo at rest asks once a minute. Asking anew would cancel a question under way. */
+export function recheckOnline() {
+  if (!resting) return;
+  resting = false;
+  NetInfo.refresh();
+}
 
 export const isForeground = () => AppState.currentState !== 'background';
 

@@ -21,7 +21,7 @@ export function followServer({ dispatch, getState }, token) {
   function disconnected(reason) {
     // A line that drops packets closes nothing: only the heartbeat misses it.
     if (reason === 'ping timeout') dispatch(lineSilent(true));
-    if (getState().device.linked) recheckOnline();
+    recheckOnline();
   }
 
   return [
@@ -30,6 +30,8 @@ export function followServer({ dispatch, getState }, token) {
     ),
     onServerEvent('connect', connected),
     onServerEvent('disconnect', disconnected),
+    // A server that is stopping closes its sockets while it still answers.
+    onServerEvent('connect_error', recheckOnline),
     // Connecting catches up by itself.
     watchForeground(() => (isConnected() ? reread.everything(0) : reconnectNow())),
     // Reading the account again shows whether the token has ended, and why.
