@@ -8,7 +8,7 @@ import {
   sendQuote,
   sendRequest,
 } from '../server/test/support/people.js';
-import { control, gone, journey, see, tap } from './support/journey.js';
+import { control, fill, gone, inspect, journey, see, tap } from './support/journey.js';
 import { socketLine } from './support/line.js';
 
 /** Longer than any wait before the app reads again. */
@@ -66,6 +66,28 @@ journey('a driver who is not involved follows events with no call', async ({ ser
   await see(page, 'Already booked by another driver');
 });
 
+journey('a quote or a skip made on another device shows at once', async ({ server, open }) => {
+  const [passenger, driver] = await Promise.all([createPassenger(server), createDriver(server)]);
+  const request = await sendRequest(passenger);
+  const line = socketLine();
+  const page = await open(driver, { path: `offers/${request.id}`, prepare: line.prepare });
+  await control(page, 'Price', 'textbox').waitFor();
+  await eventually(() => line.connections);
+  await pause(QUIET_MS);
+
+  await driver.post(`/offers/${request.id}/skip`);
+  await control(page, 'Undo').waitFor();
+  await driver.delete(`/offers/${request.id}/skip`);
+  await control(page, 'Not interested').waitFor();
+
+  await fill(page, 'Price', '150');
+  await sendQuote(driver, request);
+  await see(page, 'Quote sent: €120');
+  await control(page, /^Update quote/).waitFor();
+  assert.equal(await control(page, 'Price', 'textbox').inputValue(), '150');
+  await inspect(page, 'quoted-elsewhere');
+});
+
 journey(
   'a passenger reads nothing for a "seen", and little for ten quotes',
   async ({ server, open }) => {
@@ -121,9 +143,9 @@ journey(
     const calls = await callsDuring(async () => {
       line.holding = () => true;
       await see(page, 'Offline. Showing saved data');
+      const caughtUp = page.waitForResponse('**/me/activity');
       line.holding = null;
-      await gone(page, 'Offline. Showing saved data');
-      await page.waitForResponse('**/me/activity');
+      await Promise.all([caughtUp, gone(page, 'Offline. Showing saved data')]);
     });
     assert.deepEqual(calls, [...new Set(calls)]);
   },

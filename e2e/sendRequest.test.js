@@ -328,3 +328,16 @@ journey('My Requests pages and searches, and Repeat asks before replacing', asyn
   await tap(page, 'Next');
   assert.equal((await send(page, passenger)).toName, 'Firenze (FI)');
 });
+
+journey('Repeat says that drivers added after sending are left out', async ({ server, open }) => {
+  const passenger = await cast(server);
+  await createDriver(server, { areas: [{ level: 'province', placeCode: '015' }] });
+  const { id } = await sendRequest(passenger);
+  await passenger.post(`/requests/${id}/recipients`, { target: 'province', targetCode: '015' });
+  await passenger.post(`/requests/${id}/cancel`);
+  const page = await open(passenger, { path: `requests/${id}` });
+  await tap(page, 'Repeat');
+  await tap(page, 'Next');
+  await see(page, 'also went to 1 driver whom you added after sending');
+  await inspect(page, 'repeat-after-adding');
+});

@@ -8,6 +8,7 @@ const COLUMNS = {
     route: 'text',
     moreAreas: "text not null default '[]'",
     driverIds: 'text',
+    addedCount: 'integer not null default 0',
     // Equal for trips that a driver would price alike.
     routeKey: "text not null default ''",
     returnAt: 'bigint',

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { callServer } from '../services/http';
+import { isForeground } from '../services/network';
 import { restored, selectOnline, serverAnswered } from './device';
 import { selectToken, tokenRefused } from './session';
 
@@ -48,6 +49,12 @@ export const api = createApi({
 
 /** Everything that can change when something happens to one request. */
 export const tripTags = (requestId) => ['Activity', 'TripList', { type: 'Trip', id: requestId }];
+
+/** A call that reads `url`. News counts as seen, and is not mailed, only when someone can be looking. */
+export const reading = (url, onScreen = true) => ({
+  url,
+  params: onScreen && isForeground() ? {} : { peek: 1 },
+});
 
 /** The endpoint for a list route. `callFor` turns the hook's argument into `{url, params?}`. */
 export const pagedList = (build, callFor, options) =>

@@ -1,9 +1,9 @@
-import { api } from './api';
+import { api, reading } from './api';
 
 /** The signed-in driver's own profile and fleet. */
 export const ownDriverApi = api.injectEndpoints({
   endpoints: (build) => ({
-    ownDriver: build.query({ query: () => '/driver', providesTags: ['OwnDriver'] }),
+    ownDriver: build.query({ query: () => reading('/driver'), providesTags: ['OwnDriver'] }),
   }),
 });
 

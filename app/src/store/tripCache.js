@@ -30,6 +30,12 @@ export const patchOffer = (id, changesTo) => (dispatch, getState) => {
   if (row) dispatch(listOffer({ ...row, ...changesTo(row) }));
 };
 
+/** The editor shows the quote as sent at once, so Send cannot be pressed a second time. */
+export const quoteSaved = (quote) =>
+  patchOffer(quote.requestId, (offer) =>
+    offer.quote?.version >= quote.version ? {} : { quote, stage: 'quoted', skipped: false },
+  );
+
 export const offerRead = (offer) => (dispatch, getState) => {
   const row = latestRow(getState(), 'offers', offer.id);
   if (!row) {

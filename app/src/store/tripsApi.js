@@ -1,9 +1,16 @@
 import { useEffect, useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { isForeground } from '../services/network';
-import { api, dispatchReply, pagedList, tripTags } from './api';
+import { api, dispatchReply, pagedList, reading, tripTags } from './api';
 import { latestRow } from './patching';
-import { isShown, listRead, markShown, offerRead, requestFromRow, requestRead } from './tripCache';
+import {
+  isShown,
+  listRead,
+  markShown,
+  offerRead,
+  quoteSaved,
+  requestFromRow,
+  requestRead,
+} from './tripCache';
 
 // A refusal means that the trip has moved on, so it is read again after failures too.
 const refreshesTrip = (_reply, error, { requestId }) =>
@@ -33,11 +40,7 @@ const tripMove = (build, list, move, method = 'post') =>
     invalidatesTags: refreshesTrip,
   });
 
-// News counts as seen, and is not mailed, only when someone can be looking at it.
-const readingOf = (list) => (id) => ({
-  url: `/${list}/${encodeURIComponent(id)}`,
-  params: isShown(id) && isForeground() ? {} : { peek: 1 },
-});
+const readingOf = (list) => (id) => reading(`/${list}/${encodeURIComponent(id)}`, isShown(id));
 
 const updatesTripsOf = (endpoint) => (arg, lifecycle) => {
   const askedAt = Date.now();
@@ -48,13 +51,6 @@ const OFFER_LISTS = {
   booked: { filter: 'booked', when: 'upcoming' },
   finished: { filter: 'booked', when: 'past' },
 };
-
-/** The editor shows the quote as sent at once, so Send cannot be pressed a second time. */
-const showSavedQuote = (quote) =>
-  api.util.updateQueryData('offer', quote.requestId, (offer) => {
-    if (offer.quote?.version >= quote.version) return;
-    Object.assign(offer, { quote, stage: 'quoted' });
-  });
 
 export const tripsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -104,10 +100,9 @@ export const tripsApi = api.injectEndpoints({
         method: 'put',
         data,
       }),
-      // The offer's own reply moves its row in the lists.
       invalidatesTags: (reply, error, arg) =>
         error ? refreshesTrip(reply, error, arg) : [{ type: 'Trip', id: arg.requestId }],
-      onQueryStarted: dispatchReply(showSavedQuote),
+      onQueryStarted: dispatchReply(quoteSaved),
     }),
     skipOffer: tripMove(build, 'offers', 'skip'),
     unskipOffer: tripMove(build, 'offers', 'skip', 'delete'),

@@ -20,6 +20,12 @@ const quoteEvent = z.object({
 export const SERVER_EVENTS = {
   /** To each recipient. */
   'offer:new': offerReply.extend({ requestId: id }),
+  /** To a driver, whose other devices follow: the `quote` that they sent, or a skip or its undoing. */
+  'offer:update': z.object({
+    requestId: id,
+    quote: quoteReply.optional(),
+    skipped: z.boolean().optional(),
+  }),
   /** To the passenger, also when a withdrawn quote is sent again. */
   'quote:new': quoteEvent,
   /** To the passenger and the quote's driver. A rejected quote comes with the reason. */
@@ -45,6 +51,7 @@ export const SERVER_EVENTS = {
     closedCode: z.enum(CLOSED_CODES).optional(),
     seenCount: z.int().optional(),
     recipientCount: z.int().optional(),
+    addedCount: z.int().optional(),
     hold: holdReply.nullable().optional(),
   }),
   /** To both parties of the thread. */

@@ -69,6 +69,11 @@ export const phone = readWith(
   complaint('Enter a phone number, with its country code if it is not Italian'),
 );
 
+/** With `peek`, a reading marks nothing as seen. */
+export const peekQuery = z.object({
+  peek: orElse(z.stringbool(complaint('Choose 1 or 0')), false),
+});
+
 export const pageQuery = z.object({ cursor: orElse(text(200), null) });
 export const pageOf = (item) =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() });

@@ -3,7 +3,7 @@ export * from './chat.js';
 export * from './driverBodies.js';
 export * from './driverReplies.js';
 export * from './events.js';
-export { errorReply, id, pageOf, pageQuery } from './fields.js';
+export { errorReply, id, pageOf, pageQuery, peekQuery } from './fields.js';
 export * from './payments.js';
 export * from './quotes.js';
 export * from './requestBodies.js';

@@ -110,10 +110,6 @@ export const reachBody = recipientsBody.extend({ ...party, requestId: orElse(id,
 const when = orElse(z.enum(['upcoming', 'past'], complaint('Choose upcoming or past')), null);
 /** Upcoming (open or booked) runs soonest first, past latest first, and neither newest first. */
 export const requestListQuery = pageQuery.extend({ when, q: orElse(text(100), '') });
-/** With `peek`, reading a request or an offer marks nothing as seen. */
-export const requestQuery = z.object({
-  peek: orElse(z.stringbool(complaint('Choose 1 or 0')), false),
-});
 const BAD_FILTER = complaint('Choose a filter from the list');
 /** `when` makes the booked offers an agenda, ordered as requests are. */
 export const offerListQuery = pageQuery.extend({

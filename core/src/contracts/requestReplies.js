@@ -88,6 +88,8 @@ export const requestReply = trip.extend({
   driverIds: z.array(id).nullable(),
   moreAreas: z.array(moreArea),
   recipientCount: z.int(),
+  /** Those of them who were added after sending, and whom the fields above do not name. */
+  addedCount: z.int(),
   quoteCount: z.int(),
   newQuoteCount: z.int(),
   acceptedCount: z.int(),

@@ -3,6 +3,7 @@ import {
   documentReply,
   pageOf,
   pageQuery,
+  peekQuery,
   reasonBody,
   refusalBody,
   reviewedDriverReply,
@@ -21,17 +22,17 @@ const forAdmin = (reply, more) => route({ roles: ['admin'], reply, ...more });
 export function adminRoutes(app, context) {
   app.get(
     '/admin/drivers',
-    forAdmin(pageOf(reviewQueueReply), { query: pageQuery }),
+    forAdmin(pageOf(reviewQueueReply), { query: pageQuery.extend(peekQuery.shape) }),
     async ({ user, query }) => {
-      await runHooks(context.hooks.queueSeen, context.db, user.id);
+      if (!query.peek) await runHooks(context.hooks.queueSeen, context.db, user.id);
       return readQueue(context, query);
     },
   );
   app.get(
     '/admin/drivers/:userId',
-    forAdmin(reviewedDriverReply),
-    labelled(async ({ user, params }) => {
-      await runHooks(context.hooks.queueSeen, context.db, user.id, params.userId);
+    forAdmin(reviewedDriverReply, { query: peekQuery }),
+    labelled(async ({ user, params, query }) => {
+      if (!query.peek) await runHooks(context.hooks.queueSeen, context.db, user.id, params.userId);
       return readProfileForReview(context, context.db, params.userId);
     }),
   );

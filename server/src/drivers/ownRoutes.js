@@ -7,6 +7,7 @@ import {
   HOUR,
   newVehicleBody,
   ownDriverReply,
+  peekQuery,
   vehicleBody,
   vehiclePhotoFields,
   vehicleReply,
@@ -35,10 +36,14 @@ export function profileRoutes(app, context) {
   const add = (method, path, body, handler) =>
     app[method](path, forDriver(ownDriverReply, { body }), labelled(handler));
 
-  add('get', '/driver', null, async ({ user }) => {
-    await runHooks(context.hooks.profileSeen, context.db, user.id);
-    return readOwnProfile(context, context.db, user.id);
-  });
+  app.get(
+    '/driver',
+    forDriver(ownDriverReply, { query: peekQuery }),
+    labelled(async ({ user, query }) => {
+      if (!query.peek) await runHooks(context.hooks.profileSeen, context.db, user.id);
+      return readOwnProfile(context, context.db, user.id);
+    }),
+  );
   add('patch', '/driver', driverProfileBody, ({ user, body }) =>
     editProfile(context, user.id, body),
   );

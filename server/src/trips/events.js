@@ -54,6 +54,7 @@ export function announceQuote({ realtime }, trx, request, quote) {
   };
   if (move === 'send') {
     realtime.emit(trx, [passengerId], 'quote:new', event);
+    realtime.emit(trx, [driverId], 'offer:update', { requestId, quote: reply });
   } else {
     const { closedCode } = reply;
     Object.assign(event, {

@@ -131,7 +131,9 @@ async function markSkipped(context, driver, requestId, skippedAt) {
     .where('requestSeq', '=', db.selectFrom('requests').select('seq').where('id', '=', requestId))
     .where('driverSeq', '=', driver.seq)
     .execute();
-  return readOffer(context, driver, requestId);
+  const offer = await readOffer(context, driver, requestId);
+  context.realtime.emit(db, [driver.id], 'offer:update', { requestId, skipped: offer.skipped });
+  return offer;
 }
 
 /** Takes a request out of a driver's Open list and badge. */

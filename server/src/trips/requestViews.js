@@ -20,6 +20,7 @@ export function showRequest(request, quotes, now) {
     driverIds: JSON.parse(request.driverIds),
     moreAreas: JSON.parse(request.moreAreas),
     recipientCount: request.recipientCount,
+    addedCount: request.addedCount,
     quoteCount: quotes.filter((quote) => quote.status !== 'withdrawn').length,
     newQuoteCount: live.filter((quote) => !quote.passengerSeen).length,
     acceptedCount: live.filter((quote) => quote.status === 'accepted').length,

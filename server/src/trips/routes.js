@@ -14,7 +14,7 @@ import {
   requestBody,
   requestDetailReply,
   requestListQuery,
-  requestQuery,
+  peekQuery,
   requestReply,
   sentRequestReply,
 } from '#core';
@@ -55,7 +55,7 @@ function requestRoutes(app, to) {
   );
   app.get(
     '/requests/:id',
-    passenger({ query: requestQuery, reply: requestDetailReply }),
+    passenger({ query: peekQuery, reply: requestDetailReply }),
     to(readRequestDetail),
   );
   app.post(
@@ -70,7 +70,7 @@ function requestRoutes(app, to) {
 function offerRoutes(app, to) {
   const reply = offerDetailReply;
   app.get('/offers', driver({ query: offerListQuery, reply: pageOf(offerReply) }), to(listOffers));
-  app.get('/offers/:requestId', driver({ query: requestQuery, reply }), to(openOffer));
+  app.get('/offers/:requestId', driver({ query: peekQuery, reply }), to(openOffer));
   app.put(
     '/offers/:requestId/quote',
     driver({ body: quoteBody, reply: quoteReply }),

@@ -81,17 +81,20 @@ export const addRecipients = (context, caller, id, body) =>
     const drivers = await withoutRecipients(trx, request, addressed);
 
     if (drivers.length) {
-      const recipientCount = request.recipientCount + drivers.length;
+      const named = request.driverIds ? chosenAmong(drivers) : [];
+      const counts = {
+        recipientCount: request.recipientCount + drivers.length,
+        addedCount: request.addedCount + drivers.length - named.length,
+      };
       const driverIds =
-        request.driverIds &&
-        JSON.stringify([...JSON.parse(request.driverIds), ...chosenAmong(drivers)]);
+        request.driverIds && JSON.stringify([...JSON.parse(request.driverIds), ...named]);
       await trx
         .updateTable('requests')
-        .set({ recipientCount, driverIds })
+        .set({ ...counts, driverIds })
         .where('seq', '=', request.seq)
         .execute();
       await deliverRequest(context, trx, { request, passenger, drivers });
-      announceRequest(context, trx, [passenger.id], request, 'recipients', { recipientCount });
+      announceRequest(context, trx, [passenger.id], request, 'recipients', counts);
     }
     return readRequest(context, trx, passenger, id);
   });

@@ -112,6 +112,20 @@ test('a decision or a queue that has been looked at is not mailed', async (t) =>
   assert.deepEqual(await after(16 * MINUTE), []);
 });
 
+test('a decision or a queue that a hidden tab has read is still mailed', async (t) => {
+  const { server, after } = await quietScene(t);
+  const admin = await server.admin();
+  const driver = await createDriver(server, { status: 'pending' });
+  await Promise.all([admin.connect(), driver.connect()]);
+  await admin.get('/admin/drivers?peek=1');
+  await admin.get(`/admin/drivers/${driver.id}?peek=1`);
+  assert.deepEqual(topics(await after(16 * MINUTE)), ['A driver waits for review']);
+
+  await admin.post(`/admin/drivers/${driver.id}/approve`);
+  await driver.get('/driver?peek=1');
+  assert.deepEqual(topics(await after(6 * MINUTE)), ['Your profile is approved']);
+});
+
 test('each reader is mailed in their own language, and a widened request only to its new drivers', async (t) => {
   const { server, passenger, a, b, after } = await quietScene(t);
   await a.patch('/me', { locale: 'it' });

@@ -29,8 +29,11 @@ test('more areas and more drivers reach each driver once', async (t) => {
   const sendOn = (body) => passenger.post(`/requests/${request.id}/recipients`, body);
   const replies = await Promise.all([sendOn(wide), sendOn(wide)]);
   assert.deepEqual(
-    replies.map(({ recipientCount }) => recipientCount),
-    [3, 3],
+    replies.map(({ recipientCount, addedCount }) => [recipientCount, addedCount]),
+    [
+      [3, 1],
+      [3, 1],
+    ],
   );
   assert.deepEqual(idsOf(await local.get('/offers?filter=open')), [request.id]);
   await refused(sendOn({ target: 'province', targetCode: '015' }), 409, 'no_recipients');
@@ -57,7 +60,7 @@ test('a request keeps its chosen favourites, and no driver learns them', async (
   const widened = await passenger.post(`/requests/${request.id}/recipients`, {
     target: 'favourites',
   });
-  assert.deepEqual(widened.driverIds, [a.id, b.id]);
+  assert.deepEqual([widened.driverIds, widened.addedCount], [[a.id, b.id], 0]);
   assert.ok(!JSON.stringify(await b.get(`/offers/${request.id}`)).includes(a.id));
 });
 

@@ -1,4 +1,4 @@
-import { api, pagedList } from '../../store/api';
+import { api, pagedList, reading } from '../../store/api';
 
 const reads = { providesTags: ['Admin'] };
 
@@ -11,9 +11,9 @@ const decision = (build, subject, verb) =>
 
 const adminApi = api.injectEndpoints({
   endpoints: (build) => ({
-    reviewQueue: pagedList(build, () => ({ url: '/admin/drivers' }), reads),
+    reviewQueue: pagedList(build, () => reading('/admin/drivers'), reads),
     driverForReview: build.query({
-      query: (id) => `/admin/drivers/${encodeURIComponent(id)}`,
+      query: (id) => reading(`/admin/drivers/${encodeURIComponent(id)}`),
       ...reads,
     }),
     approveDriver: decision(build, 'drivers', 'approve'),

@@ -2,7 +2,7 @@
 import { closedOffer } from '@private-driver/core/lifecycle';
 import { addMessage } from '../chatApi';
 import { addToCount } from '../patching';
-import { offerArrived, patchOffer, patchRequest } from '../tripCache';
+import { offerArrived, patchOffer, patchRequest, quoteSaved } from '../tripCache';
 
 const tripMoved = ({ requestId }, { reread }) => reread.soon(requestId, 'TripList', 'Activity');
 
@@ -25,16 +25,23 @@ function statusChanged(event, tools) {
   if (unseen) tools.dispatch(addToCount('unseenOffers', -1));
 }
 
+function offerAnswered({ requestId, quote, skipped }, { dispatch, reread }) {
+  if (quote) return dispatch(quoteSaved(quote));
+  dispatch(patchOffer(requestId, () => ({ skipped })));
+  reread.soon(null, 'Activity');
+}
+
 const REQUEST_CHANGES = {
   status: statusChanged,
   seen: ({ requestId, seenCount }, { dispatch }) =>
     dispatch(patchRequest(requestId, { seenCount })),
-  recipients: ({ requestId, recipientCount }, { dispatch }) =>
-    dispatch(patchRequest(requestId, { recipientCount })),
+  recipients: ({ requestId, recipientCount, addedCount }, { dispatch }) =>
+    dispatch(patchRequest(requestId, { recipientCount, addedCount })),
 };
 
 export const REACTIONS = {
   'offer:new': (offer, { dispatch }) => dispatch(offerArrived(offer)),
+  'offer:update': offerAnswered,
   'quote:new': quoteMoved,
   'quote:update': quoteMoved,
   'request:update': (event, tools) => (REQUEST_CHANGES[event.change] ?? tripMoved)(event, tools),

@@ -41,6 +41,7 @@ const request = (sent, bookedQuote = null) => ({
   ...trip(sent, 'passenger', bookedQuote?.driver),
   driverIds: null,
   moreAreas: [],
+  addedCount: 0,
   newQuoteCount: 0,
   acceptedCount: 0,
   fittingPriceCents: sent.priceCents,

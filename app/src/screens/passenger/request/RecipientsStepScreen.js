@@ -39,6 +39,16 @@ function LostFavourites({ recipients: { lostFavourites: count, chosen } }) {
   );
 }
 
+function AddedLastTime({ count }) {
+  if (!count) return null;
+  const message = plural(count, {
+    one: 'The earlier request also went to # driver whom you added after sending. This one starts from your first choice.',
+    other:
+      'The earlier request also went to # drivers whom you added after sending. This one starts from your first choice.',
+  });
+  return <Callout tone="accent" role="status" message={message} />;
+}
+
 function NoVehicleFits({ reach, summary }) {
   if (!reach?.drivers || reach.fitting !== 0) return null;
   const party = partySummary(summary);
@@ -80,6 +90,7 @@ function Recipients({ draft, summary, now }) {
     >
       <StepProgress step="RecipientsStep" />
       {trip.target === 'favourites' && <LostFavourites recipients={recipients} />}
+      <AddedLastTime count={trip.copyOf?.addedCount} />
       <View className={wide ? 'flex-row gap-8' : 'gap-5'}>
         <View className={column}>
           <RequestReview draft={draft} summary={summary} now={now} />

@@ -20,7 +20,7 @@ export const choiceOf = ({ target, targetCode, moreAreas = [], driverIds = null 
 
 /** The same trip as a draft. Its dates are kept only while they can still be asked for. */
 export function repeatOf(request, now) {
-  const { departAt, returnAt, stops = [], target, targetCode } = request;
+  const { departAt, returnAt, stops = [], target, targetCode, addedCount } = request;
   const withDay = !departureProblem(departAt, now);
   const details = Object.fromEntries(
     Object.entries(BLANK_TRIP.details).map(([name, blank]) => [name, request[name] ?? blank]),
@@ -43,7 +43,7 @@ export function repeatOf(request, now) {
     details,
     ...choiceOf(request),
     ...(followsDeparture && { areaCodes: {} }),
-    copyOf: { details, heldId: request.onHold ? request.id : null },
+    copyOf: { details, addedCount, heldId: request.onHold ? request.id : null },
   };
 }
 
@@ -67,7 +67,11 @@ export function returnOf(request, now) {
     details,
     ...choiceOf(request),
     ...(sameDriver && { sameDriver, target: 'driver' }),
-    copyOf: { details, outwardAt: request.departAt },
+    copyOf: {
+      details,
+      addedCount: sameDriver ? 0 : request.addedCount,
+      outwardAt: request.departAt,
+    },
   };
 }
 
