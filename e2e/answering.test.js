@@ -110,6 +110,25 @@ journey(
   { paypal: true },
 );
 
+journey('a price typed over the suggestion is whole on a busy page', async ({ server, open }) => {
+  const { driver, requests } = await busyDriver(server, 1);
+  const page = await open(driver, { path: `offers/${requests[0].id}`, hasTouch: true });
+  await see(page, 'Suggested');
+  // A busy browser handles keys before timers.
+  await page.evaluate(() => {
+    const onTime = window.setTimeout;
+    window.setTimeout = (run, wait, ...rest) => onTime(run, wait || 150, ...rest);
+  });
+
+  const price = control(page, 'Price', 'textbox');
+  for (const [press, typed] of Object.entries({ click: '120', tap: '345' })) {
+    await price[press]();
+    await page.keyboard.type(typed, { delay: 300 });
+    assert.equal(await price.inputValue(), typed);
+    await price.blur();
+  }
+});
+
 journey('a wide window answers by keyboard, beside the list', async ({ server, open }) => {
   const { driver, requests } = await busyDriver(server, 3);
   const page = await open(driver, { viewport: { width: 1440, height: 900 } });

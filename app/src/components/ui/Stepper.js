@@ -4,6 +4,7 @@ import { TextInput, View } from 'react-native';
 import { colors } from '../../styles/tokens';
 import { IconButton } from './Button';
 import { IconTile } from './Icon';
+import { SELECT_ON_FOCUS } from './selectOnFocus';
 import { Text } from './Text';
 import { FieldNote } from './TextField';
 
@@ -50,7 +51,7 @@ export function Stepper({ label, hint, icon, value, onChange, min, max, step = 1
             inputMode={Number.isInteger(step) ? 'numeric' : 'decimal'}
             keyboardAppearance="dark"
             selectionColor={colors.accent}
-            selectTextOnFocus
+            {...SELECT_ON_FOCUS}
             value={typed ?? (isNumber ? String(value) : '')}
             onChangeText={(text) => {
               setTyped(text);

@@ -3,6 +3,7 @@ import { formatPrice, parsePrice } from '@private-driver/core/money';
 import { TextInput, View } from 'react-native';
 import { PricePanel } from '../../../components/trip/PricePanel';
 import { FormControl } from '../../../components/ui/Form';
+import { SELECT_ON_FOCUS } from '../../../components/ui/selectOnFocus';
 import { Text } from '../../../components/ui/Text';
 import { FieldNote } from '../../../components/ui/TextField';
 import { useFormValues } from '../../../hooks/useSchemaForm';
@@ -24,7 +25,7 @@ function PriceInput({ error, className, ...props }) {
       placeholder="€"
       placeholderTextColor={colors.hint}
       selectionColor={colors.accent}
-      selectTextOnFocus
+      {...SELECT_ON_FOCUS}
       {...props}
     />
   );
