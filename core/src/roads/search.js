@@ -1,6 +1,9 @@
 import FlatQueue from 'flatqueue';
 import { QUICKEST_PACE } from './format.js';
 
+// The queue holds whole numbers, which an interpreter reads without allocating.
+const TICKS_A_MINUTE = 10_000;
+
 /**
  * Makes `quickest(start, goal)`, which gives the exits to take between two nodes, or null. It is A*
  * that skips a node lying further from both ends than its reach, as no quickest route passes there.
@@ -40,7 +43,7 @@ export function routeFinder({ nodeCount, x, y, z, reaches, efforts, firstExit, n
         best[next] = effort;
         if (effort > reaches[next] && leastLeft > reaches[next]) continue;
         cameBy[next] = exit;
-        queue.push(next, effort + leastLeft);
+        queue.push(next, ((effort + leastLeft) * TICKS_A_MINUTE) | 0);
       }
     }
     return null;
